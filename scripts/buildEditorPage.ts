@@ -1,0 +1,1 @@
+export async function buildEditorPage(_shouldWatch: boolean): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function buildRendererPage(_shouldWatch: boolean): Promise<void> {}

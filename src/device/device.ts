@@ -1,0 +1,75 @@
+import type { ComponentType } from 'react';
+
+import type { FileSystem } from './fileSystem';
+import type { PdfViewProps } from './pdfView';
+import type { WebViewHostProps } from './webViewHost';
+
+/** A private copy under the cache root. The caller deletes it with `FileSystem.deleteEntry`. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export interface DocumentRequest {
+  mimeTypes: string[];
+  multiple: boolean;
+}
+
+/** A cancelled pick resolves with an empty array. */
+export interface Pickers {
+  /** Rejects with `DeviceError('pickFailed')` or `DeviceError('diskFull')`. */
+  pickDocuments(request: DocumentRequest): Promise<PickedFile[]>;
+  /** Rejects with `DeviceError('photoAccessDenied')` if the picker cannot be opened. */
+  pickPhotos(maxCount: number): Promise<PickedFile[]>;
+}
+
+/** Both methods reject with `DeviceError('noAppForFile')` if no app accepts the file. */
+export interface ExternalApps {
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  openFile(uri: string, mimeType: string): Promise<void>;
+}
+
+export interface Printer {
+  /**
+   * Prints `html` on A4 pages and resolves with the URI of a PDF under the cache root, which the
+   * caller deletes. The adapter applies the margin, so `html` must declare no `@page` rule.
+   * Rejects with `DeviceError('printFailed')`.
+   */
+  printToPdf(html: string, marginPoints: number): Promise<string>;
+}
+
+export interface JpegConversion {
+  /** The longer edge is scaled down to at most this. Omit it to keep the size. */
+  maxEdgePixels?: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface ImageConverter {
+  /**
+   * Resolves with the URI of an upright JPEG without metadata under the cache root, which the
+   * caller deletes. Rejects with `DeviceError('imageConversionFailed')`.
+   */
+  convertToJpeg(uri: string, conversion: JpegConversion): Promise<string>;
+}
+
+/** Everything that the app needs from the platform, apart from `Storage`. */
+export interface Device {
+  fileSystem: FileSystem;
+  pickers: Pickers;
+  externalApps: ExternalApps;
+  printer: Printer;
+  imageConverter: ImageConverter;
+  /** Plays a light tap. Never throws. */
+  playHaptic(): void;
+  /** Returns a random UUID. */
+  createId(): string;
+  /** BCP 47 tags, most preferred first. */
+  getLocaleTags(): string[];
+  /** Routes the system back action to the newest `handler` until the result is called. */
+  interceptBackAction(handler: () => void): () => void;
+  PdfView: ComponentType<PdfViewProps>;
+  EditorHost: ComponentType<WebViewHostProps>;
+  RendererHost: ComponentType<WebViewHostProps>;
+}

@@ -1,0 +1,5 @@
+import { CodedError } from '../utils/CodedError';
+
+type RenderErrorCode = 'rendererFailed';
+
+export class RenderError extends CodedError<RenderErrorCode> {}

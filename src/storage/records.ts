@@ -1,0 +1,81 @@
+export const LANGUAGE_CODES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt'] as const;
+export const EDITOR_FONT_SIZES = [14, 16, 18] as const;
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_FOLDER_NAME_LENGTH = 40;
+export const DELETED_NOTE_RETENTION_DAYS = 7;
+
+export type LanguageCode = (typeof LANGUAGE_CODES)[number];
+
+export interface Note {
+  id: string;
+  title: string;
+  bodyHtml: string;
+  bodyText: string;
+  colorIndex: number | null;
+  folderId: string | null;
+  pinned: boolean;
+  createdAt: string;
+  updatedAt: string;
+  /** Set while the note is in Recently deleted. */
+  deletedAt: string | null;
+}
+
+export interface Folder {
+  id: string;
+  name: string;
+  createdAt: string;
+  sortOrder: number;
+}
+
+export type FileKind = 'pdf' | 'zip' | 'txt' | 'html' | 'md';
+
+export type ToolId =
+  | 'merge'
+  | 'split'
+  | 'rotate'
+  | 'removePages'
+  | 'watermark'
+  | 'pageNumbers'
+  | 'headerFooter'
+  | 'imagesToPdf'
+  | 'zip'
+  | 'removeMetadata'
+  | 'unlock'
+  | 'compress'
+  | 'reorder';
+
+export type FileSource = ToolId | 'noteExport' | 'backup';
+
+export interface OutputFile {
+  id: string;
+  /** As shown to the user, with its extension. */
+  name: string;
+  /** Relative to the documents root. */
+  path: string;
+  mimeType: string;
+  sizeBytes: number;
+  kind: FileKind;
+  source: FileSource;
+  sourceNoteId: string | null;
+  createdAt: string;
+}
+
+export interface Settings {
+  editorFontSize: (typeof EDITOR_FONT_SIZES)[number];
+  showCounts: boolean;
+  haptics: boolean;
+  theme: (typeof THEME_SETTINGS)[number];
+  language: LanguageCode | 'system';
+  lastBackupAt: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  editorFontSize: 16,
+  showCounts: true,
+  haptics: true,
+  theme: 'system',
+  language: 'system',
+  lastBackupAt: null,
+};

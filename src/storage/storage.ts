@@ -1,0 +1,69 @@
+import type { ByteSink } from '../utils/byteStreams';
+import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from './records';
+
+export interface LaunchReport {
+  /** The previous process ended inside `addFiles`. */
+  wasJobInterrupted: boolean;
+}
+
+export interface NoteListing {
+  /** In no particular order, recently deleted notes included. */
+  notes: Note[];
+  /** Records that could not be read. They are left untouched. */
+  unreadableCount: number;
+}
+
+export interface OutputDraft {
+  /** As the user typed it. Storage sanitises it, adds the extension and makes it unique. */
+  name: string;
+  kind: FileKind;
+  source: FileSource;
+  sourceNoteId?: string;
+}
+
+export type OutputProducer = (
+  createFile: (draft: OutputDraft) => Promise<ByteSink>,
+) => Promise<void>;
+
+/** All persistent data. A write that has resolved survives the process being killed. */
+export interface Storage {
+  /**
+   * Call once at launch, before any other method. Checks the format version and removes temporary
+   * files. Rejects with `StorageError('newerFormat')` without modifying anything.
+   */
+  open(): Promise<LaunchReport>;
+
+  /** Erases deleted notes past their retention. A `folderId` without a folder reads as null. */
+  getNotes(): Promise<NoteListing>;
+  /** Inserts or replaces. Rejects with `StorageError('noteTooLarge')`. */
+  saveNote(note: Note): Promise<void>;
+  /** Erases the note permanently. */
+  deleteNote(id: string): Promise<void>;
+
+  /** Sorted by `sortOrder`. */
+  getFolders(): Promise<Folder[]>;
+  /** Inserts or replaces. Rejects with a `StorageError` if the name is invalid or in use. */
+  saveFolder(folder: Folder): Promise<void>;
+  /** The folder's notes become unfiled. */
+  deleteFolder(id: string): Promise<void>;
+
+  getSettings(): Promise<Settings>;
+  /** Resolves with all settings after the change. */
+  updateSettings(changes: Partial<Settings>): Promise<Settings>;
+
+  /** Newest first. Prunes records whose file is missing. */
+  listFiles(): Promise<OutputFile[]>;
+  getFileUri(file: OutputFile): string;
+  /**
+   * A transaction: every file that `produce` creates is exported and recorded, in creation order,
+   * or, if `produce` or any write rejects, none is and no temporary file remains.
+   */
+  addFiles(produce: OutputProducer): Promise<OutputFile[]>;
+  /** `name` follows the rules of `OutputDraft.name`. */
+  renameFile(id: string, name: string): Promise<OutputFile>;
+  deleteFile(id: string): Promise<void>;
+  clearFiles(): Promise<void>;
+
+  /** Returns to the first-launch state, and empties every cache and temporary directory. */
+  clearAllData(): Promise<void>;
+}

@@ -1,0 +1,13 @@
+import { CodedError } from './CodedError';
+
+type DeviceErrorCode =
+  | 'diskFull'
+  | 'fileMissing'
+  | 'imageConversionFailed'
+  | 'noAppForFile'
+  | 'photoAccessDenied'
+  | 'pickFailed'
+  | 'printFailed';
+
+/** A failure reported by a `Device` adapter. */
+export class DeviceError extends CodedError<DeviceErrorCode> {}
