@@ -4,6 +4,7 @@ export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_FOLDER_NAME_LENGTH = 40;
+export const NOTE_COLOR_COUNT = 10;
 export const DELETED_NOTE_RETENTION_DAYS = 7;
 
 export type LanguageCode = (typeof LANGUAGE_CODES)[number];
@@ -29,24 +30,37 @@ export interface Folder {
   sortOrder: number;
 }
 
-export type FileKind = 'pdf' | 'zip' | 'txt' | 'html' | 'md';
+export const FILE_KINDS = ['pdf', 'zip', 'txt', 'html', 'md'] as const;
 
-export type ToolId =
-  | 'merge'
-  | 'split'
-  | 'rotate'
-  | 'removePages'
-  | 'watermark'
-  | 'pageNumbers'
-  | 'headerFooter'
-  | 'imagesToPdf'
-  | 'zip'
-  | 'removeMetadata'
-  | 'unlock'
-  | 'compress'
-  | 'reorder';
+const TOOL_SOURCES = [
+  'merge',
+  'split',
+  'rotate',
+  'removePages',
+  'watermark',
+  'pageNumbers',
+  'headerFooter',
+  'imagesToPdf',
+  'zip',
+  'removeMetadata',
+  'unlock',
+  'compress',
+  'reorder',
+] as const;
 
-export type FileSource = ToolId | 'noteExport' | 'backup';
+export const FILE_SOURCES = [...TOOL_SOURCES, 'noteExport', 'backup'] as const;
+
+export type FileKind = (typeof FILE_KINDS)[number];
+export type ToolId = (typeof TOOL_SOURCES)[number];
+export type FileSource = (typeof FILE_SOURCES)[number];
+
+export const MIME_TYPES: Record<FileKind, string> = {
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+  txt: 'text/plain',
+  html: 'text/html',
+  md: 'text/markdown',
+};
 
 export interface OutputFile {
   id: string;

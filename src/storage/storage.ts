@@ -1,5 +1,18 @@
+import type { FileSystem } from '../device/fileSystem';
+import type { KeyValueStore } from '../device/keyValueStore';
 import type { ByteSink } from '../utils/byteStreams';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from './records';
+
+export interface StorageFileSystem extends FileSystem {
+  /** Deletes every temporary file that the app or its libraries have created. */
+  clearCache(): Promise<void>;
+}
+
+export interface StorageDependencies {
+  keyValueStore: KeyValueStore;
+  fileSystem: StorageFileSystem;
+  createId(): string;
+}
 
 export interface LaunchReport {
   /** The previous process ended inside `addFiles`. */

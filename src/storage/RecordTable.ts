@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+
+import type { KeyValueStore } from '../device/keyValueStore';
+import { parseRecord } from './recordSchemas';
+
+// Bounds both the parsing between two frames and the key-by-key reads after a failed batch.
+const READ_BATCH_SIZE = 200;
+
+interface TableContents<Row> {
+  rows: Row[];
+  unreadableCount: number;
+}
+
+/** Records of one type, each stored as JSON under `keyPrefix` followed by its id. */
+export class RecordTable<Row extends { id: string }> {
+  private readonly store: KeyValueStore;
+  private readonly keyPrefix: string;
+  private readonly schema: v.GenericSchema<unknown, Row>;
+
+  constructor(store: KeyValueStore, keyPrefix: string, schema: v.GenericSchema<unknown, Row>) {
+    this.store = store;
+    this.keyPrefix = keyPrefix;
+    this.schema = schema;
+  }
+
+  /** Includes the ids of unreadable records. */
+  async listIds(): Promise<string[]> {
+    return (await this.listKeys()).map((key) => key.slice(this.keyPrefix.length));
+  }
+
+  async readRows(): Promise<TableContents<Row>> {
+    const keys = await this.listKeys();
+    const rows: Row[] = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      for (const json of await this.readValues(keys.slice(start, start + READ_BATCH_SIZE))) {
+        const row = json === null ? undefined : parseRecord(this.schema, json);
+        if (row) rows.push(row);
+      }
+    }
+    return { rows, unreadableCount: keys.length - rows.length };
+  }
+
+  /** Validates `row` first, so that nothing is acknowledged that could not be read back. */
+  async writeRow(row: Row): Promise<void> {
+    await this.store.setItem(this.keyPrefix + row.id, JSON.stringify(v.parse(this.schema, row)));
+  }
+
+  async deleteRows(ids: readonly string[]): Promise<void> {
+    if (ids.length > 0) await this.store.multiRemove(ids.map((id) => this.keyPrefix + id));
+  }
+
+  private async listKeys(): Promise<string[]> {
+    return (await this.store.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+  }
+
+  /** An unreadable value is null. */
+  private async readValues(keys: string[]): Promise<(string | null)[]> {
+    try {
+      return (await this.store.multiGet(keys)).map(([, value]) => value);
+    } catch {
+      // One unreadable value fails its whole batch.
+      return Promise.all(keys.map((key) => this.store.getItem(key).catch(() => null)));
+    }
+  }
+}

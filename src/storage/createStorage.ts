@@ -1,0 +1,82 @@
+import type { KeyValueStore } from '../device/keyValueStore';
+import { SerialQueue } from '../utils/SerialQueue';
+import { attemptCleanup } from './attemptCleanup';
+import { FileRepository } from './FileRepository';
+import { NoteRepository } from './NoteRepository';
+import type { OutputFile } from './records';
+import { StagingDirectory } from './StagingDirectory';
+import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
+import { StorageError } from './StorageError';
+import { FORMAT_VERSION_KEY } from './storageKeys';
+import { mergeSettings, readSettings } from './storedSettings';
+
+const FORMAT_VERSION = '1';
+
+async function ensureFormatVersion(store: KeyValueStore): Promise<void> {
+  const storedVersion = await store.getItem(FORMAT_VERSION_KEY);
+  if (storedVersion === null) await store.setItem(FORMAT_VERSION_KEY, FORMAT_VERSION);
+  else if (storedVersion !== FORMAT_VERSION)
+    throw new StorageError('newerFormat', { storedVersion });
+}
+
+export function createStorage({
+  keyValueStore,
+  fileSystem,
+  createId,
+}: StorageDependencies): Storage {
+  const notes = new NoteRepository(keyValueStore);
+  const files = new FileRepository(keyValueStore, fileSystem);
+  // Most operations read and then write, so they must not interleave.
+  const queue = new SerialQueue();
+
+  async function openStorage(): Promise<LaunchReport> {
+    await ensureFormatVersion(keyValueStore);
+    // First, because the rollback below needs free space on a disk that a job has filled.
+    await attemptCleanup(fileSystem.clearCache());
+    const interruptedIds = await files.listOpenTransactionIds();
+    for (const id of interruptedIds) await attemptCleanup(files.rollBackTransaction(id));
+    return { wasJobInterrupted: interruptedIds.length > 0 };
+  }
+
+  async function addFiles(produce: OutputProducer): Promise<OutputFile[]> {
+    const transactionId = createId();
+    const staging = new StagingDirectory(fileSystem, createId);
+    try {
+      await queue.enqueue(() => files.beginTransaction(transactionId));
+      // Outside the queue: a job can run for minutes, and may itself read from storage.
+      const outputs = await staging.writeOutputs(produce);
+      return await queue.enqueue(() => files.commitTransaction(transactionId, outputs, staging));
+    } catch (error) {
+      // Deleted before the rollback, which needs free space if the job has filled the disk.
+      await attemptCleanup(staging.delete());
+      await attemptCleanup(queue.enqueue(() => files.rollBackTransaction(transactionId)));
+      throw error;
+    }
+  }
+
+  async function clearAllData(): Promise<void> {
+    await files.clearFiles();
+    const keys = (await keyValueStore.getAllKeys()).filter((key) => key !== FORMAT_VERSION_KEY);
+    if (keys.length > 0) await keyValueStore.multiRemove(keys);
+    await fileSystem.clearCache();
+  }
+
+  return {
+    open: () => queue.enqueue(openStorage),
+    getNotes: () => queue.enqueue(() => notes.getNotes()),
+    saveNote: (note) => queue.enqueue(() => notes.saveNote(note)),
+    deleteNote: (id) => queue.enqueue(() => notes.deleteNote(id)),
+    getFolders: () => queue.enqueue(() => notes.getFolders()),
+    saveFolder: (folder) => queue.enqueue(() => notes.saveFolder(folder)),
+    deleteFolder: (id) => queue.enqueue(() => notes.deleteFolder(id)),
+    getSettings: () => queue.enqueue(() => readSettings(keyValueStore)),
+    updateSettings: (changes) => queue.enqueue(() => mergeSettings(keyValueStore, changes)),
+    listFiles: () => queue.enqueue(() => files.listFiles()),
+    getFileUri: (file) => files.getFileUri(file),
+    addFiles,
+    renameFile: (id, name) => queue.enqueue(() => files.renameFile(id, name)),
+    deleteFile: (id) => queue.enqueue(() => files.deleteFile(id)),
+    clearFiles: () => queue.enqueue(() => files.clearFiles()),
+    clearAllData: () => queue.enqueue(clearAllData),
+  };
+}

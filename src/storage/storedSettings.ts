@@ -1,0 +1,19 @@
+import type { KeyValueStore } from '../device/keyValueStore';
+import { DEFAULT_SETTINGS, type Settings } from './records';
+import { parseRecord, settingsSchema } from './recordSchemas';
+import { SETTINGS_KEY } from './storageKeys';
+
+export async function readSettings(store: KeyValueStore): Promise<Settings> {
+  const json = await store.getItem(SETTINGS_KEY);
+  if (json === null) return DEFAULT_SETTINGS;
+  return parseRecord(settingsSchema, json) ?? DEFAULT_SETTINGS;
+}
+
+export async function mergeSettings(
+  store: KeyValueStore,
+  changes: Partial<Settings>,
+): Promise<Settings> {
+  const settings = { ...(await readSettings(store)), ...changes };
+  await store.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  return settings;
+}

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+
+import { findFolderNameError } from '../../src/storage/findFolderNameError';
+import {
+  assertNoteSize,
+  clearDanglingFolderId,
+  isPastRetention,
+} from '../../src/storage/noteRules';
+import {
+  applyFileName,
+  compareNewestFirst,
+  createOutputFiles,
+} from '../../src/storage/outputFiles';
+import {
+  DEFAULT_SETTINGS,
+  type Folder,
+  type Note,
+  type OutputFile,
+  type Settings,
+} from '../../src/storage/records';
+import { StagingDirectory } from '../../src/storage/StagingDirectory';
+import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
+import { DeviceError } from '../../src/utils/DeviceError';
+import { createUniqueFileName } from '../../src/utils/fileNames';
+import { MemoryFileSystem } from './MemoryFileSystem';
+
+/**
+ * Keeps records in maps and file contents in `fileSystem`. It never fails unless a test makes it,
+ * for example with `jest.spyOn(storage, 'saveNote').mockRejectedValueOnce(error)`.
+ */
+export class MemoryStorage implements Storage {
+  readonly notes = new Map<string, Note>();
+  readonly folders = new Map<string, Folder>();
+  readonly files = new Map<string, OutputFile>();
+  readonly fileSystem: MemoryFileSystem;
+  settings = DEFAULT_SETTINGS;
+
+  constructor(fileSystem = new MemoryFileSystem()) {
+    this.fileSystem = fileSystem;
+  }
+
+  async open(): Promise<LaunchReport> {
+    await this.fileSystem.clearCache();
+    return { wasJobInterrupted: false };
+  }
+
+  async getNotes(): Promise<NoteListing> {
+    for (const note of this.notes.values()) if (isPastRetention(note)) this.notes.delete(note.id);
+    const folderIds = new Set(this.folders.keys());
+    const notes = [...this.notes.values()].map((note) => clearDanglingFolderId(note, folderIds));
+    return { notes, unreadableCount: 0 };
+  }
+
+  async saveNote(note: Note): Promise<void> {
+    assertNoteSize(note);
+    this.notes.set(note.id, { ...note });
+  }
+
+  async deleteNote(id: string): Promise<void> {
+    this.notes.delete(id);
+  }
+
+  async getFolders(): Promise<Folder[]> {
+    return [...this.folders.values()].sort((first, second) => first.sortOrder - second.sortOrder);
+  }
+
+  async saveFolder(folder: Folder): Promise<void> {
+    const nameError = findFolderNameError(folder.name, [...this.folders.values()], folder.id);
+    if (nameError) throw nameError;
+    this.folders.set(folder.id, { ...folder, name: folder.name.trim() });
+  }
+
+  async deleteFolder(id: string): Promise<void> {
+    this.folders.delete(id);
+  }
+
+  async getSettings(): Promise<Settings> {
+    return this.settings;
+  }
+
+  async updateSettings(changes: Partial<Settings>): Promise<Settings> {
+    this.settings = { ...this.settings, ...changes };
+    return this.settings;
+  }
+
+  async listFiles(): Promise<OutputFile[]> {
+    const paths = new Set(this.fileSystem.listPaths('documents'));
+    for (const file of this.files.values()) if (!paths.has(file.path)) this.files.delete(file.id);
+    return [...this.files.values()].sort(compareNewestFirst);
+  }
+
+  getFileUri(file: OutputFile): string {
+    return this.fileSystem.resolveUri('documents', file.path);
+  }
+
+  async addFiles(produce: OutputProducer): Promise<OutputFile[]> {
+    const staging = new StagingDirectory(this.fileSystem, randomUUID);
+    let files: OutputFile[] = [];
+    try {
+      files = createOutputFiles(await staging.writeOutputs(produce), this.listFileNames());
+      for (const file of files) this.files.set(file.id, file);
+      for (const file of files) {
+        await this.fileSystem.moveFile(staging.getOutputUri(file.id), this.getFileUri(file));
+      }
+      return files;
+    } catch (error) {
+      for (const file of files) await this.deleteFile(file.id);
+      await staging.delete();
+      throw error;
+    }
+  }
+
+  async renameFile(id: string, typedName: string): Promise<OutputFile> {
+    const file = this.files.get(id);
+    if (!file) throw new DeviceError('fileMissing');
+    const otherNames = this.listFileNames().filter((name) => name !== file.name);
+    const renamedFile = applyFileName(file, createUniqueFileName(typedName, file.kind, otherNames));
+    if (renamedFile.name === file.name) return file;
+    await this.fileSystem.moveFile(this.getFileUri(file), this.getFileUri(renamedFile));
+    this.files.set(id, renamedFile);
+    return renamedFile;
+  }
+
+  async deleteFile(id: string): Promise<void> {
+    const file = this.files.get(id);
+    if (file) await this.fileSystem.deleteEntry(this.getFileUri(file));
+    this.files.delete(id);
+  }
+
+  async clearFiles(): Promise<void> {
+    for (const id of this.files.keys()) await this.deleteFile(id);
+  }
+
+  async clearAllData(): Promise<void> {
+    this.notes.clear();
+    this.folders.clear();
+    this.settings = DEFAULT_SETTINGS;
+    await this.clearFiles();
+    await this.fileSystem.clearCache();
+  }
+
+  private listFileNames(): string[] {
+    return [...this.files.values()].map((file) => file.name);
+  }
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Device, DocumentRequest, JpegConversion, PickedFile } from '../../src/device/device';
+import { DeviceError } from '../../src/utils/DeviceError';
+import { MemoryFileSystem } from './MemoryFileSystem';
+
+interface FileToPick {
+  name: string;
+  content: Uint8Array | string;
+}
+
+/**
+ * Returns a `Device` whose functions are Jest mocks. Pickers return what `queuePick` was given, and
+ * otherwise cancel. The printer and the image converter reject until a test implements them. The
+ * three components render nothing; replace them by spreading.
+ */
+export function createTestDevice(fileSystem = new MemoryFileSystem()) {
+  const queuedPicks: FileToPick[][] = [];
+  const backHandlers = new Set<() => void>();
+
+  async function takeQueuedPick(): Promise<PickedFile[]> {
+    return (queuedPicks.shift() ?? []).map(({ name, content }) => ({
+      uri: fileSystem.putFile('cache', `picked/${randomUUID()}`, content),
+      name,
+      sizeBytes: Buffer.byteLength(content),
+    }));
+  }
+
+  const device = {
+    fileSystem,
+    pickers: {
+      pickDocuments: jest.fn((_request: DocumentRequest) => takeQueuedPick()),
+      pickPhotos: jest.fn((_maxCount: number) => takeQueuedPick()),
+    },
+    externalApps: {
+      shareFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
+      openFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
+    },
+    printer: {
+      printToPdf: jest
+        .fn<Promise<string>, [string, number]>()
+        .mockRejectedValue(new DeviceError('printFailed')),
+    },
+    imageConverter: {
+      convertToJpeg: jest
+        .fn<Promise<string>, [string, JpegConversion]>()
+        .mockRejectedValue(new DeviceError('imageConversionFailed')),
+    },
+    playHaptic: jest.fn(),
+    createId: (): string => randomUUID(),
+    getLocaleTags: jest.fn(() => ['en-GB']),
+    interceptBackAction: (handler: () => void) => {
+      backHandlers.add(handler);
+      return () => void backHandlers.delete(handler);
+    },
+    PdfView: () => null,
+    EditorHost: () => null,
+    RendererHost: () => null,
+  } satisfies Device;
+
+  return {
+    ...device,
+    /** Sets the files that the next call of either picker returns. */
+    queuePick: (files: FileToPick[]) => void queuedPicks.push(files),
+    pressBack: () => [...backHandlers].at(-1)?.(),
+  };
+}
