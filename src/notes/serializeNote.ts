@@ -37,7 +37,7 @@ const BLOCK_HANDLERS: BlockHandlers<string, HtmlDialect> = {
   },
 };
 
-function serializeRun({ text, marks }: TextRun): string {
+export function serializeRun({ text, marks }: TextRun): string {
   let html = escapeHtmlText(text);
   if (marks.underline) html = `<u>${html}</u>`;
   if (marks.italic) html = `<i>${html}</i>`;
