@@ -1,5 +1,6 @@
 import { CodedError } from '../utils/CodedError';
 
-type RenderErrorCode = 'rendererFailed';
+type RenderErrorCode = 'imageTooLarge' | 'imageUnreadable' | 'pageUndecodable' | 'rendererFailed';
 
+/** A failure to draw a page or to decode an image. */
 export class RenderError extends CodedError<RenderErrorCode> {}

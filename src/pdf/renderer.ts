@@ -1,23 +1,95 @@
 import type { ByteSource } from '../utils/byteStreams';
 
-export interface PageThumbnail {
-  /** A `data:` URI for an Image component. */
-  uri: string;
+export interface PixelSize {
   widthPixels: number;
   heightPixels: number;
 }
 
-export interface RendererDocument {
+export interface PageThumbnail extends PixelSize {
+  /** A `data:` URI for an Image component. */
+  uri: string;
+}
+
+export interface EncodedImage extends PixelSize {
+  bytes: Uint8Array;
+}
+
+export interface PageImageRequest {
+  pageIndex: number;
+  dotsPerInch: number;
+  /** From 0 to 1. */
+  jpegQuality: number;
+}
+
+/** An RGB JPEG of a page as a reader shows it, with the physical size of that page. */
+export interface PageImage extends EncodedImage {
+  widthPoints: number;
+  heightPoints: number;
+}
+
+export interface ResampleRequest extends PixelSize {
+  /** From 0 to 1. */
+  jpegQuality: number;
+}
+
+export interface TextMaskRequest {
+  text: string;
+  pixelsPerEm: number;
+}
+
+/** One line of text as zlib-compressed rows of 1 bit per pixel, where 1 is ink. */
+export interface TextMask extends EncodedImage {
+  /** Lower than requested if the line would not fit a canvas. */
+  pixelsPerEm: number;
+  /** The distance from the baseline to the bottom edge. */
+  descentPixels: number;
+}
+
+export interface DocumentSummary {
   pageCount: number;
+  isEncrypted: boolean;
+  /** The page tree declares pages that cannot be found. */
+  hasMissingPages: boolean;
+}
+
+export interface RendererDocument extends DocumentSummary {
+  /** Draws whatever can be decoded of the page. */
   renderThumbnail(
     pageIndex: number,
     maxEdgePixels: number,
     signal?: AbortSignal,
   ): Promise<PageThumbnail>;
+  /** Rejects with `RenderError('pageUndecodable')` if any content would be missing. */
+  renderPageImage(request: PageImageRequest, signal?: AbortSignal): Promise<PageImage>;
   close(): void;
 }
 
-/** The work that needs a browser engine. */
+/**
+ * The work that needs a browser engine. Operations run one at a time, in call order, and reject
+ * with `CancelledError` as soon as `signal` is aborted. A JPEG is smaller than requested where a
+ * canvas cannot hold the requested size.
+ */
 export interface Renderer {
-  openDocument(source: ByteSource, password?: string): Promise<RendererDocument>;
+  /** Rejects with `PdfError`: `passwordRequired`, `incorrectPassword` or `unreadable`. */
+  openDocument(
+    source: ByteSource,
+    password?: string,
+    signal?: AbortSignal,
+  ): Promise<RendererDocument>;
+  /** Shapes text in any script with the system's fonts. */
+  drawTextMask(request: TextMaskRequest, signal?: AbortSignal): Promise<TextMask>;
+  /**
+   * Composites an image file over white, without loss, into zlib-compressed 8-bit RGB rows with
+   * PNG filter bytes. Resolves with `undefined` if the file cannot be decoded.
+   */
+  flattenImage(file: Uint8Array, signal?: AbortSignal): Promise<EncodedImage | undefined>;
+  /**
+   * Composites an image file over white into an RGB JPEG of the requested size. Resolves with
+   * `undefined` if the file cannot be decoded.
+   */
+  resampleImage(
+    file: Uint8Array,
+    request: ResampleRequest,
+    signal?: AbortSignal,
+  ): Promise<EncodedImage | undefined>;
 }

@@ -1,0 +1,64 @@
+import type { PixelSize } from '../../../pdf/renderer';
+import { decodeBase64 } from '../base64';
+import { sendOutput } from './host';
+
+// WebKit on iOS draws nothing on a larger canvas.
+const MAX_CANVAS_PIXELS = 4096 * 4096;
+const MAX_CANVAS_EDGE_PIXELS = 16_384;
+
+/** Returns the whole-pixel size nearest to `width` by `height` that a canvas can have. */
+export function fitCanvasSize(width: number, height: number): PixelSize {
+  const roundedWidth = Math.max(1, Math.round(width));
+  const roundedHeight = Math.max(1, Math.round(height));
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_CANVAS_PIXELS / (roundedWidth * roundedHeight)),
+    MAX_CANVAS_EDGE_PIXELS / Math.max(roundedWidth, roundedHeight),
+  );
+  return {
+    widthPixels: Math.max(1, Math.floor(roundedWidth * scale)),
+    heightPixels: Math.max(1, Math.floor(roundedHeight * scale)),
+  };
+}
+
+/** Runs `operation` on a transparent canvas, which is released afterwards. */
+export async function runWithCanvas<Result>(
+  size: PixelSize,
+  operation: (context: CanvasRenderingContext2D) => Promise<Result>,
+): Promise<Result> {
+  const canvas = document.createElement('canvas');
+  canvas.width = size.widthPixels;
+  canvas.height = size.heightPixels;
+  try {
+    // A software canvas, unlike a GPU one, keeps its content while the app is in the background.
+    const context = canvas.getContext('2d', { willReadFrequently: true });
+    if (!context) throw new Error(`cannot allocate a ${canvas.width}x${canvas.height} canvas`);
+    return await operation(context);
+  } finally {
+    // WebKit counts a canvas against its memory limit until it is resized or collected.
+    canvas.width = 0;
+    canvas.height = 0;
+  }
+}
+
+export function fillWithWhite(context: CanvasRenderingContext2D): void {
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+}
+
+export function encodeJpegUri(canvas: HTMLCanvasElement, jpegQuality: number): string {
+  // Chromium runs `toBlob` in idle periods, which a hidden page may wait seconds for.
+  const uri = canvas.toDataURL('image/jpeg', jpegQuality);
+  if (!uri.startsWith('data:image/jpeg')) {
+    throw new Error(`cannot encode a ${canvas.width}x${canvas.height} canvas`);
+  }
+  return uri;
+}
+
+export async function sendJpegOutput(
+  canvas: HTMLCanvasElement,
+  jpegQuality: number,
+): Promise<void> {
+  const uri = encodeJpegUri(canvas, jpegQuality);
+  await sendOutput(decodeBase64(uri.slice(uri.indexOf(',') + 1)));
+}
