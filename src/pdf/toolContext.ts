@@ -20,3 +20,22 @@ export interface ToolContext {
   /** Opens the next output file. */
   createOutput(): Promise<ByteSink>;
 }
+
+/** The part of `ToolContext` that work without the renderer needs. */
+export type OutputContext = Omit<ToolContext, 'renderer'>;
+
+/** The part of `ToolContext` that work without an output needs. */
+export type ProgressContext = Pick<ToolContext, 'slicer' | 'reportProgress'>;
+
+/** Returns a context for one phase, whose progress from 0 to 1 is reported as `start` to `end`. */
+export function scaleProgress<Context extends ProgressContext>(
+  context: Context,
+  start: number,
+  end: number,
+): Context {
+  return {
+    ...context,
+    reportProgress: (fraction) =>
+      context.reportProgress(Math.min(end, start + (end - start) * fraction)),
+  };
+}

@@ -1,3 +1,5 @@
+import type { TimeSlicer } from './TimeSlicer';
+
 /** Random access to a file, so that a large input need not be held in memory. */
 export interface ByteSource {
   readonly size: number;
@@ -13,6 +15,9 @@ export interface ByteSink {
 interface MemorySink extends ByteSink {
   getBytes(): Uint8Array;
 }
+
+// A native read or write blocks the JavaScript thread, and copies its bytes on the way.
+const IO_CHUNK_LENGTH = 2 * 1024 * 1024;
 
 export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
@@ -39,4 +44,32 @@ export function createMemorySink(): MemorySink {
     },
     getBytes: () => concatBytes(chunks),
   };
+}
+
+/** Reads a range of any length without blocking. The range must lie inside `source`. */
+export async function readRange(
+  source: ByteSource,
+  offset: number,
+  length: number,
+  slicer: TimeSlicer,
+): Promise<Uint8Array> {
+  if (length <= IO_CHUNK_LENGTH) return source.read(offset, length);
+  const bytes = new Uint8Array(length);
+  for (let start = 0; start < length; start += IO_CHUNK_LENGTH) {
+    bytes.set(await source.read(offset + start, Math.min(IO_CHUNK_LENGTH, length - start)), start);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+  return bytes;
+}
+
+/** Writes an array of any length without blocking. */
+export async function writeInChunks(
+  sink: ByteSink,
+  bytes: Uint8Array,
+  slicer: TimeSlicer,
+): Promise<void> {
+  for (let start = 0; start < bytes.length; start += IO_CHUNK_LENGTH) {
+    await sink.write(bytes.subarray(start, start + IO_CHUNK_LENGTH));
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
 }

@@ -1,0 +1,98 @@
+import { decodePDFRawStream, PDFContext, PDFDict, PDFName, type PDFStream } from 'pdf-lib/cjs';
+
+import { concatBytes } from '../../utils/byteStreams';
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { PdfError } from '../PdfError';
+import { inflateBytes } from './flate';
+import { readStreamBytes } from './InputStream';
+import { checkDecodedLength } from './limits';
+import { getOneOrMany } from './pdfObjects';
+import { reversePredictor } from './reversePredictor';
+
+export interface StreamFilter {
+  name: string;
+  parameters?: PDFDict;
+}
+
+const DECODE_STEP_LENGTH = 32 * 1024;
+// The standard allows these only in inline images, but readers accept them in any stream.
+const FULL_FILTER_NAMES = new Map([
+  ['A85', 'ASCII85Decode'],
+  ['AHx', 'ASCIIHexDecode'],
+  ['DCT', 'DCTDecode'],
+  ['Fl', 'FlateDecode'],
+  ['LZW', 'LZWDecode'],
+  ['RL', 'RunLengthDecode'],
+]);
+
+/** Returns the filters of a stream dictionary in decoding order. */
+export function getStreamFilters(dict: PDFDict): StreamFilter[] {
+  const parameterList = getOneOrMany(dict, 'DecodeParms');
+  return getOneOrMany(dict, 'Filter').map((element, index) => {
+    const filter = dict.context.lookup(element);
+    const parameters = dict.context.lookup(parameterList[index]);
+    const name = filter instanceof PDFName ? filter.asString().slice(1) : '';
+    return {
+      name: FULL_FILTER_NAMES.get(name) ?? name,
+      parameters: parameters instanceof PDFDict ? parameters : undefined,
+    };
+  });
+}
+
+export function setStreamFilters(dict: PDFDict, filters: readonly StreamFilter[]): void {
+  dict.delete(PDFName.of('Filter'));
+  dict.delete(PDFName.of('DecodeParms'));
+  if (filters.length > 0) {
+    dict.set(PDFName.of('Filter'), dict.context.obj(filters.map((filter) => filter.name)));
+  }
+  if (filters.some((filter) => filter.parameters)) {
+    const parameterList = filters.map((filter) => filter.parameters);
+    dict.set(PDFName.of('DecodeParms'), dict.context.obj(parameterList));
+  }
+}
+
+/** pdf-lib's decoders throw plain errors for malformed data and unknown filters. */
+function callDecoder<Result>(decode: () => Result): Result {
+  try {
+    return decode();
+  } catch (cause) {
+    throw new PdfError('unreadable', { reason: 'stream cannot be decoded' }, { cause });
+  }
+}
+
+async function decodeWithPdfLib(
+  bytes: Uint8Array,
+  { name, parameters }: StreamFilter,
+  slicer: TimeSlicer,
+): Promise<Uint8Array> {
+  const stream = PDFContext.create().stream(bytes, { Filter: name, DecodeParms: parameters });
+  const decoder = callDecoder(() => decodePDFRawStream(stream));
+  const chunks: Uint8Array[] = [];
+  let decodedLength = 0;
+  for (;;) {
+    const chunk = new Uint8Array(callDecoder(() => decoder.getBytes(DECODE_STEP_LENGTH)));
+    if (chunk.length === 0) return concatBytes(chunks);
+    decodedLength += chunk.length;
+    checkDecodedLength(decodedLength);
+    chunks.push(chunk);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+}
+
+/** Applies `filters`, by default all of the stream's. Rejects with a `PdfError` if it cannot. */
+export async function decodeStream(
+  stream: PDFStream,
+  slicer: TimeSlicer,
+  filters: readonly StreamFilter[] = getStreamFilters(stream.dict),
+): Promise<Uint8Array> {
+  let bytes = await readStreamBytes(stream, slicer);
+  for (const filter of filters) {
+    // pdf-lib inflates a whole block at once, and a block has no maximum length.
+    bytes =
+      filter.name === 'FlateDecode'
+        ? await inflateBytes(bytes, slicer)
+        : await decodeWithPdfLib(bytes, filter, slicer);
+    bytes = await reversePredictor(bytes, filter.parameters, slicer);
+  }
+  return bytes;
+}

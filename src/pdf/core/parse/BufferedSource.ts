@@ -1,0 +1,75 @@
+import type { ByteSource } from '../../../utils/byteStreams';
+import { decodeLatin1, encodeLatin1 } from '../../../utils/latin1';
+import type { TimeSlicer } from '../../../utils/TimeSlicer';
+
+const READ_AHEAD_LENGTH = 64 * 1024;
+
+/** Serves the parser's many small reads from one buffer, since each read is a native call. */
+export class BufferedSource {
+  readonly source: ByteSource;
+  private buffer: Uint8Array = new Uint8Array(0);
+  private bufferOffset = 0;
+
+  constructor(source: ByteSource) {
+    this.source = source;
+  }
+
+  /**
+   * Returns a view from `offset` to the end of the buffer, if that has at least `minLength` bytes
+   * or reaches the end of the file.
+   */
+  peek(offset: number, minLength: number): Uint8Array | undefined {
+    const bufferEnd = this.bufferOffset + this.buffer.length;
+    const isBuffered =
+      offset >= this.bufferOffset &&
+      (offset + minLength <= bufferEnd || bufferEnd >= this.source.size);
+    return isBuffered ? this.buffer.subarray(offset - this.bufferOffset) : undefined;
+  }
+
+  /** Like `peek`, but fills the buffer when it has to. */
+  async read(offset: number, minLength: number): Promise<Uint8Array> {
+    const view = this.peek(offset, minLength);
+    if (view) return view;
+    if (offset >= this.source.size) return new Uint8Array(0);
+    const length = Math.min(Math.max(minLength, READ_AHEAD_LENGTH), this.source.size - offset);
+    this.buffer = await this.source.read(offset, length);
+    this.bufferOffset = offset;
+    return this.buffer;
+  }
+
+  /** Returns the Latin-1 text of the part of the range that lies inside the file. */
+  async readText(start: number, end: number): Promise<string> {
+    const offset = Math.max(0, start);
+    const bytes = await this.read(offset, end - offset);
+    return decodeLatin1(bytes.subarray(0, end - offset));
+  }
+
+  /** Returns the offset of the first `keyword` at or after `start`, or undefined. */
+  async findKeyword(
+    keyword: string,
+    start: number,
+    slicer: TimeSlicer,
+  ): Promise<number | undefined> {
+    const pattern = encodeLatin1(keyword);
+    for (let offset = start; ;) {
+      const bytes = await this.read(offset, pattern.length);
+      const lastIndex = bytes.length - pattern.length;
+      if (lastIndex < 0) return undefined;
+      // indexOf is native, so only the candidates cost interpreter time.
+      let index = bytes.indexOf(pattern[0]!);
+      while (index >= 0 && index <= lastIndex) {
+        let matchLength = 1;
+        while (
+          matchLength < pattern.length &&
+          bytes[index + matchLength] === pattern[matchLength]
+        ) {
+          matchLength++;
+        }
+        if (matchLength === pattern.length) return offset + index;
+        index = bytes.indexOf(pattern[0]!, index + 1);
+      }
+      offset += lastIndex + 1;
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
+  }
+}

@@ -1,0 +1,158 @@
+import { PDFDict, PDFName, PDFNull, PDFNumber, PDFRef, type PDFObject } from 'pdf-lib/cjs';
+
+import { readRange, type ByteSource } from '../../../utils/byteStreams';
+import type { TimeSlicer } from '../../../utils/TimeSlicer';
+import { InputStream, type ReadBytes } from '../InputStream';
+import { BufferedSource } from './BufferedSource';
+import { ObjectParser } from './ObjectParser';
+import type { ObjectId, RefTable } from './RefTable';
+
+interface IndirectObject extends ObjectId {
+  /** Undefined if the body is malformed. */
+  object: PDFObject | undefined;
+  /** The offset after the object's body, or after its stream data. */
+  end: number;
+}
+
+type ResolveLength = (ref: PDFRef) => Promise<PDFObject | undefined>;
+
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
+const SPACE = 0x20;
+const MIN_WINDOW_LENGTH = 2048;
+const WINDOW_GROWTH_FACTOR = 8;
+// Longer than any keyword with its surrounding whitespace.
+const LOOKAHEAD_LENGTH = 32;
+// Below this length, keeping a stream's bytes costs less than a second native read.
+const MAX_RETAINED_STREAM_LENGTH = 16 * 1024;
+
+function createRetainedReader(bytes: Uint8Array): ReadBytes {
+  return () => Promise.resolve(bytes);
+}
+
+function createRangeReader(source: ByteSource, offset: number, length: number): ReadBytes {
+  return (slicer) => readRange(source, offset, length, slicer);
+}
+
+/** Returns the offset of the stream data, given the offset after the `stream` keyword. */
+function skipEndOfLine(bytes: Uint8Array, start: number): number {
+  let offset = start;
+  while (bytes[offset] === SPACE) offset++;
+  if (bytes[offset] === CARRIAGE_RETURN) return offset + (bytes[offset + 1] === LINE_FEED ? 2 : 1);
+  return bytes[offset] === LINE_FEED ? offset + 1 : start;
+}
+
+/** Parses at given offsets of a file, reading only the bytes that it needs. */
+export class FileParser {
+  readonly file: BufferedSource;
+  readonly refs: RefTable;
+  readonly slicer: TimeSlicer;
+
+  constructor(source: ByteSource, refs: RefTable, slicer: TimeSlicer) {
+    this.file = new BufferedSource(source);
+    this.refs = refs;
+    this.slicer = slicer;
+  }
+
+  /**
+   * Runs `parse` on a window that starts at `offset`, and again on a longer one for as long as it
+   * reaches the window's end before `limit`.
+   */
+  async parseAt<Result>(
+    offset: number,
+    limit: number,
+    parse: (parser: ObjectParser, bytes: Uint8Array) => Result,
+  ): Promise<Result> {
+    const maxLength = Math.max(0, limit - offset);
+    let minLength = Math.min(MIN_WINDOW_LENGTH, maxLength);
+    for (;;) {
+      const view = this.file.peek(offset, minLength) ?? (await this.file.read(offset, minLength));
+      const bytes = view.subarray(0, maxLength);
+      const isComplete = bytes.length === maxLength || bytes.length < minLength;
+      const parser = new ObjectParser(bytes, this.refs);
+      const result = parse(parser, bytes);
+      if (isComplete || parser.getOffset() < bytes.length - LOOKAHEAD_LENGTH) return result;
+      minLength = Math.min(bytes.length * WINDOW_GROWTH_FACTOR, maxLength);
+      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
+    }
+  }
+
+  /** Resolves with undefined unless the `trailer` keyword and a dictionary are at `offset`. */
+  async readTrailer(offset: number, limit: number): Promise<PDFDict | undefined> {
+    const trailer = await this.parseAt(offset, limit, (parser) =>
+      parser.readKeyword('trailer') ? parser.readObject() : undefined,
+    );
+    return trailer instanceof PDFDict ? trailer : undefined;
+  }
+
+  /**
+   * Resolves with undefined if there is no object header at `offset`. Only stream data may extend
+   * past `limit`.
+   */
+  async readIndirectObject(
+    offset: number,
+    limit: number,
+    resolveLength?: ResolveLength,
+  ): Promise<IndirectObject | undefined> {
+    const parsed = await this.parseAt(offset, limit, (parser, bytes) => {
+      const objectNumber = parser.readUnsignedInteger();
+      const generation = parser.readUnsignedInteger();
+      if (objectNumber === undefined || generation === undefined || !parser.readKeyword('obj')) {
+        return undefined;
+      }
+      const object = parser.readKeyword('endobj') ? PDFNull : parser.readObject();
+      const hasStream = parser.readKeyword('stream');
+      const length = hasStream ? skipEndOfLine(bytes, parser.getOffset()) : parser.getOffset();
+      return { objectNumber, generation, object, end: offset + length, hasStream };
+    });
+    if (!parsed?.hasStream || !(parsed.object instanceof PDFDict)) return parsed;
+
+    const { objectNumber, generation, object: dict, end: start } = parsed;
+    let declaredLength = dict.get(PDFName.Length);
+    if (declaredLength instanceof PDFRef) declaredLength = await resolveLength?.(declaredLength);
+    const length =
+      (await this.verifyStreamLength(start, declaredLength)) ??
+      (await this.measureStreamLength(start));
+    if (length === undefined) {
+      return { objectNumber, generation, object: undefined, end: this.file.source.size };
+    }
+    const view = length <= MAX_RETAINED_STREAM_LENGTH ? this.file.peek(start, length) : undefined;
+    const readBytes = view
+      ? createRetainedReader(view.slice(0, length))
+      : createRangeReader(this.file.source, start, length);
+    return {
+      objectNumber,
+      generation,
+      object: new InputStream(dict, readBytes),
+      end: start + length,
+    };
+  }
+
+  /** Resolves with the declared length if `endstream` follows that many bytes. */
+  private async verifyStreamLength(
+    start: number,
+    declaredLength: PDFObject | undefined,
+  ): Promise<number | undefined> {
+    const length = declaredLength instanceof PDFNumber ? declaredLength.asNumber() : -1;
+    if (length < 0 || !Number.isInteger(length)) return undefined;
+    const end = start + length;
+    const view =
+      this.file.peek(end, LOOKAHEAD_LENGTH) ?? (await this.file.read(end, LOOKAHEAD_LENGTH));
+    return new ObjectParser(view, this.refs).readKeyword('endstream') ? length : undefined;
+  }
+
+  /** Searches for the matching `endstream`. An uncompressed attachment may contain streams too. */
+  private async measureStreamLength(start: number): Promise<number | undefined> {
+    let depth = 1;
+    let offset = await this.file.findKeyword('stream', start, this.slicer);
+    while (offset !== undefined) {
+      const textBefore = await this.file.readText(Math.max(start, offset - 8), offset);
+      const terminator = /(\r\n|\r|\n)?end$/.exec(textBefore)?.[0];
+      if (terminator && --depth === 0) return offset - terminator.length - start;
+      if (/>>\s*$/.test(textBefore)) depth++;
+      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
+      offset = await this.file.findKeyword('stream', offset + 1, this.slicer);
+    }
+    return undefined;
+  }
+}

@@ -1,0 +1,43 @@
+import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
+
+/** Identifies an indirect object within one file. */
+export interface ObjectId {
+  objectNumber: number;
+  generation: number;
+}
+
+const GENERATION_FACTOR = 2 ** 32;
+
+/**
+ * Gives each object of one file a new reference in `context`. Several files can therefore be
+ * parsed into one context, and merged without copying.
+ */
+export class RefTable {
+  readonly context: PDFContext;
+  private readonly refsByKey = new Map<number, PDFRef>();
+  private readonly keysByRef = new Map<PDFRef, number>();
+
+  constructor(context: PDFContext) {
+    this.context = context;
+  }
+
+  getRef(objectNumber: number, generation: number): PDFRef {
+    const key = generation === 0 ? objectNumber : generation * GENERATION_FACTOR + objectNumber;
+    let ref = this.refsByKey.get(key);
+    if (!ref) {
+      ref = this.context.nextRef();
+      this.refsByKey.set(key, ref);
+      this.keysByRef.set(ref, key);
+    }
+    return ref;
+  }
+
+  getObjectId(ref: PDFRef): ObjectId | undefined {
+    const key = this.keysByRef.get(ref);
+    if (key === undefined) return undefined;
+    return {
+      objectNumber: key % GENERATION_FACTOR,
+      generation: Math.floor(key / GENERATION_FACTOR),
+    };
+  }
+}

@@ -1,0 +1,27 @@
+import { PDFContext, type PDFArray, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
+
+export interface PdfPage {
+  ref: PDFRef;
+  /** Holds the attributes that the page inherited. Their values may be shared with other pages. */
+  dict: PDFDict;
+}
+
+export interface PdfDocument {
+  /** Several documents may share one context. A reference without an object in it means null. */
+  context: PDFContext;
+  catalogRef: PDFRef;
+  catalog: PDFDict;
+  info?: PDFDict;
+  fileId?: PDFArray;
+  /** The version in the file header, such as `1.7`. */
+  version: string;
+  usesObjectStreams: boolean;
+  pages: readonly PdfPage[];
+}
+
+/** Returns a document with no pages. `setPages` gives it its page tree. */
+export function createPdfDocument(context = PDFContext.create()): PdfDocument {
+  const catalog = context.obj({ Type: 'Catalog' });
+  const catalogRef = context.register(catalog);
+  return { context, catalogRef, catalog, version: '1.7', usesObjectStreams: false, pages: [] };
+}

@@ -1,0 +1,56 @@
+import { PDFName, type PDFContext } from 'pdf-lib/cjs';
+
+import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
+import { isMalformedPdfError, PdfError } from '../PdfError';
+import type { PdfInput } from '../toolContext';
+import { FileParser } from './parse/FileParser';
+import { ObjectLoader } from './parse/ObjectLoader';
+import { readXref } from './parse/readXref';
+import { rebuildXref } from './parse/rebuildXref';
+import { RefTable } from './parse/RefTable';
+
+/** A file whose objects can be loaded. */
+export interface PdfFile {
+  loader: ObjectLoader;
+  version: string;
+  isXrefRebuilt: boolean;
+}
+
+// Mail and web servers leave their own headers in front of a file.
+const MAX_HEADER_OFFSET = 16 * 1024;
+const DEFAULT_VERSION = '1.7';
+
+async function readHeader({ file }: FileParser): Promise<{ offset: number; version: string }> {
+  const match = /%PDF-([12]\.\d)?/.exec(await file.readText(0, MAX_HEADER_OFFSET));
+  if (!match) throw new PdfError('unreadable', { reason: 'no PDF header' });
+  return { offset: match.index, version: match[1] ?? DEFAULT_VERSION };
+}
+
+/**
+ * Calls `read` with the file's own cross-reference sections. If the file then proves malformed,
+ * calls it once more with sections rebuilt by a scan, as PDF readers do.
+ */
+export async function readPdfFile<Result>(
+  input: PdfInput,
+  context: PDFContext,
+  slicer: TimeSlicer,
+  read: (file: PdfFile) => Promise<Result>,
+): Promise<Result> {
+  async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
+    const parser = new FileParser(input.source, new RefTable(context), slicer);
+    const { offset, version } = await readHeader(parser);
+    const rebuiltXref = isXrefRebuilt ? await rebuildXref(parser, offset) : undefined;
+    const loader = new ObjectLoader(parser, rebuiltXref ?? (await readXref(parser, offset)));
+    if (loader.trailer.has(PDFName.of('Encrypt'))) throw new PdfError('unsupportedEncryption');
+    for (const entry of rebuiltXref?.objectStreams ?? []) await loader.indexObjectStream(entry);
+    return { loader, version, isXrefRebuilt };
+  }
+
+  throwIfCancelled(slicer.signal);
+  try {
+    return await read(await openFile(false));
+  } catch (error) {
+    if (!isMalformedPdfError(error)) throw error;
+    return read(await openFile(true));
+  }
+}

@@ -1,0 +1,33 @@
+import { PDFArray, PDFDict, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+
+/**
+ * Calls `visit` for every dictionary reachable from `roots`, those of streams included. Entries
+ * that `visit` deletes are not followed.
+ */
+export async function visitDicts(
+  context: PDFContext,
+  roots: readonly PDFObject[],
+  slicer: TimeSlicer,
+  visit: (dict: PDFDict) => void,
+): Promise<void> {
+  const visitedRefs = new Set<PDFRef>();
+  const stack = [...roots];
+  while (stack.length > 0) {
+    let object = stack.pop();
+    if (object instanceof PDFRef) {
+      if (visitedRefs.has(object)) continue;
+      visitedRefs.add(object);
+      object = context.lookup(object);
+      if (object instanceof PDFStream) object = object.dict;
+    }
+    if (object instanceof PDFDict) {
+      visit(object);
+      object.values().forEach((value) => stack.push(value));
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    } else if (object instanceof PDFArray) {
+      object.asArray().forEach((element) => stack.push(element));
+    }
+  }
+}

@@ -1,0 +1,158 @@
+import type { ByteSink } from '../../../utils/byteStreams';
+import { encodeLatin1 } from '../../../utils/latin1';
+import type { TimeSlicer } from '../../../utils/TimeSlicer';
+import { deflateBytes } from '../flate';
+import type { PdfDocument } from '../pdfDocument';
+import { BufferedSink } from './BufferedSink';
+
+/** The three fields of a cross-reference stream entry. */
+interface Location {
+  type: number;
+  /** The byte offset, or the number of the object stream. */
+  position: number;
+  /** The generation, or the index in the object stream. */
+  index: number;
+}
+
+interface PendingObjectStream {
+  objectNumber: number;
+  objectCount: number;
+  header: string;
+  body: string;
+}
+
+const LocationType = { Free: 0, Uncompressed: 1, Compressed: 2 };
+const FREE_LOCATION: Location = { type: LocationType.Free, position: 0, index: 255 };
+const MIN_OBJECT_STREAM_VERSION = '1.5';
+// An index must fit the one byte that the cross-reference stream gives it.
+const MAX_OBJECTS_PER_STREAM = 255;
+const MAX_OBJECT_STREAM_LENGTH = 128 * 1024;
+const XREF_ENTRY_LENGTH = 6;
+
+/** Writes the structure of a PDF file around objects that are already serialized. */
+export class FileWriter {
+  private readonly sink: BufferedSink;
+  private readonly slicer: TimeSlicer;
+  private readonly usesObjectStreams: boolean;
+  /** By object number. */
+  private readonly locations = [FREE_LOCATION];
+  private objectStream: PendingObjectStream | undefined;
+
+  constructor({ version, usesObjectStreams }: PdfDocument, sink: ByteSink, slicer: TimeSlicer) {
+    this.sink = new BufferedSink(sink, slicer);
+    this.slicer = slicer;
+    this.usesObjectStreams = usesObjectStreams;
+    const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;
+    this.sink.appendText(`%PDF-${isVersionTooLow ? MIN_OBJECT_STREAM_VERSION : version}\n`);
+    // A comment of bytes above 127 tells transfer programs that the file is binary.
+    this.sink.appendBytes(encodeLatin1('%\xe2\xe3\xcf\xd3\n'));
+  }
+
+  allocateObjectNumber(): number {
+    return this.locations.push(FREE_LOCATION) - 1;
+  }
+
+  /** After each `addObject` or `addStream`, the caller must `flush` if this is true. */
+  needsFlush(): boolean {
+    return this.isObjectStreamFull() || this.sink.isFull();
+  }
+
+  addObject(objectNumber: number, text: string): void {
+    if (!this.usesObjectStreams) {
+      this.beginObject(objectNumber);
+      this.sink.appendText(`${text}\nendobj\n`);
+      return;
+    }
+    this.objectStream ??= {
+      objectNumber: this.allocateObjectNumber(),
+      objectCount: 0,
+      header: '',
+      body: '',
+    };
+    const stream = this.objectStream;
+    this.locations[objectNumber] = {
+      type: LocationType.Compressed,
+      position: stream.objectNumber,
+      index: stream.objectCount++,
+    };
+    stream.header += `${objectNumber} ${stream.body.length} `;
+    stream.body += `${text}\n`;
+  }
+
+  /** `entries` are those of the stream's dictionary, without /Length. */
+  addStream(objectNumber: number, entries: string, bytes: Uint8Array): void {
+    this.beginObject(objectNumber);
+    this.sink.appendText(`<<${entries}/Length ${bytes.length}>>\nstream\n`);
+    this.sink.appendBytes(bytes);
+    this.sink.appendText('\nendstream\nendobj\n');
+  }
+
+  async flush(): Promise<void> {
+    if (this.isObjectStreamFull()) await this.closeObjectStream();
+    if (this.sink.isFull()) await this.sink.flush();
+  }
+
+  /** `trailerEntries` are those of the trailer, without /Size. */
+  async finish(trailerEntries: string): Promise<void> {
+    await this.closeObjectStream();
+    const xrefOffset = this.sink.offset;
+    if (this.usesObjectStreams) await this.addXrefStream(trailerEntries);
+    else await this.addXrefTable(trailerEntries);
+    this.sink.appendText(`startxref\n${xrefOffset}\n%%EOF\n`);
+    await this.sink.flush();
+  }
+
+  private markLocation(objectNumber: number): void {
+    const position = this.sink.offset;
+    this.locations[objectNumber] = { type: LocationType.Uncompressed, position, index: 0 };
+  }
+
+  private beginObject(objectNumber: number): void {
+    this.markLocation(objectNumber);
+    this.sink.appendText(`${objectNumber} 0 obj\n`);
+  }
+
+  private isObjectStreamFull(): boolean {
+    if (!this.objectStream) return false;
+    const { objectCount, body } = this.objectStream;
+    return objectCount >= MAX_OBJECTS_PER_STREAM || body.length >= MAX_OBJECT_STREAM_LENGTH;
+  }
+
+  private async closeObjectStream(): Promise<void> {
+    if (!this.objectStream) return;
+    const { objectNumber, objectCount, header, body } = this.objectStream;
+    this.objectStream = undefined;
+    const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
+    const bytes = await deflateBytes(encodeLatin1(header + body), this.slicer);
+    this.addStream(objectNumber, entries, bytes);
+  }
+
+  private async addXrefTable(trailerEntries: string): Promise<void> {
+    const { locations, sink, slicer } = this;
+    sink.appendText(`xref\n0 ${locations.length}\n0000000000 65535 f \n`);
+    for (const { position } of locations.slice(1)) {
+      sink.appendText(`${String(position).padStart(10, '0')} 00000 n \n`);
+      if (sink.isFull()) await sink.flush();
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
+    sink.appendText(`trailer\n<</Size ${locations.length}${trailerEntries}>>\n`);
+  }
+
+  private async addXrefStream(trailerEntries: string): Promise<void> {
+    const { locations, slicer } = this;
+    const objectNumber = this.allocateObjectNumber();
+    this.markLocation(objectNumber);
+    const bytes = new Uint8Array(locations.length * XREF_ENTRY_LENGTH);
+    const view = new DataView(bytes.buffer);
+    let offset = 0;
+    for (const { type, position, index } of locations) {
+      bytes[offset] = type;
+      view.setUint32(offset + 1, position);
+      bytes[offset + 5] = index;
+      offset += XREF_ENTRY_LENGTH;
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
+    const entries = `/Type/XRef/W[1 4 1]/Size ${locations.length}${trailerEntries}/Filter/FlateDecode`;
+    this.addStream(objectNumber, entries, await deflateBytes(bytes, slicer));
+  }
+}

@@ -1,0 +1,42 @@
+import type { Renderer } from '../../src/pdf/renderer';
+import type { PdfInput, ToolContext } from '../../src/pdf/toolContext';
+import { createMemorySink, createMemorySource } from '../../src/utils/byteStreams';
+import { TimeSlicer } from '../../src/utils/TimeSlicer';
+
+interface RunOptions {
+  /** Only the methods that the tool calls are needed. */
+  renderer?: Partial<Renderer>;
+  signal?: AbortSignal;
+}
+
+interface ToolResult {
+  outputs: Uint8Array[];
+  /** The first output. */
+  output: Uint8Array;
+  progress: number[];
+}
+
+export function createPdfInput(bytes: Uint8Array, overrides: Partial<PdfInput> = {}): PdfInput {
+  return { name: 'input.pdf', source: createMemorySource(bytes), ...overrides };
+}
+
+/** Runs a tool with its outputs in memory. */
+export async function runTool(
+  run: (context: ToolContext) => Promise<unknown>,
+  { renderer = {}, signal }: RunOptions = {},
+): Promise<ToolResult> {
+  const sinks: ReturnType<typeof createMemorySink>[] = [];
+  const progress: number[] = [];
+  await run({
+    slicer: new TimeSlicer(signal),
+    renderer: renderer as Renderer,
+    reportProgress: (fraction) => progress.push(fraction),
+    createOutput: async () => {
+      const sink = createMemorySink();
+      sinks.push(sink);
+      return sink;
+    },
+  });
+  const outputs = sinks.map((sink) => sink.getBytes());
+  return { outputs, output: outputs[0] ?? new Uint8Array(0), progress };
+}
