@@ -13,7 +13,7 @@ import {
 import type { OutputFile } from './records';
 import { fileRecordSchema, journalSchema, type FileRecord, type Journal } from './recordSchemas';
 import { RecordTable } from './RecordTable';
-import type { StagingDirectory } from './StagingDirectory';
+import type { StagingArea } from './StagingArea';
 import { FILE_KEY_PREFIX, JOURNAL_KEY_PREFIX } from './storageKeys';
 
 /** Returns `record` under the name that its file has on disk, or undefined if it has no file. */
@@ -91,7 +91,7 @@ export class FileRepository {
   async commitTransaction(
     transactionId: string,
     outputs: readonly WrittenOutput[],
-    staging: StagingDirectory,
+    staging: StagingArea,
   ): Promise<OutputFile[]> {
     const files = createOutputFiles(outputs, await this.listReservedNames());
     await this.journals.writeRow({ id: transactionId, files });

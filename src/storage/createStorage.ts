@@ -4,7 +4,7 @@ import { attemptCleanup } from './attemptCleanup';
 import { FileRepository } from './FileRepository';
 import { NoteRepository } from './NoteRepository';
 import type { OutputFile } from './records';
-import { StagingDirectory } from './StagingDirectory';
+import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
 import { StorageError } from './StorageError';
 import { FORMAT_VERSION_KEY } from './storageKeys';
@@ -40,7 +40,7 @@ export function createStorage({
 
   async function addFiles(produce: OutputProducer): Promise<OutputFile[]> {
     const transactionId = createId();
-    const staging = new StagingDirectory(fileSystem, createId);
+    const staging = new StagingArea(fileSystem, createId);
     try {
       await queue.enqueue(() => files.beginTransaction(transactionId));
       // Outside the queue: a job can run for minutes, and may itself read from storage.
@@ -48,7 +48,7 @@ export function createStorage({
       return await queue.enqueue(() => files.commitTransaction(transactionId, outputs, staging));
     } catch (error) {
       // Deleted before the rollback, which needs free space if the job has filled the disk.
-      await attemptCleanup(staging.delete());
+      await attemptCleanup(staging.deleteOutputs());
       await attemptCleanup(queue.enqueue(() => files.rollBackTransaction(transactionId)));
       throw error;
     }

@@ -1,6 +1,6 @@
 // The keys of stored format 1. See docs/stored-format.md before changing any.
 export const FORMAT_VERSION_KEY = 'formatVersion';
-export const SETTINGS_KEY = 'settings';
+export const SETTINGS_RECORD_KEY = 'settings';
 
 export const NOTE_KEY_PREFIX = 'note:';
 export const FOLDER_KEY_PREFIX = 'folder:';

@@ -1,10 +1,10 @@
 import type { KeyValueStore } from '../device/keyValueStore';
 import { DEFAULT_SETTINGS, type Settings } from './records';
 import { parseRecord, settingsSchema } from './recordSchemas';
-import { SETTINGS_KEY } from './storageKeys';
+import { SETTINGS_RECORD_KEY } from './storageKeys';
 
 export async function readSettings(store: KeyValueStore): Promise<Settings> {
-  const json = await store.getItem(SETTINGS_KEY);
+  const json = await store.getItem(SETTINGS_RECORD_KEY);
   if (json === null) return DEFAULT_SETTINGS;
   return parseRecord(settingsSchema, json) ?? DEFAULT_SETTINGS;
 }
@@ -14,6 +14,6 @@ export async function mergeSettings(
   changes: Partial<Settings>,
 ): Promise<Settings> {
   const settings = { ...(await readSettings(store)), ...changes };
-  await store.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  await store.setItem(SETTINGS_RECORD_KEY, JSON.stringify(settings));
   return settings;
 }

@@ -18,7 +18,7 @@ import {
   type OutputFile,
   type Settings,
 } from '../../src/storage/records';
-import { StagingDirectory } from '../../src/storage/StagingDirectory';
+import { StagingArea } from '../../src/storage/StagingArea';
 import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
 import { DeviceError } from '../../src/utils/DeviceError';
 import { createUniqueFileName } from '../../src/utils/fileNames';
@@ -94,7 +94,7 @@ export class MemoryStorage implements Storage {
   }
 
   async addFiles(produce: OutputProducer): Promise<OutputFile[]> {
-    const staging = new StagingDirectory(this.fileSystem, randomUUID);
+    const staging = new StagingArea(this.fileSystem, randomUUID);
     let files: OutputFile[] = [];
     try {
       files = createOutputFiles(await staging.writeOutputs(produce), this.listFileNames());
@@ -105,7 +105,7 @@ export class MemoryStorage implements Storage {
       return files;
     } catch (error) {
       for (const file of files) await this.deleteFile(file.id);
-      await staging.delete();
+      await staging.deleteOutputs();
       throw error;
     }
   }

@@ -4,29 +4,27 @@ import type { WrittenOutput } from './outputFiles';
 import type { OutputProducer } from './storage';
 
 /** Holds one job's outputs under the cache root until they are complete. */
-export class StagingDirectory {
+export class StagingArea {
   private readonly fileSystem: FileSystem;
   private readonly createId: () => string;
-  private readonly path: string;
+  private readonly outputs: WrittenOutput[] = [];
 
   constructor(fileSystem: FileSystem, createId: () => string) {
     this.fileSystem = fileSystem;
     this.createId = createId;
-    this.path = `staging/${createId()}`;
   }
 
   getOutputUri(outputId: string): string {
-    return this.fileSystem.resolveUri('cache', `${this.path}/${outputId}`);
+    return this.fileSystem.resolveUri('cache', `staging/${outputId}`);
   }
 
   /** Runs `produce`, and closes every file that it created whether or not it succeeds. */
   async writeOutputs(produce: OutputProducer): Promise<WrittenOutput[]> {
-    const outputs: WrittenOutput[] = [];
     const openWriters = new Set<FileWriter>();
     try {
       await produce(async (draft) => {
         const output = { id: this.createId(), draft, sizeBytes: 0 };
-        outputs.push(output);
+        this.outputs.push(output);
         const writer = await this.fileSystem.createWriter(this.getOutputUri(output.id));
         openWriters.add(writer);
         return {
@@ -40,13 +38,13 @@ export class StagingDirectory {
         openWriters.delete(writer);
         await writer.close();
       }
-      return outputs;
+      return this.outputs;
     } finally {
       for (const writer of openWriters) await attemptCleanup(writer.close());
     }
   }
 
-  delete(): Promise<void> {
-    return this.fileSystem.deleteEntry(this.fileSystem.resolveUri('cache', this.path));
+  async deleteOutputs(): Promise<void> {
+    for (const { id } of this.outputs) await this.fileSystem.deleteEntry(this.getOutputUri(id));
   }
 }

@@ -1,0 +1,75 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { LANGUAGE_CODES } from './src/storage/records';
+
+const APPLICATION_ID = 'app.deckle.mobile';
+const BRAND_COLOR = '#2563eb';
+
+// Declared by the template or a dependency, and never used. Only VIBRATE remains.
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const config: ExpoConfig = {
+  name: 'Deckle',
+  slug: 'deckle',
+  version,
+  platforms: ['android', 'ios'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+  },
+  plugins: [
+    './plugins/withAsyncStorageSize.ts',
+    './plugins/withDebugInternet.ts',
+    './plugins/withWebViewPrivacy.ts',
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Without the scene life cycle, a build made with Xcode 27 exits at launch.
+          enableSceneSupport: true,
+          // A precompiled expo-image-picker would not contain the fix in patches/.
+          usePrecompiledModules: false,
+        },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Deckle turns the photos that you choose into a PDF, on this device.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { BackHandler } from 'react-native';
+
+import type { Device } from '../device/device';
+import { PhoneEditorHost } from './PhoneEditorHost';
+import { phoneExternalApps } from './phoneExternalApps';
+import { phoneFileSystem } from './phoneFileSystem';
+import { phoneImageConverter } from './phoneImageConverter';
+import { PhonePdfView } from './PhonePdfView';
+import { phonePickers } from './phonePickers';
+import { phonePrinter } from './phonePrinter';
+import { PhoneRendererHost } from './PhoneRendererHost';
+
+function playHaptic(): void {
+  // A phone without a vibrator must not fail the action that the tap accompanies.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}
+
+function interceptBackAction(handler: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    handler();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export const phoneDevice: Device = {
+  fileSystem: phoneFileSystem,
+  pickers: phonePickers,
+  externalApps: phoneExternalApps,
+  printer: phonePrinter,
+  imageConverter: phoneImageConverter,
+  playHaptic,
+  createId: randomUUID,
+  getLocaleTags: () => getLocales().map((locale) => locale.languageTag),
+  interceptBackAction,
+  PdfView: PhonePdfView,
+  EditorHost: PhoneEditorHost,
+  RendererHost: PhoneRendererHost,
+};
