@@ -39,6 +39,12 @@ export interface List {
 export type Block = Paragraph | Divider | List;
 export type NoteTree = Block[];
 
+export interface NoteDocument {
+  /** One line, or empty. */
+  title: string;
+  tree: NoteTree;
+}
+
 /** One handler for each block type, so that the compiler keeps every serializer complete. */
 export type BlockHandlers<Result, Context> = {
   [Type in Block['type']]: (block: Extract<Block, { type: Type }>, context: Context) => Result;

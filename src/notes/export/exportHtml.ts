@@ -1,7 +1,7 @@
 import { escapeHtmlText } from '../html/escapeHtmlText';
 import { NOTE_BODY_CLASS, NOTE_STYLESHEET } from '../noteStylesheet';
+import type { NoteDocument } from '../noteTree';
 import { serializeDisplayHtml } from '../serializeNote';
-import type { NoteDocument } from './noteDocument';
 
 interface PageOptions {
   pageTitle: string;

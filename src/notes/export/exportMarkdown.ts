@@ -3,11 +3,11 @@ import {
   PLAIN_MARKS,
   type Block,
   type BlockHandlers,
+  type NoteDocument,
   type TextRun,
 } from '../noteTree';
 import { formatListItem } from './formatListItem';
 import { formatMarkdownLine, MARKDOWN_SEPARATOR } from './markdownInline';
-import type { NoteDocument } from './noteDocument';
 
 interface MarkdownBlock {
   kind: 'line' | 'heading' | 'divider' | 'bulletList' | 'orderedList';

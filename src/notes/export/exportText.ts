@@ -1,6 +1,11 @@
-import { dispatchBlock, getParagraphText, type Block, type BlockHandlers } from '../noteTree';
+import {
+  dispatchBlock,
+  getParagraphText,
+  type Block,
+  type BlockHandlers,
+  type NoteDocument,
+} from '../noteTree';
 import { formatListItem } from './formatListItem';
-import type { NoteDocument } from './noteDocument';
 
 const BLOCK_HANDLERS: BlockHandlers<string, null> = {
   paragraph: getParagraphText,

@@ -1,6 +1,12 @@
 import type { Handler } from 'htmlparser2';
 
-import { PLAIN_MARKS, type NoteTree, type TextRun } from '../noteTree';
+import {
+  getParagraphText,
+  listParagraphs,
+  PLAIN_MARKS,
+  type NoteDocument,
+  type TextRun,
+} from '../noteTree';
 import { NoteTreeBuilder } from '../NoteTreeBuilder';
 import {
   computeStyle,
@@ -10,6 +16,8 @@ import {
 } from './elementStyle';
 import { BLOCK_TAGS, HIDDEN_TAGS } from './htmlTags';
 import { getWordListLevel, WordListReader } from './WordListReader';
+
+export type HtmlOrigin = 'note' | 'foreign';
 
 type CloseAction = (isImplied: boolean) => void;
 
@@ -30,7 +38,10 @@ export class NoteHtmlHandler implements Partial<Handler> {
   private readonly builder = new NoteTreeBuilder();
   private readonly wordList = new WordListReader(this.builder);
   private readonly openElements: OpenElement[] = [];
+  private readonly origin: HtmlOrigin;
   private style: ElementStyle;
+  private title = '';
+  private isInTitle = false;
   private hiddenDepth = 0;
   /** The parser splits one text node at entities and chunk boundaries. */
   private bufferedText = '';
@@ -39,18 +50,22 @@ export class NoteHtmlHandler implements Partial<Handler> {
   /** The name of the innermost open element while it has no children. */
   private emptyElementName: string | null = null;
 
-  constructor(whitespace: 'preserve' | 'collapse') {
-    const preservesWhitespace = whitespace === 'preserve';
-    this.style = { marks: PLAIN_MARKS, alignment: null, preservesWhitespace };
+  constructor(origin: HtmlOrigin) {
+    this.origin = origin;
+    this.style = { marks: PLAIN_MARKS, alignment: null, preservesWhitespace: origin === 'note' };
   }
 
-  getTree(): NoteTree {
-    return this.builder.tree;
+  getDocument(): NoteDocument {
+    return {
+      title: this.title.replace(COLLAPSIBLE_WHITESPACE, ' ').trim(),
+      tree: this.builder.tree,
+    };
   }
 
   onopentag(name: string, attributes: Record<string, string>, isImplied: boolean): void {
     const element = { name, attributes, declarations: parseDeclarations(attributes.style) };
     if (this.hiddenDepth > 0 || isHidden(element)) {
+      this.isInTitle = name === 'title' && this.hiddenDepth === 0 && this.title === '';
       this.hiddenDepth += 1;
       return;
     }
@@ -80,6 +95,7 @@ export class NoteHtmlHandler implements Partial<Handler> {
 
   ontext(text: string): void {
     if (this.hiddenDepth === 0) this.bufferedText += text;
+    else if (this.isInTitle) this.title += text;
   }
 
   /** Word brackets a list marker with `<![if !supportLists]>` and `<![endif]>`. */
@@ -91,6 +107,11 @@ export class NoteHtmlHandler implements Partial<Handler> {
 
   onend(): void {
     this.flushText();
+    if (this.origin === 'note') return;
+    // Word and mail clients write a blank line as `<p>&nbsp;</p>`.
+    for (const paragraph of listParagraphs(this.builder.tree)) {
+      if (paragraph.runs.length === 1 && getParagraphText(paragraph) === ' ') paragraph.runs = [];
+    }
   }
 
   private openElement(element: HtmlElement): CloseAction | undefined {

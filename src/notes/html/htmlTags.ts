@@ -14,3 +14,13 @@ export const HIDDEN_TAGS = createTagSet(`
   audio canvas datalist iframe noembed noframes noscript object script style svg template title
   video xml
 `);
+
+const OTHER_TAGS = createTagSet(`
+  a abbr b bdi bdo big br button cite code col colgroup del dfn em embed font head html i img input
+  ins kbd label link mark meta picture q rp rt ruby s samp select small source span strike strong
+  sub sup tbody td tfoot th thead time tt u var wbr
+`);
+
+export function isHtmlTag(name: string): boolean {
+  return BLOCK_TAGS.has(name) || HIDDEN_TAGS.has(name) || OTHER_TAGS.has(name);
+}
