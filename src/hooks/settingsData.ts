@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { DEFAULT_SETTINGS, type Settings } from '../storage/records';
+import type { LaunchReport } from '../storage/storage';
+import { CACHE_KEYS } from './queryCache';
+import { useStorage } from './services';
+import { useShowError } from './toasts';
+
+/** Opens the storage and loads the settings, which the first frame needs. */
+export function useLaunch(): UseQueryResult<LaunchReport> {
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: CACHE_KEYS.launch,
+    queryFn: async () => {
+      const report = await storage.open();
+      queryClient.setQueryData(CACHE_KEYS.settings, await storage.getSettings());
+      return report;
+    },
+  });
+}
+
+/** Reads the cache that `useLaunch` fills, and returns the defaults until then. */
+export function useSettings(): Settings {
+  const storage = useStorage();
+  const { data } = useQuery({
+    queryKey: CACHE_KEYS.settings,
+    queryFn: () => storage.getSettings(),
+    enabled: false,
+  });
+  return data ?? DEFAULT_SETTINGS;
+}
+
+export function useUpdateSettings(): UseMutationResult<Settings, unknown, Partial<Settings>> {
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes) => storage.updateSettings(changes),
+    onSuccess: (settings) => queryClient.setQueryData(CACHE_KEYS.settings, settings),
+    onError: useShowError(),
+  });
+}
+
+export function useClearAllData(): UseMutationResult<void, unknown, void> {
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  const { notes, folders, files, images, settings } = CACHE_KEYS;
+  return useMutation({
+    mutationFn: () => storage.clearAllData(),
+    onSuccess: () => queryClient.setQueryData(settings, DEFAULT_SETTINGS),
+    onError: useShowError(),
+    onSettled: () =>
+      Promise.all(
+        [notes, folders, files, images].map((queryKey) => queryClient.resetQueries({ queryKey })),
+      ),
+  });
+}

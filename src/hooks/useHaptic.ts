@@ -1,0 +1,13 @@
+import { useCallback } from 'react';
+
+import { useDevice } from './services';
+import { useSettings } from './settingsData';
+
+/** Returns a function that plays a light tap if haptics are enabled. */
+export function useHaptic(): () => void {
+  const device = useDevice();
+  const { haptics } = useSettings();
+  return useCallback(() => {
+    if (haptics) device.playHaptic();
+  }, [device, haptics]);
+}

@@ -1,0 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useBackAction } from './useBackAction';
+
+export interface MultiSelection {
+  isActive: boolean;
+  /** In the order of selection. */
+  ids: ReadonlySet<string>;
+  /** Enters selection mode with exactly these ids. */
+  selectIds(ids: string[]): void;
+  toggleId(id: string): void;
+  endSelection(): void;
+}
+
+const NO_IDS: ReadonlySet<string> = new Set();
+
+/** Selection mode for a list. It ends on the back action and when the screen loses focus. */
+export function useMultiSelection(): MultiSelection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const selectIds = useCallback((newIds: string[]) => setIds(new Set(newIds)), []);
+  const endSelection = useCallback(() => setIds(null), []);
+  const toggleId = useCallback((id: string) => {
+    setIds((currentIds) => {
+      const nextIds = new Set(currentIds);
+      if (!nextIds.delete(id)) nextIds.add(id);
+      return nextIds;
+    });
+  }, []);
+
+  useBackAction(endSelection, ids !== null);
+  useFocusEffect(useCallback(() => endSelection, [endSelection]));
+
+  return { isActive: ids !== null, ids: ids ?? NO_IDS, selectIds, toggleId, endSelection };
+}
