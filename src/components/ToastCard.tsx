@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ToastRequest } from '../hooks/toasts';
+import { SHADOWS } from '../theme/palette';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface ToastCardProps {
+  toast: ToastRequest;
+  onDismiss(): void;
+}
+
+const TONE_ICONS = {
+  success: { icon: CircleCheck, color: 'success' },
+  info: { icon: Info, color: 'accent' },
+  warning: { icon: TriangleAlert, color: 'warning' },
+  error: { icon: CircleAlert, color: 'danger' },
+} as const;
+
+export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Card role="status" aria-label={t('common.notification')} style={styles.card}>
+      <View style={styles.summary}>
+        <Icon {...TONE_ICONS[toast.tone]} size={20} />
+        <AppText style={styles.message}>{toast.message}</AppText>
+      </View>
+      <View style={styles.actions}>
+        {toast.actions?.map((action) => (
+          <Button
+            key={action.label}
+            variant="text"
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        ))}
+        <IconButton
+          icon={X}
+          size={18}
+          color="secondaryText"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: 4,
+    boxShadow: SHADOWS.floating,
+  },
+  // The actions move to a second row when less than `flexBasis` is left for the message.
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    gap: 12,
+    padding: 8,
+  },
+  message: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+});
