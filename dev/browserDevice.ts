@@ -1,0 +1,53 @@
+import type { Device } from '../src/device/device';
+import { DeviceError } from '../src/utils/DeviceError';
+import { browserFileSystem, readBlob } from './browserFileSystem';
+import { browserImageConverter } from './browserImageConverter';
+import { browserPickers } from './browserPickers';
+import { browserPrinter } from './browserPrinter';
+import { IframeHost } from './IframeHost';
+import { BrowserPdfView } from './pdfView/BrowserPdfView';
+
+const backHandlers: (() => void)[] = [];
+
+// Escape stands in for Android's back button. Text inputs stop the event from bubbling.
+addEventListener('keydown', (event) => event.key === 'Escape' && backHandlers.at(-1)?.(), {
+  capture: true,
+});
+
+function interceptBackAction(handler: () => void): () => void {
+  backHandlers.push(handler);
+  return () => void backHandlers.splice(backHandlers.indexOf(handler), 1);
+}
+
+async function createObjectUrl(uri: string, type: string): Promise<string> {
+  return URL.createObjectURL(new Blob([await readBlob(uri)], { type }));
+}
+
+async function downloadFile(uri: string, mimeType: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = await createObjectUrl(uri, mimeType);
+  link.download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** A new tab stands in for another app, and like a phone's apps it cannot show every type. */
+async function openInNewTab(uri: string, mimeType: string): Promise<void> {
+  if (!mimeType.startsWith('text/')) throw new DeviceError('noAppForFile');
+  open(await createObjectUrl(uri, `${mimeType};charset=utf-8`));
+}
+
+export const browserDevice: Device = {
+  fileSystem: browserFileSystem,
+  pickers: browserPickers,
+  externalApps: { shareFile: downloadFile, openFile: openInNewTab },
+  printer: browserPrinter,
+  imageConverter: browserImageConverter,
+  playHaptic: () => void navigator.vibrate?.(10),
+  createId: () => crypto.randomUUID(),
+  getLocaleTags: () => [...navigator.languages],
+  interceptBackAction,
+  PdfView: BrowserPdfView,
+  EditorHost: IframeHost,
+  RendererHost: IframeHost,
+};

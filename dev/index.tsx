@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { App } from '../src/App';
+import { createStorage } from '../src/storage/createStorage';
+import { browserDevice } from './browserDevice';
+import { browserFileSystem } from './browserFileSystem';
+import { browserKeyValueStore } from './browserKeyValueStore';
+import { PhoneFrame } from './PhoneFrame';
+
+const storage = createStorage({
+  keyValueStore: browserKeyValueStore,
+  fileSystem: browserFileSystem,
+  createId: browserDevice.createId,
+});
+
+// Lets the browser tests and the console seed data and make a stand-in fail.
+Object.assign(globalThis, { deckle: { storage, device: browserDevice } });
+
+function DevApp(): ReactNode {
+  return (
+    <PhoneFrame>
+      <App storage={storage} device={browserDevice} />
+    </PhoneFrame>
+  );
+}
+
+registerRootComponent(DevApp);

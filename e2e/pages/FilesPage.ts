@@ -1,0 +1,3 @@
+import { AppPage } from './AppPage';
+
+export class FilesPage extends AppPage {}

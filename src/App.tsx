@@ -1,0 +1,70 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LaunchGate } from './components/LaunchGate';
+import { ModalHost } from './components/ModalHost';
+import { RecoveryBoundary } from './components/RecoveryBoundary';
+import { ToastHost } from './components/ToastHost';
+import type { Device } from './device/device';
+import { createQueryClient } from './hooks/queryCache';
+import { DeviceContext, StorageContext, useDevice } from './hooks/services';
+import { useSettings } from './hooks/settingsData';
+import { LocaleProvider } from './i18n/LocaleProvider';
+import { StackNavigator } from './navigation/StackNavigator';
+import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
+import type { Storage } from './storage/storage';
+import { PaletteProvider } from './theme/PaletteProvider';
+
+interface AppProps {
+  storage: Storage;
+  device: Device;
+}
+
+function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
+  const { theme, language } = useSettings();
+  const deviceTags = useDevice().getLocaleTags();
+  return (
+    <PaletteProvider theme={theme}>
+      <LocaleProvider language={language} deviceTags={deviceTags}>
+        {children}
+      </LocaleProvider>
+    </PaletteProvider>
+  );
+}
+
+function AppShell(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ToastHost>
+          <LaunchGate>
+            <RecoveryBoundary>
+              <ThemedNavigationContainer>
+                <ModalHost>
+                  <StackNavigator />
+                </ModalHost>
+              </ThemedNavigationContainer>
+            </RecoveryBoundary>
+          </LaunchGate>
+        </ToastHost>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ storage, device }: AppProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <StorageContext value={storage}>
+      <DeviceContext value={device}>
+        <QueryClientProvider client={queryClient}>
+          <PreferenceProviders>
+            <AppShell />
+          </PreferenceProviders>
+        </QueryClientProvider>
+      </DeviceContext>
+    </StorageContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { FoldersScreen } from '../screens/folders/FoldersScreen';
+import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
+import { ToolScreen } from '../screens/tool/ToolScreen';
+import { ViewerScreen } from '../screens/viewer/ViewerScreen';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Tool" component={ToolScreen} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} />
+      <Stack.Screen name="Folders" component={FoldersScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/Icon';
+import { FilesScreen } from '../screens/files/FilesScreen';
+import { NotesScreen } from '../screens/notes/NotesScreen';
+import { SettingsTabScreen } from '../screens/settings/SettingsTabScreen';
+import { ToolGridScreen } from '../screens/toolGrid/ToolGridScreen';
+import { usePalette } from '../theme/PaletteProvider';
+import type { TabRoutes } from './routes';
+
+const TAB_BAR_HEIGHT = 60;
+const TABS = [
+  { name: 'Notes', labelKey: 'app.tabs.notes', icon: NotebookPen, component: NotesScreen },
+  { name: 'Tools', labelKey: 'app.tabs.tools', icon: LayoutGrid, component: ToolGridScreen },
+  { name: 'Files', labelKey: 'app.tabs.files', icon: FolderOpen, component: FilesScreen },
+  { name: 'Settings', labelKey: 'app.tabs.settings', icon: Settings, component: SettingsTabScreen },
+] as const;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.secondaryText,
+        // Four labels cannot grow within a phone's width; the system tab bars do not grow either.
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      {TABS.map(({ name, labelKey, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(labelKey),
+            // The default on iOS appends "tab, 1 of 4" in English.
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} color={focused ? 'accent' : 'secondaryText'} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 3, borderTopWidth: 1, elevation: 0 },
+  label: { fontSize: 11, lineHeight: 16, letterSpacing: -0.1 },
+});

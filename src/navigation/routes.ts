@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ToolId } from '../storage/records';
+
+/** A local file that a screen reads but does not own. */
+export interface FileReference {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export type TabRoutes = {
+  Notes: undefined;
+  Tools: undefined;
+  Files: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** A `noteId` that is not stored yet starts a new note in `folderId`. */
+  Editor: { noteId: string; folderId?: string };
+  Tool: { toolId: ToolId; inputs?: FileReference[] };
+  /** With `isTemporary`, the viewer deletes the file when it closes. */
+  Viewer: { file: FileReference; isTemporary?: boolean };
+  Folders: undefined;
+  RecentlyDeleted: undefined;
+  About: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackRoutes {}
+  }
+}

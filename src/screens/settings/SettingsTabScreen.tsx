@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScreenLayout } from '../../components/ScreenLayout';
+
+export function SettingsTabScreen(): ReactNode {
+  return <ScreenLayout kind="tab">{null}</ScreenLayout>;
+}
