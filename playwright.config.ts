@@ -25,7 +25,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `tsx scripts/runExpoOffline.ts serve dev --port ${appPort}`,
+      command: `tsx scripts/runExpoOffline.ts serve dev/dist --port ${appPort}`,
       cwd: __dirname,
       port: appPort,
     },

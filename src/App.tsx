@@ -9,6 +9,7 @@ import { RecoveryBoundary } from './components/RecoveryBoundary';
 import { ToastHost } from './components/ToastHost';
 import type { Device } from './device/device';
 import { createQueryClient } from './hooks/queryCache';
+import { RendererProvider } from './hooks/RendererProvider';
 import { DeviceContext, StorageContext, useDevice } from './hooks/services';
 import { useSettings } from './hooks/settingsData';
 import { LocaleProvider } from './i18n/LocaleProvider';
@@ -61,7 +62,9 @@ export function App({ storage, device }: AppProps): ReactNode {
       <DeviceContext value={device}>
         <QueryClientProvider client={queryClient}>
           <PreferenceProviders>
-            <AppShell />
+            <RendererProvider Host={device.RendererHost}>
+              <AppShell />
+            </RendererProvider>
           </PreferenceProviders>
         </QueryClientProvider>
       </DeviceContext>
