@@ -55,6 +55,7 @@ export async function loadDocument(
     fileId: getArray(trailer, 'ID'),
     version,
     usesObjectStreams: loader.hasObjectStreams(),
+    isEncrypted: file.encryptionKey !== undefined,
     pages,
   };
 }

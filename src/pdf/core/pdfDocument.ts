@@ -16,6 +16,8 @@ export interface PdfDocument {
   /** The version in the file header, such as `1.7`. */
   version: string;
   usesObjectStreams: boolean;
+  /** Whether the input was. The document itself is always decrypted. */
+  isEncrypted: boolean;
   pages: readonly PdfPage[];
 }
 
@@ -23,5 +25,13 @@ export interface PdfDocument {
 export function createPdfDocument(context = PDFContext.create()): PdfDocument {
   const catalog = context.obj({ Type: 'Catalog' });
   const catalogRef = context.register(catalog);
-  return { context, catalogRef, catalog, version: '1.7', usesObjectStreams: false, pages: [] };
+  return {
+    context,
+    catalogRef,
+    catalog,
+    version: '1.7',
+    usesObjectStreams: false,
+    isEncrypted: false,
+    pages: [],
+  };
 }

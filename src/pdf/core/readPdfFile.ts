@@ -3,6 +3,9 @@ import { PDFName, type PDFContext } from 'pdf-lib/cjs';
 import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
 import { isMalformedPdfError, PdfError } from '../PdfError';
 import type { PdfInput } from '../toolContext';
+import { deriveKey } from './decrypt/deriveKey';
+import { ObjectDecryptor } from './decrypt/ObjectDecryptor';
+import { readEncryption } from './decrypt/readEncryption';
 import { FileParser } from './parse/FileParser';
 import { ObjectLoader } from './parse/ObjectLoader';
 import { readXref } from './parse/readXref';
@@ -14,6 +17,8 @@ export interface PdfFile {
   loader: ObjectLoader;
   version: string;
   isXrefRebuilt: boolean;
+  /** Undefined if the file is not encrypted. */
+  encryptionKey: Uint8Array | undefined;
 }
 
 // Mail and web servers leave their own headers in front of a file.
@@ -36,14 +41,31 @@ export async function readPdfFile<Result>(
   slicer: TimeSlicer,
   read: (file: PdfFile) => Promise<Result>,
 ): Promise<Result> {
+  let { encryptionKey } = input;
+
+  async function enableDecryption(loader: ObjectLoader): Promise<void> {
+    // The strings of these two are not encrypted.
+    await loader.loadObjectGraph(loader.trailer.get(PDFName.of('Encrypt')));
+    await loader.loadObjectGraph(loader.trailer.get(PDFName.of('ID')));
+    const encryption = readEncryption(loader.trailer);
+    encryptionKey ??= await deriveKey(encryption, input.password ?? '', slicer);
+    loader.decryptor = new ObjectDecryptor(encryption, encryptionKey);
+  }
+
   async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
     const parser = new FileParser(input.source, new RefTable(context), slicer);
     const { offset, version } = await readHeader(parser);
     const rebuiltXref = isXrefRebuilt ? await rebuildXref(parser, offset) : undefined;
     const loader = new ObjectLoader(parser, rebuiltXref ?? (await readXref(parser, offset)));
-    if (loader.trailer.has(PDFName.of('Encrypt'))) throw new PdfError('unsupportedEncryption');
+    const isEncrypted = loader.trailer.has(PDFName.of('Encrypt'));
+    if (isEncrypted) await enableDecryption(loader);
     for (const entry of rebuiltXref?.objectStreams ?? []) await loader.indexObjectStream(entry);
-    return { loader, version, isXrefRebuilt };
+    return {
+      loader,
+      version,
+      isXrefRebuilt,
+      encryptionKey: isEncrypted ? encryptionKey : undefined,
+    };
   }
 
   throwIfCancelled(slicer.signal);

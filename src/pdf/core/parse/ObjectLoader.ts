@@ -1,19 +1,27 @@
-import { PDFRef, PDFStream, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFRef,
+  PDFStream,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib/cjs';
 
 import { isMalformedPdfError, PdfError } from '../../PdfError';
 import { decodeStream } from '../decodeStream';
+import type { ObjectDecryptor } from '../decrypt/ObjectDecryptor';
 import { getNumber } from '../pdfObjects';
 import type { FileParser } from './FileParser';
 import { ObjectParser } from './ObjectParser';
 import type { UncompressedEntry, Xref, XrefEntry } from './readXref';
-import type { ObjectId } from './RefTable';
-
-export type DecryptObject = (object: PDFObject, id: ObjectId) => PDFObject;
 
 interface ObjectStream {
   parser: ObjectParser;
   offsetsByNumber: Map<number, number>;
 }
+
+const OBJECT_STREAM_KEYS = ['N', 'First', 'Filter', 'DecodeParms'].map((key) => PDFName.of(key));
 
 /** Parses a file's indirect objects into its context, on demand or all at once. */
 export class ObjectLoader {
@@ -21,7 +29,8 @@ export class ObjectLoader {
   readonly trailer: PDFDict;
   /** The objects that the file lists but that could not be parsed. */
   readonly malformedRefs = new Set<PDFRef>();
-  decryptObject: DecryptObject | undefined;
+  /** Applies to the objects that are loaded after it is set. */
+  decryptor: ObjectDecryptor | undefined;
   private readonly parser: FileParser;
   private readonly entries: Map<number, XrefEntry>;
   /** In file order, each with the offset of the next object. */
@@ -65,7 +74,19 @@ export class ObjectLoader {
 
   /** Resolves with `value` itself, or with the object that it refers to. */
   async loadObject(value: PDFObject | undefined): Promise<PDFObject | undefined> {
+    const { slicer } = this.parser;
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     return value instanceof PDFRef ? this.loadRef(value, true) : value;
+  }
+
+  /** Loads every object that is reachable from `root`. */
+  async loadObjectGraph(root: PDFObject | undefined): Promise<void> {
+    const values = new Set([root]);
+    for (const value of values) {
+      const object = await this.loadObject(value);
+      if (object instanceof PDFDict) object.values().forEach((child) => values.add(child));
+      if (object instanceof PDFArray) object.asArray().forEach((child) => values.add(child));
+    }
   }
 
   /** Loads in file order, so that the reads are sequential. */
@@ -128,10 +149,7 @@ export class ObjectLoader {
       throw new PdfError('unreadable', { reason });
     }
     const { object } = parsed;
-    this.storeObject(
-      ref,
-      object && this.decryptObject ? this.decryptObject(object, entry) : object,
-    );
+    this.storeObject(ref, object && (this.decryptor?.decryptObject(object, entry) ?? object));
   }
 
   /** The object stream was decrypted as a whole, so the strings in it are already plaintext. */
@@ -158,7 +176,7 @@ export class ObjectLoader {
       this.objectStreamCache.set(objectNumber, undefined);
       const stream = await this.loadRef(this.parser.refs.getRef(objectNumber, 0), true);
       if (stream instanceof PDFStream) {
-        for (const value of stream.dict.values()) await this.loadObject(value);
+        for (const key of OBJECT_STREAM_KEYS) await this.loadObjectGraph(stream.dict.get(key));
         this.objectStreamCache.set(objectNumber, await this.decodeObjectStream(stream));
       }
     }
