@@ -6,6 +6,8 @@ import { parseRecord } from './recordSchemas';
 // Bounds both the parsing between two frames and the key-by-key reads after a failed batch.
 const READ_BATCH_SIZE = 200;
 
+type Entry = readonly [key: string, value: string | null];
+
 interface TableContents<Row> {
   rows: Row[];
   unreadableCount: number;
@@ -32,9 +34,11 @@ export class RecordTable<Row extends { id: string }> {
     const keys = await this.listKeys();
     const rows: Row[] = [];
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      for (const json of await this.readValues(keys.slice(start, start + READ_BATCH_SIZE))) {
+      for (const [key, json] of await this.readEntries(
+        keys.slice(start, start + READ_BATCH_SIZE),
+      )) {
         const row = json === null ? undefined : parseRecord(this.schema, json);
-        if (row) rows.push(row);
+        if (row && key === this.keyPrefix + row.id) rows.push(row);
       }
     }
     return { rows, unreadableCount: keys.length - rows.length };
@@ -54,12 +58,17 @@ export class RecordTable<Row extends { id: string }> {
   }
 
   /** An unreadable value is null. */
-  private async readValues(keys: string[]): Promise<(string | null)[]> {
+  private async readEntries(keys: string[]): Promise<readonly Entry[]> {
     try {
-      return (await this.store.multiGet(keys)).map(([, value]) => value);
+      return await this.store.multiGet(keys);
     } catch {
       // One unreadable value fails its whole batch.
-      return Promise.all(keys.map((key) => this.store.getItem(key).catch(() => null)));
+      return Promise.all(
+        keys.map(async (key): Promise<Entry> => [
+          key,
+          await this.store.getItem(key).catch(() => null),
+        ]),
+      );
     }
   }
 }

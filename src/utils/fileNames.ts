@@ -9,6 +9,7 @@ const LINE_BREAKS_AND_TABS = /[\t-\r\u0085\u2028\u2029]+/g;
 // Bidirectional overrides disguise an extension, and a lone surrogate cannot be URI-encoded.
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 // A leading dot hides a file, and Windows cannot store a trailing one.
 const WITHOUT_OUTER_DOTS_AND_SPACES = /[^.\s](?:.*[^.\s])?/;
 // A flag, or a code point with its marks, modifiers and joined emoji. Hermes has no Intl.Segmenter.
@@ -48,7 +49,9 @@ export function sanitizeBaseName(typedName: string, extension: string): string {
     .replace(LINE_BREAKS_AND_TABS, ' ')
     .replace(FORBIDDEN_CHARACTERS, '')
     .normalize('NFC');
-  return trimDotsAndSpaces(name.replace(new RegExp(`\\.${extension}[.\\s]*$`, 'i'), ''));
+  const typedExtension = new RegExp(`(\\.${extension})+[.\\s]*$`, 'i');
+  const baseName = trimDotsAndSpaces(name.replace(typedExtension, ''));
+  return VISIBLE_CHARACTER.test(baseName) ? baseName : '';
 }
 
 /**

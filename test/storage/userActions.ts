@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+
+import { DEFAULT_SETTINGS, type Folder, type Note, type Settings } from '../../src/storage/records';
+import type { Storage } from '../../src/storage/storage';
+import { buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
+
+/** What storage has acknowledged. The maps are keyed by id. */
+export interface Model {
+  notes: Map<string, Note>;
+  folders: Map<string, Folder>;
+  files: Map<string, { name: string; content: string }>;
+  settings: Settings;
+}
+
+export interface UserAction {
+  description: string;
+  /** A bulk deletion may stop halfway. Every other action takes full effect or none. */
+  isBulkDeletion?: boolean;
+  /** Updates `model` only after `storage` has resolved. */
+  run(storage: Storage, model: Model): Promise<void>;
+}
+
+export function createEmptyModel(): Model {
+  return { notes: new Map(), folders: new Map(), files: new Map(), settings: DEFAULT_SETTINGS };
+}
+
+function selectFileId(model: Model, index: number): string | undefined {
+  return [...model.files.keys()][index % model.files.size];
+}
+
+// Few distinct values, so that actions often collide.
+const recordId = fc.constantFrom('a', 'b', 'c');
+const fileName = fc.constantFrom('Report', 'report', 'Report (2)', 'Scan');
+
+const saveNote = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserAction => ({
+  description: `save note ${id}`,
+  run: async (storage, model) => {
+    const note = buildNoteRecord({ id, title });
+    await storage.saveNote(note);
+    model.notes.set(id, note);
+  },
+}));
+
+const deleteNote = recordId.map((id): UserAction => ({
+  description: `delete note ${id}`,
+  run: async (storage, model) => {
+    await storage.deleteNote(id);
+    model.notes.delete(id);
+  },
+}));
+
+const saveFolder = fc.tuple(recordId, fc.uuid()).map(([id, suffix]): UserAction => ({
+  description: `save folder ${id}`,
+  run: async (storage, model) => {
+    const folder = buildFolderRecord({ id, name: id + suffix });
+    await storage.saveFolder(folder);
+    model.folders.set(id, folder);
+  },
+}));
+
+const deleteFolder = recordId.map((id): UserAction => ({
+  description: `delete folder ${id}`,
+  run: async (storage, model) => {
+    await storage.deleteFolder(id);
+    model.folders.delete(id);
+  },
+}));
+
+const updateSettings = fc.constantFrom('haptics', 'showCounts').map((key): UserAction => ({
+  description: `toggle ${key}`,
+  run: async (storage, model) => {
+    const changes = { [key]: !model.settings[key] };
+    await storage.updateSettings(changes);
+    model.settings = { ...model.settings, ...changes };
+  },
+}));
+
+const addFiles = fc
+  .array(fc.record({ name: fileName, content: fc.uuid() }), { minLength: 1, maxLength: 3 })
+  .map((outputs): UserAction => ({
+    description: `add files ${outputs.map(({ name }) => name).join(', ')}`,
+    run: async (storage, model) => {
+      const files = await storage.addFiles(async (createFile) => {
+        for (const { name, content } of outputs) {
+          const sink = await createFile({ name, kind: 'pdf', source: 'split' });
+          await sink.write(Buffer.from(content.slice(0, 8)));
+          await sink.write(Buffer.from(content.slice(8)));
+        }
+      });
+      files.forEach(({ id, name }, index) =>
+        model.files.set(id, { name, content: outputs[index]!.content }),
+      );
+    },
+  }));
+
+const renameFile = fc.tuple(fc.nat(9), fileName).map(([index, typedName]): UserAction => ({
+  description: `rename file ${index} to ${typedName}`,
+  run: async (storage, model) => {
+    const id = selectFileId(model, index);
+    if (!id) return;
+    const { name } = await storage.renameFile(id, typedName);
+    model.files.get(id)!.name = name;
+  },
+}));
+
+const deleteFile = fc.nat(9).map((index): UserAction => ({
+  description: `delete file ${index}`,
+  run: async (storage, model) => {
+    const id = selectFileId(model, index);
+    if (!id) return;
+    await storage.deleteFile(id);
+    model.files.delete(id);
+  },
+}));
+
+const clearFiles: UserAction = {
+  description: 'clear files',
+  isBulkDeletion: true,
+  run: async (storage, model) => {
+    await storage.clearFiles();
+    model.files.clear();
+  },
+};
+
+const clearAllData: UserAction = {
+  description: 'clear all data',
+  isBulkDeletion: true,
+  run: async (storage, model) => {
+    await storage.clearAllData();
+    Object.assign(model, createEmptyModel());
+  },
+};
+
+export const userActionArbitrary = fc.oneof(
+  { arbitrary: saveNote, weight: 4 },
+  { arbitrary: addFiles, weight: 4 },
+  { arbitrary: renameFile, weight: 4 },
+  { arbitrary: deleteFile, weight: 2 },
+  deleteNote,
+  saveFolder,
+  deleteFolder,
+  updateSettings,
+  fc.constantFrom(clearFiles, clearAllData),
+);
