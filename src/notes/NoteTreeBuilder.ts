@@ -43,6 +43,14 @@ export class NoteTreeBuilder {
     this.endLine();
   }
 
+  openLine(alignment: Alignment | null): Paragraph {
+    if (!this.paragraph) {
+      this.paragraph = { type: 'paragraph', alignment, runs: [] };
+      this.getContainer().push(this.paragraph);
+    }
+    return this.paragraph;
+  }
+
   endLine(): void {
     this.paragraph = null;
   }
@@ -99,14 +107,6 @@ export class NoteTreeBuilder {
     this.endLine();
     if (this.openLists.length < MAX_LIST_DEPTH) this.openLists.push(list);
     else this.flattenedListCount += 1;
-  }
-
-  private openLine(alignment: Alignment | null): Paragraph {
-    if (!this.paragraph) {
-      this.paragraph = { type: 'paragraph', alignment, runs: [] };
-      this.getContainer().push(this.paragraph);
-    }
-    return this.paragraph;
   }
 
   private getOpenItems(): Block[][] | undefined {

@@ -1,12 +1,6 @@
 import type { Handler } from 'htmlparser2';
 
-import {
-  getParagraphText,
-  listParagraphs,
-  PLAIN_MARKS,
-  type NoteDocument,
-  type TextRun,
-} from '../noteTree';
+import { PLAIN_MARKS, type NoteDocument, type TextRun } from '../noteTree';
 import { NoteTreeBuilder } from '../NoteTreeBuilder';
 import {
   computeStyle,
@@ -38,7 +32,6 @@ export class NoteHtmlHandler implements Partial<Handler> {
   private readonly builder = new NoteTreeBuilder();
   private readonly wordList = new WordListReader(this.builder);
   private readonly openElements: OpenElement[] = [];
-  private readonly origin: HtmlOrigin;
   private style: ElementStyle;
   private title = '';
   private isInTitle = false;
@@ -51,7 +44,6 @@ export class NoteHtmlHandler implements Partial<Handler> {
   private emptyElementName: string | null = null;
 
   constructor(origin: HtmlOrigin) {
-    this.origin = origin;
     this.style = { marks: PLAIN_MARKS, alignment: null, preservesWhitespace: origin === 'note' };
   }
 
@@ -107,11 +99,6 @@ export class NoteHtmlHandler implements Partial<Handler> {
 
   onend(): void {
     this.flushText();
-    if (this.origin === 'note') return;
-    // Word and mail clients write a blank line as `<p>&nbsp;</p>`.
-    for (const paragraph of listParagraphs(this.builder.tree)) {
-      if (paragraph.runs.length === 1 && getParagraphText(paragraph) === ' ') paragraph.runs = [];
-    }
   }
 
   private openElement(element: HtmlElement): CloseAction | undefined {
@@ -188,8 +175,11 @@ export class NoteHtmlHandler implements Partial<Handler> {
     if (text.startsWith(' ')) this.pendingGap ??= space;
     const content = text.replace(/^ | $/g, '');
     if (content === '') return;
-    this.addText(content);
-    if (text.endsWith(' ')) this.pendingGap = space;
+    // Word and mail clients write a blank line as `<p>&nbsp;</p>`.
+    const isPlaceholder = content === '\u00a0' && !this.builder.isLineOpen();
+    if (isPlaceholder) this.builder.openLine(this.style.alignment);
+    else this.addText(content);
+    if (isPlaceholder || text.endsWith(' ')) this.pendingGap = space;
   }
 
   private addText(text: string): void {
