@@ -2,6 +2,7 @@ import { CodedError } from '../utils/CodedError';
 
 type PdfErrorCode =
   | 'damagedPages'
+  | 'dynamicForm'
   | 'incorrectPassword'
   | 'nestingTooDeep'
   | 'notLocked'

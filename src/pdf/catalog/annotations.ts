@@ -1,0 +1,41 @@
+import { PDFDict, PDFStream, type PDFArray, type PDFObject } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import type { PdfPage } from '../core/pdfDocument';
+import { getArray, getDict } from '../core/pdfObjects';
+
+export interface Annotation {
+  /** The object as the page lists it: a reference, or `dict` itself. */
+  entry: PDFObject;
+  dict: PDFDict;
+}
+
+export async function listAnnotations(
+  pages: readonly PdfPage[],
+  slicer: TimeSlicer,
+): Promise<Annotation[]> {
+  const annotations: Annotation[] = [];
+  const visitedArrays = new Set<PDFArray>();
+  for (const page of pages) {
+    const array = getArray(page.dict, 'Annots');
+    if (!array || visitedArrays.has(array)) continue;
+    visitedArrays.add(array);
+    for (const entry of array.asArray()) {
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+      const dict = page.dict.context.lookup(entry);
+      if (dict instanceof PDFDict) annotations.push({ entry, dict });
+    }
+  }
+  return annotations;
+}
+
+function resolveValues(dict: PDFDict | undefined): (PDFObject | undefined)[] {
+  return dict?.values().map((value) => dict.context.lookup(value)) ?? [];
+}
+
+/** Lists the appearance streams of every state, and a button's icons. */
+export function listAppearanceStreams(annotation: PDFDict): PDFStream[] {
+  return [...resolveValues(getDict(annotation, 'AP')), ...resolveValues(getDict(annotation, 'MK'))]
+    .flatMap((value) => (value instanceof PDFDict ? resolveValues(value) : value))
+    .filter((value) => value instanceof PDFStream);
+}

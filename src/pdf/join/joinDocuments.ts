@@ -1,0 +1,108 @@
+import { PDFName, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { normalizeDestinations } from '../catalog/destinations';
+import { indexDocument, type DocumentIndex } from '../catalog/documentIndex';
+import { buildOutline } from '../catalog/outline';
+import { buildPageLabels } from '../catalog/pageLabels';
+import { copyXmpWithout } from '../catalog/xmpMetadata';
+import { setPages } from '../core/pageTree';
+import type { PdfDocument } from '../core/pdfDocument';
+import { getName } from '../core/pdfObjects';
+import { concatArrays } from './concatArrays';
+import { dropTags } from './dropTags';
+import { joinForms } from './joinForms';
+import { joinLayers } from './joinLayers';
+import { joinNames } from './joinNames';
+
+const OUTPUT_INTENTS = PDFName.of('OutputIntents');
+/** These set how a document opens, so the first input's apply. */
+const OPENING_KEYS = ['AA', 'Lang', 'OpenAction', 'PageLayout', 'PageMode', 'ViewerPreferences'];
+/** Content depends on these, so each is taken from the first input that has it. */
+const CONTENT_KEYS = ['Extensions', 'OutputIntents', 'URI'];
+/** The first input's claim to meet PDF/A, PDF/UA or PDF/X does not hold for the output. */
+const XMP_CONFORMANCE_PATTERN = /(?:pdfaid|pdfuaid|pdfxid):\w+/;
+
+function pickEntries(
+  catalogs: readonly PDFDict[],
+  keys: readonly string[],
+): Record<string, PDFObject | undefined> {
+  return Object.fromEntries(
+    keys.map((key) => [key, catalogs.map((catalog) => catalog.get(PDFName.of(key))).find(Boolean)]),
+  );
+}
+
+function getHighestVersion(documents: readonly PdfDocument[]): string {
+  return documents
+    .flatMap(({ version, catalog }) => [version, getName(catalog, 'Version') ?? ''])
+    .filter((version) => /^\d\.\d$/.test(version))
+    .reduce((highest, version) => (version > highest ? version : highest), '1.0');
+}
+
+/** The catalog holds one input's output intents. The pages of the others keep their own. */
+function moveOutputIntentsToPages(documents: readonly PdfDocument[]): void {
+  const documentsWithIntents = documents.filter(({ catalog }) => catalog.has(OUTPUT_INTENTS));
+  for (const { catalog, context, pages } of documentsWithIntents.slice(1)) {
+    const intentsRef = context.register(
+      context.obj(concatArrays([catalog], 'OutputIntents') ?? []),
+    );
+    for (const { dict } of pages)
+      if (!dict.has(OUTPUT_INTENTS)) dict.set(OUTPUT_INTENTS, intentsRef);
+  }
+}
+
+async function prepareInput(document: PdfDocument, slicer: TimeSlicer): Promise<DocumentIndex> {
+  const index = await indexDocument(document, slicer);
+  await normalizeDestinations(index, slicer);
+  await dropTags(document, slicer);
+  // A signature refers to its catalog, which would bring all of that catalog's entries along.
+  document.context.delete(document.catalogRef);
+  return index;
+}
+
+/**
+ * Joins documents that share one context under a new catalog, with the first one's metadata. Their
+ * objects are modified in place and not copied.
+ */
+export async function joinDocuments(
+  documents: readonly PdfDocument[],
+  slicer: TimeSlicer,
+): Promise<PdfDocument> {
+  const [first] = documents;
+  if (!first) throw new Error('documents must not be empty');
+  const { context } = first;
+  const catalogs = documents.map(({ catalog }) => catalog);
+  const inputs: DocumentIndex[] = [];
+  for (const document of documents) inputs.push(await prepareInput(document, slicer));
+  moveOutputIntentsToPages(documents);
+
+  const form = await joinForms(inputs, context, slicer);
+  const outlineItems = inputs.flatMap(({ outline }) => outline);
+  const pageLabels = inputs.flatMap((input) => input.pageLabels);
+  const editedMetadata = await copyXmpWithout(first.catalog, XMP_CONFORMANCE_PATTERN, slicer);
+  const catalog = context.obj({
+    Type: 'Catalog',
+    ...pickEntries([first.catalog], OPENING_KEYS),
+    ...pickEntries(catalogs, CONTENT_KEYS),
+    ...(await joinNames(inputs, context, slicer)),
+    AcroForm: form,
+    AF: concatArrays(catalogs, 'AF'),
+    Metadata: editedMetadata ?? first.catalog.get(PDFName.of('Metadata')),
+    OCProperties: joinLayers(catalogs, context),
+    Outlines: await buildOutline(outlineItems, context, slicer),
+    PageLabels: await buildPageLabels(pageLabels, context, slicer),
+    Threads: concatArrays(catalogs, 'Threads'),
+  });
+  const output: PdfDocument = {
+    ...first,
+    catalog,
+    catalogRef: context.register(catalog),
+    version: getHighestVersion(documents),
+    usesObjectStreams: documents.some(({ usesObjectStreams }) => usesObjectStreams),
+  };
+  setPages(
+    output,
+    documents.flatMap(({ pages }) => pages),
+  );
+  return output;
+}

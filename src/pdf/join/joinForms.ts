@@ -1,0 +1,67 @@
+import { PDFBool, PDFName, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import type { DocumentIndex } from '../catalog/documentIndex';
+import { getNumber } from '../core/pdfObjects';
+import { concatArrays } from './concatArrays';
+import {
+  deleteStaleAppearances,
+  getForm,
+  joinDefaultResources,
+  pushDownDefaults,
+} from './formDefaults';
+import { isolateScripts } from './isolateScripts';
+import { NameRegistry, type NameScope } from './NameRegistry';
+import { renameFields } from './renameFields';
+
+function needsAppearances(input: DocumentIndex): boolean {
+  return getForm(input)?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
+}
+
+/** Fields of one name share one value, so the names of different inputs must differ. */
+async function separateFields(inputs: readonly DocumentIndex[], slicer: TimeSlicer): Promise<void> {
+  const registry = new NameRegistry();
+  const scopeByInput = new Map<DocumentIndex, NameScope>(
+    inputs.map((input) => [input, registry.createScope()]),
+  );
+  for (const [input, scope] of scopeByInput) await renameFields(input, scope, slicer);
+  const hasRenamedField = [...scopeByInput.values()].some((scope) => scope.changedNames.size > 0);
+  if (hasRenamedField) await isolateScripts(scopeByInput, slicer);
+}
+
+/**
+ * Returns the output's AcroForm, or undefined if no input has one. It has no XFA, which describes
+ * only the pages of its own input.
+ */
+export async function joinForms(
+  inputs: readonly DocumentIndex[],
+  context: PDFContext,
+  slicer: TimeSlicer,
+): Promise<PDFRef | undefined> {
+  await separateFields(inputs, slicer);
+  const forms = inputs.flatMap((input) => getForm(input) ?? []);
+  if (forms.length === 0) return undefined;
+
+  // With the flag set, viewers would also redraw the fields of an input that did not set it.
+  const isFlagShared = inputs.every(
+    (input) => needsAppearances(input) || input.fields.length === 0,
+  );
+  for (const input of inputs) {
+    await pushDownDefaults(input, slicer);
+    if (!isFlagShared && needsAppearances(input)) await deleteStaleAppearances(input, slicer);
+  }
+  const signatureFlags = forms.reduce(
+    (flags, form) => flags | (getNumber(form, 'SigFlags') ?? 0),
+    0,
+  );
+  return context.register(
+    context.obj({
+      Fields: concatArrays(forms, 'Fields') ?? [],
+      CO: concatArrays(forms, 'CO'),
+      DA: forms[0]?.get(PDFName.of('DA')),
+      DR: await joinDefaultResources(inputs, context, slicer),
+      NeedAppearances: isFlagShared && inputs.some(needsAppearances),
+      SigFlags: signatureFlags,
+    }),
+  );
+}

@@ -1,0 +1,99 @@
+import { PDFDict, PDFName } from 'pdf-lib/cjs';
+
+import { getDestinationName } from '../catalog/destinations';
+import type { DictEntry } from '../catalog/documentIndex';
+import type { TreeNode } from '../catalog/flattenTree';
+import { getName, getNumber, getOneOrMany } from '../core/pdfObjects';
+import type { PageSelection } from './pageSelection';
+import { isRemovedDestination } from './pruneNames';
+
+const ACTION = PDFName.of('A');
+const DESTINATION = PDFName.of('Dest');
+/** In a form action, this flag makes Fields a list of exclusions. */
+const EXCLUDE_FLAG = 1;
+
+/** For each type of action, the entry that lists the objects it acts on. */
+const OPERAND_KEY_BY_ACTION_TYPE = new Map<string | undefined, string>([
+  ['GoTo3DView', 'TA'],
+  ['Hide', 'T'],
+  ['Movie', 'Annotation'],
+  ['Rendition', 'AN'],
+  ['ResetForm', 'Fields'],
+  ['RichMediaExecute', 'TA'],
+  ['SubmitForm', 'Fields'],
+  ['Thread', 'D'],
+]);
+
+/** Whether a link or a bookmark does anything. */
+export function hasTarget(dict: PDFDict): boolean {
+  return dict.has(ACTION) || dict.has(DESTINATION);
+}
+
+/** Removes the omitted operands of `action`. Returns true if that leaves nothing to act on. */
+function pruneOperands({ editor }: PageSelection, action: PDFDict): boolean {
+  const key = OPERAND_KEY_BY_ACTION_TYPE.get(getName(action, 'S'));
+  if (!key) return false;
+  const operands = getOneOrMany(action, key);
+  editor.removeOmittedElements(action, key);
+  const isExclusion = ((getNumber(action, 'Flags') ?? 0) & EXCLUDE_FLAG) !== 0;
+  return !isExclusion && operands.length > 0 && operands.every((entry) => editor.isOmitted(entry));
+}
+
+/** The first successor overwrites the action, so the rest of the sequence still runs. */
+function removeAction({ context, editor }: PageSelection, { entry, dict }: TreeNode): void {
+  const [firstSuccessor, ...otherSuccessors] = getOneOrMany(dict, 'Next');
+  const successor = context.lookup(firstSuccessor);
+  if (!(successor instanceof PDFDict) || successor === dict) {
+    editor.omitObject(entry);
+    return;
+  }
+  editor.deleteEntries(dict, ...dict.keys());
+  for (const [key, value] of successor.entries()) editor.setEntry(dict, key, value);
+  if (otherSuccessors.length > 0) {
+    editor.setEntry(dict, 'Next', context.obj([...getOneOrMany(dict, 'Next'), ...otherSuccessors]));
+  }
+}
+
+/**
+ * Removes the destinations and actions that lead to removed pages or to omitted objects. Returns
+ * the dictionaries that lost one.
+ */
+export async function pruneActions(
+  selection: PageSelection,
+  removedDestinationNames: ReadonlySet<string>,
+): Promise<Set<PDFDict>> {
+  const { editor, index, slicer } = selection;
+  const prunedOwners = new Set<PDFDict>();
+
+  function deleteTarget({ owner, key }: DictEntry): void {
+    editor.deleteEntries(owner, key);
+    prunedOwners.add(owner);
+    // A link stays, as its border is part of the page, but its description is about the target.
+    if (getName(owner, 'Subtype') === 'Link' && !hasTarget(owner)) {
+      editor.deleteEntries(owner, 'Contents');
+    }
+  }
+
+  for (const entry of index.destinationEntries) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    const destination = entry.owner.lookup(entry.key);
+    const name = getDestinationName(destination);
+    const isRemoved =
+      name === undefined
+        ? isRemovedDestination(selection, destination)
+        : removedDestinationNames.has(name);
+    if (isRemoved) deleteTarget(entry);
+  }
+  // In reverse order, the successors of an action are pruned before the action is.
+  for (const action of index.actions.toReversed()) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    editor.removeOmittedElements(action.dict, 'Next');
+    const hasNoEffect = prunedOwners.has(action.dict) || pruneOperands(selection, action.dict);
+    if (hasNoEffect) removeAction(selection, action);
+  }
+  for (const entry of index.actionEntries) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    if (editor.isOmitted(entry.owner.get(entry.key))) deleteTarget(entry);
+  }
+  return prunedOwners;
+}

@@ -1,0 +1,70 @@
+import { PDFDict, PDFName } from 'pdf-lib/cjs';
+
+import { collectWidgetFields, isWidget } from '../catalog/formFields';
+import { getArray, getDict, getElements, getName, getOneOrMany } from '../core/pdfObjects';
+import { combineCoverage, getPageCoverage, type PageSelection } from './pageSelection';
+import { pruneTree } from './pruneTree';
+
+const VALUE = PDFName.of('V');
+const WIDGET_PAGE = PDFName.of('P');
+
+function listStateNames(widget: PDFDict): PDFName[] {
+  return getDict(getDict(widget, 'AP'), 'N')?.keys() ?? [];
+}
+
+/** Removes the export values of a button group's removed widgets, and a value that selects one. */
+function pruneButtonGroup({ context, editor }: PageSelection, field: PDFDict): void {
+  const kids = getOneOrMany(field, 'Kids');
+  const keptStates = kids
+    .filter((kid) => !editor.isOmitted(kid))
+    .map((kid) => context.lookup(kid))
+    .flatMap((kid) => (kid instanceof PDFDict ? listStateNames(kid) : []));
+  if (keptStates.length === 0) return;
+
+  for (const key of ['V', 'DV']) {
+    const state = getName(field, key);
+    if (state && !keptStates.includes(PDFName.of(state)))
+      editor.setEntry(field, key, PDFName.of('Off'));
+  }
+  const exportValues = getElements(getArray(field, 'Opt'));
+  if (exportValues.length > 0) {
+    const keptValues = exportValues.filter((_value, index) => !editor.isOmitted(kids[index]));
+    editor.setEntry(field, 'Opt', context.obj(keptValues));
+  }
+}
+
+/** The catalog also reaches a signature, through Perms, and its certificates, through DSS. */
+function omitSignature({ catalog, editor }: PageSelection, field: PDFDict): void {
+  const value = field.get(VALUE);
+  if (!value || !getArray(getDict(field, 'V'), 'ByteRange')) return;
+  editor.omitObject(value);
+  editor.deleteEntries(catalog, 'DSS');
+}
+
+/** Omits the fields that have no widget on a kept page. Fields that never had a widget stay. */
+export async function pruneForm(selection: PageSelection): Promise<void> {
+  const { catalog, editor, index, slicer } = selection;
+  const keptFields = await collectWidgetFields(selection.keptAnnotations, slicer);
+  const removedFields = await collectWidgetFields(selection.removedAnnotations, slicer);
+
+  const mixedFields = await pruneTree(selection, index.fields, ({ entry, dict }, kidsCoverage) => {
+    if (keptFields.has(entry)) return combineCoverage('kept', kidsCoverage);
+    if (removedFields.has(entry)) return combineCoverage('removed', kidsCoverage);
+    if (!isWidget(dict)) return kidsCoverage;
+    // No page lists this widget. Some editors leave such copies, with the values of the originals.
+    return getPageCoverage(selection, dict.get(WIDGET_PAGE)) === 'kept' ? 'kept' : 'removed';
+  });
+
+  for (const { dict } of mixedFields) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    pruneButtonGroup(selection, dict);
+    editor.removeOmittedElements(dict, 'Kids');
+  }
+  for (const { entry, dict } of index.fields) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    if (editor.isOmitted(entry)) omitSignature(selection, dict);
+  }
+  const form = getDict(catalog, 'AcroForm');
+  editor.removeOmittedElements(form, 'Fields');
+  editor.removeOmittedElements(form, 'CO');
+}

@@ -1,0 +1,102 @@
+import { PDFName, type PDFObject } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { listAppearanceStreams, type Annotation } from '../catalog/annotations';
+import type { PdfPage } from '../core/pdfDocument';
+import { getDict, getStringBytes } from '../core/pdfObjects';
+import type { PageSelection } from './pageSelection';
+import {
+  getPageContent,
+  getResource,
+  getResourceContent,
+  getResourceLists,
+  hasOwnContent,
+  type Content,
+} from './resources';
+import { ResourceTracker } from './ResourceTracker';
+
+const DEFAULT_APPEARANCE = PDFName.of('DA');
+
+async function listContents(
+  { catalog, slicer }: PageSelection,
+  pages: readonly PdfPage[],
+  annotations: readonly Annotation[],
+): Promise<Content[]> {
+  const defaultResources = getDict(getDict(catalog, 'AcroForm'), 'DR');
+  const contents: Content[] = [];
+  for (const page of pages) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    contents.push(getPageContent(page.dict));
+  }
+  for (const annotation of annotations) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    for (const stream of listAppearanceStreams(annotation.dict)) {
+      const resources = getDict(stream.dict, 'Resources') ?? defaultResources;
+      contents.push({ streams: [stream], resources });
+    }
+  }
+  return contents;
+}
+
+/** The default appearance strings are content that uses the form's default resources. */
+async function getFormContent(selection: PageSelection): Promise<Content> {
+  const { catalog, context, editor, index, slicer } = selection;
+  const form = getDict(catalog, 'AcroForm');
+  const content: Content = { streams: [], resources: getDict(form, 'DR') };
+  if (!form) return content;
+  const owners = [{ entry: form, dict: form }, ...index.fields, ...selection.keptAnnotations];
+  for (const { entry, dict } of owners) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    const bytes = !editor.isOmitted(entry) && getStringBytes(dict.lookup(DEFAULT_APPEARANCE));
+    if (bytes) content.streams.push(context.stream(bytes));
+  }
+  return content;
+}
+
+/** Collects the resources with content of their own that `roots` list, directly or not. */
+async function collectListedResources(
+  roots: readonly Content[],
+  slicer: TimeSlicer,
+): Promise<Set<PDFObject>> {
+  const resources = new Set<PDFObject>();
+  const visited = new Set<PDFObject>();
+  const stack = [...roots];
+  for (let content = stack.pop(); content; content = stack.pop()) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    for (const list of getResourceLists(content)) {
+      if (visited.has(list)) continue;
+      visited.add(list);
+      for (const name of list.keys()) {
+        const resource = getResource(list, name);
+        if (!resource || visited.has(resource)) continue;
+        visited.add(resource);
+        if (hasOwnContent(resource)) resources.add(resource);
+        const nestedContent = getResourceContent(resource);
+        if (nestedContent) stack.push(nestedContent);
+      }
+    }
+  }
+  return resources;
+}
+
+/**
+ * Many producers give every page a list of all the document's images and fonts. Removes from the
+ * remaining lists each resource that a removed page lists and that nothing on a kept page uses.
+ */
+export async function pruneResources(selection: PageSelection): Promise<void> {
+  const { context, editor, slicer } = selection;
+  const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
+  const removedContents = await listContents(selection, removedPages, removedAnnotations);
+  const candidates = await collectListedResources(removedContents, slicer);
+  if (candidates.size === 0) return;
+
+  const keptContents = await listContents(selection, keptPages, keptAnnotations);
+  keptContents.push(await getFormContent(selection));
+  const tracker = new ResourceTracker(candidates, context, slicer);
+  for (const list of await tracker.visitContents(keptContents)) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    for (const name of list.keys()) {
+      if (tracker.isUnusedCandidate(getResource(list, name))) editor.deleteEntries(list, name);
+    }
+  }
+}

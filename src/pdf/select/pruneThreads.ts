@@ -1,0 +1,50 @@
+import { PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
+
+import { getArray, getElements } from '../core/pdfObjects';
+import { getPageCoverage, type PageSelection } from './pageSelection';
+
+const FIRST_BEAD = PDFName.of('F');
+const NEXT_BEAD = PDFName.of('N');
+const PREVIOUS_BEAD = PDFName.of('V');
+const BEAD_PAGE = PDFName.of('P');
+const BEAD_THREAD = PDFName.of('T');
+
+async function pruneThread(
+  selection: PageSelection,
+  threadRef: PDFObject,
+  visited: Set<PDFDict>,
+): Promise<void> {
+  const { context, editor, slicer } = selection;
+  const thread = context.lookup(threadRef);
+  if (!(thread instanceof PDFDict)) return;
+
+  const keptBeads: { ref: PDFObject; dict: PDFDict }[] = [];
+  let ref = thread.get(FIRST_BEAD);
+  while (ref) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    const dict = context.lookup(ref);
+    if (!(dict instanceof PDFDict) || visited.has(dict)) break;
+    visited.add(dict);
+    if (getPageCoverage(selection, dict.get(BEAD_PAGE)) === 'kept') keptBeads.push({ ref, dict });
+    else editor.omitObject(ref);
+    ref = dict.get(NEXT_BEAD);
+  }
+
+  if (keptBeads.length === 0) editor.omitObject(threadRef);
+  editor.setEntry(thread, FIRST_BEAD, keptBeads[0]?.ref);
+  for (const [index, { dict }] of keptBeads.entries()) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    editor.setEntry(dict, BEAD_THREAD, threadRef);
+    editor.setEntry(dict, PREVIOUS_BEAD, keptBeads.at(index - 1)?.ref);
+    editor.setEntry(dict, NEXT_BEAD, keptBeads[(index + 1) % keptBeads.length]?.ref);
+  }
+}
+
+/** Unlinks the beads on removed pages from the circular list of each article thread. */
+export async function pruneThreads(selection: PageSelection): Promise<void> {
+  const visitedBeads = new Set<PDFDict>();
+  for (const threadRef of new Set(getElements(getArray(selection.catalog, 'Threads')))) {
+    await pruneThread(selection, threadRef, visitedBeads);
+  }
+  selection.editor.removeOmittedElements(selection.catalog, 'Threads');
+}

@@ -1,0 +1,58 @@
+import { normalizeDestinations } from '../catalog/destinations';
+import { indexDocument } from '../catalog/documentIndex';
+import { buildPageLabels } from '../catalog/pageLabels';
+import { openPdf } from '../core/openPdf';
+import { setPages } from '../core/pageTree';
+import type { PdfDocument } from '../core/pdfDocument';
+import { getDict } from '../core/pdfObjects';
+import { writePdf } from '../core/writePdf';
+import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
+import { createPageSelection, type PageSelection } from './pageSelection';
+import { pruneRemovedPages } from './pruneRemovedPages';
+
+const OPEN_END_PROGRESS = 0.5;
+
+/** Updates the entries that identify pages by their position. */
+async function updatePagePositions(
+  { catalog, context, editor, index, slicer }: PageSelection,
+  pageIndexes: readonly number[],
+): Promise<void> {
+  const labels = pageIndexes.map((pageIndex) => index.pageLabels[pageIndex]);
+  editor.setEntry(catalog, 'PageLabels', await buildPageLabels(labels, context, slicer));
+  editor.deleteEntries(getDict(catalog, 'ViewerPreferences'), 'PrintPageRange');
+  // XFA repeats the original pages and all field values. Viewers use the AcroForm fields without it.
+  editor.deleteEntries(getDict(catalog, 'AcroForm'), 'XFA');
+  editor.deleteEntries(catalog, 'NeedsRendering');
+}
+
+/**
+ * Opens `input` and writes one output for each list that `listOutputPages` returns. A list holds
+ * distinct zero-based page indexes in output order.
+ */
+export async function selectPages(
+  input: PdfInput,
+  context: OutputContext,
+  listOutputPages: (document: PdfDocument) => (readonly number[])[],
+): Promise<void> {
+  const { slicer } = context;
+  const document = await openPdf(input, scaleProgress(context, 0, OPEN_END_PROGRESS));
+  const outputs = listOutputPages(document);
+  const index = await indexDocument(document, slicer);
+  await normalizeDestinations(index, slicer);
+
+  const writeContext = scaleProgress(context, OPEN_END_PROGRESS, 1);
+  let selection: PageSelection | undefined;
+  for (const [outputIndex, pageIndexes] of outputs.entries()) {
+    await selection?.editor.undoEdits(slicer);
+    selection = await createPageSelection(index, pageIndexes, slicer);
+    if (selection.removedPages.length > 0) await pruneRemovedPages(selection);
+    await updatePagePositions(selection, pageIndexes);
+    const output = { ...document };
+    setPages(output, selection.keptPages);
+    await writePdf(
+      output,
+      scaleProgress(writeContext, outputIndex / outputs.length, (outputIndex + 1) / outputs.length),
+      { replacements: selection.editor.replacements },
+    );
+  }
+}
