@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../hooks/services';
+import { useShowToast } from '../../hooks/toasts';
+import { MAX_NOTE_BYTES } from '../../storage/noteRules';
+import { EDITOR_HTML } from '../../webview/editor/editorHtml';
+import type { EditorStatus } from '../../webview/editor/messages';
+import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { NoteDraft } from './NoteDraft';
+import { useEditorAppearance } from './useEditorAppearance';
+
+interface BodyFieldProps {
+  draft: NoteDraft;
+  connection: PageConnection;
+  /** The page shows the draft. Called again after each recovery from a crash. */
+  onLoad(): void;
+  onStatusChange(status: EditorStatus): void;
+}
+
+// Covers the title at its maximum length and the record's other fields.
+const NON_BODY_BYTES = 1500;
+
+export function BodyField({
+  draft,
+  connection,
+  onLoad,
+  onStatusChange,
+}: BodyFieldProps): ReactNode {
+  const { EditorHost } = useDevice();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const appearance = useEditorAppearance();
+  const [crashCount, setCrashCount] = useState(0);
+  const { setHost } = connection;
+
+  useEffect(
+    () => connection.sendRequest({ type: 'setAppearance', appearance }),
+    [connection, appearance],
+  );
+
+  function loadDraft(): void {
+    connection.sendRequest({ type: 'setAppearance', appearance });
+    connection.sendRequest({
+      type: 'loadLines',
+      lines: draft.getSnapshot().lines,
+      maxBodyBytes: MAX_NOTE_BYTES - NON_BODY_BYTES,
+    });
+    onLoad();
+  }
+
+  function handleMessage(message: string): void {
+    const event = connection.receiveMessage(message);
+    switch (event.type) {
+      case 'ready':
+        return loadDraft();
+      case 'linesChanged':
+        return draft.patchLines(event.patch);
+      case 'statusChanged':
+        return onStatusChange(event.status);
+      case 'editRejected':
+        return showToast({ tone: 'warning', message: t(`editor.rejections.${event.reason}`) });
+    }
+  }
+
+  function handleCrash(): void {
+    connection.handleCrash();
+    setCrashCount((count) => count + 1);
+  }
+
+  return (
+    <EditorHost
+      key={crashCount}
+      ref={setHost}
+      html={EDITOR_HTML}
+      title={t('editor.frameLabel')}
+      onMessage={handleMessage}
+      onCrash={handleCrash}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { ScreenLayout } from '../../components/ScreenLayout';
+import type { SearchQuery } from '../../notes/findMatches';
+import type { Note } from '../../storage/records';
+import { CONTENT_COLUMN } from '../../theme/metrics';
+import type { EditorStatus } from '../../webview/editor/messages';
+import { PageConnection } from '../../webview/editor/PageConnection';
+import { FindSheet } from './FindSheet';
+import { FormatToolbar } from './FormatToolbar';
+import { HeaderActions } from './HeaderActions';
+import { IndentButtons } from './IndentButtons';
+import { StatusLine } from './StatusLine';
+import { TitleField } from './TitleField';
+import { useNoteDraft } from './useNoteDraft';
+import { useSaveOnLeave } from './useSaveOnLeave';
+
+interface DraftEditorProps {
+  initialNote: Note;
+  isStored: boolean;
+}
+
+// Keeps the editor page out of the launch.
+const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
+
+export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactNode {
+  const [draft, snapshot] = useNoteDraft(initialNote, isStored);
+  const [connection] = useState(() => new PageConnection());
+  const [status, setStatus] = useState<EditorStatus | null>(null);
+  // null while the find sheet is closed.
+  const [query, setQuery] = useState<SearchQuery | null>(null);
+  const titleRef = useRef<TextInput>(null);
+
+  // While the page can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
+  const canPageEdit = status?.isFocused === true || query !== null;
+  useSaveOnLeave(draft, connection, canPageEdit || snapshot.saveStatus.state !== 'saved');
+
+  function changeQuery(nextQuery: SearchQuery | null): void {
+    setQuery(nextQuery);
+    connection.sendRequest({ type: 'setSearch', query: nextQuery });
+  }
+
+  function handleBodyLoad(): void {
+    if (query) changeQuery(query);
+    else if (draft.isEmpty() && !titleRef.current?.isFocused()) connection.focusBody();
+  }
+
+  return (
+    <ScreenLayout
+      kind="stack"
+      actions={
+        <HeaderActions
+          connection={connection}
+          status={status}
+          onOpenMenu={() => changeQuery({ text: '', matchCase: false })}
+        />
+      }
+      footer={
+        query ? (
+          <FindSheet
+            connection={connection}
+            query={query}
+            status={status?.search ?? null}
+            onQueryChange={changeQuery}
+            onClose={() => changeQuery(null)}
+          />
+        ) : (
+          <FormatToolbar connection={connection} format={status?.format} />
+        )
+      }
+    >
+      <View style={styles.column}>
+        {!query && (
+          <TitleField
+            ref={titleRef}
+            title={snapshot.fields.title}
+            onChange={(title) => draft.setTitle(title)}
+            onSubmit={() => connection.focusBody()}
+          />
+        )}
+        <View style={styles.body}>
+          <Suspense>
+            <BodyField
+              draft={draft}
+              connection={connection}
+              onLoad={handleBodyLoad}
+              onStatusChange={setStatus}
+            />
+          </Suspense>
+        </View>
+        <StatusLine snapshot={snapshot}>
+          {!query && status?.format.canOutdent && (
+            <IndentButtons connection={connection} canIndent={status.format.canIndent} />
+          )}
+        </StatusLine>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...CONTENT_COLUMN, flex: 1 },
+  body: { flex: 1 },
+});

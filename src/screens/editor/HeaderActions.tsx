@@ -1,0 +1,36 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import type { EditorStatus } from '../../webview/editor/messages';
+import type { PageConnection } from '../../webview/editor/PageConnection';
+
+interface HeaderActionsProps {
+  connection: PageConnection;
+  status: EditorStatus | null;
+  onOpenMenu(): void;
+}
+
+export function HeaderActions({ connection, status, onOpenMenu }: HeaderActionsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon={Undo2}
+        label={t('common.undo')}
+        disabled={!status?.canUndo}
+        onPress={() => connection.sendRequest({ type: 'stepHistory', direction: 'undo' })}
+      />
+      <IconButton
+        icon={Redo2}
+        label={t('editor.redo')}
+        disabled={!status?.canRedo}
+        onPress={() => connection.sendRequest({ type: 'stepHistory', direction: 'redo' })}
+      />
+      <IconButton icon={EllipsisVertical} label={t('common.moreOptions')} onPress={onOpenMenu} />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { parseNoteHtml } from '../../notes/parseNote';
+import { serializeNoteBody } from '../../notes/serializeNote';
+import type { Note } from '../../storage/records';
+import {
+  applyLinePatch,
+  buildTree,
+  flattenTree,
+  getLineText,
+  normalizeLines,
+  type Line,
+  type LinePatch,
+} from '../../webview/editor/model/lines';
+import { Autosaver, type SaveStatus } from './Autosaver';
+
+export interface NoteWriter {
+  saveNote(note: Note): Promise<void>;
+  deleteNote(id: string): Promise<void>;
+}
+
+export interface DraftSnapshot {
+  /** Every field but the body, which is in `lines`. */
+  fields: Omit<Note, 'bodyHtml' | 'bodyText'>;
+  lines: readonly Line[];
+  saveStatus: SaveStatus;
+}
+
+/**
+ * The note that is being edited. It holds the whole text outside the WebView, so a save never
+ * depends on the page having loaded or still being alive.
+ */
+export class NoteDraft {
+  readonly autosaver = new Autosaver(
+    () => this.writeNote(),
+    (saveStatus) => this.updateSnapshot({ saveStatus }),
+  );
+  private readonly writer: NoteWriter;
+  private readonly initialNote: Note;
+  private readonly initialLines: readonly Line[];
+  private readonly listeners = new Set<() => void>();
+  private storedNote: Note | null;
+  private snapshot: DraftSnapshot;
+
+  constructor(note: Note, isStored: boolean, writer: NoteWriter) {
+    this.writer = writer;
+    this.initialNote = note;
+    this.initialLines = normalizeLines(flattenTree(parseNoteHtml(note.bodyHtml)));
+    this.storedNote = isStored ? note : null;
+    this.snapshot = { fields: note, lines: this.initialLines, saveStatus: { state: 'saved' } };
+  }
+
+  readonly getSnapshot = (): DraftSnapshot => this.snapshot;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Returns the last version that was written, or null if storage has none. */
+  getStoredNote(): Note | null {
+    return this.storedNote;
+  }
+
+  buildNote(): Note {
+    const { fields, lines } = this.snapshot;
+    const { bodyHtml, bodyText } =
+      lines === this.initialLines ? this.initialNote : serializeNoteBody(buildTree(lines));
+    return { ...fields, bodyHtml, bodyText };
+  }
+
+  isEmpty(): boolean {
+    const { fields, lines } = this.snapshot;
+    return (
+      fields.title.trim() === '' &&
+      lines.every((line) => line.type === 'paragraph' && getLineText(line).trim() === '')
+    );
+  }
+
+  setTitle(title: string): void {
+    this.applyChange({ title, updatedAt: new Date().toISOString() });
+  }
+
+  patchLines(patch: LinePatch): void {
+    const lines = applyLinePatch(this.snapshot.lines, patch);
+    this.applyChange({ updatedAt: new Date().toISOString() }, lines);
+  }
+
+  /** Organising a note does not change `updatedAt`. */
+  setProperties(properties: Partial<Pick<Note, 'colorIndex' | 'folderId' | 'pinned'>>): void {
+    this.applyChange(properties);
+  }
+
+  /** Writes what is outstanding, and discards the note if it is empty. */
+  async closeDraft(): Promise<void> {
+    if (this.storedNote && this.isEmpty()) this.autosaver.markChanged();
+    const { state } = await this.autosaver.flushChanges();
+    // A later retry could overwrite what the user writes after reopening the note.
+    if (state === 'failed') this.autosaver.stopSaving();
+  }
+
+  private applyChange(changes: Partial<Note>, lines = this.snapshot.lines): void {
+    this.updateSnapshot({ fields: { ...this.snapshot.fields, ...changes }, lines });
+    this.autosaver.markChanged();
+  }
+
+  private updateSnapshot(changes: Partial<DraftSnapshot>): void {
+    this.snapshot = { ...this.snapshot, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** An empty note is never stored, so none remains if the app is killed. */
+  private async writeNote(): Promise<void> {
+    const note = this.isEmpty() ? null : this.buildNote();
+    if (note) await this.writer.saveNote(note);
+    else if (this.storedNote) await this.writer.deleteNote(this.storedNote.id);
+    this.storedNote = note;
+  }
+}

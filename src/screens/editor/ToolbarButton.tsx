@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { usePalette } from '../../theme/PaletteProvider';
+
+interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  /** Shown if there is no `icon`, and always the accessible name. */
+  label: string;
+  icon?: LucideIcon;
+  isActive?: boolean;
+}
+
+export function ToolbarButton({
+  label,
+  icon,
+  isActive = false,
+  ...touchableProps
+}: ToolbarButtonProps): ReactNode {
+  const palette = usePalette();
+  const color = isActive ? 'accent' : 'text';
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-label={label}
+      style={[styles.button, isActive && { backgroundColor: palette.accentTint }]}
+    >
+      {icon ? (
+        <Icon icon={icon} size={20} color={color} strokeWidth={isActive ? 2.5 : 2} />
+      ) : (
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: 8,
+  },
+});

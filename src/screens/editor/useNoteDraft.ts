@@ -1,0 +1,50 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { useEraseNotes, useSaveNotes } from '../../hooks/noteData';
+import { useShowToast } from '../../hooks/toasts';
+import { describeError } from '../../i18n/describeError';
+import type { Note } from '../../storage/records';
+import { CodedError } from '../../utils/CodedError';
+import { NoteDraft, type DraftSnapshot } from './NoteDraft';
+
+/** Creates the draft and connects it to storage, the app's life cycle and the toasts. */
+export function useNoteDraft(initialNote: Note, isStored: boolean): [NoteDraft, DraftSnapshot] {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutateAsync: saveNotes } = useSaveNotes();
+  const { mutateAsync: eraseNotes } = useEraseNotes();
+  const [draft] = useState(
+    () =>
+      new NoteDraft(initialNote, isStored, {
+        saveNote: (note) => saveNotes([note]),
+        deleteNote: (id) => eraseNotes([id]),
+      }),
+  );
+  const snapshot = useSyncExternalStore(draft.subscribe, draft.getSnapshot);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      draft.autosaver.setInBackground(appState !== 'active'),
+    );
+    return () => {
+      subscription.remove();
+      void draft.closeDraft();
+    };
+  }, [draft]);
+
+  function getFailureMessage(): string | null {
+    if (snapshot.saveStatus.state !== 'failed') return null;
+    const { error } = snapshot.saveStatus;
+    return error instanceof CodedError ? describeError(error, t) : t('editor.save.failed');
+  }
+
+  // Depending on the message shows one toast for a series of identical failures.
+  const message = getFailureMessage();
+  useEffect(() => {
+    if (message) showToast({ tone: 'error', message });
+  }, [message, showToast]);
+
+  return [draft, snapshot];
+}

@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from '../../hooks/useConfirmation';
+import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { NoteDraft } from './NoteDraft';
+
+/** While `isEnabled`, navigation waits for the save, and asks the user if it fails. */
+export function useSaveOnLeave(
+  draft: NoteDraft,
+  connection: PageConnection,
+  isEnabled: boolean,
+): void {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const isLeavingRef = useRef(false);
+
+  async function prepareToLeave(): Promise<boolean> {
+    // Losing the focus makes an input method commit its text.
+    connection.blurBody();
+    await connection.flushEdits();
+    const { state } = await draft.autosaver.flushChanges();
+    if (state !== 'failed') return true;
+    const shouldDiscard = await requestConfirmation({
+      title: t('editor.save.leaveTitle'),
+      message: t('editor.save.leaveMessage'),
+      acceptLabel: t('editor.save.discard'),
+      rejectLabel: t('editor.save.keepEditing'),
+      isDestructive: true,
+    });
+    if (shouldDiscard) draft.autosaver.stopSaving();
+    return shouldDiscard;
+  }
+
+  usePreventRemove(isEnabled, async ({ data }) => {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    const canLeave = await prepareToLeave();
+    isLeavingRef.current = false;
+    if (canLeave) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,55 @@
+// Both directions carry JSON. pell reads the same channel, so no `type` may be one of its own.
+import type { SearchQuery } from '../../notes/findMatches';
+import type { ActiveFormat, FormatCommand } from './model/formatCommands';
+import type { Line, LinePatch } from './model/lines';
+
+export interface EditorAppearance {
+  fontSizePixels: number;
+  colorScheme: 'light' | 'dark';
+  colors: Record<'background' | 'text' | 'placeholder' | 'accent', string>;
+  /** The accessible name of the body field. */
+  label: string;
+  placeholder: string;
+  languageTag: string;
+}
+
+export interface SearchStatus {
+  matchCount: number;
+  /** Zero-based. Meaningless while `matchCount` is 0. */
+  matchIndex: number;
+  /** The result of Replace all if that was the last action, or else 0. */
+  replacedCount: number;
+}
+
+export interface EditorStatus {
+  format: ActiveFormat;
+  isFocused: boolean;
+  canUndo: boolean;
+  canRedo: boolean;
+  /** null while there is no text to search for. */
+  search: SearchStatus | null;
+}
+
+export type HistoryDirection = 'undo' | 'redo';
+export type ReplaceScope = 'current' | 'all';
+type RejectionReason = 'tooLarge' | 'noText';
+
+export type EditorRequest =
+  | { type: 'loadLines'; lines: readonly Line[]; maxBodyBytes: number }
+  | { type: 'setAppearance'; appearance: EditorAppearance }
+  | { type: 'setFocus'; isFocused: boolean }
+  | { type: 'applyFormat'; command: FormatCommand }
+  | { type: 'stepHistory'; direction: HistoryDirection }
+  /** null ends the search. */
+  | { type: 'setSearch'; query: SearchQuery | null }
+  | { type: 'stepMatch'; step: 1 | -1 }
+  | { type: 'replaceMatches'; scope: ReplaceScope; replacement: string }
+  /** Messages keep their order, so every earlier edit precedes the `flushed` reply. */
+  | { type: 'flushEdits'; requestId: number };
+
+export type EditorEvent =
+  | { type: 'ready' }
+  | { type: 'linesChanged'; patch: LinePatch }
+  | { type: 'statusChanged'; status: EditorStatus }
+  | { type: 'editRejected'; reason: RejectionReason }
+  | { type: 'flushed'; requestId: number };

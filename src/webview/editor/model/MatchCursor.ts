@@ -1,0 +1,76 @@
+import { findMatches, type SearchQuery, type TextMatch } from '../../../notes/findMatches';
+import type { ReplaceScope, SearchStatus } from '../messages';
+import { comparePositions, type EditorState, type TextPosition } from './editorState';
+import { getLineText, type Line } from './lines';
+
+const NOTE_START: TextPosition = { lineIndex: 0, offset: 0 };
+
+function getMatchStart({ lineIndex, start }: TextMatch): TextPosition {
+  return { lineIndex, offset: start };
+}
+
+/** The matches of a search. The current one is the first at or after an anchor position. */
+export class MatchCursor {
+  private query: SearchQuery | null = null;
+  private lines: readonly Line[] = [];
+  private matches: readonly TextMatch[] = [];
+  private anchor = NOTE_START;
+  private replacedCount = 0;
+
+  isActive(): boolean {
+    return this.query !== null;
+  }
+
+  getMatches(): readonly TextMatch[] {
+    return this.matches;
+  }
+
+  getStatus(): SearchStatus | null {
+    if (!this.query?.text) return null;
+    const { matches, replacedCount } = this;
+    return { matchCount: matches.length, matchIndex: this.getCurrentIndex(), replacedCount };
+  }
+
+  private getCurrentIndex(): number {
+    const index = this.matches.findIndex(
+      (match) => comparePositions(getMatchStart(match), this.anchor) >= 0,
+    );
+    return Math.max(index, 0);
+  }
+
+  getCurrentMatch(): TextMatch | undefined {
+    return this.matches[this.getCurrentIndex()];
+  }
+
+  setQuery(query: SearchQuery | null): void {
+    this.query = query;
+    this.anchor = NOTE_START;
+    this.updateMatches();
+  }
+
+  setLines(lines: readonly Line[]): void {
+    if (lines === this.lines) return;
+    this.lines = lines;
+    this.updateMatches();
+  }
+
+  /** Continues from the caret in `state`, which skips any match inside the inserted text. */
+  recordReplacement(state: EditorState, scope: ReplaceScope): void {
+    const replacedCount = scope === 'all' ? this.matches.length : 0;
+    this.setLines(state.lines);
+    this.anchor = scope === 'all' ? NOTE_START : state.selection.end;
+    this.replacedCount = replacedCount;
+  }
+
+  /** Wraps around at both ends. */
+  stepMatch(step: 1 | -1): void {
+    const match = this.matches.at((this.getCurrentIndex() + step) % this.matches.length);
+    if (match) this.anchor = getMatchStart(match);
+    this.replacedCount = 0;
+  }
+
+  private updateMatches(): void {
+    this.matches = this.query ? findMatches(this.lines.map(getLineText), this.query) : [];
+    this.replacedCount = 0;
+  }
+}

@@ -1,0 +1,78 @@
+import type { TextMatch } from '../../../notes/findMatches';
+import { createLineRange } from '../model/editorState';
+import type { MatchCursor } from '../model/MatchCursor';
+import { createDomRange } from './domPositions';
+import type { LineRenderer } from './LineRenderer';
+
+/**
+ * Draws the matches near the viewport as boxes behind the text. The editable DOM stays untouched,
+ * and the CSS Custom Highlight API would need iOS 17.2.
+ */
+export class HighlightLayer {
+  private readonly layer = document.createElement('div');
+  private readonly renderer: LineRenderer;
+  private readonly cursor: MatchCursor;
+  private isDrawScheduled = false;
+
+  constructor(renderer: LineRenderer, cursor: MatchCursor) {
+    this.renderer = renderer;
+    this.cursor = cursor;
+    this.layer.id = 'highlights';
+    this.layer.setAttribute('aria-hidden', 'true');
+    renderer.root.before(this.layer);
+  }
+
+  scheduleDraw(): void {
+    if (this.isDrawScheduled) return;
+    this.isDrawScheduled = true;
+    requestAnimationFrame(() => {
+      this.isDrawScheduled = false;
+      this.drawMatches();
+    });
+  }
+
+  private createMatchRange({ lineIndex, start, end }: TextMatch): Range {
+    return createDomRange(this.renderer, createLineRange(lineIndex, start, end));
+  }
+
+  /** Binary search for the first match that ends below the client coordinate `y`. */
+  private findMatchIndexBelow(y: number): number {
+    const matches = this.cursor.getMatches();
+    let low = 0;
+    let high = matches.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      const match = matches[middle];
+      if (match && this.createMatchRange(match).getBoundingClientRect().bottom < y)
+        low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private createBoxes(match: TextMatch, isCurrent: boolean): HTMLElement[] {
+    const origin = this.layer.getBoundingClientRect();
+    const rectangles = [...this.createMatchRange(match).getClientRects()];
+    return rectangles
+      .filter(({ width }) => width > 0)
+      .map(({ left, top, width, height }) => {
+        const box = document.createElement('mark');
+        box.classList.toggle('current', isCurrent);
+        box.style.left = `${left - origin.left}px`;
+        box.style.top = `${top - origin.top}px`;
+        box.style.width = `${width}px`;
+        box.style.height = `${height}px`;
+        return box;
+      });
+  }
+
+  private drawMatches(): void {
+    const currentMatch = this.cursor.getCurrentMatch();
+    // One extra viewport on each side covers scrolling until the next frame.
+    const boxes = this.cursor
+      .getMatches()
+      .slice(this.findMatchIndexBelow(-innerHeight), this.findMatchIndexBelow(2 * innerHeight))
+      .flatMap((match) => this.createBoxes(match, match === currentMatch));
+    this.layer.replaceChildren(...boxes);
+  }
+}

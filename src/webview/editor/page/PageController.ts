@@ -1,0 +1,140 @@
+import { serializeNoteBody } from '../../../notes/serializeNote';
+import { countUtf8Bytes } from '../../../utils/countUtf8Bytes';
+import { postToHost } from '../../hostBridge';
+import type { EditorEvent, EditorRequest, EditorStatus, ReplaceScope } from '../messages';
+import { createLineRange, type EditorState } from '../model/editorState';
+import { applyFormatCommand, getActiveFormat } from '../model/formatCommands';
+import { buildTree, diffLines, type Line } from '../model/lines';
+import { MatchCursor } from '../model/MatchCursor';
+import { replaceMatches } from '../model/replaceMatches';
+import { applyAppearance, updatePlaceholder } from './appearance';
+import { BodyEditor } from './BodyEditor';
+import { insertTransferData } from './clipboard';
+import { HighlightLayer } from './HighlightLayer';
+import { LineRenderer } from './LineRenderer';
+
+export function postEvent(event: EditorEvent): void {
+  postToHost(JSON.stringify(event));
+}
+
+function measureBodyBytes({ lines }: EditorState): number {
+  return countUtf8Bytes(JSON.stringify(serializeNoteBody(buildTree(lines))));
+}
+
+/** Executes the host's requests, and reports every change to it at once. */
+export class PageController {
+  readonly editor: BodyEditor;
+  readonly highlights: HighlightLayer;
+  private readonly root: HTMLElement;
+  private readonly cursor = new MatchCursor();
+  private maxBodyBytes = 0;
+  private reportedLines: readonly Line[] = [];
+  private reportedStatusJson = '';
+
+  constructor(root: HTMLElement, scroller: Element) {
+    const renderer = new LineRenderer(root);
+    this.root = root;
+    this.editor = new BodyEditor(renderer, scroller, () => this.reportChanges());
+    this.highlights = new HighlightLayer(renderer, this.cursor);
+  }
+
+  handleRequest(request: EditorRequest): void {
+    const { editor, cursor } = this;
+    switch (request.type) {
+      case 'loadLines':
+        this.maxBodyBytes = request.maxBodyBytes;
+        this.reportedLines = request.lines;
+        this.root.hidden = false;
+        return editor.loadLines(request.lines);
+      case 'setAppearance':
+        applyAppearance(this.root, request.appearance);
+        return this.highlights.scheduleDraw();
+      case 'setFocus':
+        return request.isFocused ? editor.takeFocus() : this.root.blur();
+      case 'applyFormat':
+        editor.syncSelection();
+        return editor.applyEdit(applyFormatCommand(editor.getState(), request.command));
+      case 'stepHistory':
+        editor.stepHistory(request.direction);
+        if (!cursor.isActive()) editor.takeFocus();
+        return;
+      case 'setSearch':
+        cursor.setQuery(request.query);
+        return this.showCurrentMatch();
+      case 'stepMatch':
+        cursor.stepMatch(request.step);
+        return this.showCurrentMatch();
+      case 'replaceMatches':
+        return this.replaceInScope(request.scope, request.replacement);
+      case 'flushEdits':
+        return postEvent({ type: 'flushed', requestId: request.requestId });
+    }
+  }
+
+  /** The keyboard or the find sheet has changed the height of the page. */
+  handleResize(): void {
+    const { end } = this.editor.getState().selection;
+    if (this.editor.hasFocus()) this.editor.revealRange({ start: end, end });
+    else this.revealCurrentMatch();
+    this.highlights.scheduleDraw();
+  }
+
+  insertData(data: DataTransfer): void {
+    const nextState = insertTransferData(this.editor.getState(), data);
+    if (!nextState) postEvent({ type: 'editRejected', reason: 'noText' });
+    else if (this.checkSize(measureBodyBytes(nextState))) this.editor.applyEdit(nextState);
+  }
+
+  /** Returns false, and tells the host, if a body of `byteCount` bytes could not be stored. */
+  private checkSize(byteCount: number): boolean {
+    if (byteCount <= this.maxBodyBytes) return true;
+    postEvent({ type: 'editRejected', reason: 'tooLarge' });
+    return false;
+  }
+
+  private replaceInScope(scope: ReplaceScope, replacement: string): void {
+    const currentMatch = this.cursor.getCurrentMatch();
+    if (!currentMatch) return;
+    const matches = scope === 'all' ? this.cursor.getMatches() : [currentMatch];
+    // Checked first, because building a far larger text could exhaust the memory.
+    if (!this.checkSize(matches.length * replacement.length)) return;
+    const nextState = replaceMatches(this.editor.getState(), matches, replacement);
+    if (!this.checkSize(measureBodyBytes(nextState))) return;
+    this.cursor.recordReplacement(nextState, scope);
+    this.editor.applyEdit(nextState);
+    this.revealCurrentMatch();
+  }
+
+  private revealCurrentMatch(): void {
+    const match = this.cursor.getCurrentMatch();
+    if (match) this.editor.revealRange(createLineRange(match.lineIndex, match.start, match.end));
+  }
+
+  /** Also moves the caret, so that editing resumes at the match. */
+  private showCurrentMatch(): void {
+    const match = this.cursor.getCurrentMatch();
+    if (match) this.editor.selectRange(createLineRange(match.lineIndex, match.end, match.end));
+    else this.reportChanges();
+  }
+
+  reportChanges(): void {
+    const state = this.editor.getState();
+    const patch = diffLines(this.reportedLines, state.lines);
+    this.reportedLines = state.lines;
+    if (patch) postEvent({ type: 'linesChanged', patch });
+
+    updatePlaceholder(this.root, state.lines);
+    this.cursor.setLines(state.lines);
+    this.highlights.scheduleDraw();
+
+    const status: EditorStatus = {
+      format: getActiveFormat(state),
+      isFocused: this.editor.hasFocus(),
+      ...this.editor.getHistoryStatus(),
+      search: this.cursor.getStatus(),
+    };
+    const statusJson = JSON.stringify(status);
+    if (statusJson !== this.reportedStatusJson) postEvent({ type: 'statusChanged', status });
+    this.reportedStatusJson = statusJson;
+  }
+}

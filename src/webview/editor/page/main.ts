@@ -1,0 +1,94 @@
+// Runs after pell's script, which has created the editable element.
+import { NOTE_BODY_CLASS } from '../../../notes/noteStylesheet';
+import { listenToHost } from '../../hostBridge';
+import type { EditorRequest } from '../messages';
+import { isCollapsed } from '../model/editorState';
+import { insertText } from '../model/textEdits';
+import { writeTransferData } from './clipboard';
+import { readPosition } from './domPositions';
+import { handleBeforeInput, handleCompositionStart, handleKeyDown } from './keyboardInput';
+import { PageController, postEvent } from './PageController';
+
+// On these events pell reformats blocks, moves the caret and serialises the whole note.
+const PELL_EVENT_TYPES = [
+  'input',
+  'keydown',
+  'keyup',
+  'mouseup',
+  'touchend',
+  'touchcancel',
+  'compositionend',
+];
+
+function getPellElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (!element) throw new Error(`pell's page has no element with id "${id}"`);
+  return element;
+}
+
+const root = getPellElement('content');
+const scroller = getPellElement('editor');
+const controller = new PageController(root, scroller);
+const { editor } = controller;
+
+function captureEvent<Type extends keyof DocumentEventMap>(
+  type: Type,
+  listener: (event: DocumentEventMap[Type]) => void,
+): void {
+  document.addEventListener(type, listener, { capture: true });
+}
+
+function handleCopyOrCut(event: ClipboardEvent): void {
+  editor.syncSelection();
+  const state = editor.getState();
+  if (!event.clipboardData || isCollapsed(state.selection)) return;
+  event.preventDefault();
+  writeTransferData(state, event.clipboardData);
+  if (event.type === 'cut') editor.applyEdit(insertText(state, ''));
+}
+
+function handlePaste(event: ClipboardEvent): void {
+  event.preventDefault();
+  editor.syncSelection();
+  if (event.clipboardData) controller.insertData(event.clipboardData);
+}
+
+function handleDrop(event: DragEvent): void {
+  event.preventDefault();
+  // The standard caretPositionFromPoint is missing from iOS 16.4.
+  const point = document.caretRangeFromPoint(event.clientX, event.clientY);
+  if (!point || !event.dataTransfer) return;
+  const caret = readPosition(editor.renderer, point.startContainer, point.startOffset, 'forward');
+  editor.selectRange({ start: caret, end: caret });
+  controller.insertData(event.dataTransfer);
+  editor.takeFocus();
+}
+
+// Hidden until the note is loaded, so that nothing can be typed and then overwritten.
+root.hidden = true;
+root.classList.add(NOTE_BODY_CLASS);
+root.setAttribute('role', 'textbox');
+root.setAttribute('aria-multiline', 'true');
+
+for (const type of PELL_EVENT_TYPES) {
+  document.addEventListener(type, (event) => event.stopPropagation(), { capture: true });
+}
+captureEvent('keydown', (event) => handleKeyDown(editor, event));
+captureEvent('beforeinput', (event) => handleBeforeInput(editor, event));
+captureEvent('input', () => editor.readNativeEdit());
+captureEvent('compositionstart', () => handleCompositionStart(editor));
+captureEvent('compositionend', () => editor.endComposition());
+captureEvent('selectionchange', () => editor.syncSelection());
+captureEvent('focus', () => controller.reportChanges());
+captureEvent('blur', () => controller.reportChanges());
+captureEvent('copy', handleCopyOrCut);
+captureEvent('cut', handleCopyOrCut);
+captureEvent('paste', handlePaste);
+captureEvent('drop', handleDrop);
+// A drop inserts a copy, so dragging the note's own text would duplicate it.
+captureEvent('dragstart', (event) => event.preventDefault());
+scroller.addEventListener('scroll', () => controller.highlights.scheduleDraw());
+window.addEventListener('resize', () => controller.handleResize());
+
+listenToHost((message) => controller.handleRequest(JSON.parse(message) as EditorRequest));
+postEvent({ type: 'ready' });

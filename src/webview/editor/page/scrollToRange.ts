@@ -1,0 +1,16 @@
+import type { TextRange } from '../model/editorState';
+import { createDomRange } from './domPositions';
+import type { LineRenderer } from './LineRenderer';
+
+const MARGIN_PIXELS = 16;
+
+/** Scrolls `scroller` by the least distance that shows the end of `range`. */
+export function scrollToRange(scroller: Element, renderer: LineRenderer, range: TextRange): void {
+  // A caret in a blank line has no rectangle of its own.
+  const { top, bottom } =
+    [...createDomRange(renderer, range).getClientRects()].at(-1) ??
+    renderer.getElement(range.end.lineIndex).getBoundingClientRect();
+  const maxBottom = scroller.clientHeight - MARGIN_PIXELS;
+  if (bottom > maxBottom) scroller.scrollTop += bottom - maxBottom;
+  else if (top < 0) scroller.scrollTop += top - MARGIN_PIXELS;
+}
