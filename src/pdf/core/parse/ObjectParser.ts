@@ -12,6 +12,7 @@ import {
 
 import { PdfError } from '../../PdfError';
 import { checkNestingDepth } from '../limits';
+import { CHARACTERS, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from './byteClasses';
 import type { RefTable } from './RefTable';
 
 const PERCENT = 0x25;
@@ -23,17 +24,8 @@ const GREATER_THAN = 0x3e;
 const LETTER_R = 0x52;
 const LEFT_BRACKET = 0x5b;
 
-const CHARACTERS = Array.from({ length: 256 }, (_, byte) => String.fromCharCode(byte));
-const IS_WHITESPACE = createByteClass(/[\0\t\n\f\r ]/);
-const IS_REGULAR = createByteClass(/[^\0\t\n\f\r ()<>[\]{}/%]/);
-const IS_DIGIT = createByteClass(/\d/);
-const IS_NUMERIC = createByteClass(/[\d.+-]/);
 const WELL_FORMED_NUMBER = /^[+-]?(\d{1,15}|\d+\.\d*|\.\d+)$/;
 const STRUCTURE_KEYWORDS = new Set(['obj', 'endobj', 'stream', 'endstream']);
-
-function createByteClass(pattern: RegExp): boolean[] {
-  return CHARACTERS.map((character) => pattern.test(character));
-}
 
 /** Reads tokens such as `--5`, `0.0-1`, `1e-5` and `-` as PDF readers do. */
 function parseMalformedNumber(token: string): PDFNumber {
