@@ -1,0 +1,70 @@
+import { PDFDocument } from 'pdf-lib/cjs';
+
+import { exportNotes } from '../../../src/jobs/noteExport/exportNotes';
+import { CancelledError, TimeSlicer } from '../../../src/utils/TimeSlicer';
+import { createTestDevice } from '../../support/createTestDevice';
+import { MemoryStorage } from '../../support/MemoryStorage';
+import { buildNoteRecord } from '../../support/recordBuilders';
+
+const note = buildNoteRecord({ title: 'Plan', bodyHtml: '<ul><li>é</li></ul>', bodyText: 'é' });
+
+function createContext() {
+  const storage = new MemoryStorage();
+  const device = createTestDevice(storage.fileSystem);
+  const abortController = new AbortController();
+  device.printer.printToPdf.mockImplementation(async () => {
+    const pdf = await PDFDocument.create();
+    pdf.addPage();
+    pdf.setCreator('Mozilla/5.0 (Linux; Android 16; Pixel 9)');
+    return storage.fileSystem.putFile('cache', 'Print/output.pdf', await pdf.save());
+  });
+  return { storage, device, abortController, slicer: new TimeSlicer(abortController.signal) };
+}
+
+test.each([
+  ['txt', 'Plan\n\n• é\n'],
+  ['md', '# Plan\n\n- é\n'],
+  ['html', '<h1 dir="auto">Plan</h1><ul dir="auto"><li>é</li></ul>'],
+] as const)('writes and records a %s file', async (kind, expectedContent) => {
+  const context = createContext();
+  const { storage } = context;
+  const file = await exportNotes({ notes: [note], kind, name: 'a/b?' }, context);
+
+  expect(await storage.listFiles()).toMatchObject([
+    { name: `ab.${kind}`, kind, source: 'noteExport', sourceNoteId: note.id },
+  ]);
+  expect(storage.fileSystem.getText(storage.getFileUri(file))).toContain(expectedContent);
+});
+
+test("removes the printer's metadata and temporary file", async () => {
+  const context = createContext();
+  const { storage } = context;
+  const file = await exportNotes({ notes: [note], kind: 'pdf', name: 'Plan' }, context);
+
+  const bytes = storage.fileSystem.getBytes(storage.getFileUri(file));
+  const pdf = await PDFDocument.load(bytes, { updateMetadata: false });
+  expect([pdf.getCreator(), pdf.getCreationDate()]).toEqual([undefined, undefined]);
+  expect(storage.fileSystem.listPaths('cache')).toEqual([]);
+});
+
+test('leaves no file when printing fails', async () => {
+  const context = createContext();
+  context.device.printer.printToPdf.mockRejectedValue(new Error('print failed'));
+
+  const result = exportNotes({ notes: [note], kind: 'pdf', name: 'Plan' }, context);
+
+  await expect(result).rejects.toThrow('print failed');
+  expect(await context.storage.listFiles()).toEqual([]);
+  expect(context.storage.fileSystem.listPaths('cache')).toEqual([]);
+});
+
+test('leaves no file when cancelled', async () => {
+  const context = createContext();
+
+  const result = exportNotes({ notes: [note], kind: 'pdf', name: 'Plan' }, context);
+  context.abortController.abort();
+
+  await expect(result).rejects.toThrow(CancelledError);
+  expect(await context.storage.listFiles()).toEqual([]);
+  expect(context.storage.fileSystem.listPaths('cache')).toEqual([]);
+});
