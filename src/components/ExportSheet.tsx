@@ -90,7 +90,7 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
     >
       <View style={styles.form}>
         {singleNote ? (
-          <ChoiceGroup
+          <ChoiceGroup<NoteFileKind>
             label={t('noteExport.format')}
             options={NOTE_FILE_KINDS.map((value) => ({
               value,
