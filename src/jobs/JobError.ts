@@ -1,5 +1,26 @@
 import { CodedError } from '../utils/CodedError';
 
-type JobErrorCode = 'outOfMemory';
+type JobErrorCode =
+  | 'allPagesRemoved'
+  | 'headerOrFooterRequired'
+  | 'inputsTooLarge'
+  | 'keepTextUnavailable'
+  | 'noPagesSelected'
+  | 'numberOutOfRange'
+  | 'outOfMemory'
+  | 'pageOrderInvalid'
+  | 'pageOrderUnchanged'
+  | 'pageRangeMalformed'
+  | 'pageRangeReversed'
+  | 'pageZero'
+  | 'singlePage'
+  | 'splitPageOutOfRange'
+  | 'targetSizeInvalid'
+  | 'textTooLong'
+  | 'tooFewImages'
+  | 'tooFewPdfs'
+  | 'tooManyInputs'
+  | 'watermarkTextRequired'
+  | 'wholeNumberOutOfRange';
 
 export class JobError extends CodedError<JobErrorCode> {}

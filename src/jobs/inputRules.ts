@@ -1,0 +1,51 @@
+import type { ToolId } from '../storage/records';
+import { JobError } from './JobError';
+import type { InputFile, JobInput } from './jobInput';
+import { TOOLS } from './tools';
+
+// Decimal units, as in the sizes that the screens show.
+const GIGABYTE = 1_000_000_000;
+const MAX_TOTAL_BYTES = GIGABYTE;
+export const LARGE_FILE_BYTES = 50_000_000;
+export const LARGE_TOTAL_BYTES = 200_000_000;
+
+/** Something to tell the user before a job starts. It does not prevent the job. */
+export interface InputWarning {
+  code: 'largeFile' | 'largeTotal' | 'signed' | 'passwordRemoved' | 'passwordKept';
+  inputs: readonly JobInput[];
+}
+
+export function sumInputBytes(files: readonly InputFile[]): number {
+  return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
+/** Checks the upper limits, which need no file access. */
+export function findLimitError(toolId: ToolId, files: readonly InputFile[]): JobError | undefined {
+  const { maxCount } = TOOLS[toolId].inputs;
+  if (files.length > maxCount) return new JobError('tooManyInputs', { count: maxCount });
+  if (sumInputBytes(files) <= MAX_TOTAL_BYTES) return undefined;
+  return new JobError('inputsTooLarge', { maxGigabytes: MAX_TOTAL_BYTES / GIGABYTE });
+}
+
+export function findInputError(toolId: ToolId, files: readonly InputFile[]): JobError | undefined {
+  const { kind, minCount } = TOOLS[toolId].inputs;
+  if (files.length >= minCount) return findLimitError(toolId, files);
+  return new JobError(kind === 'pdf' ? 'tooFewPdfs' : 'tooFewImages', { count: minCount });
+}
+
+export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): InputWarning[] {
+  const isArchive = TOOLS[toolId].outputKind === 'zip';
+  const changedInputs = isArchive ? [] : inputs;
+  const copiedInputs = isArchive ? inputs : [];
+  const warnings: InputWarning[] = [
+    { code: 'largeFile', inputs: inputs.filter(({ sizeBytes }) => sizeBytes > LARGE_FILE_BYTES) },
+    { code: 'largeTotal', inputs: sumInputBytes(inputs) > LARGE_TOTAL_BYTES ? inputs : [] },
+    { code: 'signed', inputs: changedInputs.filter(({ isSigned }) => isSigned) },
+    {
+      code: 'passwordRemoved',
+      inputs: changedInputs.filter(({ lock }) => lock === 'openedWithPassword'),
+    },
+    { code: 'passwordKept', inputs: copiedInputs.filter(({ lock }) => lock === 'needsPassword') },
+  ];
+  return warnings.filter((warning) => warning.inputs.length > 0);
+}

@@ -1,0 +1,25 @@
+import type { ToolId } from '../storage/records';
+import { TimeSlicer } from '../utils/TimeSlicer';
+import { JobError } from './JobError';
+import type { InputFile, InputServices, JobInput } from './jobInput';
+import { mapOutOfMemoryError } from './mapOutOfMemoryError';
+import { TOOLS } from './tools';
+
+/** Rejects if the tool cannot use `file`, or if `file.password` is given and wrong. */
+export async function inspectInput(
+  toolId: ToolId,
+  file: InputFile & { password?: string },
+  { fileSystem, renderer }: InputServices,
+  signal?: AbortSignal,
+): Promise<JobInput> {
+  const rules = TOOLS[toolId].inputs;
+  try {
+    const source = await fileSystem.openSource(file.uri);
+    const slicer = new TimeSlicer(signal);
+    const facts = await rules.inspect({ ...file, source }, { renderer, slicer });
+    if (rules.needsSeveralPages && facts.pageCount === 1) throw new JobError('singlePage');
+    return { ...file, ...facts };
+  } catch (error) {
+    throw mapOutOfMemoryError(error);
+  }
+}

@@ -1,0 +1,32 @@
+import type { ImageConverter } from '../device/device';
+import type { FileSystem } from '../device/fileSystem';
+import type { PdfInspection } from '../pdf/inspectPdf';
+import type { Renderer } from '../pdf/renderer';
+
+export interface InputFile {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export interface InputFacts {
+  lock: PdfInspection['lock'];
+  /** 1 for an image, and 0 while `lock` is `needsPassword`. */
+  pageCount: number;
+  isSigned?: boolean;
+  /** The engine cannot read the file, but the renderer can. */
+  isRenderOnly?: boolean;
+  encryptionKey?: Uint8Array;
+}
+
+/** An inspected input. It is kept in memory only, because it can hold a password. */
+export interface JobInput extends InputFile, InputFacts {
+  password?: string;
+}
+
+/** What reading and drawing an input needs from the platform. */
+export interface InputServices {
+  fileSystem: Pick<FileSystem, 'openSource' | 'deleteEntry'>;
+  imageConverter: ImageConverter;
+  renderer: Renderer;
+}

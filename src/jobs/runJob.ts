@@ -1,0 +1,84 @@
+import type { OutputFile, ToolId } from '../storage/records';
+import type { Storage } from '../storage/storage';
+import { requireValue } from '../utils/requireValue';
+import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
+import { findInputError } from './inputRules';
+import type { InputServices, JobInput } from './jobInput';
+import { mapOutOfMemoryError } from './mapOutOfMemoryError';
+import { openInput } from './openInput';
+import type { CompressionSummary, OpenedInput, ToolOptions } from './toolDefinition';
+import { TOOLS } from './tools';
+
+export interface JobRequest<Id extends ToolId> {
+  toolId: Id;
+  inputs: readonly JobInput[];
+  options: ToolOptions[Id];
+  getOutputName(outputIndex: number): string;
+  signal?: AbortSignal;
+  /** `fraction` rises from 0 to 1, in steps of at least one percent. */
+  onProgress?(fraction: number): void;
+}
+
+export interface JobServices extends InputServices {
+  storage: Pick<Storage, 'addFiles'>;
+}
+
+export interface JobResult {
+  files: OutputFile[];
+  compression?: CompressionSummary;
+}
+
+function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobRequest<Id>): void {
+  const inputError = findInputError(toolId, inputs);
+  if (inputError) throw inputError;
+  const optionErrors = TOOLS[toolId].validate?.(options, requireValue(inputs[0], 'inputs[0]'));
+  const optionError = Object.values(optionErrors ?? {}).find((error) => error !== undefined);
+  if (optionError) throw optionError;
+}
+
+function throttleProgress(onProgress?: (fraction: number) => void): (fraction: number) => void {
+  let reportedPercent = 0;
+  return (fraction) => {
+    const percent = Math.floor(fraction * 100);
+    if (percent <= reportedPercent) return;
+    reportedPercent = percent;
+    onProgress?.(percent / 100);
+  };
+}
+
+/**
+ * Runs a tool and records its outputs. After a failure or a cancellation, which rejects with
+ * `CancelledError`, no output file or record exists.
+ */
+export async function runJob<Id extends ToolId>(
+  request: JobRequest<Id>,
+  services: JobServices,
+): Promise<JobResult> {
+  assertValidRequest(request);
+  const { toolId, options, signal } = request;
+  const tool = TOOLS[toolId];
+  let compression: CompressionSummary | undefined;
+  let outputCount = 0;
+
+  try {
+    const inputs = await Promise.all(request.inputs.map((input) => openInput(input, services)));
+    const files = await services.storage.addFiles(async (createFile) => {
+      const summary = await tool.run(inputs as [OpenedInput, ...OpenedInput[]], options, {
+        slicer: new TimeSlicer(signal),
+        renderer: services.renderer,
+        reportProgress: throttleProgress(request.onProgress),
+        createOutput: () => {
+          const name = request.getOutputName(outputCount++);
+          return createFile({ name, kind: tool.outputKind, source: toolId });
+        },
+      });
+      // A tool checks the signal only when it yields, which it may not do in its last slice.
+      throwIfCancelled(signal);
+      if (summary) compression = summary;
+    });
+    return { files, compression };
+  } catch (error) {
+    throwIfCancelled(signal);
+    throw mapOutOfMemoryError(error);
+  }
+}

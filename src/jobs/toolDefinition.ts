@@ -1,0 +1,60 @@
+import type { ImageQuality } from '../pdf/image/imageQuality';
+import type { PdfInput, ToolContext } from '../pdf/toolContext';
+import type { InputFacts, JobInput } from './jobInput';
+
+type NoOptions = Record<never, never>;
+
+/** Each tool's form values. Text fields hold what was typed; `optionRules.ts` interprets it. */
+export interface ToolOptions {
+  merge: NoOptions;
+  split: { page: string };
+  rotate: { pages: string; angle: 90 | 180 | 270 };
+  removePages: { pages: string };
+  watermark: { text: string; opacity: string; size: 'small' | 'medium' | 'large' };
+  pageNumbers: { format: 'n' | 'n / total'; start: string };
+  headerFooter: { header: string; footer: string };
+  imagesToPdf: { pageSize: 'a4' | 'letter' | 'fit'; quality: 'original' | ImageQuality };
+  zip: NoOptions;
+  removeMetadata: NoOptions;
+  unlock: { method: 'text' | 'images'; password: string };
+  compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
+  reorder: { pageIndexes: readonly number[] };
+}
+
+export type OptionErrors<Options> = { [Field in keyof Options]?: Error };
+
+export interface InputRules {
+  kind: 'pdf' | 'image';
+  minCount: number;
+  maxCount: number;
+  needsSeveralPages?: boolean;
+  /** A locked input is added without a password prompt. */
+  acceptsLockedInput?: boolean;
+  inspect(input: PdfInput, context: Pick<ToolContext, 'slicer' | 'renderer'>): Promise<InputFacts>;
+}
+
+export interface OpenedInput extends JobInput, PdfInput {
+  convertToJpeg(): Promise<Uint8Array>;
+}
+
+export interface CompressionSummary {
+  originalBytes: number;
+  compressedBytes: number;
+  isTargetReached: boolean;
+}
+
+export interface ToolDefinition<Options> {
+  inputs: InputRules;
+  outputKind: 'pdf' | 'zip';
+  defaults: Options;
+  /** The options that are reset whenever the first input changes. */
+  getInputDefaults?(input: JobInput): Partial<Options>;
+  /** `input` is the first input. */
+  validate?(options: Options, input: JobInput): OptionErrors<Options>;
+  /** Called only with valid inputs and options. */
+  run(
+    inputs: [OpenedInput, ...OpenedInput[]],
+    options: Options,
+    context: ToolContext,
+  ): Promise<CompressionSummary | void>;
+}
