@@ -22,6 +22,7 @@ export interface DictEntry {
 export interface DocumentIndex {
   document: PdfDocument;
   annotations: Annotation[];
+  form: PDFDict | undefined;
   fields: TreeNode[];
   outline: OutlineItem[];
   pageLabels: (PageLabel | undefined)[];
@@ -101,6 +102,7 @@ export async function indexDocument(
   return {
     document,
     annotations,
+    form: getDict(catalog, 'AcroForm'),
     fields,
     outline,
     pageLabels,

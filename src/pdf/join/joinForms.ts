@@ -4,18 +4,14 @@ import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getNumber } from '../core/pdfObjects';
 import { concatArrays } from './concatArrays';
-import {
-  deleteStaleAppearances,
-  getForm,
-  joinDefaultResources,
-  pushDownDefaults,
-} from './formDefaults';
+import { deleteStaleAppearances, pushDownDefaults } from './formDefaults';
 import { isolateScripts } from './isolateScripts';
+import { joinDefaultResources } from './joinDefaultResources';
 import { NameRegistry, type NameScope } from './NameRegistry';
 import { renameFields } from './renameFields';
 
 function needsAppearances(input: DocumentIndex): boolean {
-  return getForm(input)?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
+  return input.form?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
 }
 
 /** Fields of one name share one value, so the names of different inputs must differ. */
@@ -39,7 +35,7 @@ export async function joinForms(
   slicer: TimeSlicer,
 ): Promise<PDFRef | undefined> {
   await separateFields(inputs, slicer);
-  const forms = inputs.flatMap((input) => getForm(input) ?? []);
+  const forms = inputs.flatMap((input) => input.form ?? []);
   if (forms.length === 0) return undefined;
 
   // With the flag set, viewers would also redraw the fields of an input that did not set it.

@@ -43,7 +43,7 @@ function omitSignature({ catalog, editor }: PageSelection, field: PDFDict): void
 
 /** Omits the fields that have no widget on a kept page. Fields that never had a widget stay. */
 export async function pruneForm(selection: PageSelection): Promise<void> {
-  const { catalog, editor, index, slicer } = selection;
+  const { editor, index, slicer } = selection;
   const keptFields = await collectWidgetFields(selection.keptAnnotations, slicer);
   const removedFields = await collectWidgetFields(selection.removedAnnotations, slicer);
 
@@ -64,7 +64,6 @@ export async function pruneForm(selection: PageSelection): Promise<void> {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (editor.isOmitted(entry)) omitSignature(selection, dict);
   }
-  const form = getDict(catalog, 'AcroForm');
-  editor.removeOmittedElements(form, 'Fields');
-  editor.removeOmittedElements(form, 'CO');
+  editor.removeOmittedElements(index.form, 'Fields');
+  editor.removeOmittedElements(index.form, 'CO');
 }

@@ -18,11 +18,11 @@ import { ResourceTracker } from './ResourceTracker';
 const DEFAULT_APPEARANCE = PDFName.of('DA');
 
 async function listContents(
-  { catalog, slicer }: PageSelection,
+  { index, slicer }: PageSelection,
   pages: readonly PdfPage[],
   annotations: readonly Annotation[],
 ): Promise<Content[]> {
-  const defaultResources = getDict(getDict(catalog, 'AcroForm'), 'DR');
+  const defaultResources = getDict(index.form, 'DR');
   const contents: Content[] = [];
   for (const page of pages) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
@@ -40,8 +40,8 @@ async function listContents(
 
 /** The default appearance strings are content that uses the form's default resources. */
 async function getFormContent(selection: PageSelection): Promise<Content> {
-  const { catalog, context, editor, index, slicer } = selection;
-  const form = getDict(catalog, 'AcroForm');
+  const { context, editor, index, slicer } = selection;
+  const { form } = index;
   const content: Content = { streams: [], resources: getDict(form, 'DR') };
   if (!form) return content;
   const owners = [{ entry: form, dict: form }, ...index.fields, ...selection.keptAnnotations];

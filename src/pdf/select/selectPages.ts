@@ -21,7 +21,7 @@ async function updatePagePositions(
   editor.setEntry(catalog, 'PageLabels', await buildPageLabels(labels, context, slicer));
   editor.deleteEntries(getDict(catalog, 'ViewerPreferences'), 'PrintPageRange');
   // XFA repeats the original pages and all field values. Viewers use the AcroForm fields without it.
-  editor.deleteEntries(getDict(catalog, 'AcroForm'), 'XFA');
+  editor.deleteEntries(index.form, 'XFA');
   editor.deleteEntries(catalog, 'NeedsRendering');
 }
 
