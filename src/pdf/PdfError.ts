@@ -5,6 +5,7 @@ type PdfErrorCode =
   | 'dynamicForm'
   | 'incorrectPassword'
   | 'nestingTooDeep'
+  | 'notCompressible'
   | 'notLocked'
   | 'pageOutOfRange'
   | 'passwordRequired'

@@ -27,6 +27,11 @@ export function getDecodingBytes(segment: JpegSegment): Uint8Array {
   return isApplicationData || marker === JPEG_MARKERS.comment ? new Uint8Array(0) : bytes;
 }
 
+/** Like `getDecodingBytes`, but also keeps the color profile. */
+export function getDisplayBytes(segment: JpegSegment): Uint8Array {
+  return isIccSegment(segment) ? segment.bytes : getDecodingBytes(segment);
+}
+
 /**
  * Removes EXIF, XMP, IPTC, comments, thumbnails and trailing data without decoding the image. The
  * color profile stays. Resolves with `file` itself if it holds none of these or is not a JPEG.
@@ -34,9 +39,7 @@ export function getDecodingBytes(segment: JpegSegment): Uint8Array {
 export async function stripJpegMetadata(file: Uint8Array, slicer: TimeSlicer): Promise<Uint8Array> {
   const segments = await readJpegSegments(file, slicer);
   if (segments[0]?.marker !== JPEG_MARKERS.startOfImage) return file;
-  const parts = segments.map((segment) =>
-    isIccSegment(segment) ? segment.bytes : getDecodingBytes(segment),
-  );
+  const parts = segments.map(getDisplayBytes);
   const strippedLength = parts.reduce((total, part) => total + part.length, 0);
   return strippedLength === file.length ? file : concatBytes(parts);
 }

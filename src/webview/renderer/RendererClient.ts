@@ -1,6 +1,4 @@
-import { PdfError } from '../../pdf/PdfError';
 import type {
-  DocumentSummary,
   EncodedImage,
   Renderer,
   RendererDocument,
@@ -13,30 +11,9 @@ import { createMemorySource, type ByteSource } from '../../utils/byteStreams';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { CancelledError, throwIfCancelled } from '../../utils/TimeSlicer';
 import type { SourceHandle } from './messages';
+import { openInPage } from './openInPage';
 import { PageConnection, type StartPage } from './PageConnection';
 import { loadRendererHtml } from './pageResources';
-
-interface DocumentInput {
-  sourceId: number;
-  source: ByteSource;
-  password: string | undefined;
-}
-
-async function openInPage(
-  connection: PageConnection,
-  { sourceId, source, password }: DocumentInput,
-): Promise<DocumentSummary> {
-  connection.sources.set(sourceId, source);
-  try {
-    const params = { sourceId, size: source.size, password };
-    const { result } = await connection.callMethod('openDocument', params);
-    if ('failure' in result) throw new PdfError(result.failure);
-    return result;
-  } catch (error) {
-    connection.sources.delete(sourceId);
-    throw error;
-  }
-}
 
 /** Implements `Renderer` on the renderer page, which it starts on first use and after a crash. */
 export class RendererClient implements Renderer {

@@ -21,8 +21,7 @@ export interface SourceHandle {
   size: number;
 }
 
-export type OpenResult =
-  DocumentSummary | { failure: 'incorrectPassword' | 'passwordRequired' | 'unreadable' };
+export type OpenResult = DocumentSummary | { failure: 'password' | 'unreadable' };
 
 /** A document is identified by its `sourceId`. A `null` result means undecodable content. */
 export type PageMethods = {

@@ -1,20 +1,17 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { POINTS_PER_INCH } from '../../../pdf/pageSizes';
 import type { PageImage, PageImageRequest, PageThumbnail } from '../../../pdf/renderer';
 import type { OpenResult, SourceHandle } from '../messages';
 import { encodeJpegUri, fitCanvasSize, runWithCanvas, sendJpegOutput } from './canvas';
 import { loadPdf, type LoadingPdf } from './loadPdf';
 import { startLossReport } from './startLossReport';
 
-const POINTS_PER_INCH = 72;
 const THUMBNAIL_JPEG_QUALITY = 0.85;
 
 const documentsBySourceId = new Map<number, LoadingPdf>();
 
-async function summarizeDocument(
-  loading: Promise<PDFDocumentProxy>,
-  password?: string,
-): Promise<OpenResult> {
+async function summarizeDocument(loading: Promise<PDFDocumentProxy>): Promise<OpenResult> {
   try {
     const lossReport = startLossReport();
     const pdf = await loading;
@@ -24,8 +21,7 @@ async function summarizeDocument(
       hasMissingPages: lossReport.arePagesLost,
     };
   } catch (error) {
-    if ((error as Error).name !== 'PasswordException') return { failure: 'unreadable' };
-    return { failure: password ? 'incorrectPassword' : 'passwordRequired' };
+    return { failure: (error as Error).name === 'PasswordException' ? 'password' : 'unreadable' };
   }
 }
 
@@ -34,7 +30,7 @@ export async function openDocument(
 ): Promise<OpenResult> {
   const loading = loadPdf(params, params.password);
   try {
-    const summary = summarizeDocument(loading.task.promise, params.password);
+    const summary = summarizeDocument(loading.task.promise);
     const result = await Promise.race([summary, loading.readFailure]);
     if (!('failure' in result)) documentsBySourceId.set(params.sourceId, loading);
     return result;

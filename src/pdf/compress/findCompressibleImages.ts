@@ -1,0 +1,131 @@
+import { PDFArray, PDFName, PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
+
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { getStreamFilters } from '../core/decodeStream';
+import type { PdfDocument } from '../core/pdfDocument';
+import { getArray, getDict, getName, getNumber, getStream } from '../core/pdfObjects';
+import { getPageFrame } from '../getPageFrame';
+import { getDotsPerInch, isTooLargeToDecode } from '../image/imageQuality';
+import { PAPER_SIZES, type Size } from '../pageSizes';
+import type { PixelSize } from '../renderer';
+
+export interface CompressibleImage extends PixelSize {
+  ref: PDFRef;
+  stream: PDFStream;
+  byteCount: number;
+  componentCount: 1 | 3;
+  /** The area that the image is assumed to cover. Its real position would need the page content. */
+  area: Size;
+}
+
+// A smaller image cannot save enough to be worth its loss of quality.
+const MIN_IMAGE_BYTES = 8 * 1024;
+const MAX_SCREEN_DOTS_PER_INCH = 100;
+const MAX_OFFICE_PAPER_EDGE_POINTS = 1224;
+
+/** Returns `undefined` for a color space whose samples an RGB JPEG cannot carry. */
+function getComponentCount(imageDict: PDFDict): 1 | 3 | undefined {
+  const colorSpace = imageDict.lookup(PDFName.of('ColorSpace'));
+  const family = colorSpace instanceof PDFArray ? colorSpace.lookup(0) : colorSpace;
+  if (family === PDFName.of('DeviceGray')) return 1;
+  if (family === PDFName.of('DeviceRGB') || family === PDFName.of('CalRGB')) return 3;
+  if (family !== PDFName.of('ICCBased') || !(colorSpace instanceof PDFArray)) return undefined;
+  const profile = colorSpace.lookup(1);
+  return profile instanceof PDFStream && getNumber(profile.dict, 'N') === 3 ? 3 : undefined;
+}
+
+/** A color key needs exact sample values, and a premultiplied mask needs the same dimensions. */
+function hasDependentMask(imageDict: PDFDict): boolean {
+  return (
+    getArray(imageDict, 'Mask') !== undefined ||
+    getArray(getStream(imageDict, 'SMask')?.dict, 'Matte') !== undefined ||
+    (getNumber(imageDict, 'SMaskInData') ?? 0) !== 0
+  );
+}
+
+function hasContinuousTones(imageDict: PDFDict): boolean {
+  if (getStreamFilters(imageDict).at(-1)?.name === 'JPXDecode') {
+    // Readers disagree on whether /Decode applies to JPEG 2000.
+    return getArray(imageDict, 'Decode') === undefined;
+  }
+  return (getNumber(imageDict, 'BitsPerComponent') ?? 0) >= 8;
+}
+
+/** Converters often size a page from its photo's pixels. Such a page is read at paper size. */
+function getAssumedArea(image: PixelSize, pageSize: Size): Size {
+  const isSizedFromPixels =
+    Math.max(pageSize.width, pageSize.height) > MAX_OFFICE_PAPER_EDGE_POINTS &&
+    getDotsPerInch(image, pageSize) <= MAX_SCREEN_DOTS_PER_INCH;
+  return isSizedFromPixels ? PAPER_SIZES.a4 : pageSize;
+}
+
+function describeImage(
+  ref: PDFRef,
+  stream: PDFStream,
+  pageSize: Size,
+): CompressibleImage | undefined {
+  const { dict } = stream;
+  const size = {
+    widthPixels: getNumber(dict, 'Width') ?? 0,
+    heightPixels: getNumber(dict, 'Height') ?? 0,
+  };
+  const byteCount = getNumber(dict, 'Length') ?? 0;
+  const componentCount = getComponentCount(dict);
+  if (size.widthPixels < 1 || size.heightPixels < 1 || isTooLargeToDecode(size)) return undefined;
+  if (!componentCount || byteCount < MIN_IMAGE_BYTES) return undefined;
+  if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
+  return { ...size, ref, stream, byteCount, componentCount, area: getAssumedArea(size, pageSize) };
+}
+
+/** Largest first, so that an image on several pages is sized for the largest of them. */
+async function listPagesByArea(
+  { pages }: PdfDocument,
+  slicer: TimeSlicer,
+): Promise<(Size & { dict: PDFDict })[]> {
+  const sizedPages = [];
+  for (const page of pages) {
+    const { width, height } = getPageFrame(page);
+    sizedPages.push({ width, height, dict: page.dict });
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+  return sizedPages.sort(
+    (first, second) => second.width * second.height - first.width * first.height,
+  );
+}
+
+/** Lists the images of the pages and their forms that keep their appearance as an RGB JPEG. */
+export async function findCompressibleImages(
+  document: PdfDocument,
+  slicer: TimeSlicer,
+): Promise<CompressibleImage[]> {
+  const candidates: CompressibleImage[] = [];
+  const softMasks = new Set<PDFStream | undefined>();
+  const visited = new Set<PDFDict | PDFRef>();
+
+  for (const page of await listPagesByArea(document, slicer)) {
+    // The loop also visits the forms that it appends.
+    const resourceOwners = [page.dict];
+    for (const owner of resourceOwners) {
+      const xObjects = getDict(getDict(owner, 'Resources'), 'XObject');
+      if (!xObjects || visited.has(xObjects)) continue;
+      visited.add(xObjects);
+
+      for (const ref of xObjects.values()) {
+        if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+        const stream = document.context.lookup(ref);
+        if (!(ref instanceof PDFRef) || !(stream instanceof PDFStream) || visited.has(ref))
+          continue;
+        visited.add(ref);
+        if (getName(stream.dict, 'Subtype') === 'Form') {
+          resourceOwners.push(stream.dict);
+          continue;
+        }
+        softMasks.add(getStream(stream.dict, 'SMask'));
+        const image = describeImage(ref, stream, page);
+        if (image) candidates.push(image);
+      }
+    }
+  }
+  // A soft mask has to stay gray.
+  return candidates.filter(({ stream }) => !softMasks.has(stream));
+}

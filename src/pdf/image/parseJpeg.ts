@@ -1,0 +1,83 @@
+import { concatBytes } from '../../utils/byteStreams';
+import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { hasSignature } from './hasSignature';
+import { JPEG_MARKERS, readJpegSegments, type JpegSegment } from './jpegSegments';
+import { readOrientation } from './orientation';
+import type { ComponentCount, ImageParseResult, PdfImage } from './pdfImage';
+import {
+  getDecodingBytes,
+  getDisplayBytes,
+  isAdobeSegment,
+  isIccSegment,
+} from './stripJpegMetadata';
+
+// Baseline, extended and progressive Huffman coding. PDF readers decode no other process.
+const SUPPORTED_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const FRAME_HEADER_BYTES = 6;
+const EXIF_SIGNATURE = 'Exif\0\0';
+const ICC_SEQUENCE_OFFSET = 12;
+const ICC_DATA_OFFSET = 14;
+const ICC_COLOR_SPACE_OFFSET = 16;
+const ICC_COLOR_SPACES = { 1: 'GRAY', 3: 'RGB ', 4: 'CMYK' };
+
+function findExif(segments: readonly JpegSegment[]): Uint8Array | undefined {
+  return segments
+    .find(
+      ({ marker, payload }) =>
+        marker === JPEG_MARKERS.exif && hasSignature(payload, EXIF_SIGNATURE),
+    )
+    ?.payload.subarray(EXIF_SIGNATURE.length);
+}
+
+/** PDF readers ignore a profile inside JPEG data, so it has to become the image's color space. */
+function readIccProfile(
+  segments: readonly JpegSegment[],
+  componentCount: ComponentCount,
+): PdfImage['iccProfile'] {
+  const parts = segments
+    .filter(isIccSegment)
+    .map(({ payload }) => payload)
+    .sort(
+      (first, second) => (first[ICC_SEQUENCE_OFFSET] ?? 0) - (second[ICC_SEQUENCE_OFFSET] ?? 0),
+    );
+  const bytes = concatBytes(parts.map((payload) => payload.subarray(ICC_DATA_OFFSET)));
+  const matchesImage = hasSignature(
+    bytes,
+    ICC_COLOR_SPACES[componentCount],
+    ICC_COLOR_SPACE_OFFSET,
+  );
+  return matchesImage ? { bytes, isDeflated: false } : undefined;
+}
+
+export async function parseJpeg(file: Uint8Array, slicer: TimeSlicer): Promise<ImageParseResult> {
+  const segments = await readJpegSegments(file, slicer);
+  const hasScan = segments.some(({ marker }) => marker === JPEG_MARKERS.startOfScan);
+  if (!hasScan || segments.at(-1)?.marker !== JPEG_MARKERS.endOfImage) return 'damaged';
+
+  const frame = segments.find(({ marker }) => SUPPORTED_FRAME_MARKERS.includes(marker))?.payload;
+  if (!frame) return 'unsupported';
+  if (frame.length < FRAME_HEADER_BYTES) return 'damaged';
+  const view = new DataView(frame.buffer, frame.byteOffset, frame.length);
+  const bitsPerComponent = view.getUint8(0);
+  const size = { widthPixels: view.getUint16(3), heightPixels: view.getUint16(1) };
+  const componentCount = view.getUint8(5);
+  if (bitsPerComponent !== 8 || size.widthPixels === 0 || size.heightPixels === 0)
+    return 'unsupported';
+  if (componentCount !== 1 && componentCount !== 3 && componentCount !== 4) return 'unsupported';
+
+  return {
+    ...size,
+    orientation: readOrientation(findExif(segments)),
+    getDecoderInput: () => concatBytes(segments.map(getDisplayBytes)),
+    pdfImage: {
+      ...size,
+      bytes: concatBytes(segments.map(getDecodingBytes)),
+      encoding: 'jpeg',
+      bitsPerComponent,
+      componentCount,
+      iccProfile: readIccProfile(segments, componentCount),
+      // Adobe's applications store CMYK samples inverted.
+      isInvertedCmyk: componentCount === 4 && segments.some(isAdobeSegment),
+    },
+  };
+}
