@@ -6,13 +6,13 @@ import { useShowToast } from '../../hooks/toasts';
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { EDITOR_HTML } from '../../webview/editor/editorHtml';
 import type { EditorStatus } from '../../webview/editor/messages';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import type { NoteDraft } from './NoteDraft';
 import { useEditorAppearance } from './useEditorAppearance';
 
 interface BodyFieldProps {
   draft: NoteDraft;
-  connection: PageConnection;
+  connection: EditorConnection;
   /** The page shows the draft. Called again after each recovery from a crash. */
   onLoad(): void;
   onStatusChange(status: EditorStatus): void;

@@ -6,11 +6,13 @@ import type { SearchQuery } from '../../notes/findMatches';
 import type { Note } from '../../storage/records';
 import { CONTENT_COLUMN } from '../../theme/metrics';
 import type { EditorStatus } from '../../webview/editor/messages';
-import { PageConnection } from '../../webview/editor/PageConnection';
+import { EditorConnection } from '../../webview/editor/EditorConnection';
+import { EditorMenu } from './EditorMenu';
 import { FindSheet } from './FindSheet';
 import { FormatToolbar } from './FormatToolbar';
-import { HeaderActions } from './HeaderActions';
+import { HistoryButtons } from './HistoryButtons';
 import { IndentButtons } from './IndentButtons';
+import { PropertyLabels } from './PropertyLabels';
 import { StatusLine } from './StatusLine';
 import { TitleField } from './TitleField';
 import { useNoteDraft } from './useNoteDraft';
@@ -21,12 +23,14 @@ interface DraftEditorProps {
   isStored: boolean;
 }
 
+const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
+
 // Keeps the editor page out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
 export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactNode {
   const [draft, snapshot] = useNoteDraft(initialNote, isStored);
-  const [connection] = useState(() => new PageConnection());
+  const [connection] = useState(() => new EditorConnection());
   const [status, setStatus] = useState<EditorStatus | null>(null);
   // null while the find sheet is closed.
   const [query, setQuery] = useState<SearchQuery | null>(null);
@@ -50,11 +54,15 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
     <ScreenLayout
       kind="stack"
       actions={
-        <HeaderActions
-          connection={connection}
-          status={status}
-          onOpenMenu={() => changeQuery({ text: '', matchCase: false })}
-        />
+        <>
+          <HistoryButtons connection={connection} status={status} />
+          <EditorMenu
+            draft={draft}
+            fields={snapshot.fields}
+            connection={connection}
+            onFind={() => changeQuery(query ?? EMPTY_QUERY)}
+          />
+        </>
       }
       footer={
         query ? (
@@ -71,6 +79,7 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
       }
     >
       <View style={styles.column}>
+        {!query && <PropertyLabels {...snapshot.fields} />}
         {!query && (
           <TitleField
             ref={titleRef}

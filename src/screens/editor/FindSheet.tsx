@@ -15,10 +15,10 @@ import { useBackAction } from '../../hooks/useBackAction';
 import type { SearchQuery } from '../../notes/findMatches';
 import { GUTTER } from '../../theme/metrics';
 import type { ReplaceScope, SearchStatus } from '../../webview/editor/messages';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 
 interface FindSheetProps {
-  connection: PageConnection;
+  connection: EditorConnection;
   query: SearchQuery;
   /** null while the page has no text to search for. */
   status: SearchStatus | null;

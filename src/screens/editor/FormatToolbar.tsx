@@ -19,12 +19,12 @@ import {
   type ActiveFormat,
   type FormatCommand,
 } from '../../webview/editor/model/formatCommands';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import { ToolbarButton } from './ToolbarButton';
 import { ToolbarRow } from './ToolbarRow';
 
 interface FormatToolbarProps {
-  connection: PageConnection;
+  connection: EditorConnection;
   /** Undefined until the page has loaded. */
   format: ActiveFormat | undefined;
 }

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 
 interface IndentButtonsProps {
-  connection: PageConnection;
+  connection: EditorConnection;
   canIndent: boolean;
 }
 

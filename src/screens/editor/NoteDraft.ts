@@ -37,14 +37,14 @@ export class NoteDraft {
   private readonly initialNote: Note;
   private readonly initialLines: readonly Line[];
   private readonly listeners = new Set<() => void>();
-  private storedNote: Note | null;
+  private hasRecord: boolean;
   private snapshot: DraftSnapshot;
 
   constructor(note: Note, isStored: boolean, writer: NoteWriter) {
     this.writer = writer;
     this.initialNote = note;
     this.initialLines = normalizeLines(flattenTree(parseNoteHtml(note.bodyHtml)));
-    this.storedNote = isStored ? note : null;
+    this.hasRecord = isStored;
     this.snapshot = { fields: note, lines: this.initialLines, saveStatus: { state: 'saved' } };
   }
 
@@ -55,9 +55,8 @@ export class NoteDraft {
     return () => this.listeners.delete(listener);
   };
 
-  /** Returns the last version that was written, or null if storage has none. */
-  getStoredNote(): Note | null {
-    return this.storedNote;
+  isStored(): boolean {
+    return this.hasRecord;
   }
 
   buildNote(): Note {
@@ -91,7 +90,7 @@ export class NoteDraft {
 
   /** Writes what is outstanding, and discards the note if it is empty. */
   async closeDraft(): Promise<void> {
-    if (this.storedNote && this.isEmpty()) this.autosaver.markChanged();
+    if (this.hasRecord && this.isEmpty()) this.autosaver.markChanged();
     const { state } = await this.autosaver.flushChanges();
     // A later retry could overwrite what the user writes after reopening the note.
     if (state === 'failed') this.autosaver.stopSaving();
@@ -109,9 +108,9 @@ export class NoteDraft {
 
   /** An empty note is never stored, so none remains if the app is killed. */
   private async writeNote(): Promise<void> {
-    const note = this.isEmpty() ? null : this.buildNote();
-    if (note) await this.writer.saveNote(note);
-    else if (this.storedNote) await this.writer.deleteNote(this.storedNote.id);
-    this.storedNote = note;
+    const hasContent = !this.isEmpty();
+    if (hasContent) await this.writer.saveNote(this.buildNote());
+    else if (this.hasRecord) await this.writer.deleteNote(this.initialNote.id);
+    this.hasRecord = hasContent;
   }
 }

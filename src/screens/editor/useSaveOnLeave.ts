@@ -3,13 +3,13 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../hooks/useConfirmation';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import type { NoteDraft } from './NoteDraft';
 
 /** While `isEnabled`, navigation waits for the save, and asks the user if it fails. */
 export function useSaveOnLeave(
   draft: NoteDraft,
-  connection: PageConnection,
+  connection: EditorConnection,
   isEnabled: boolean,
 ): void {
   const navigation = useNavigation();

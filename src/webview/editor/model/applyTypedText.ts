@@ -19,14 +19,19 @@ export function applyTypedText(
   const oldText = getLineText(line);
   if (oldText === newText) return state;
 
+  let start = 0;
   let oldEnd = oldText.length;
   let newEnd = newText.length;
-  while (oldEnd > 0 && newEnd > caretOffset && oldText[oldEnd - 1] === newText[newEnd - 1]) {
-    oldEnd -= 1;
-    newEnd -= 1;
+  function trimCommonSuffix(minNewEnd: number): void {
+    while (oldEnd > start && newEnd > minNewEnd && oldText[oldEnd - 1] === newText[newEnd - 1]) {
+      oldEnd -= 1;
+      newEnd -= 1;
+    }
   }
-  let start = 0;
+  trimCommonSuffix(caretOffset);
   while (start < Math.min(oldEnd, newEnd) && oldText[start] === newText[start]) start += 1;
+  // Autocorrect can change a word that ends before the caret.
+  trimCommonSuffix(start);
   // Two different emoji can share a surrogate, and a pair must stay in one run.
   if (start > 0 && isLowSurrogate(oldText, start)) start -= 1;
   if (isLowSurrogate(oldText, oldEnd)) {

@@ -24,7 +24,7 @@ function updateLines(
 
 export function setAlignment(state: EditorState, alignment: Alignment): EditorState {
   return updateLines(state, (line) =>
-    line.alignment === alignment ? line : { ...line, alignment },
+    line.type === 'divider' || line.alignment === alignment ? line : { ...line, alignment },
   );
 }
 
@@ -59,10 +59,18 @@ export function shiftListDepth(state: EditorState, step: 1 | -1): EditorState {
   let endIndex = getEndIndex(state);
   const lastDepth = getListDepth(state.lines[endIndex - 1]);
   while (lastDepth > 0 && getListDepth(state.lines[endIndex]) > lastDepth) endIndex += 1;
+  // Items that arrive beside an existing sibling take its list type.
+  const { lineIndex } = state.selection.start;
+  const targetDepth = getListDepth(state.lines[lineIndex]) + step;
+  const precedingList = state.lines
+    .slice(0, lineIndex)
+    .findLast((line) => getListDepth(line) <= targetDepth)?.list;
+
   function shiftLine(line: Line): Line {
     if (!line.list) return line;
     const depth = line.list.depth + step;
-    return { ...line, list: depth === 0 ? null : { ...line.list, depth } };
+    const { ordered } = precedingList?.depth === depth ? precedingList : line.list;
+    return { ...line, list: depth === 0 ? null : { ...line.list, ordered, depth } };
   }
   return updateLines(state, shiftLine, endIndex);
 }

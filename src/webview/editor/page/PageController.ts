@@ -9,7 +9,7 @@ import { MatchCursor } from '../model/MatchCursor';
 import { replaceMatches } from '../model/replaceMatches';
 import { applyAppearance, updatePlaceholder } from './appearance';
 import { BodyEditor } from './BodyEditor';
-import { insertTransferData } from './clipboard';
+import { insertTransferData } from './transferData';
 import { HighlightLayer } from './HighlightLayer';
 import { LineRenderer } from './LineRenderer';
 

@@ -4,7 +4,7 @@ import { listenToHost } from '../../hostBridge';
 import type { EditorRequest } from '../messages';
 import { isCollapsed } from '../model/editorState';
 import { insertText } from '../model/textEdits';
-import { writeTransferData } from './clipboard';
+import { writeTransferData } from './transferData';
 import { readPosition } from './domPositions';
 import { handleBeforeInput, handleCompositionStart, handleKeyDown } from './keyboardInput';
 import { PageController, postEvent } from './PageController';

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -6,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import type { EditorStatus } from '../../webview/editor/messages';
-import type { PageConnection } from '../../webview/editor/PageConnection';
+import type { EditorConnection } from '../../webview/editor/EditorConnection';
 
-interface HeaderActionsProps {
-  connection: PageConnection;
+interface HistoryButtonsProps {
+  connection: EditorConnection;
   status: EditorStatus | null;
-  onOpenMenu(): void;
 }
 
-export function HeaderActions({ connection, status, onOpenMenu }: HeaderActionsProps): ReactNode {
+export function HistoryButtons({ connection, status }: HistoryButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -30,7 +28,6 @@ export function HeaderActions({ connection, status, onOpenMenu }: HeaderActionsP
         disabled={!status?.canRedo}
         onPress={() => connection.sendRequest({ type: 'stepHistory', direction: 'redo' })}
       />
-      <IconButton icon={EllipsisVertical} label={t('common.moreOptions')} onPress={onOpenMenu} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { FormatCommand } from './model/formatCommands';
 const FLUSH_TIMEOUT_MS = 3000;
 
 /** The host's end of the message channel to the editor page. */
-export class PageConnection {
+export class EditorConnection {
   private host: WebViewHostHandle | null = null;
   private isReady = false;
   private lastRequestId = 0;

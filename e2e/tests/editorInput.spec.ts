@@ -1,0 +1,208 @@
+import { expect, test } from '../fixtures';
+
+test('line breaks and a blank line are the same after reopening', async ({
+  editorPage,
+  notesPage,
+}) => {
+  await editorPage.openNewNote();
+  await editorPage.pasteData({ 'text/html': '<div>a<br>b</div><div><br></div><div>c</div>' });
+  await editorPage.closeEditor();
+  await notesPage.openNote('a');
+
+  await expect(editorPage.body.getByRole('paragraph')).toHaveText(['a', 'b', '', 'c']);
+  await expect(editorPage.counts).toContainText('3 words');
+});
+
+test('two spaces are kept, counted and found', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.typeText('a  b');
+  await editorPage.startSearch('a  b');
+
+  await expect(editorPage.findStatus).toHaveText('1 of 1');
+  await expect(editorPage.counts).toHaveText('2 words · 4 characters');
+  await editorPage.expectBodyHtml('<p>a  b</p>');
+});
+
+test('a paste from Google Docs keeps only its real bold', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.pasteData({
+    'text/html': '<b style="font-weight:normal">a <span style="font-weight:700">b</span></b>',
+  });
+
+  await editorPage.expectBodyHtml('<p>a <b>b</b></p>');
+});
+
+test('a list pasted from Word is a list without its CSS', async ({ editorPage }) => {
+  const createItem = (text: string) =>
+    `<p style="mso-list:l0 level1 lfo1"><span style="mso-list:Ignore">·</span>${text}</p>`;
+  await editorPage.openNewNote();
+  await editorPage.pasteData({
+    'text/html': `<style>p { margin: 0 }</style>${createItem('One')}${createItem('Two')}`,
+  });
+
+  await editorPage.expectBodyHtml('<ul><li>One</li><li>Two</li></ul>');
+});
+
+test('a pasted image makes no request and runs no script', async ({ editorPage, page }) => {
+  const imageUrl = new URL('/pasted.png', page.url()).href;
+  const requestedUrls: string[] = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+  await editorPage.openNewNote();
+  await editorPage.pasteData({
+    'text/html': `a<img src="${imageUrl}" onerror="document.body.remove()">b`,
+  });
+
+  await editorPage.expectBodyHtml('<p>ab</p>');
+  expect(requestedUrls).not.toContain(imageUrl);
+});
+
+test("the page's policy blocks network requests", async ({ editorPage, page }) => {
+  await editorPage.openNewNote();
+
+  const violatedDirective = await editorPage.body.evaluate(
+    (_root, imageUrl) =>
+      new Promise((resolve) => {
+        addEventListener('securitypolicyviolation', (event) => resolve(event.violatedDirective));
+        new Image().src = imageUrl;
+      }),
+    new URL('/blocked.png', page.url()).href,
+  );
+
+  expect(violatedDirective).toBe('img-src');
+});
+
+test('typed markup stays text in the title and the body', async ({ editorPage, notesPage }) => {
+  await editorPage.createNote({ title: '<script>', body: '</script><b>&amp;' });
+  await notesPage.openNote('<script>');
+
+  await expect(editorPage.title).toHaveValue('<script>');
+  await expect(editorPage.body).toHaveText('</script><b>&amp;');
+});
+
+test('a paste without text keeps the selection and says why', async ({ editorPage }) => {
+  await editorPage.openSeededNote({ bodyHtml: '<p>keep</p>' });
+  await editorPage.selectText('keep');
+  await editorPage.pasteData({ 'text/html': '<img src="data:,">' });
+
+  await expect(editorPage.toast).toContainText('Only text can be added to a note.');
+  await editorPage.expectBodyHtml('<p>keep</p>');
+});
+
+test('a paste over the size limit is refused at once', async ({ editorPage }) => {
+  await editorPage.openSeededNote({ bodyHtml: '<p>keep</p>' });
+  await editorPage.selectText('keep');
+  await editorPage.pasteData({ 'text/plain': 'word '.repeat(160_000) });
+
+  await expect(editorPage.toast).toContainText('1.5 MB limit');
+  await editorPage.expectBodyHtml('<p>keep</p>');
+});
+
+test('cut and paste keep every format', async ({ editorPage }) => {
+  const bodyHtml =
+    '<p style="text-align:right"><span class="size-large"><b>a</b></span>  b</p><p></p><hr>' +
+    '<ol><li>c<ul><li><u>d</u></li></ul></li></ol>';
+  await editorPage.openSeededNote({ bodyHtml });
+  await editorPage.selectText('a', 'd');
+  await editorPage.pressKeys('ControlOrMeta+x');
+  await editorPage.expectBodyHtml('<p style="text-align:right"></p>');
+
+  await editorPage.pressKeys('ControlOrMeta+v');
+
+  await editorPage.expectBodyHtml(bodyHtml);
+});
+
+test('dropped markup is cleaned and inserted at the pointer', async ({ editorPage, page }) => {
+  await editorPage.openSeededNote({ bodyHtml: '<p>first</p><p>second</p>' });
+  const box = (await editorPage.body.getByText('second').boundingBox())!;
+  const point = { x: box.x + box.width - 1, y: box.y + box.height / 2 };
+  const items = [{ mimeType: 'text/html', data: '<a href="#link"><em>!</em></a>' }];
+  const devTools = await page.context().newCDPSession(page);
+
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    const data = { items, dragOperationsMask: 1 };
+    await devTools.send('Input.dispatchDragEvent', { type, ...point, data });
+  }
+
+  await editorPage.expectBodyHtml('<p>first</p><p>second<i>!</i></p>');
+});
+
+test('a composition that pauses past the autosave leaves only its result', async ({
+  editorPage,
+}) => {
+  await editorPage.openNewNote();
+  await editorPage.composeText('t');
+  await editorPage.expectBodyHtml('<p>t</p>');
+
+  await editorPage.composeText('た');
+  await editorPage.commitComposition('た');
+
+  await editorPage.expectBodyHtml('<p>た</p>');
+});
+
+test('composed text shows and keeps the marks chosen at the caret', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.typeText('a ');
+  await editorPage.applyFormat('Bold');
+  await editorPage.applyFormat('Text size', 'Large');
+
+  await editorPage.composeText('b', 'bi', 'big');
+  const composedText = editorPage.body.getByText('big', { exact: true });
+  await expect(composedText).toHaveCSS('font-weight', '700');
+  await expect(composedText).toHaveCSS('font-size', '20px');
+  await editorPage.commitComposition('big');
+
+  await editorPage.expectBodyHtml('<p>a <span class="size-large"><b>big</b></span></p>');
+});
+
+test('a composition replaces a selection across lines', async ({ editorPage }) => {
+  await editorPage.openSeededNote({ bodyHtml: '<p>one two</p><ul><li>three four</li></ul>' });
+  await editorPage.selectText('two', 'three');
+  await editorPage.composeText('ㅎ', '하', '한');
+  await editorPage.commitComposition('한');
+
+  await editorPage.expectBodyHtml('<p>one 한 four</p>');
+});
+
+test('a line break that cannot be cancelled is read back with its caret', async ({
+  editorPage,
+}) => {
+  await editorPage.openSeededNote({ bodyHtml: '<ul><li><b>onetwo</b></li></ul>' });
+  await editorPage.selectText('two');
+  await editorPage.pressKeys('ArrowLeft');
+
+  // Like some Android keyboards, execCommand edits without a cancellable beforeinput event.
+  await editorPage.body.evaluate(() => document.execCommand('insertParagraph'));
+  await editorPage.typeText('+');
+
+  await editorPage.expectBodyHtml('<ul><li><b>one</b></li><li><b>+two</b></li></ul>');
+});
+
+test('a Hebrew paragraph runs right to left', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.typeText('שלום ABC!');
+
+  const { firstRight, lastRight, lineRight } = await editorPage.body
+    .getByRole('paragraph')
+    .evaluate((paragraph) => {
+      function getRightEdge(offset: number) {
+        const range = new Range();
+        range.setStart(paragraph.firstChild!, offset);
+        range.setEnd(paragraph.firstChild!, offset + 1);
+        return range.getBoundingClientRect().right;
+      }
+      const { right } = paragraph.getBoundingClientRect();
+      return { firstRight: getRightEdge(0), lastRight: getRightEdge(8), lineRight: right };
+    });
+
+  expect(firstRight).toBeCloseTo(lineRight, 0);
+  expect(lastRight).toBeLessThan(firstRight);
+});
+
+test('Enter in the title moves to the body', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.title.fill('Trip');
+  await editorPage.title.press('Enter');
+
+  await expect(editorPage.body).toBeFocused();
+  await expect(editorPage.title).toHaveValue('Trip');
+});

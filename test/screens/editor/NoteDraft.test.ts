@@ -1,0 +1,83 @@
+import { NoteDraft } from '../../../src/screens/editor/NoteDraft';
+import type { Note } from '../../../src/storage/records';
+import { MemoryStorage } from '../../support/MemoryStorage';
+import { buildNoteRecord } from '../../support/recordBuilders';
+import { parseLines } from '../../webview/editor/stateNotation';
+
+async function openDraft(fields: Partial<Note> = {}) {
+  const storage = new MemoryStorage();
+  const note = buildNoteRecord(fields);
+  await storage.saveNote(note);
+  const getStoredNotes = async () => (await storage.getNotes()).notes;
+  return { draft: new NoteDraft(note, true, storage), note, getStoredNotes };
+}
+
+function replaceBody(draft: NoteDraft, html: string) {
+  const deleteCount = draft.getSnapshot().lines.length;
+  draft.patchLines({ startIndex: 0, deleteCount, insertedLines: parseLines(html) });
+}
+
+it('leaves a note that was only opened unchanged', async () => {
+  const { draft, note, getStoredNotes } = await openDraft({ bodyHtml: '<p>a</p><hr>' });
+
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([note]);
+});
+
+it('stores both body fields and a new updatedAt after an edit', async () => {
+  const { draft, note, getStoredNotes } = await openDraft();
+
+  replaceBody(draft, '<p>a</p><ul><li><b>b</b></li></ul>');
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([
+    {
+      ...note,
+      bodyHtml: '<p>a</p><ul><li><b>b</b></li></ul>',
+      bodyText: 'a\nb',
+      updatedAt: expect.not.stringContaining(note.updatedAt),
+    },
+  ]);
+});
+
+it('keeps updatedAt when only a property changes', async () => {
+  const { draft, note, getStoredNotes } = await openDraft();
+
+  draft.setProperties({ pinned: true });
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([{ ...note, pinned: true }]);
+});
+
+it('discards a stored note that has been emptied', async () => {
+  const { draft, getStoredNotes } = await openDraft({ title: '' });
+
+  replaceBody(draft, '<ul><li> </li></ul>');
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([]);
+});
+
+it('stores an emptied note again when its text comes back', async () => {
+  const { draft, note, getStoredNotes } = await openDraft({ title: '' });
+  replaceBody(draft, '<p></p>');
+  await draft.autosaver.flushChanges();
+
+  replaceBody(draft, note.bodyHtml);
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([{ ...note, updatedAt: expect.any(String) }]);
+});
+
+it('keeps a note over the size limit in memory, and its last version in storage', async () => {
+  const { draft, note, getStoredNotes } = await openDraft();
+  const text = 'a'.repeat(800_000);
+
+  replaceBody(draft, `<p>${text}</p>`);
+  await draft.closeDraft();
+
+  expect(draft.getSnapshot().saveStatus).toMatchObject({ error: { code: 'noteTooLarge' } });
+  expect(draft.buildNote().bodyText).toBe(text);
+  expect(await getStoredNotes()).toEqual([note]);
+});
