@@ -1,7 +1,37 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ErrorState } from '../../components/ErrorState';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { SkeletonCards } from '../../components/SkeletonCards';
+import { useFolders } from '../../hooks/folderData';
+import { useNoteListing } from '../../hooks/noteData';
+import { NoteBrowser } from './NoteBrowser';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 export function NotesScreen(): ReactNode {
-  return <ScreenLayout kind="tab">{null}</ScreenLayout>;
+  const { t } = useTranslation();
+  const notesQuery = useNoteListing();
+  const foldersQuery = useFolders();
+  // The editor's autosaves must not sort and render the list behind it.
+  const listing = useValueWhileFocused(notesQuery.data);
+
+  if (listing && foldersQuery.data) {
+    return <NoteBrowser listing={listing} folders={foldersQuery.data} />;
+  }
+
+  const error = notesQuery.error ?? foldersQuery.error;
+  return (
+    <ScreenLayout kind="tab" title={t('app.tabs.notes')}>
+      {error ? (
+        <ErrorState
+          title={t('notes.loadFailedTitle')}
+          error={error}
+          onRetry={() => Promise.all([notesQuery.refetch(), foldersQuery.refetch()])}
+        />
+      ) : (
+        <SkeletonCards />
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,47 @@
+import { TimeSlicer } from '../../utils/TimeSlicer';
+import { foldText } from './foldText';
+
+export interface NoteText {
+  title: string;
+  bodyText: string;
+}
+
+// Records are immutable, so an entry is valid for as long as its record is referenced.
+const foldedNotes = new WeakMap<NoteText, NoteText>();
+
+export function getFoldedNote(note: NoteText): NoteText {
+  let foldedNote = foldedNotes.get(note);
+  if (!foldedNote) {
+    foldedNote = { title: foldText(note.title), bodyText: foldText(note.bodyText) };
+    foldedNotes.set(note, foldedNote);
+  }
+  return foldedNote;
+}
+
+/** Folds `notes` in time slices until `signal` aborts, so that the first search need not. */
+export async function indexNotes(notes: readonly NoteText[], signal: AbortSignal): Promise<void> {
+  const slicer = new TimeSlicer();
+  await slicer.yieldToEventLoop();
+  for (const note of notes) {
+    if (signal.aborted) return;
+    getFoldedNote(note);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+}
+
+/** Returns the distinct folded words of `query`. */
+export function parseSearchTerms(query: string): string[] {
+  return [...new Set(foldText(query).match(/\S+/g))];
+}
+
+/** Returns the notes that contain every one of `terms` in their title or text, in input order. */
+export function searchNotes<Item extends NoteText>(notes: Item[], terms: string[]): Item[] {
+  let matches = notes;
+  for (const term of terms) {
+    matches = matches.filter((note) => {
+      const { title, bodyText } = getFoldedNote(note);
+      return title.includes(term) || bodyText.includes(term);
+    });
+  }
+  return matches;
+}

@@ -1,0 +1,51 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FolderIcon from 'lucide-react-native/icons/folder';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Touchable } from '../../components/Touchable';
+import { CARD_GAP } from '../../theme/metrics';
+
+interface FolderRowProps {
+  name: string;
+  /** Undefined until the notes have loaded. */
+  noteCount: number | undefined;
+  onOpenMenu(): void;
+}
+
+export function FolderRow({ name, noteCount, onOpenMenu }: FolderRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card role="listitem" style={styles.card}>
+      <Touchable onPress={onOpenMenu} style={styles.content}>
+        <IconTile icon={FolderIcon} />
+        <View style={styles.text}>
+          <AppText variant="cardTitle">{name}</AppText>
+          {noteCount !== undefined && (
+            <AppText variant="help" color="secondaryText">
+              {t('folders.noteCount', { count: noteCount })}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <IconButton
+        icon={EllipsisVertical}
+        size={20}
+        color="secondaryText"
+        label={t('common.moreOptions')}
+        onPress={onOpenMenu}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginBottom: CARD_GAP, padding: 0 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+
+interface EmptyNoteListProps {
+  /** Whether there are notes that the filters hide. */
+  hasNotes: boolean;
+  /** Whether a query or a colour filter is set. */
+  isSearching: boolean;
+  onCreate(): void;
+  onClearFilters(): void;
+}
+
+export function EmptyNoteList({
+  hasNotes,
+  isSearching,
+  onCreate,
+  onClearFilters,
+}: EmptyNoteListProps): ReactNode {
+  const { t } = useTranslation();
+
+  if (hasNotes && isSearching) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('notes.noResultsTitle')}
+        hint={t('notes.noResultsHint')}
+        action={{ label: t('notes.clearFilters'), onPress: onClearFilters }}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon={hasNotes ? FolderOpen : NotebookPen}
+      title={t(hasNotes ? 'notes.emptyFolderTitle' : 'notes.emptyTitle')}
+      hint={t(hasNotes ? 'notes.emptyFolderHint' : 'notes.emptyHint')}
+      action={{ label: t('notes.emptyAction'), onPress: onCreate }}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import Palette from 'lucide-react-native/icons/palette';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow } from '../../components/ChipRow';
+import { ColorSheet } from '../../components/ColorSheet';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import type { Folder } from '../../storage/records';
+import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { STRIPE_COLORS } from '../../theme/palette';
+import type { NoteFilter } from './noteSelectors';
+import { SearchField } from './SearchField';
+
+interface Filters extends NoteFilter {
+  query: string;
+}
+
+interface FilterBarProps {
+  filters: Filters;
+  folders: Folder[];
+  onChange(filters: Filters): void;
+}
+
+export const NO_FILTERS: Filters = { query: '' };
+
+export function FilterBar({ filters, folders, onChange }: FilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  const [isColorSheetOpen, setIsColorSheetOpen] = useState(false);
+  const color = filters.colorIndex === undefined ? undefined : STRIPE_COLORS[filters.colorIndex];
+  const colorLabel = color
+    ? t('notes.filteredByColor', { color: t(`notes.colorNames.${color.name}`) })
+    : t('notes.filterByColor');
+  const chips = [
+    { value: 'all', label: t('notes.allFolders'), folderId: undefined },
+    { value: 'unfiled', label: t('folders.unfiled'), folderId: null },
+    ...folders.map(({ id, name }) => ({ value: `folder:${id}`, label: name, folderId: id })),
+  ];
+
+  function selectChip(value: string): void {
+    onChange({ ...filters, folderId: chips.find((chip) => chip.value === value)?.folderId });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.searchRow}>
+        <SearchField query={filters.query} onChange={(query) => onChange({ ...filters, query })} />
+        <Touchable
+          aria-label={colorLabel}
+          onPress={() => setIsColorSheetOpen(true)}
+          style={styles.colorButton}
+        >
+          {color ? (
+            <View style={[styles.swatch, { backgroundColor: color.hex }]} />
+          ) : (
+            <Icon icon={Palette} color="secondaryText" />
+          )}
+        </Touchable>
+      </View>
+      <ChipRow
+        label={t('folders.title')}
+        options={chips}
+        value={chips.find((chip) => chip.folderId === filters.folderId)?.value ?? 'all'}
+        onChange={selectChip}
+      />
+      {isColorSheetOpen && (
+        <ColorSheet
+          title={t('notes.filterByColor')}
+          noColorLabel={t('notes.anyColor')}
+          colorIndex={filters.colorIndex ?? null}
+          onSelect={(colorIndex) => onChange({ ...filters, colorIndex: colorIndex ?? undefined })}
+          onClose={() => setIsColorSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 4, paddingBottom: 2 },
+  searchRow: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    gap: 4,
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+  },
+  colorButton: { alignItems: 'center', justifyContent: 'center' },
+  swatch: { width: 28, height: 28, borderRadius: 14 },
+});

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Palette from 'lucide-react-native/icons/palette';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import {
+  SelectableScreenLayout,
+  type SelectionAction,
+} from '../../components/SelectableScreenLayout';
+import { useDevice } from '../../hooks/services';
+import { useMultiSelection } from '../../hooks/useMultiSelection';
+import { useNoteActions } from '../../hooks/useNoteActions';
+import type { Folder } from '../../storage/records';
+import type { NoteListing } from '../../storage/storage';
+import { BatchProgressDialog } from './BatchProgressDialog';
+import { EmptyNoteList } from './EmptyNoteList';
+import { FilterBar, NO_FILTERS } from './FilterBar';
+import { NewNoteButton } from './NewNoteButton';
+import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
+import { NoteList } from './NoteList';
+import { filterNotes, findNotesByIds, sortActiveNotes } from './noteSelectors';
+import { UnreadableNotesWarning } from './UnreadableNotesWarning';
+import { useNoteSearch } from './useNoteSearch';
+
+interface NoteBrowserProps {
+  listing: NoteListing;
+  folders: Folder[];
+}
+
+/** The Notes tab once its data has loaded. */
+export const NoteBrowser = memo(function NoteBrowser({
+  listing,
+  folders,
+}: NoteBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const device = useDevice();
+  const selection = useMultiSelection();
+  const { deleteNotes } = useNoteActions();
+  const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { query, folderId, colorIndex } = filters;
+  const wasFolderDeleted = folderId && !folders.some((folder) => folder.id === folderId);
+  if (wasFolderDeleted) setFilters({ ...filters, folderId: undefined });
+
+  const activeNotes = useMemo(() => sortActiveNotes(listing.notes), [listing.notes]);
+  const filteredNotes = useMemo(
+    () => filterNotes(activeNotes, { folderId, colorIndex }),
+    [activeNotes, folderId, colorIndex],
+  );
+  const { terms, matchingNotes } = useNoteSearch(filteredNotes, query);
+
+  const openNote = useCallback(
+    (noteId: string) => navigation.navigate('Editor', { noteId }),
+    [navigation],
+  );
+  const openMenu = useCallback((noteId: string) => setSheet({ kind: 'menu', ids: [noteId] }), []);
+
+  function startNote(): void {
+    // The search and the colour filter would hide the new note.
+    setFilters({ ...NO_FILTERS, folderId });
+    navigation.navigate('Editor', { noteId: device.createId(), folderId: folderId ?? undefined });
+  }
+
+  function openSelectionSheet(kind: NoteSheetRequest['kind']): void {
+    setSheet({ kind, ids: [...selection.ids] });
+  }
+
+  async function deleteSelection(): Promise<void> {
+    if (await deleteNotes([...selection.ids])) selection.endSelection();
+  }
+
+  const selectionActions: SelectionAction[] = [
+    { label: t('notes.move'), icon: FolderInput, onPress: () => openSelectionSheet('folder') },
+    { label: t('notes.color'), icon: Palette, onPress: () => openSelectionSheet('color') },
+    { label: t('notes.export'), icon: FileOutput, onPress: () => openSelectionSheet('export') },
+    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
+  ];
+  const selectButton = matchingNotes.length > 0 && (
+    <Button variant="text" label={t('common.select')} onPress={() => selection.selectIds([])} />
+  );
+
+  return (
+    <SelectableScreenLayout
+      title={t('app.tabs.notes')}
+      actions={selectButton}
+      selection={selection}
+      selectionActions={selectionActions}
+      onSelectAll={() => selection.selectIds(matchingNotes.map((note) => note.id))}
+    >
+      <FilterBar filters={filters} folders={folders} onChange={setFilters} />
+      {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
+      {matchingNotes.length > 0 ? (
+        <NoteList
+          // Other results start at the top, and render only the first screenful at once.
+          key={JSON.stringify([terms, folderId === undefined, folderId, colorIndex])}
+          notes={matchingNotes}
+          folders={folders}
+          terms={terms}
+          selectedIds={selection.isActive ? selection.ids : undefined}
+          onPress={selection.isActive ? selection.toggleId : openNote}
+          onOpenMenu={openMenu}
+        />
+      ) : (
+        <EmptyNoteList
+          hasNotes={activeNotes.length > 0}
+          isSearching={terms.length > 0 || colorIndex !== undefined}
+          onCreate={startNote}
+          onClearFilters={() => setFilters(NO_FILTERS)}
+        />
+      )}
+      <NewNoteButton isHidden={selection.isActive} onPress={startNote} />
+      {sheet && (
+        <NoteActionSheet
+          kind={sheet.kind}
+          notes={findNotesByIds(activeNotes, sheet.ids)}
+          selection={selection}
+          onChange={setSheet}
+        />
+      )}
+      <BatchProgressDialog />
+    </SelectableScreenLayout>
+  );
+});

@@ -1,0 +1,88 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { NoteSummaryCard } from '../../components/NoteSummaryCard';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import type { Folder, Note } from '../../storage/records';
+import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { NEW_NOTE_BUTTON_CLEARANCE } from './NewNoteButton';
+
+interface NoteListProps {
+  /** Pinned notes come first. */
+  notes: Note[];
+  folders: Folder[];
+  terms: string[];
+  /** Undefined outside selection mode. */
+  selectedIds: ReadonlySet<string> | undefined;
+  onPress(noteId: string): void;
+  onOpenMenu(noteId: string): void;
+}
+
+// In screen heights. Entering selection mode renders every mounted card again.
+const WINDOW_SIZE = 7;
+
+export function NoteList({
+  notes,
+  folders,
+  terms,
+  selectedIds,
+  onPress,
+  onOpenMenu,
+}: NoteListProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const listRef = useRef<FlatList<Note>>(null);
+  useScrollToTop(listRef);
+
+  function formatCaption({ updatedAt, folderId }: Note): string {
+    const folder = folders.find(({ id }) => id === folderId);
+    return folder ? `${formatDate(updatedAt)} · ${folder.name}` : formatDate(updatedAt);
+  }
+
+  function renderNote({ item: note, index }: ListRenderItemInfo<Note>): ReactElement {
+    const startsSection = note.pinned !== (notes[index - 1]?.pinned ?? false);
+    return (
+      <View style={styles.row}>
+        {startsSection && (
+          <AppText
+            variant="listHeading"
+            color="secondaryText"
+            role="heading"
+            style={styles.heading}
+          >
+            {t(note.pinned ? 'notes.pinned' : 'notes.others')}
+          </AppText>
+        )}
+        <NoteSummaryCard
+          note={note}
+          caption={formatCaption(note)}
+          terms={terms}
+          isSelected={selectedIds?.has(note.id)}
+          onPress={onPress}
+          onOpenMenu={onOpenMenu}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={notes}
+      renderItem={renderNote}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 4, paddingBottom: NEW_NOTE_BUTTON_CLEARANCE },
+  row: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
+  heading: { paddingTop: 4, paddingBottom: 8 },
+});

@@ -1,0 +1,81 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteProvider';
+import { TEXT_STYLES } from '../../theme/typography';
+
+interface SearchFieldProps {
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+  const palette = usePalette();
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? palette.accent : palette.border;
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.frame, { backgroundColor: palette.surface, borderColor }]}>
+        <Icon icon={Search} size={18} color="secondaryText" />
+      </View>
+      <TextInput
+        role="searchbox"
+        aria-label={t('notes.search')}
+        placeholder={t('notes.search')}
+        placeholderTextColor={palette.secondaryText}
+        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={query}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { color: palette.text }]}
+      />
+      {query !== '' && (
+        <IconButton
+          icon={X}
+          size={18}
+          color="secondaryText"
+          label={t('notes.clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  // Drawn behind the input and slightly smaller, so that the input keeps the full target size.
+  frame: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    bottom: 2,
+    left: 0,
+    justifyContent: 'center',
+    paddingLeft: 12,
+    borderRadius: 999,
+    borderWidth: 1,
+  },
+  input: {
+    ...TEXT_STYLES.field,
+    flex: 1,
+    zIndex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: 40,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,54 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet } from '../../components/MenuSheet';
+import { useSettings, useUpdateSettings } from '../../hooks/settingsData';
+import { LANGUAGE_CODES, type LanguageCode, type Settings } from '../../storage/records';
+import { SettingsRow } from './SettingsRow';
+
+// Never translated, so that users find their own language whichever one is active.
+const ENDONYMS: Record<LanguageCode, string> = {
+  en: 'English',
+  de: 'Deutsch',
+  es: 'Español',
+  fr: 'Français',
+  it: 'Italiano',
+  nl: 'Nederlands',
+  pl: 'Polski',
+  pt: 'Português',
+};
+const LANGUAGE_SETTINGS = ['system', ...LANGUAGE_CODES] as const;
+
+export function LanguageRow(): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const updateMutation = useUpdateSettings();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function getLanguageName(language: Settings['language']): string {
+    return language === 'system' ? t('settings.deviceLanguage') : ENDONYMS[language];
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon={Languages}
+        label={t('settings.language')}
+        help={getLanguageName(settings.language)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <MenuSheet
+          title={t('settings.language')}
+          items={LANGUAGE_SETTINGS.map((language) => ({
+            label: getLanguageName(language),
+            isSelected: language === settings.language,
+            onPress: () => updateMutation.mutate({ language }),
+          }))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
