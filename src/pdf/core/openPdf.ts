@@ -4,11 +4,12 @@ import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import type { PdfInput, ProgressContext } from '../toolContext';
 import { readPageTree } from './pageTree';
+import type { ObjectLoader } from './parse/ObjectLoader';
 import type { PdfDocument, PdfPage } from './pdfDocument';
-import { getArray, getDict, getOneOrMany } from './pdfObjects';
+import { getArray, getDict, getName, getOneOrMany } from './pdfObjects';
 import { readPdfFile, type PdfFile } from './readPdfFile';
 
-/** Rejects if damage has taken a page's content or images, which would leave it silently blank. */
+/** Rejects if damage has taken a page's content, images or fonts, which would leave it blank. */
 async function checkPageContents(
   pages: readonly PdfPage[],
   { loader, isXrefRebuilt }: PdfFile,
@@ -16,21 +17,32 @@ async function checkPageContents(
 ): Promise<void> {
   if (!isXrefRebuilt && loader.malformedRefs.size === 0) return;
   // In an intact file, a reference to an object that does not exist is a valid null.
-  function isLost(value: PDFObject): boolean {
+  function isLost(value: PDFObject | undefined): boolean {
     if (!(value instanceof PDFRef)) return false;
     return isXrefRebuilt ? !loader.context.lookup(value) : loader.malformedRefs.has(value);
   }
 
-  const xObjectDicts = new Set<PDFDict | undefined>();
+  const checkedResources = new Set<PDFDict | undefined>();
   for (const { dict } of pages) {
-    const xObjects = getDict(getDict(dict, 'Resources'), 'XObject');
-    const hasLostXObject = !xObjectDicts.has(xObjects) && xObjects?.values().some(isLost);
-    if (hasLostXObject || getOneOrMany(dict, 'Contents').some(isLost)) {
-      throw new PdfError('damagedPages');
-    }
-    xObjectDicts.add(xObjects);
+    const resources = getDict(dict, 'Resources');
+    const hasLostResource =
+      !checkedResources.has(resources) &&
+      ['XObject', 'Font'].some((category) => getDict(resources, category)?.values().some(isLost));
+    const values = [dict.get(PDFName.Resources), ...getOneOrMany(dict, 'Contents')];
+    if (hasLostResource || values.some(isLost)) throw new PdfError('damagedPages');
+    checkedResources.add(resources);
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
+}
+
+/** Points a trailer whose /Root is missing or wrong at the file's catalog, if it has only one. */
+function repairRoot(loader: ObjectLoader): void {
+  if (getDict(getDict(loader.trailer, 'Root'), 'Pages')) return;
+  const catalogRefs = loader.getRefs().filter((ref) => {
+    const object = loader.context.lookup(ref);
+    return object instanceof PDFDict && getName(object, 'Type') === 'Catalog';
+  });
+  if (catalogRefs.length === 1) loader.trailer.set(PDFName.of('Root'), catalogRefs[0]!);
 }
 
 export async function loadDocument(
@@ -40,6 +52,7 @@ export async function loadDocument(
   const { loader, version } = file;
   const { context, trailer } = loader;
   await loader.loadAllObjects(reportProgress);
+  if (file.isXrefRebuilt) repairRoot(loader);
   const catalogRef = trailer.get(PDFName.of('Root'));
   const catalog = context.lookup(catalogRef);
   if (!(catalogRef instanceof PDFRef) || !(catalog instanceof PDFDict)) {

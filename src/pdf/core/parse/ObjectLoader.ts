@@ -59,6 +59,10 @@ export class ObjectLoader {
     return this.objectStreamNumbers.size > 0;
   }
 
+  getRefs(): PDFRef[] {
+    return this.parser.refs.getRefs();
+  }
+
   /** Adds the objects of an object stream that a scan found, unless they are redefined after it. */
   async indexObjectStream({ objectNumber, offset }: UncompressedEntry): Promise<void> {
     const objectStream = await this.openObjectStream(objectNumber);

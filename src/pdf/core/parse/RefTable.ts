@@ -32,6 +32,10 @@ export class RefTable {
     return ref;
   }
 
+  getRefs(): PDFRef[] {
+    return [...this.keysByRef.keys()];
+  }
+
   getObjectId(ref: PDFRef): ObjectId | undefined {
     const key = this.keysByRef.get(ref);
     if (key === undefined) return undefined;
