@@ -27,6 +27,6 @@ export const browserImageConverter: ImageConverter = {
     const jpeg = await encodeJpeg(await readBlob(uri), conversion).catch((cause: unknown) => {
       throw new DeviceError('imageConversionFailed', {}, { cause });
     });
-    return writeCacheBlob('ImageManipulator', jpeg);
+    return writeCacheBlob('converted.jpg', jpeg);
   },
 };

@@ -10,10 +10,10 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   });
 }
 
-function copyToCache(directoryName: string, files: File[]): Promise<PickedFile[]> {
+function copyToCache(files: File[]): Promise<PickedFile[]> {
   return Promise.all(
     files.map(async (file) => ({
-      uri: await writeCacheBlob(directoryName, file),
+      uri: await writeCacheBlob(file.name, file),
       name: file.name,
       sizeBytes: file.size,
     })),
@@ -22,10 +22,10 @@ function copyToCache(directoryName: string, files: File[]): Promise<PickedFile[]
 
 export const browserPickers: Pickers = {
   async pickDocuments({ mimeTypes, multiple }) {
-    return copyToCache('DocumentPicker', await chooseFiles(mimeTypes.join(','), multiple));
+    return copyToCache(await chooseFiles(mimeTypes.join(','), multiple));
   },
   async pickPhotos(maxCount) {
     const files = await chooseFiles('image/*', true);
-    return copyToCache('ImagePicker', files.slice(0, maxCount));
+    return copyToCache(files.slice(0, maxCount));
   },
 };

@@ -15,6 +15,6 @@ export const browserPrinter: Printer = {
     const pdf = await requestPdf({ html, marginPoints }).catch((cause: unknown) => {
       throw new DeviceError('printFailed', {}, { cause });
     });
-    return writeCacheBlob('Print', pdf);
+    return writeCacheBlob('printed.pdf', pdf);
   },
 };

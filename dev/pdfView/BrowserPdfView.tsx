@@ -1,5 +1,103 @@
-import type { ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 
-export function BrowserPdfView(): ReactNode {
-  return null;
+import type { PdfViewProps } from '../../src/device/pdfView';
+import { useRenderer } from '../../src/hooks/RendererProvider';
+import { PdfError } from '../../src/pdf/PdfError';
+import type { RendererDocument } from '../../src/pdf/renderer';
+import { browserFileSystem } from '../browserFileSystem';
+import { PageImage } from './PageImage';
+import { usePinchZoom } from './usePinchZoom';
+
+// Every page is fitted into a slot of A4's proportions, so that no page has to be measured.
+const SLOT_HEIGHT_TO_WIDTH = 1.38;
+// The pages that are mounted, relative to the current one, in the order in which they are drawn.
+const MOUNTED_PAGE_OFFSETS = [0, 1, -1, 2];
+const PASSWORD_CODES = ['passwordRequired', 'incorrectPassword'];
+
+/** Stands in for react-native-pdf, drawing pages with the app's own renderer. */
+export function BrowserPdfView({
+  ref,
+  uri,
+  password,
+  onLoad,
+  onPageChange,
+  onFailure,
+}: PdfViewProps): ReactNode {
+  const renderer = useRenderer();
+  const scrollerRef = useRef<HTMLDivElement>(null);
+  const jumpOffsetRef = useRef<number>(undefined);
+  const [pdf, setPdf] = useState<RendererDocument>();
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const pageCount = pdf?.pageCount ?? 1;
+  usePinchZoom(scrollerRef);
+
+  const openDocument = useEffectEvent(async () => {
+    try {
+      const opened = await renderer.openDocument(await browserFileSystem.openSource(uri), password);
+      setPdf(opened);
+      onLoad(opened.pageCount);
+      return opened;
+    } catch (error) {
+      const needsPassword = error instanceof PdfError && PASSWORD_CODES.includes(error.code);
+      onFailure(needsPassword ? 'password' : 'unreadable');
+      return undefined;
+    }
+  });
+  useEffect(() => {
+    const opening = Promise.resolve().then(() => openDocument());
+    return () => void opening.then((opened) => opened?.close());
+  }, []);
+
+  function changePage(pageIndex: number): void {
+    setCurrentIndex(pageIndex);
+    onPageChange(pageIndex + 1);
+  }
+
+  useImperativeHandle(ref, () => ({
+    goToPage(pageNumber) {
+      const scroller = scrollerRef.current!;
+      scroller.scrollTop = (scroller.scrollHeight * (pageNumber - 1)) / pageCount;
+      jumpOffsetRef.current = scroller.scrollTop;
+      changePage(pageNumber - 1);
+    },
+  }));
+
+  function handleScroll(): void {
+    const { scrollTop, scrollHeight, clientHeight } = scrollerRef.current!;
+    // After a jump the requested page stays current, even if the next one is at the centre.
+    if (scrollTop === jumpOffsetRef.current) return;
+    const scrolledFraction = scrollTop / Math.max(1, scrollHeight - clientHeight);
+    changePage(Math.round(scrolledFraction * (pageCount - 1)));
+  }
+
+  const mountedIndexes = MOUNTED_PAGE_OFFSETS.map((offset) => currentIndex + offset).filter(
+    (pageIndex) => pageIndex >= 0 && pageIndex < pageCount,
+  );
+
+  return (
+    <div
+      ref={scrollerRef}
+      role="document"
+      aria-label="PDF"
+      tabIndex={0}
+      onScroll={handleScroll}
+      style={SCROLLER_STYLE}
+    >
+      <div style={{ position: 'relative', aspectRatio: `1 / ${pageCount * SLOT_HEIGHT_TO_WIDTH}` }}>
+        {pdf &&
+          mountedIndexes.map((pageIndex) => (
+            <PageImage key={pageIndex} pdf={pdf} pageIndex={pageIndex} />
+          ))}
+      </div>
+    </div>
+  );
 }
+
+const SCROLLER_STYLE = { flex: '1 1 0', overflow: 'auto', overflowAnchor: 'none' } as const;

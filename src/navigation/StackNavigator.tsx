@@ -18,7 +18,11 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Tool" component={ToolScreen} />
-      <Stack.Screen name="Viewer" component={ViewerScreen} />
+      <Stack.Screen
+        name="Viewer"
+        component={ViewerScreen}
+        getId={({ params }) => params.file.uri}
+      />
       <Stack.Screen name="Folders" component={FoldersScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -1,14 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../storage/records';
-
-/** A local file that a screen reads but does not own. */
-export interface FileReference {
-  uri: string;
-  name: string;
-  sizeBytes: number;
-}
 
 export type TabRoutes = {
   Notes: undefined;

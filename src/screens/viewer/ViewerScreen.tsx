@@ -1,7 +1,98 @@
-import type { ReactNode } from 'react';
+import FileX from 'lucide-react-native/icons/file-x';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PasswordDialog } from '../../components/PasswordDialog';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { ToolPickerSheet } from '../../components/ToolPickerSheet';
+import type { PdfViewHandle } from '../../device/pdfView';
+import { useDevice } from '../../hooks/services';
+import { useShowError } from '../../hooks/toasts';
+import type { RouteProps } from '../../navigation/routes';
+import { attemptCleanup } from '../../storage/attemptCleanup';
+import { MIME_TYPES } from '../../storage/records';
+import { usePalette } from '../../theme/PaletteProvider';
+import { PageControls } from './PageControls';
+import { useViewerDocument } from './useViewerDocument';
 
-export function ViewerScreen(): ReactNode {
-  return <ScreenLayout kind="stack">{null}</ScreenLayout>;
+export function ViewerScreen({ navigation, route }: RouteProps<'Viewer'>): ReactNode {
+  const { file, isTemporary } = route.params;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const showError = useShowError();
+  const { PdfView, externalApps, fileSystem } = useDevice();
+  const viewRef = useRef<PdfViewHandle>(null);
+  const [isToolPickerOpen, setIsToolPickerOpen] = useState(false);
+  const { status, pageNumber, pageCount, viewKey, viewProps, submitPassword } = useViewerDocument();
+
+  useEffect(() => {
+    if (!isTemporary) return undefined;
+    return () => void attemptCleanup(fileSystem.deleteEntry(file.uri));
+  }, [fileSystem, file.uri, isTemporary]);
+
+  return (
+    <ScreenLayout
+      kind="stack"
+      title={file.name}
+      actions={
+        status === 'loaded' && (
+          <>
+            <IconButton
+              icon={LayoutGrid}
+              label={t('tools.useInAnotherTool')}
+              onPress={() => setIsToolPickerOpen(true)}
+            />
+            <IconButton
+              icon={Share2}
+              label={t('common.share')}
+              onPress={() => externalApps.shareFile(file.uri, MIME_TYPES.pdf).catch(showError)}
+            />
+          </>
+        )
+      }
+      footer={
+        status === 'loaded' && (
+          <PageControls
+            pageNumber={pageNumber}
+            pageCount={pageCount}
+            onGoToPage={(page) => viewRef.current?.goToPage(page)}
+          />
+        )
+      }
+    >
+      {status === 'unreadable' ? (
+        <EmptyState
+          icon={FileX}
+          title={t('pdfErrors.unreadable')}
+          hint={t('viewer.unreadableHint')}
+          action={{ label: t('viewer.close'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <PdfView key={viewKey} ref={viewRef} uri={file.uri} {...viewProps} />
+      )}
+      {status === 'loading' && (
+        <ActivityIndicator
+          size="large"
+          color={palette.accent}
+          aria-label={t('common.loading')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {status === 'password' && (
+        <PasswordDialog
+          fileName={file.name}
+          onSubmit={submitPassword}
+          onCancel={() => navigation.goBack()}
+        />
+      )}
+      {isToolPickerOpen && (
+        <ToolPickerSheet file={file} onClose={() => setIsToolPickerOpen(false)} />
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,13 @@
+import type { OutputFile } from './records';
+import type { Storage } from './storage';
+
+/** A local file that a screen reads but does not own. */
+export interface FileReference {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export function createFileReference(storage: Storage, file: OutputFile): FileReference {
+  return { uri: storage.getFileUri(file), name: file.name, sizeBytes: file.sizeBytes };
+}
