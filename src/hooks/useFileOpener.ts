@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { createFileReference } from '../storage/createFileReference';
 import type { OutputFile } from '../storage/records';
 import { useDevice, useStorage } from './services';
 import { useShowError } from './toasts';
@@ -7,6 +8,7 @@ import { useShowError } from './toasts';
 interface FileOpener {
   /** Opens a PDF in the viewer, and any other kind in another app. */
   openFile(file: OutputFile): void;
+  openInOtherApp(file: OutputFile): void;
   shareFile(file: OutputFile): void;
 }
 
@@ -16,17 +18,19 @@ export function useFileOpener(): FileOpener {
   const { externalApps } = useDevice();
   const showError = useShowError();
 
+  function openInOtherApp(file: OutputFile): void {
+    externalApps.openFile(storage.getFileUri(file), file.mimeType).catch(showError);
+  }
+
   return {
     openFile(file) {
-      const uri = storage.getFileUri(file);
       if (file.kind === 'pdf') {
-        navigation.navigate('Viewer', {
-          file: { uri, name: file.name, sizeBytes: file.sizeBytes },
-        });
+        navigation.navigate('Viewer', { file: createFileReference(storage, file) });
       } else {
-        externalApps.openFile(uri, file.mimeType).catch(showError);
+        openInOtherApp(file);
       }
     },
+    openInOtherApp,
     shareFile(file) {
       externalApps.shareFile(storage.getFileUri(file), file.mimeType).catch(showError);
     },

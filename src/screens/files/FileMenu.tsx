@@ -1,0 +1,45 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuItem } from '../../components/MenuRow';
+import { MenuSheet } from '../../components/MenuSheet';
+import { useFileOpener } from '../../hooks/useFileOpener';
+import type { OutputFile } from '../../storage/records';
+
+interface FileMenuProps {
+  file: OutputFile;
+  onUseInTool(): void;
+  onRename(): void;
+  onSelect(): void;
+  onDelete(): void;
+  onClose(): void;
+}
+
+export function FileMenu({
+  file,
+  onUseInTool,
+  onRename,
+  onSelect,
+  onDelete,
+  onClose,
+}: FileMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { openInOtherApp, shareFile } = useFileOpener();
+  const toolItem = { label: t('tools.useInAnotherTool'), icon: LayoutGrid, onPress: onUseInTool };
+  const items: MenuItem[] = [
+    { label: t('common.share'), icon: Share2, onPress: () => shareFile(file) },
+    { label: t('files.openInOtherApp'), icon: ExternalLink, onPress: () => openInOtherApp(file) },
+    ...(file.kind === 'pdf' ? [toolItem] : []),
+    { label: t('common.rename'), icon: Pencil, onPress: onRename },
+    { label: t('common.select'), icon: SquareCheck, onPress: onSelect },
+    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: onDelete },
+  ];
+
+  return <MenuSheet title={file.name} items={items} onClose={onClose} />;
+}

@@ -1,0 +1,72 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { CheckboxIndicator } from '../../components/CheckboxIndicator';
+import { FileSummary } from '../../components/FileSummary';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { useFileOpener } from '../../hooks/useFileOpener';
+import type { MultiSelection } from '../../hooks/useMultiSelection';
+import type { OutputFile } from '../../storage/records';
+import { usePalette } from '../../theme/PaletteProvider';
+import { SwipeActions } from './SwipeActions';
+
+interface FileRowProps {
+  file: OutputFile;
+  selection: MultiSelection;
+  onOpenMenu(): void;
+  onDelete(): void;
+}
+
+export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { openFile, shareFile } = useFileOpener();
+  const isSelected = selection.ids.has(file.id);
+
+  if (selection.isActive) {
+    return (
+      <Card style={[styles.card, isSelected && { borderColor: palette.accent }]}>
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          onPress={() => selection.toggleId(file.id)}
+          style={styles.main}
+        >
+          <FileSummary file={file} />
+          <CheckboxIndicator isChecked={isSelected} />
+        </Touchable>
+      </Card>
+    );
+  }
+
+  return (
+    <SwipeActions onShare={() => shareFile(file)} onDelete={onDelete}>
+      <Card style={styles.card}>
+        <Touchable
+          onPress={() => openFile(file)}
+          onLongPress={onOpenMenu}
+          style={[styles.main, styles.beforeMenu]}
+        >
+          <FileSummary file={file} />
+        </Touchable>
+        <IconButton
+          icon={EllipsisVertical}
+          size={20}
+          color="secondaryText"
+          label={t('common.moreOptions')}
+          onPress={onOpenMenu}
+        />
+      </Card>
+    </SwipeActions>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0 },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
+  beforeMenu: { paddingRight: 0 },
+});

@@ -1,0 +1,17 @@
+import type { FileKind, OutputFile } from '../../storage/records';
+
+export const FILE_FILTERS = ['all', 'pdf', 'zip', 'text'] as const;
+
+export type FileFilter = (typeof FILE_FILTERS)[number];
+
+const FILTER_BY_KIND: Record<FileKind, FileFilter> = {
+  pdf: 'pdf',
+  zip: 'zip',
+  txt: 'text',
+  html: 'text',
+  md: 'text',
+};
+
+export function filterFiles(files: OutputFile[], filter: FileFilter): OutputFile[] {
+  return filter === 'all' ? files : files.filter((file) => FILTER_BY_KIND[file.kind] === filter);
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFileMutation } from '../../hooks/fileData';
+import { useStorage } from '../../hooks/services';
+import { useShowError } from '../../hooks/toasts';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import type { OutputFile } from '../../storage/records';
+
+interface FileDeletion {
+  /** Resolves with whether the user confirmed. */
+  requestDeletion(files: OutputFile[]): Promise<boolean>;
+  requestClearAll(): Promise<void>;
+}
+
+export function useFileDeletion(): FileDeletion {
+  const { t } = useTranslation();
+  const storage = useStorage();
+  const showError = useShowError();
+  const requestConfirmation = useConfirmation();
+  const clearing = useFileMutation<void, void>(() => storage.clearFiles());
+  const deletion = useFileMutation(async (files: OutputFile[]) => {
+    for (const file of files) await storage.deleteFile(file.id);
+  });
+
+  return {
+    async requestDeletion(files) {
+      const onlyFile = files.length === 1 ? files[0] : undefined;
+      const isConfirmed = await requestConfirmation({
+        title: onlyFile
+          ? t('files.deleteNamedTitle', { name: onlyFile.name })
+          : t('files.deleteTitle', { count: files.length }),
+        message: t('files.deleteMessage'),
+        acceptLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (isConfirmed) deletion.mutate(files, { onError: showError });
+      return isConfirmed;
+    },
+    async requestClearAll() {
+      const isConfirmed = await requestConfirmation({
+        title: t('files.clearAllTitle'),
+        message: t('files.clearAllMessage'),
+        acceptLabel: t('files.clearAll'),
+        isDestructive: true,
+      });
+      if (isConfirmed) clearing.mutate(undefined, { onError: showError });
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import Merge from 'lucide-react-native/icons/merge';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import type { SelectionAction } from '../../components/SelectableScreenLayout';
+import { useStorage } from '../../hooks/services';
+import type { MultiSelection } from '../../hooks/useMultiSelection';
+import { createFileReference } from '../../storage/createFileReference';
+import type { OutputFile } from '../../storage/records';
+import { useFileDeletion } from './useFileDeletion';
+
+export function useFileSelectionActions(
+  files: OutputFile[],
+  selection: MultiSelection,
+): SelectionAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const storage = useStorage();
+  const { requestDeletion } = useFileDeletion();
+  const filesById = new Map(files.map((file) => [file.id, file]));
+  const selectedFiles = [...selection.ids].flatMap((id) => filesById.get(id) ?? []);
+  const areAllPdfs = selectedFiles.every((file) => file.kind === 'pdf');
+
+  function sendToTool(toolId: 'merge' | 'zip'): void {
+    const inputs = selectedFiles.map((file) => createFileReference(storage, file));
+    navigation.navigate('Tool', { toolId, inputs });
+  }
+
+  async function deleteSelectedFiles(): Promise<void> {
+    if (await requestDeletion(selectedFiles)) selection.endSelection();
+  }
+
+  return [
+    {
+      label: t('files.merge'),
+      icon: Merge,
+      isDisabled: !areAllPdfs,
+      onPress: () => sendToTool('merge'),
+    },
+    {
+      label: t('files.zip'),
+      icon: FileArchive,
+      isDisabled: !areAllPdfs,
+      onPress: () => sendToTool('zip'),
+    },
+    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelectedFiles },
+  ];
+}
