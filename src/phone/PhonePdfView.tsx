@@ -3,6 +3,7 @@ import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import type { PdfViewProps } from '../device/pdfView';
+import { usePalette } from '../theme/PaletteProvider';
 
 const FIT_WIDTH = 0;
 const MAX_ZOOM = 5;
@@ -23,6 +24,7 @@ export function PhonePdfView({
   onPageChange,
   onFailure,
 }: PdfViewProps): ReactElement {
+  const palette = usePalette();
   const pdfRef = useRef<PdfRef>(null);
 
   useImperativeHandle(
@@ -38,8 +40,9 @@ export function PhonePdfView({
       password={password}
       fitPolicy={FIT_WIDTH}
       maxScale={MAX_ZOOM}
-      style={styles.pdf}
-      renderActivityIndicator={() => <ActivityIndicator />}
+      // Android paints a transparent background white.
+      style={[styles.pdf, { backgroundColor: palette.page }]}
+      renderActivityIndicator={() => <ActivityIndicator color={palette.accent} />}
       onLoadComplete={(pageCount) => onLoad(pageCount)}
       onPageChanged={(pageNumber) => onPageChange(pageNumber)}
       onError={({ message }) =>

@@ -17,10 +17,13 @@ async function convertToJpeg(
     nativeObjects.push(context);
     let image = await context.renderAsync();
     nativeObjects.push(image);
-    if (Math.max(image.width, image.height) > maxEdgePixels) {
-      const size =
-        image.width >= image.height ? { width: maxEdgePixels } : { height: maxEdgePixels };
-      image = await context.resize(size).renderAsync();
+    const scale = maxEdgePixels / Math.max(image.width, image.height);
+    if (scale < 1) {
+      // Both edges are given, because Android truncates an omitted one, possibly to 0.
+      const [width, height] = [image.width, image.height].map((edge) =>
+        Math.max(1, Math.round(edge * scale)),
+      );
+      image = await context.resize({ width, height }).renderAsync();
       nativeObjects.push(image);
     }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;

@@ -3,6 +3,12 @@ import type { KeyValueStore } from '../../src/device/keyValueStore';
 // The size of Android's CursorWindow. A larger value is written without error, but cannot be read.
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
+export function assertRowReadable(value: string | null): void {
+  if (value !== null && Buffer.byteLength(value) > MAX_READABLE_BYTES) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+}
+
 /** Has the weaker guarantee of each platform: Android's row limit and iOS's non-atomic removal. */
 export class MemoryKeyValueStore implements KeyValueStore {
   readonly values = new Map<string, string>();
@@ -15,9 +21,7 @@ export class MemoryKeyValueStore implements KeyValueStore {
 
   async getItem(key: string): Promise<string | null> {
     const value = this.values.get(key) ?? null;
-    if (value !== null && Buffer.byteLength(value) > MAX_READABLE_BYTES) {
-      throw new Error('Row too big to fit into CursorWindow');
-    }
+    assertRowReadable(value);
     return value;
   }
 

@@ -1,0 +1,63 @@
+// Import this first. It replaces only native code, so each library's JavaScript runs as it ships.
+import { randomUUID } from 'node:crypto';
+
+import { NativeModules } from 'react-native';
+
+import { asyncStorageModule } from './asyncStorageModule';
+import { blobUtilModule, sharingModule } from './externalAppModules';
+import { fakePhone } from './fakePhone';
+import { fileSystemModule } from './fileSystemModule';
+import { imageManipulatorModule } from './imageManipulatorModule';
+import { NativePdfView } from './NativePdfView';
+import { NativeWebView } from './NativeWebView';
+import { documentPickerModule, imagePickerModule } from './pickerModules';
+import { printModule } from './printModule';
+import { closeBrowser } from './systemBrowser';
+
+// A view command calls the method of the same name on the fake view.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  dispatchCommand: (view: Record<string, Function>, command: string, args: unknown[]) =>
+    view[command]?.(...args),
+}));
+
+/** Makes `registry[method](name)` return `fakes[name]`, and the preset's mock for other names. */
+function registerFakes(
+  registry: Record<string, any>,
+  method: string,
+  fakes: Record<string, unknown>,
+): void {
+  const getPresetMock = registry[method];
+  registry[method] = (name: string, ...args: unknown[]) =>
+    fakes[name] ?? getPresetMock(name, ...args);
+}
+
+registerFakes(jest.requireMock('expo-modules-core'), 'requireNativeModule', {
+  ExpoCrypto: { randomUUID },
+  ExpoDocumentPicker: documentPickerModule,
+  ExpoImageManipulator: imageManipulatorModule,
+  ExponentImagePicker: imagePickerModule,
+  ExpoPrint: printModule,
+  ExpoSharing: sharingModule,
+  FileSystem: fileSystemModule,
+});
+registerFakes(
+  jest.requireMock('react-native/Libraries/NativeComponent/NativeComponentRegistry'),
+  'get',
+  {
+    RNCWebView: NativeWebView,
+    RNPDFPdfView: NativePdfView,
+  },
+);
+Object.assign(NativeModules, {
+  ReactNativeBlobUtil: blobUtilModule,
+  RNCAsyncStorage: asyncStorageModule,
+  RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  fakePhone.installApp();
+});
+afterEach(() => fakePhone.uninstallApp());
+afterAll(closeBrowser);

@@ -1,0 +1,30 @@
+// The native half of expo-print.
+import type { FilePrintOptions } from 'expo-print';
+
+import { fakePhone, IS_IOS } from './fakePhone';
+import { createBrowserPage } from './systemBrowser';
+
+function toCssLength(points: number): string {
+  return `${points / 72}in`;
+}
+
+/** The default page is US Letter, and only iOS reads `margins`. */
+async function printToFile({
+  html = '',
+  width = 612,
+  height = 792,
+  margins,
+}: FilePrintOptions): Promise<{ uri?: string }> {
+  const marginEntries = IS_IOS && margins ? Object.entries(margins) : [];
+  const page = await createBrowserPage();
+  await page.setContent(html);
+  const bytes = await page.pdf({
+    width: toCssLength(width),
+    height: toCssLength(height),
+    margin: Object.fromEntries(marginEntries.map(([side, points]) => [side, toCssLength(points)])),
+  });
+  await page.close();
+  return { uri: fakePhone.writeCacheFile('Print', '.pdf', bytes) };
+}
+
+export const printModule = { printToFileAsync: jest.fn(printToFile) };

@@ -1,0 +1,15 @@
+import { chromium, type Browser, type Page } from '@playwright/test';
+
+import { findChromium } from '../../../dev/findChromium';
+
+let pendingBrowser: Promise<Browser> | undefined;
+
+/** Headless Chromium stands in for the system's web engine. It starts on first use. */
+export async function createBrowserPage(): Promise<Page> {
+  pendingBrowser ??= chromium.launch({ executablePath: findChromium() });
+  return (await pendingBrowser).newPage({ viewport: { width: 390, height: 600 }, offline: true });
+}
+
+export async function closeBrowser(): Promise<void> {
+  await (await pendingBrowser)?.close();
+}
