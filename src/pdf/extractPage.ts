@@ -1,20 +1,29 @@
-import { PDFName } from 'pdf-lib/cjs';
+import { PDFContext } from 'pdf-lib/cjs';
 
-import { selectPages } from './select/selectPages';
+import { readPdfFile } from './core/readPdfFile';
+import { writePdf } from './core/writePdf';
+import { loadSinglePage } from './select/loadSinglePage';
+import { removeUnusedResources } from './select/pruneResources';
+import { getPageContent } from './select/resources';
+import { ReversibleEditor } from './select/ReversibleEditor';
 import type { OutputContext, PdfInput } from './toolContext';
 
-const RENDERING_KEYS = ['AcroForm', 'OCProperties', 'OutputIntents', 'Type'].map((key) =>
-  PDFName.of(key),
-);
-
-/** Writes one page with only what affects its appearance, for a preview. */
-export function extractPage(
+/**
+ * Writes one page with only what affects its appearance, without parsing the rest of the file. The
+ * result is for a preview: unlike the other tools, it does not look for data of other pages.
+ */
+export async function extractPage(
   input: PdfInput,
   { pageIndex }: { pageIndex: number },
   context: OutputContext,
 ): Promise<void> {
-  return selectPages(input, context, ({ catalog }) => {
-    for (const key of catalog.keys()) if (!RENDERING_KEYS.includes(key)) catalog.delete(key);
-    return [[pageIndex]];
-  });
+  const { slicer } = context;
+  const document = await readPdfFile(input, PDFContext.create(), slicer, (file) =>
+    loadSinglePage(file, pageIndex, slicer),
+  );
+  // In many scans, the resources of each page list the images of all pages.
+  const contents = document.pages.map(({ dict }) => getPageContent(dict));
+  const editor = new ReversibleEditor();
+  await removeUnusedResources({ context: document.context, editor, slicer }, contents, contents);
+  await writePdf(document, context);
 }

@@ -12,7 +12,7 @@ export function removePages(
   context: OutputContext,
 ): Promise<void> {
   const removedIndexes = new Set(pageIndexes);
-  return selectPages(input, context, ({ pages }) => [
-    [...pages.keys()].filter((pageIndex) => !removedIndexes.has(pageIndex)),
+  return selectPages(input, context, (allPageIndexes) => [
+    allPageIndexes.filter((pageIndex) => !removedIndexes.has(pageIndex)),
   ]);
 }

@@ -11,8 +11,8 @@ export function splitPdf(
   { firstPartPageCount }: SplitOptions,
   context: OutputContext,
 ): Promise<void> {
-  return selectPages(input, context, ({ pages }) => {
-    const pageIndexes = [...pages.keys()];
-    return [pageIndexes.slice(0, firstPartPageCount), pageIndexes.slice(firstPartPageCount)];
-  });
+  return selectPages(input, context, (allPageIndexes) => [
+    allPageIndexes.slice(0, firstPartPageCount),
+    allPageIndexes.slice(firstPartPageCount),
+  ]);
 }

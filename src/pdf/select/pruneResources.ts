@@ -79,19 +79,14 @@ async function collectListedResources(
   return resources;
 }
 
-/**
- * Many producers give every page a list of all the document's images and fonts. Removes from the
- * remaining lists each resource that a removed page lists and that nothing on a kept page uses.
- */
-export async function pruneResources(selection: PageSelection): Promise<void> {
-  const { context, editor, slicer } = selection;
-  const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
-  const removedContents = await listContents(selection, removedPages, removedAnnotations);
-  const candidates = await collectListedResources(removedContents, slicer);
+/** Removes each resource that `candidateContents` list and that `keptContents` do not use. */
+export async function removeUnusedResources(
+  { context, editor, slicer }: Pick<PageSelection, 'context' | 'editor' | 'slicer'>,
+  candidateContents: readonly Content[],
+  keptContents: readonly Content[],
+): Promise<void> {
+  const candidates = await collectListedResources(candidateContents, slicer);
   if (candidates.size === 0) return;
-
-  const keptContents = await listContents(selection, keptPages, keptAnnotations);
-  keptContents.push(await getFormContent(selection));
   const tracker = new ResourceTracker(candidates, context, slicer);
   for (const list of await tracker.visitContents(keptContents)) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
@@ -99,4 +94,13 @@ export async function pruneResources(selection: PageSelection): Promise<void> {
       if (tracker.isUnusedCandidate(getResource(list, name))) editor.deleteEntries(list, name);
     }
   }
+}
+
+/** Many producers give every page a list of all the document's images and fonts. */
+export async function pruneResources(selection: PageSelection): Promise<void> {
+  const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
+  const removedContents = await listContents(selection, removedPages, removedAnnotations);
+  const keptContents = await listContents(selection, keptPages, keptAnnotations);
+  keptContents.push(await getFormContent(selection));
+  await removeUnusedResources(selection, removedContents, keptContents);
 }

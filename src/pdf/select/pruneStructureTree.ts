@@ -150,13 +150,18 @@ export async function pruneStructureTree(selection: PageSelection): Promise<void
   editor.removeOmittedElements(root, 'K');
 
   const keptElements = new Set<PDFObject>();
+  const referringElements: PDFDict[] = [];
   for (const { entry, dict } of nodes) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (editor.isOmitted(entry)) continue;
     keptElements.add(entry);
-    if (dict.has(REFERENCES)) editor.removeOmittedElements(dict, 'Ref');
+    if (dict.has(REFERENCES)) referringElements.push(dict);
   }
   const isKept = (element: PDFObject): boolean => keptElements.has(element);
+  for (const element of referringElements) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    editor.setEntry(element, 'Ref', context.obj(getOneOrMany(element, 'Ref').filter(isKept)));
+  }
 
   const keptParents = await filterParentTree(selection, parentTree, isKept);
   editor.setEntry(

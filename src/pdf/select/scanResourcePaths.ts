@@ -1,13 +1,6 @@
 import { decodeLatin1 } from '../../utils/latin1';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
-
-const [IS_WHITESPACE, IS_REGULAR, IS_NUMERIC] = [
-  /[\0\t\n\f\r ]/,
-  /[^\0\t\n\f\r ()<>[\]{}/%]/,
-  /[\d.+-]/,
-].map((pattern) =>
-  Array.from({ length: 256 }, (_, byte) => pattern.test(String.fromCharCode(byte))),
-) as [boolean[], boolean[], boolean[]];
+import { IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from '../core/parse/byteClasses';
 
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;

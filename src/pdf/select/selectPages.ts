@@ -3,7 +3,6 @@ import { indexDocument } from '../catalog/documentIndex';
 import { buildPageLabels } from '../catalog/pageLabels';
 import { openPdf } from '../core/openPdf';
 import { setPages } from '../core/pageTree';
-import type { PdfDocument } from '../core/pdfDocument';
 import { getDict } from '../core/pdfObjects';
 import { writePdf } from '../core/writePdf';
 import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
@@ -32,11 +31,11 @@ async function updatePagePositions(
 export async function selectPages(
   input: PdfInput,
   context: OutputContext,
-  listOutputPages: (document: PdfDocument) => (readonly number[])[],
+  listOutputPages: (allPageIndexes: number[]) => (readonly number[])[],
 ): Promise<void> {
   const { slicer } = context;
   const document = await openPdf(input, scaleProgress(context, 0, OPEN_END_PROGRESS));
-  const outputs = listOutputPages(document);
+  const outputs = listOutputPages([...document.pages.keys()]);
   const index = await indexDocument(document, slicer);
   await normalizeDestinations(index, slicer);
 
