@@ -1,4 +1,4 @@
-import { PDFDict, PDFName } from 'pdf-lib/cjs';
+import { PDFName, type PDFDict } from 'pdf-lib/cjs';
 
 import { getDestinationName } from '../catalog/destinations';
 import type { DictEntry } from '../catalog/documentIndex';
@@ -39,19 +39,14 @@ function pruneOperands({ editor }: PageSelection, action: PDFDict): boolean {
   return !isExclusion && operands.length > 0 && operands.every((entry) => editor.isOmitted(entry));
 }
 
-/** The first successor overwrites the action, so the rest of the sequence still runs. */
+/** An action with successors becomes one that hides nothing, so that the successors still run. */
 function removeAction({ context, editor }: PageSelection, { entry, dict }: TreeNode): void {
-  const [firstSuccessor, ...otherSuccessors] = getOneOrMany(dict, 'Next');
-  const successor = context.lookup(firstSuccessor);
-  if (!(successor instanceof PDFDict) || successor === dict) {
+  if (getOneOrMany(dict, 'Next').length === 0) {
     editor.omitObject(entry);
     return;
   }
-  editor.deleteEntries(dict, ...dict.keys());
-  for (const [key, value] of successor.entries()) editor.setEntry(dict, key, value);
-  if (otherSuccessors.length > 0) {
-    editor.setEntry(dict, 'Next', context.obj([...getOneOrMany(dict, 'Next'), ...otherSuccessors]));
-  }
+  editor.setEntry(dict, 'S', PDFName.of('Hide'));
+  editor.setEntry(dict, 'T', context.obj([]));
 }
 
 /**
