@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { DocumentRequest, PickedFile, Pickers } from '../device/device';
+import { sanitizeFileName } from '../utils/fileNames';
 import { getUriFileName } from '../utils/uriPaths';
 import { createPresentationGuard } from './createPresentationGuard';
 import { toDeviceError } from './nativeErrors';
@@ -33,7 +34,11 @@ async function cacheDocument(pickedUri: string, cacheUri: string): Promise<void>
 async function cacheDocuments(assets: DocumentPickerAsset[]): Promise<PickedFile[]> {
   const copies = assets.map((asset) => ({
     asset,
-    uri: phoneFileSystem.resolveUri('cache', `picked/${randomUUID()}`),
+    // The copy keeps the document's name, which is what the recipient of a share sees.
+    uri: phoneFileSystem.resolveUri(
+      'cache',
+      `picked/${randomUUID()}/${sanitizeFileName(asset.name)}`,
+    ),
   }));
   try {
     for (const { asset, uri } of copies) await cacheDocument(asset.uri, uri);

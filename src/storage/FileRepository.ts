@@ -75,7 +75,7 @@ export class FileRepository {
     const file = await this.findFile(id);
     if (!file) return;
     await this.fileSystem.deleteEntry(this.getFileUri(file));
-    await attemptCleanup(this.records.deleteRows([id]));
+    await attemptCleanup(this.records.deleteRow(id));
   }
 
   async clearFiles(): Promise<void> {
@@ -99,7 +99,7 @@ export class FileRepository {
       await this.fileSystem.moveFile(staging.getOutputUri(file.id), this.getFileUri(file));
       await this.records.writeRow(file);
     }
-    await this.journals.deleteRows([transactionId]);
+    await this.journals.deleteRow(transactionId);
     return files;
   }
 
@@ -112,7 +112,7 @@ export class FileRepository {
     if (!journal) return;
     for (const file of journal.files) await this.fileSystem.deleteEntry(this.getFileUri(file));
     await this.records.deleteRows(journal.files.map((file) => file.id));
-    await this.journals.deleteRows([transactionId]);
+    await this.journals.deleteRow(transactionId);
   }
 
   private getExportsUri(): string {

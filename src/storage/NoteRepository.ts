@@ -35,7 +35,7 @@ export class NoteRepository {
   }
 
   deleteNote(id: string): Promise<void> {
-    return this.notes.deleteRows([id]);
+    return this.notes.deleteRow(id);
   }
 
   async getFolders(): Promise<Folder[]> {
@@ -51,6 +51,6 @@ export class NoteRepository {
 
   /** One atomic write: the folder's notes are not rewritten, but read as unfiled. */
   deleteFolder(id: string): Promise<void> {
-    return this.folders.deleteRows([id]);
+    return this.folders.deleteRow(id);
   }
 }

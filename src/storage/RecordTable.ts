@@ -49,6 +49,10 @@ export class RecordTable<Row extends { id: string }> {
     await this.store.setItem(this.keyPrefix + row.id, JSON.stringify(v.parse(this.schema, row)));
   }
 
+  deleteRow(id: string): Promise<void> {
+    return this.store.removeItem(this.keyPrefix + id);
+  }
+
   async deleteRows(ids: readonly string[]): Promise<void> {
     if (ids.length > 0) await this.store.multiRemove(ids.map((id) => this.keyPrefix + id));
   }

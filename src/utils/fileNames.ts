@@ -16,20 +16,39 @@ const WITHOUT_OUTER_DOTS_AND_SPACES = /[^.\s](?:.*[^.\s])?/;
 const GRAPHEME_CLUSTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.?)*/gu;
 
-function trimDotsAndSpaces(text: string): string {
-  return WITHOUT_OUTER_DOTS_AND_SPACES.exec(text)?.[0] ?? '';
+/** Returns an empty string if nothing visible remains. */
+function trimBaseName(text: string): string {
+  const baseName = WITHOUT_OUTER_DOTS_AND_SPACES.exec(text)?.[0] ?? '';
+  return VISIBLE_CHARACTER.test(baseName) ? baseName : '';
 }
 
-/** Appends the ASCII `suffix`, dropping whole grapheme clusters from `baseName` to make it fit. */
-function joinWithinLimits(baseName: string, suffix: string): string {
+function removeForbiddenCharacters(name: string): string {
+  return name
+    .replace(SURROGATES, '$1')
+    .replace(LINE_BREAKS_AND_TABS, ' ')
+    .replace(FORBIDDEN_CHARACTERS, '')
+    .normalize('NFC');
+}
+
+function isWithinLimits(fileName: string): boolean {
+  return (
+    countUtf8Bytes(fileName) <= MAX_FILE_NAME_BYTES && [...fileName].length <= MAX_FILE_NAME_LENGTH
+  );
+}
+
+function truncateBaseName(baseName: string, suffix: string): string {
   let prefix = '';
   for (const [cluster] of baseName.matchAll(GRAPHEME_CLUSTER)) {
-    const candidate = prefix + cluster + suffix;
-    if ([...candidate].length > MAX_FILE_NAME_LENGTH) break;
-    if (countUtf8Bytes(candidate) > MAX_FILE_NAME_BYTES) break;
+    if (!isWithinLimits(prefix + cluster + suffix)) break;
     prefix += cluster;
   }
-  return (trimDotsAndSpaces(prefix) || DEFAULT_BASE_NAME) + suffix;
+  return trimBaseName(prefix);
+}
+
+/** Appends `suffix`, dropping whole grapheme clusters from `baseName` to make it fit. */
+function joinWithinLimits(baseName: string, suffix: string): string {
+  const prefix = isWithinLimits(baseName + suffix) ? baseName : truncateBaseName(baseName, suffix);
+  return (prefix || DEFAULT_BASE_NAME) + suffix;
 }
 
 /** Two names are duplicates if this returns the same value for both. */
@@ -44,30 +63,49 @@ export function removeExtension(fileName: string): string {
 
 /** Removes forbidden characters and a typed `.extension`. The result may be empty. */
 export function sanitizeBaseName(typedName: string, extension: string): string {
-  const name = typedName
-    .replace(SURROGATES, '$1')
-    .replace(LINE_BREAKS_AND_TABS, ' ')
-    .replace(FORBIDDEN_CHARACTERS, '')
-    .normalize('NFC');
   const typedExtension = new RegExp(`(\\.${extension})+[.\\s]*$`, 'i');
-  const baseName = trimDotsAndSpaces(name.replace(typedExtension, ''));
-  return VISIBLE_CHARACTER.test(baseName) ? baseName : '';
+  return trimBaseName(removeForbiddenCharacters(typedName).replace(typedExtension, ''));
+}
+
+/** Returns a valid name for a file from outside the app, keeping its extension if it has one. */
+export function sanitizeFileName(fileName: string): string {
+  const baseName = removeExtension(fileName);
+  const suffix = fileName.slice(baseName.length);
+  return joinWithinLimits(trimBaseName(removeForbiddenCharacters(baseName)), suffix);
 }
 
 /**
- * Returns a valid file name that ends in `.extension` and differs, ignoring case, from all of
- * `existingNames`. `extension` is alphanumeric and has no dot.
+ * Returns a function that turns a typed name into a valid file name ending in `.extension`. Each
+ * result differs, ignoring case, from `existingNames` and from every earlier result. `extension`
+ * is alphanumeric and has no dot.
  */
+export function createFileNamer(
+  extension: string,
+  existingNames: Iterable<string> = [],
+): (typedName: string) => string {
+  const foldedNames = new Set(Array.from(existingNames, foldName));
+  // Keeps naming linear when thousands of files share one base name.
+  const lastCopyNumbers = new Map<string, number>();
+  return (typedName) => {
+    const baseName = joinWithinLimits(sanitizeBaseName(typedName, extension), '');
+    let copyNumber = lastCopyNumbers.get(foldName(baseName)) ?? 0;
+    let fileName: string;
+    do {
+      copyNumber++;
+      const copySuffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
+      fileName = joinWithinLimits(baseName, `${copySuffix}.${extension}`);
+    } while (foldedNames.has(foldName(fileName)));
+    lastCopyNumbers.set(foldName(baseName), copyNumber);
+    foldedNames.add(foldName(fileName));
+    return fileName;
+  };
+}
+
+/** Names one file by the rules of `createFileNamer`. */
 export function createUniqueFileName(
   typedName: string,
   extension: string,
   existingNames: Iterable<string>,
 ): string {
-  const baseName = sanitizeBaseName(typedName, extension);
-  const foldedNames = new Set(Array.from(existingNames, foldName));
-  let fileName = joinWithinLimits(baseName, `.${extension}`);
-  for (let copyNumber = 2; foldedNames.has(foldName(fileName)); copyNumber++) {
-    fileName = joinWithinLimits(baseName, ` (${copyNumber}).${extension}`);
-  }
-  return fileName;
+  return createFileNamer(extension, existingNames)(typedName);
 }

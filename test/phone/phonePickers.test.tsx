@@ -2,6 +2,7 @@ import '../support/native/installNativeModules';
 
 import { phoneFileSystem } from '../../src/phone/phoneFileSystem';
 import { phonePickers } from '../../src/phone/phonePickers';
+import { getUriFileName } from '../../src/utils/uriPaths';
 import { fakePhone } from '../support/native/fakePhone';
 import {
   documentPickerModule,
@@ -21,6 +22,14 @@ describe('pickDocuments', () => {
       { name: '100% [a].pdf', sizeBytes: 3 },
       { name: 'b.pdf', sizeBytes: 2 },
     ]);
+  });
+
+  test('keeps the name of a document on its copy', async () => {
+    queueDocumentPick({ '100% [a]?.pdf': 'abc' });
+
+    const [file] = await phonePickers.pickDocuments(PDF_REQUEST);
+
+    expect(getUriFileName(file!.uri)).toBe('100% [a].pdf');
   });
 
   test('leaves no copy other than the one that it returns', async () => {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { createUniqueFileName, removeExtension, sanitizeBaseName } from '../../src/utils/fileNames';
+import {
+  createFileNamer,
+  createUniqueFileName,
+  removeExtension,
+  sanitizeBaseName,
+  sanitizeFileName,
+} from '../../src/utils/fileNames';
 
 describe('createUniqueFileName', () => {
   test.each(['a (2)', '你好', '100% #1', '[draft]', 'v1.2 notes', "it's $& more", 'שלום', '👩‍👩‍👧'])(
@@ -103,4 +109,26 @@ test.each([
   ['README', 'README'],
 ])('removeExtension maps %s to %s', (fileName, expected) => {
   expect(removeExtension(fileName)).toBe(expected);
+});
+
+test('createFileNamer never repeats a name', () => {
+  const nameFile = createFileNamer('txt', ['a (3).txt']);
+
+  expect(['a', 'A', 'a', 'a (2)', 'b'].map(nameFile)).toEqual([
+    'a.txt',
+    'A (2).txt',
+    'a (4).txt',
+    'a (2) (2).txt',
+    'b.txt',
+  ]);
+});
+
+test.each([
+  ['100% [a].PDF', '100% [a].PDF'],
+  ['../a/b.pdf', 'ab.pdf'],
+  ['No extension', 'No extension'],
+  ['..', 'Untitled'],
+  [`${'a'.repeat(300)}.pdf`, `${'a'.repeat(76)}.pdf`],
+])('sanitizeFileName maps %s to %s', (fileName, expected) => {
+  expect(sanitizeFileName(fileName)).toBe(expected);
 });
