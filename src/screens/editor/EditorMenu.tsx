@@ -6,7 +6,7 @@ import PaletteIcon from 'lucide-react-native/icons/palette';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import TextSearch from 'lucide-react-native/icons/text-search';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -70,7 +70,7 @@ export function EditorMenu({ draft, fields, connection, onFind }: EditorMenuProp
       onPress: togglePinned,
     },
     { icon: FileOutput, label: t('notes.export'), onPress: () => setOpenSheet('export') },
-    { icon: Trash2, label: t('common.delete'), isDestructive: true, onPress: deleteDraft },
+    { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: deleteDraft },
   ];
 
   return (

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -53,6 +53,9 @@ export function FindSheet({
     return t('editor.find.position', { position: matchIndex + 1, total: matchCount });
   }
 
+  const summary = getSummary();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(summary), [summary]);
+
   function stepMatch(step: 1 | -1): void {
     connection.sendRequest({ type: 'stepMatch', step });
   }
@@ -64,8 +67,8 @@ export function FindSheet({
   return (
     <View role="dialog" aria-label={t('editor.find.title')} style={styles.sheet}>
       <View style={styles.header}>
-        <AppText variant="cardTitle" role="status" aria-live="polite" style={styles.fill}>
-          {getSummary()}
+        <AppText variant="cardTitle" role="status" style={styles.fill}>
+          {summary}
         </AppText>
         <IconButton
           icon={ChevronUp}

@@ -54,6 +54,7 @@ it.each([
 
 it.each([
   ['x\r\ny', '<p><b>a|b</b></p>', '<p><b>ax</b></p><p><b>y|b</b></p>'],
+  ['x\ny', `${CENTERED}|</p>`, `${CENTERED}x</p>${CENTERED}y|</p>`],
   ['x\n', '<p>|a</p>', '<p>x</p><p>|a</p>'],
   ['x\ny', '<ol><li>|</li></ol>', '<ol><li>x</li><li>y|</li></ol>'],
   ['', '<p><b>|a|</b></p>', '<p><b>|</b></p>'],

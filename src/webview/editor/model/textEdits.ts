@@ -42,23 +42,21 @@ function replaceSelectedLines(
 }
 
 /** Lines inserted into a list become its items, and keep their relative nesting. */
-function inheritLineFormat(line: Line, target: Line): Line {
-  if (line.type === 'divider') return line;
-  const alignment = line.alignment ?? target.alignment;
-  if (!target.list) return { ...line, alignment };
+function nestInList(line: Line, target: Line): Line {
+  if (line.type === 'divider' || !target.list) return line;
   const extraDepth = Math.max(getListDepth(line) - 1, 0);
   const list = {
     ordered: line.list && extraDepth > 0 ? line.list.ordered : target.list.ordered,
     depth: target.list.depth + extraDepth,
     startsItem: line.list?.startsItem ?? true,
   };
-  return { ...line, alignment, list };
+  return { ...line, list };
 }
 
 /** Replaces the selection with `fragment`, which has at least one line. */
 export function insertLines(state: EditorState, fragment: readonly Line[]): EditorState {
   const [head, tail] = splitAtSelection(state);
-  const newLines = fragment.map((line) => inheritLineFormat(line, head));
+  const newLines = fragment.map((line) => nestInList(line, head));
   // Joining an item of an inserted list to the adjacent text would take it out of its list.
   const canJoin = (line: Line, neighbor: Line): boolean =>
     line.type === 'paragraph' &&
@@ -85,10 +83,11 @@ export function insertLines(state: EditorState, fragment: readonly Line[]): Edit
 /** Replaces the selection with `text`, which may be empty or hold line breaks. */
 export function insertText(state: EditorState, text: string): EditorState {
   const marks = getTypingMarks(state);
+  const { alignment } = getLine(state.lines, state.selection.start.lineIndex);
   // The parser drops one final line break. A plain "\n" would fuse with a final "\r" in `text`.
   const fragment = getBodyText(parsePlainText(`${text}\r\n`))
     .split('\n')
-    .map((lineText) => ({ ...BLANK_LINE, runs: concatRuns([{ text: lineText, marks }]) }));
+    .map((lineText) => ({ ...BLANK_LINE, alignment, runs: concatRuns([{ text: lineText, marks }]) }));
   // Text that is deleted and retyped keeps its marks.
   return { ...insertLines(state, fragment), pendingMarks: text === '' ? marks : null };
 }

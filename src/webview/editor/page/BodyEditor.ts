@@ -52,7 +52,7 @@ export class BodyEditor {
   }
 
   hasFocus(): boolean {
-    return document.hasFocus() && document.activeElement === this.renderer.root;
+    return document.activeElement === this.renderer.root;
   }
 
   loadLines(lines: readonly Line[]): void {
@@ -61,9 +61,9 @@ export class BodyEditor {
   }
 
   takeFocus(): void {
-    if (this.hasFocus()) return;
+    const hadFocus = this.hasFocus();
     this.renderer.root.focus({ preventScroll: true });
-    writeSelection(this.renderer, this.state.selection);
+    if (!hadFocus) writeSelection(this.renderer, this.state.selection);
   }
 
   revealRange(range: TextRange): void {

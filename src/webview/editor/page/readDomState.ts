@@ -19,7 +19,8 @@ function readLines(root: Element): Line[] {
 
 /** Parses arbitrary markup under `root`. It leaves a sentinel behind, so render the result. */
 export function readDomState(root: Element): EditorState {
-  const lines = readLines(root);
+  // Copies, so that the renderer takes no line for unchanged.
+  const lines = readLines(root).map((line) => ({ ...line }));
   getDomSelection(root)?.insertNode(new Text(CARET_SENTINEL));
   const markedTexts = readLines(root).map(getLineText);
   const markedIndex = markedTexts.findIndex((text) => text.includes(CARET_SENTINEL));
