@@ -2,15 +2,15 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { InputFile } from '../jobs/jobInput';
 import { TOOL_IDS, TOOLS } from '../jobs/tools';
+import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../storage/records';
 import { MenuSheet } from './MenuSheet';
 import { TOOL_ICONS } from './toolIcons';
 
 interface ToolPickerSheetProps {
   /** A PDF that exists for as long as the current screen is mounted. */
-  file: InputFile;
+  file: FileReference;
   onClose(): void;
 }
 

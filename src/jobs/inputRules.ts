@@ -1,6 +1,7 @@
+import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../storage/records';
 import { JobError } from './JobError';
-import type { InputFile, JobInput } from './jobInput';
+import type { JobInput } from './jobInput';
 import { TOOLS } from './tools';
 
 // Decimal units, as in the sizes that the screens show.
@@ -15,22 +16,32 @@ export interface InputWarning {
   inputs: readonly JobInput[];
 }
 
-export function sumInputBytes(files: readonly InputFile[]): number {
+export function sumInputBytes(files: readonly FileReference[]): number {
   return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
 /** Checks the upper limits, which need no file access. */
-export function findLimitError(toolId: ToolId, files: readonly InputFile[]): JobError | undefined {
+export function findLimitError(
+  toolId: ToolId,
+  files: readonly FileReference[],
+): JobError | undefined {
   const { maxCount } = TOOLS[toolId].inputs;
   if (files.length > maxCount) return new JobError('tooManyInputs', { count: maxCount });
   if (sumInputBytes(files) <= MAX_TOTAL_BYTES) return undefined;
   return new JobError('inputsTooLarge', { maxGigabytes: MAX_TOTAL_BYTES / GIGABYTE });
 }
 
-export function findInputError(toolId: ToolId, files: readonly InputFile[]): JobError | undefined {
+export function findInputError(
+  toolId: ToolId,
+  files: readonly FileReference[],
+): JobError | undefined {
   const { kind, minCount } = TOOLS[toolId].inputs;
   if (files.length >= minCount) return findLimitError(toolId, files);
   return new JobError(kind === 'pdf' ? 'tooFewPdfs' : 'tooFewImages', { count: minCount });
+}
+
+export function needsPasswordPrompt(toolId: ToolId, { lock }: JobInput): boolean {
+  return lock === 'needsPassword' && !TOOLS[toolId].inputs.acceptsLockedInput;
 }
 
 export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): InputWarning[] {

@@ -1,14 +1,15 @@
+import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../storage/records';
 import { TimeSlicer } from '../utils/TimeSlicer';
 import { JobError } from './JobError';
-import type { InputFile, InputServices, JobInput } from './jobInput';
+import type { InputServices, JobInput } from './jobInput';
 import { mapOutOfMemoryError } from './mapOutOfMemoryError';
 import { TOOLS } from './tools';
 
 /** Rejects if the tool cannot use `file`, or if `file.password` is given and wrong. */
 export async function inspectInput(
   toolId: ToolId,
-  file: InputFile & { password?: string },
+  file: FileReference & { password?: string },
   { fileSystem, renderer }: InputServices,
   signal?: AbortSignal,
 ): Promise<JobInput> {

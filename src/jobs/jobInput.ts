@@ -2,12 +2,7 @@ import type { ImageConverter } from '../device/device';
 import type { FileSystem } from '../device/fileSystem';
 import type { PdfInspection } from '../pdf/inspectPdf';
 import type { Renderer } from '../pdf/renderer';
-
-export interface InputFile {
-  uri: string;
-  name: string;
-  sizeBytes: number;
-}
+import type { FileReference } from '../storage/createFileReference';
 
 export interface InputFacts {
   lock: PdfInspection['lock'];
@@ -20,7 +15,7 @@ export interface InputFacts {
 }
 
 /** An inspected input. It is kept in memory only, because it can hold a password. */
-export interface JobInput extends InputFile, InputFacts {
+export interface JobInput extends FileReference, InputFacts {
   password?: string;
 }
 

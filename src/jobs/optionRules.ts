@@ -2,9 +2,9 @@ import { JobError } from './JobError';
 import { listPageIndexes, parsePageRanges } from './pageRanges';
 import { parseDecimal, parseInteger, parseLine, type ParseResult } from './typedValues';
 
-export const MAX_WATERMARK_LENGTH = 50;
-export const MAX_HEADER_FOOTER_LENGTH = 100;
-export const OPACITY_PERCENT_RANGE = { min: 1, max: 100 };
+const MAX_WATERMARK_LENGTH = 50;
+const MAX_HEADER_FOOTER_LENGTH = 100;
+export const OPACITY_PERCENT_RANGE = { min: 5, max: 100 };
 export const START_NUMBER_RANGE = { min: 0, max: 999_999 };
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -15,6 +15,11 @@ export interface NumberRange {
 
 function isInRange(value: number, { min, max }: NumberRange): boolean {
   return value >= min && value <= max;
+}
+
+/** NaN becomes `min`. */
+export function clampToRange(value: number, { min, max }: NumberRange): number {
+  return value >= min ? Math.min(value, max) : min;
 }
 
 export function getSplitPageRange(pageCount: number): NumberRange {
@@ -60,18 +65,20 @@ export function findHeaderError(header: string, footer: string): Error | undefin
   return hasText ? error : new JobError('headerOrFooterRequired');
 }
 
-/** `text` is a percentage, and the value is a fraction from 0 to 1. */
-export function parseOpacity(text: string): ParseResult<number> {
-  const percent = parseDecimal(text, '%');
-  const value = percent / 100;
-  if (isInRange(percent, OPACITY_PERCENT_RANGE)) return { value };
+export function parseOpacityPercent(text: string): ParseResult<number> {
+  const value = parseDecimal(text, '%');
+  if (isInRange(value, OPACITY_PERCENT_RANGE)) return { value };
   return { value, error: new JobError('numberOutOfRange', OPACITY_PERCENT_RANGE) };
 }
 
-export function parseStartNumber(text: string): ParseResult<number> {
+export function parseIntegerInRange(text: string, range: NumberRange): ParseResult<number> {
   const value = parseInteger(text);
-  if (isInRange(value, START_NUMBER_RANGE)) return { value };
-  return { value, error: new JobError('wholeNumberOutOfRange', START_NUMBER_RANGE) };
+  if (isInRange(value, range)) return { value };
+  return { value, error: new JobError('wholeNumberOutOfRange', { ...range }) };
+}
+
+export function parseStartNumber(text: string): ParseResult<number> {
+  return parseIntegerInRange(text, START_NUMBER_RANGE);
 }
 
 /** `text` is in megabytes, and the value is in bytes. */

@@ -4,6 +4,7 @@ import { requireValue } from '../utils/requireValue';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
 import { findInputError } from './inputRules';
 import type { InputServices, JobInput } from './jobInput';
+import { listOptionErrors } from './listOptionErrors';
 import { mapOutOfMemoryError } from './mapOutOfMemoryError';
 import { openInput } from './openInput';
 import type { CompressionSummary, OpenedInput, ToolOptions } from './toolDefinition';
@@ -31,9 +32,8 @@ export interface JobResult {
 function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobRequest<Id>): void {
   const inputError = findInputError(toolId, inputs);
   if (inputError) throw inputError;
-  const optionErrors = TOOLS[toolId].validate?.(options, requireValue(inputs[0], 'inputs[0]'));
-  const optionError = Object.values(optionErrors ?? {}).find((error) => error !== undefined);
-  if (optionError) throw optionError;
+  const [invalidOption] = listOptionErrors(toolId, options, requireValue(inputs[0], 'inputs[0]'));
+  if (invalidOption) throw invalidOption.error;
 }
 
 function throttleProgress(onProgress?: (fraction: number) => void): (fraction: number) => void {

@@ -13,7 +13,7 @@ import {
   findHeaderError,
   findPageOrderError,
   parseHeaderFooterText,
-  parseOpacity,
+  parseOpacityPercent,
   parseRemovedPages,
   parseRotatedPages,
   parseSplitPage,
@@ -82,12 +82,12 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     defaults: { text: '', opacity: '30', size: 'medium' },
     validate: ({ text, opacity }) => ({
       text: parseWatermarkText(text).error,
-      opacity: parseOpacity(opacity).error,
+      opacity: parseOpacityPercent(opacity).error,
     }),
     async run([input], options, context) {
       const { addWatermark } = await import('../pdf/addWatermark');
       const text = parseWatermarkText(options.text).value;
-      const opacity = parseOpacity(options.opacity).value;
+      const opacity = parseOpacityPercent(options.opacity).value / 100;
       await addWatermark(input, { text, opacity, size: options.size }, context);
     },
   },

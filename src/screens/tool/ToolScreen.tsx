@@ -1,7 +1,76 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PasswordDialog } from '../../components/PasswordDialog';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import type { RouteProps } from '../../navigation/routes';
+import { useInputList } from './inputs/useInputList';
+import { JobProgress } from './job/JobProgress';
+import { JobResultView } from './job/JobResultView';
+import { useJob } from './job/useJob';
+import { ToolFooter } from './ToolFooter';
+import { ToolForm } from './ToolForm';
+import { ToolIntroduction } from './ToolIntroduction';
+import { useToolForm } from './useToolForm';
 
-export function ToolScreen(): ReactNode {
-  return <ScreenLayout kind="stack">{null}</ScreenLayout>;
+/** The screen of every tool. It shows the introduction, the form, the progress or the result. */
+export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode {
+  const { toolId } = route.params;
+  const { t } = useTranslation();
+  const inputList = useInputList(toolId, route.params.inputs);
+  const job = useJob(inputList);
+  const form = useToolForm(toolId, inputList, job);
+  const title = t(`tools.names.${toolId}`);
+  const {
+    inputs: [firstInput],
+    passwordRequest,
+  } = inputList;
+
+  if (job.result) {
+    const footer = (
+      <ToolFooter
+        label={t('tools.result.goToFiles')}
+        variant="secondary"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Files' })}
+      />
+    );
+    return (
+      <ScreenLayout kind="stack" title={title} footer={footer}>
+        <JobResultView result={job.result} onStartAgain={form.resetForm} />
+      </ScreenLayout>
+    );
+  }
+
+  if (job.isRunning) {
+    return (
+      <ScreenLayout kind="stack" title={title}>
+        <JobProgress toolId={toolId} fraction={job.progress} onCancel={job.cancelJob} />
+      </ScreenLayout>
+    );
+  }
+
+  const footer = firstInput && (
+    <ToolFooter
+      label={title}
+      hint={form.hint}
+      disabled={!form.canSubmit}
+      onPress={() => form.submitForm()}
+    />
+  );
+  return (
+    <ScreenLayout kind="stack" title={title} footer={footer}>
+      {firstInput ? (
+        <ToolForm toolId={toolId} inputList={inputList} firstInput={firstInput} form={form} />
+      ) : (
+        <ToolIntroduction toolId={toolId} inputList={inputList} />
+      )}
+      {passwordRequest && (
+        <PasswordDialog
+          fileName={passwordRequest.fileName}
+          onSubmit={passwordRequest.submitPassword}
+          onCancel={passwordRequest.skipFile}
+        />
+      )}
+    </ScreenLayout>
+  );
 }

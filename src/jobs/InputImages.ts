@@ -1,0 +1,78 @@
+import { fromByteArray } from 'base64-js';
+
+import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
+import type { PdfInput } from '../pdf/toolContext';
+import { attemptCleanup } from '../storage/attemptCleanup';
+import { SerialQueue } from '../utils/SerialQueue';
+import { throwIfCancelled } from '../utils/TimeSlicer';
+import type { InputServices, JobInput } from './jobInput';
+import { readAsJpeg } from './openInput';
+
+const PHOTO_THUMBNAIL_QUALITY = 0.8;
+
+// A conversion cannot be cancelled once it has started, so requests wait here, where they can be.
+const photoQueue = new SerialQueue();
+
+/** Leaves no document open in the renderer. */
+export async function renderFirstPage(
+  renderer: Renderer,
+  { source, password }: Omit<PdfInput, 'name'>,
+  maxEdgePixels: number,
+  signal: AbortSignal,
+): Promise<PageThumbnail> {
+  const document = await renderer.openDocument(source, password, signal);
+  try {
+    return await document.renderThumbnail(0, maxEdgePixels, signal);
+  } finally {
+    document.close();
+  }
+}
+
+/** Renders the thumbnails of one input. They are `data:` URIs, so none is left on disk. */
+export class InputImages {
+  private readonly input: JobInput;
+  private readonly services: InputServices;
+  private pendingDocument: Promise<RendererDocument> | undefined;
+
+  constructor(input: JobInput, services: InputServices) {
+    this.input = input;
+    this.services = services;
+  }
+
+  renderPhoto(maxEdgePixels: number, signal: AbortSignal): Promise<{ uri: string }> {
+    return photoQueue.enqueue(async () => {
+      throwIfCancelled(signal);
+      const conversion = { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY };
+      const jpeg = await readAsJpeg(this.input.uri, conversion, this.services);
+      return { uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}` };
+    });
+  }
+
+  /** For lists of many PDFs, which must not all stay open in the renderer. */
+  async renderCover(maxEdgePixels: number, signal: AbortSignal): Promise<PageThumbnail> {
+    const { fileSystem, renderer } = this.services;
+    const source = await fileSystem.openSource(this.input.uri);
+    return renderFirstPage(renderer, { ...this.input, source }, maxEdgePixels, signal);
+  }
+
+  /** Keeps the document open in the renderer until `close`. */
+  async renderPage(
+    pageIndex: number,
+    maxEdgePixels: number,
+    signal: AbortSignal,
+  ): Promise<PageThumbnail> {
+    this.pendingDocument ??= this.openDocument();
+    return (await this.pendingDocument).renderThumbnail(pageIndex, maxEdgePixels, signal);
+  }
+
+  close(): void {
+    if (!this.pendingDocument) return;
+    void attemptCleanup(this.pendingDocument.then((document) => document.close()));
+    this.pendingDocument = undefined;
+  }
+
+  private async openDocument(): Promise<RendererDocument> {
+    const { fileSystem, renderer } = this.services;
+    return renderer.openDocument(await fileSystem.openSource(this.input.uri), this.input.password);
+  }
+}

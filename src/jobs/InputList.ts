@@ -1,0 +1,180 @@
+import type { Device } from '../device/device';
+import { PdfError } from '../pdf/PdfError';
+import { attemptCleanup } from '../storage/attemptCleanup';
+import type { FileReference } from '../storage/createFileReference';
+import { MIME_TYPES, type ToolId } from '../storage/records';
+import { throwIfCancelled } from '../utils/TimeSlicer';
+import { InputImages } from './InputImages';
+import { findLimitError, needsPasswordPrompt } from './inputRules';
+import { inspectInput } from './inspectInput';
+import type { InputServices, JobInput } from './jobInput';
+import { TOOLS } from './tools';
+
+export interface ListedInput extends JobInput {
+  /** Unique, even if the same file is listed twice. */
+  id: string;
+  images: InputImages;
+}
+
+export interface InputRejection {
+  fileName: string;
+  error: unknown;
+}
+
+interface PasswordRequest {
+  fileName: string;
+  /** Rejects with `PdfError('incorrectPassword')`, and may then be called again. */
+  submitPassword(password: string): Promise<void>;
+  skipFile(): void;
+}
+
+export interface InputListState {
+  inputs: ListedInput[];
+  /** Files are being picked or inspected. */
+  isLoading: boolean;
+  /** The files of the latest batch that could not be added. */
+  rejections: InputRejection[];
+  passwordRequest?: PasswordRequest;
+}
+
+type ListServices = InputServices & Pick<Device, 'pickers' | 'createId'>;
+
+/** The observable inputs of a job. It owns the pickers' copies, and deletes them once unlisted. */
+export class InputList {
+  private readonly toolId: ToolId;
+  private readonly services: ListServices;
+  private readonly listeners = new Set<() => void>();
+  private readonly ownedUris = new Set<string>();
+  private batchController: AbortController | undefined;
+  private state: InputListState = { inputs: [], isLoading: false, rejections: [] };
+
+  constructor(toolId: ToolId, services: ListServices) {
+    this.toolId = toolId;
+    this.services = services;
+  }
+
+  readonly getState = (): InputListState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Rejects only if the picker fails. */
+  pickFiles(): Promise<void> {
+    const { kind, maxCount } = TOOLS[this.toolId].inputs;
+    const { pickers } = this.services;
+    return this.loadBatch(async () => {
+      const files = await (kind === 'image'
+        ? pickers.pickPhotos(maxCount - this.state.inputs.length)
+        : pickers.pickDocuments({ mimeTypes: [MIME_TYPES.pdf], multiple: maxCount > 1 }));
+      for (const { uri } of files) this.ownedUris.add(uri);
+      return files;
+    });
+  }
+
+  /** Adds files that belong to someone else, and are never deleted. */
+  addFiles(files: readonly FileReference[]): Promise<void> {
+    return this.loadBatch(async () => files);
+  }
+
+  moveInput(fromIndex: number, toIndex: number): void {
+    const inputs = [...this.state.inputs];
+    inputs.splice(toIndex, 0, ...inputs.splice(fromIndex, 1));
+    this.setState({ inputs });
+  }
+
+  async removeInput(input: ListedInput): Promise<void> {
+    this.setState({
+      inputs: this.state.inputs.filter(({ id }) => id !== input.id),
+      rejections: [],
+    });
+    input.images.close();
+    await this.deleteUnlistedCopies([input]);
+  }
+
+  /** Cancels the batch that is loading, and removes every input. */
+  async clear(): Promise<void> {
+    const { inputs, passwordRequest } = this.state;
+    this.batchController?.abort();
+    passwordRequest?.skipFile();
+    this.setState({ inputs: [], isLoading: false, rejections: [] });
+    for (const { images } of inputs) images.close();
+    await this.deleteUnlistedCopies(inputs);
+  }
+
+  private setState(changes: Partial<InputListState>): void {
+    this.state = { ...this.state, ...changes };
+    for (const listener of this.listeners) listener();
+  }
+
+  private async loadBatch(getFiles: () => Promise<readonly FileReference[]>): Promise<void> {
+    if (this.state.isLoading) return;
+    this.batchController = new AbortController();
+    const { signal } = this.batchController;
+    this.setState({ isLoading: true });
+    try {
+      const files = await getFiles();
+      if (files.length > 0) await this.inspectBatch(files, signal);
+      await this.deleteUnlistedCopies(files);
+    } finally {
+      if (!signal.aborted) this.setState({ isLoading: false });
+    }
+  }
+
+  private async inspectBatch(files: readonly FileReference[], signal: AbortSignal): Promise<void> {
+    const { services } = this;
+    const addedInputs: ListedInput[] = [];
+    const rejections: InputRejection[] = [];
+    for (const file of files) {
+      try {
+        const limitError = findLimitError(this.toolId, [
+          ...this.state.inputs,
+          ...addedInputs,
+          file,
+        ]);
+        if (limitError) throw limitError;
+        const input = await this.inspectFile(file, signal);
+        if (input) {
+          const images = new InputImages(input, services);
+          addedInputs.push({ ...input, id: services.createId(), images });
+        }
+      } catch (error) {
+        rejections.push({ fileName: file.name, error });
+      }
+      if (signal.aborted) return;
+    }
+    this.setState({ inputs: [...this.state.inputs, ...addedInputs], rejections });
+  }
+
+  /** Resolves with undefined if the user declines to enter the file's password. */
+  private async inspectFile(
+    file: FileReference,
+    signal: AbortSignal,
+  ): Promise<JobInput | undefined> {
+    const { toolId, services } = this;
+    const input = await inspectInput(toolId, file, services, signal);
+    throwIfCancelled(signal);
+    if (!needsPasswordPrompt(toolId, input)) return input;
+
+    const unlockedInput = await new Promise<JobInput | undefined>((resolve) => {
+      async function submitPassword(password: string): Promise<void> {
+        // The first inspection has already tried the empty password.
+        if (password === '') throw new PdfError('passwordRequired');
+        resolve(await inspectInput(toolId, { ...file, password }, services, signal));
+      }
+      const skipFile = (): void => resolve(undefined);
+      this.setState({ passwordRequest: { fileName: file.name, submitPassword, skipFile } });
+    });
+    this.setState({ passwordRequest: undefined });
+    return unlockedInput;
+  }
+
+  private async deleteUnlistedCopies(files: readonly FileReference[]): Promise<void> {
+    const listedUris = new Set(this.state.inputs.map(({ uri }) => uri));
+    for (const { uri } of files) {
+      if (listedUris.has(uri) || !this.ownedUris.delete(uri)) continue;
+      await attemptCleanup(this.services.fileSystem.deleteEntry(uri));
+    }
+  }
+}

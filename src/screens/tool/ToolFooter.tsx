@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { GUTTER } from '../../theme/metrics';
+import { toolStyles } from './toolStyles';
+
+interface ToolFooterProps extends ComponentProps<typeof Button> {
+  /** Says why the button is disabled. */
+  hint?: string;
+}
+
+export function ToolFooter({ hint, ...buttonProps }: ToolFooterProps): ReactNode {
+  return (
+    <View style={styles.footer}>
+      {hint !== undefined && (
+        <AppText
+          variant="help"
+          color="secondaryText"
+          aria-live="polite"
+          style={toolStyles.centeredText}
+        >
+          {hint}
+        </AppText>
+      )}
+      <Button {...buttonProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 8 },
+});

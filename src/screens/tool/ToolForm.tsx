@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { describeError } from '../../i18n/describeError';
+import type { ListedInput } from '../../jobs/InputList';
+import type { ToolOptions } from '../../jobs/toolDefinition';
+import { TOOLS } from '../../jobs/tools';
+import type { ToolId } from '../../storage/records';
+import { InputSection } from './inputs/InputSection';
+import { OrderedInputList } from './inputs/OrderedInputList';
+import type { InputListProps } from './inputs/useInputList';
+import { Notice } from './Notice';
+import type { OptionsProps } from './options/optionsProps';
+import { OutputNameSection } from './OutputNameSection';
+import { toolStyles } from './toolStyles';
+import { TOOL_VIEWS, type ToolView } from './toolViews';
+import type { ToolFormState } from './useToolForm';
+
+interface ToolFormProps<Id extends ToolId> extends InputListProps {
+  toolId: Id;
+  firstInput: ListedInput;
+  form: ToolFormState<ToolOptions[Id]>;
+}
+
+/** Inputs, options and output name. A tool's virtualised list, if it has one, scrolls them all. */
+export function ToolForm<Id extends ToolId>({
+  toolId,
+  inputList,
+  firstInput,
+  form,
+}: ToolFormProps<Id>): ReactNode {
+  const { t } = useTranslation();
+  const tool = TOOLS[toolId];
+  const { Fields, PageList, getRetry }: ToolView<Id> = TOOL_VIEWS[toolId];
+  const optionsProps: OptionsProps<Id> = {
+    input: firstInput,
+    options: form.options,
+    errors: form.fieldErrors,
+    isValid: form.canSubmit,
+    onChange: form.changeOptions,
+    onSubmit: () => form.submitForm(),
+  };
+  const retry = getRetry?.(form.failure, form.options);
+
+  const inputSections = (
+    <>
+      {form.failure !== undefined && (
+        <Notice
+          tone="error"
+          title={t('tools.job.failed')}
+          message={describeError(form.failure, t)}
+          action={
+            retry && { label: t(retry.labelKey), onPress: () => form.submitForm(retry.changes) }
+          }
+        />
+      )}
+      <InputSection toolId={toolId} inputList={inputList} />
+    </>
+  );
+  const settingSections = (
+    <>
+      {Fields && <Fields {...optionsProps} />}
+      <OutputNameSection
+        name={form.outputName}
+        defaultName={form.defaultName}
+        extension={tool.outputKind}
+        onChange={form.changeOutputName}
+      />
+    </>
+  );
+
+  if (tool.inputs.maxCount > 1) {
+    return (
+      <OrderedInputList
+        toolId={toolId}
+        inputList={inputList}
+        header={inputSections}
+        footer={settingSections}
+      />
+    );
+  }
+  const sections = (
+    <View style={toolStyles.sections}>
+      {inputSections}
+      {settingSections}
+    </View>
+  );
+  // The pages come last, because nothing below a thousand of them would be found.
+  if (PageList) return <PageList {...optionsProps} header={sections} />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={toolStyles.scrollContent}
+    >
+      {sections}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,84 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+
+import { AppText } from '../../../components/AppText';
+import type { ListedInput } from '../../../jobs/InputList';
+import { TOOLS } from '../../../jobs/tools';
+import { THUMBNAIL_WINDOW_SIZE } from '../pages/useRenderedImage';
+import { toolStyles } from '../toolStyles';
+import { OrderedInputCard } from './OrderedInputCard';
+import type { InputListProps } from './useInputList';
+
+interface OrderedInputListProps extends InputListProps {
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+// The list's pan gesture competes with scrolling, so it must not activate until a row is held.
+const IDLE_ACTIVATION_DISTANCE = 10_000;
+const DRAG_ACTIVATION_DISTANCE = 1;
+// The library sets rest thresholds that Reanimated 4 ignores, which would delay each drop.
+const DROP_ANIMATION = { energyThreshold: 1e-4 };
+
+export function OrderedInputList({
+  toolId,
+  inputList: { list, inputs },
+  header,
+  footer,
+}: OrderedInputListProps): ReactNode {
+  const { t } = useTranslation();
+  const [isDragging, setIsDragging] = useState(false);
+  const { kind } = TOOLS[toolId].inputs;
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<ListedInput>) => (
+      <OrderedInputCard
+        input={item}
+        kind={kind}
+        list={list}
+        index={inputs.indexOf(item)}
+        isLast={item === inputs.at(-1)}
+        isDragged={isActive}
+        onDragStart={drag}
+      />
+    ),
+    [inputs, kind, list],
+  );
+
+  return (
+    <DraggableFlatList
+      data={inputs}
+      keyExtractor={({ id }) => id}
+      renderItem={renderItem}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={({ from, to }) => {
+        setIsDragging(false);
+        if (from !== to) list.moveInput(from, to);
+      }}
+      activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
+      animationConfig={DROP_ANIMATION}
+      windowSize={THUMBNAIL_WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.container}
+      contentContainerStyle={toolStyles.scrollContent}
+      ListHeaderComponent={<View style={toolStyles.sections}>{header}</View>}
+      ListFooterComponent={
+        <View style={[toolStyles.sections, styles.footer]}>
+          {inputs.length > 1 && (
+            <AppText variant="help" color="secondaryText">
+              {t('tools.inputs.reorderHint')}
+            </AppText>
+          )}
+          {footer}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  footer: { paddingTop: 12 },
+});

@@ -1,0 +1,105 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import type { InputList, ListedInput } from '../../../jobs/InputList';
+import type { InputRules } from '../../../jobs/toolDefinition';
+import { usePalette } from '../../../theme/PaletteProvider';
+import { useRenderedImage, type RenderImage } from '../pages/useRenderedImage';
+
+interface InputPartProps {
+  input: ListedInput;
+  kind: InputRules['kind'];
+}
+
+// Enough for a landscape picture to cover the frame.
+const THUMBNAIL_EDGE = 80;
+
+export function InputThumbnail({
+  input,
+  kind,
+  renderImage,
+}: InputPartProps & { renderImage: RenderImage<{ uri: string }> }): ReactNode {
+  const palette = usePalette();
+  const isLocked = input.lock === 'needsPassword';
+  const { data: image } = useRenderedImage(
+    [input.id, 'cover'],
+    THUMBNAIL_EDGE,
+    isLocked ? undefined : renderImage,
+  );
+  const kindIcon = kind === 'pdf' ? FileText : ImageIcon;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.thumbnail, { backgroundColor: palette.page, borderColor: palette.border }]}
+    >
+      {image ? (
+        <Image source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon icon={isLocked ? Lock : kindIcon} size={20} color="secondaryText" />
+      )}
+    </View>
+  );
+}
+
+export function InputName({ input }: { input: ListedInput }): ReactNode {
+  return (
+    <AppText variant="button" numberOfLines={2}>
+      {input.name}
+    </AppText>
+  );
+}
+
+export function InputDetails({ input, kind }: InputPartProps): ReactNode {
+  const { t } = useTranslation();
+  const size = useFormatters().formatFileSize(input.sizeBytes);
+  const pages =
+    input.lock === 'needsPassword'
+      ? t('tools.inputs.locked')
+      : t('tools.pageCount', { count: input.pageCount });
+  return (
+    <AppText variant="help" color="secondaryText">
+      {kind === 'pdf' ? `${pages} · ${size}` : size}
+    </AppText>
+  );
+}
+
+export function RemoveInputButton({
+  input,
+  list,
+}: {
+  input: ListedInput;
+  list: InputList;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={X}
+      size={20}
+      color="secondaryText"
+      label={t('tools.inputs.remove', { name: input.name })}
+      onPress={() => void list.removeInput(input)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 44,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { TOOL_ICONS } from '../../../components/toolIcons';
+import type { ToolId } from '../../../storage/records';
+import { StatusHeader } from '../StatusHeader';
+import { toolStyles } from '../toolStyles';
+
+interface JobProgressProps {
+  toolId: ToolId;
+  fraction: number;
+  onCancel(): void;
+}
+
+export function JobProgress({ toolId, fraction, onCancel }: JobProgressProps): ReactNode {
+  const { t } = useTranslation();
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  function requestCancellation(): void {
+    setIsCancelling(true);
+    onCancel();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={toolStyles.centeredContent}>
+      <StatusHeader
+        icon={TOOL_ICONS[toolId]}
+        title={t('tools.job.working')}
+        message={t('tools.job.keepOpen')}
+      />
+      <View style={styles.progress}>
+        <ProgressBar label={t('tools.job.progress')} fraction={fraction} />
+        <AppText variant="label" color="secondaryText" aria-hidden style={styles.percent}>
+          {t('common.percent', { percent: Math.round(fraction * 100) })}
+        </AppText>
+      </View>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isBusy={isCancelling}
+        onPress={requestCancellation}
+        style={styles.cancel}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 8, paddingHorizontal: 16 },
+  percent: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  cancel: { alignSelf: 'center', minWidth: 140, marginBottom: 32 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { OptionsCard } from './OptionsCard';
+import type { OptionsProps } from './optionsProps';
+import { QualityChoice } from './QualityChoice';
+
+const PAGE_SIZES = ['a4', 'letter', 'fit'] as const;
+const QUALITIES = ['original', 'high', 'medium', 'low'] as const;
+
+export function ImagesToPdfFields({ options, onChange }: OptionsProps<'imagesToPdf'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OptionsCard>
+      <ChoiceGroup
+        label={t('tools.imagesToPdf.pageSize')}
+        options={PAGE_SIZES.map((value) => ({
+          value,
+          label: t(`tools.imagesToPdf.pageSizes.${value}`),
+        }))}
+        value={options.pageSize}
+        onChange={(pageSize) => onChange({ pageSize })}
+      />
+      <QualityChoice
+        qualities={QUALITIES}
+        value={options.quality}
+        onChange={(quality) => onChange({ quality })}
+      />
+    </OptionsCard>
+  );
+}

@@ -1,0 +1,100 @@
+import ChevronFirst from 'lucide-react-native/icons/chevron-first';
+import ChevronLast from 'lucide-react-native/icons/chevron-last';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { PromptDialog } from '../../../components/PromptDialog';
+import { parseIntegerInRange } from '../../../jobs/optionRules';
+import { movePagesEarlier, movePagesLater, movePagesTo } from '../../../jobs/pageOrder';
+
+interface MovePagesBarProps {
+  order: readonly number[];
+  selectedIndexes: ReadonlySet<number>;
+  onChangeOrder(order: number[]): void;
+  onClearSelection(): void;
+}
+
+export function MovePagesBar({
+  order,
+  selectedIndexes,
+  onChangeOrder,
+  onClearSelection,
+}: MovePagesBarProps): ReactNode {
+  const { t } = useTranslation();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const moves = [
+    {
+      name: 'moveToStart',
+      icon: ChevronFirst,
+      getOrder: () => movePagesTo(order, selectedIndexes, 0),
+    },
+    {
+      name: 'moveEarlier',
+      icon: ChevronLeft,
+      getOrder: () => movePagesEarlier(order, selectedIndexes),
+    },
+    {
+      name: 'moveLater',
+      icon: ChevronRight,
+      getOrder: () => movePagesLater(order, selectedIndexes),
+    },
+    {
+      name: 'moveToEnd',
+      icon: ChevronLast,
+      getOrder: () => movePagesTo(order, selectedIndexes, order.length),
+    },
+  ] as const;
+
+  async function moveToTypedPosition(text: string): Promise<void> {
+    const { value: position, error } = parseIntegerInRange(text, { min: 1, max: order.length });
+    if (error) throw error;
+    setIsPromptOpen(false);
+    onChangeOrder(movePagesTo(order, selectedIndexes, position - 1));
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        icon={X}
+        label={String(selectedIndexes.size)}
+        aria-label={t('common.cancelSelection')}
+        accessibilityHint={t('common.selectedCount', { count: selectedIndexes.size })}
+        onPress={onClearSelection}
+      />
+      {moves.map(({ name, icon, getOrder }) => (
+        <IconButton
+          key={name}
+          icon={icon}
+          label={t(`tools.reorder.${name}`)}
+          onPress={() => onChangeOrder(getOrder())}
+        />
+      ))}
+      <Button
+        variant="text"
+        label={t('tools.reorder.moveTo')}
+        onPress={() => setIsPromptOpen(true)}
+        style={styles.moveTo}
+      />
+      {isPromptOpen && (
+        <PromptDialog
+          title={t('tools.reorder.moveTitle')}
+          field={{ label: t('tools.reorder.position'), keyboardType: 'number-pad' }}
+          submitLabel={t('tools.reorder.move')}
+          onSubmit={moveToTypedPosition}
+          onCancel={() => setIsPromptOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  moveTo: { flexShrink: 1 },
+});

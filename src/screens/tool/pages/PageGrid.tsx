@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useGridColumns } from '../../../hooks/useGridColumns';
+import type { ListedInput } from '../../../jobs/InputList';
+import { CARD_GAP, CONTENT_COLUMN } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/PaletteProvider';
+import { toolStyles } from '../toolStyles';
+import { PageCell } from './PageCell';
+import { THUMBNAIL_WINDOW_SIZE } from './useRenderedImage';
+
+interface PageGridProps {
+  input: ListedInput;
+  /** In display order. */
+  pageIndexes: readonly number[];
+  selectedIndexes: ReadonlySet<number>;
+  dimsSelection?: boolean;
+  header: ReactNode;
+  /** Shown below the grid while any page is selected. */
+  selectionBar: ReactNode;
+  onToggle(pageIndex: number): void;
+}
+
+const MIN_CELL_WIDTH = 88;
+const MAX_COLUMN_COUNT = 5;
+const INITIAL_ROW_COUNT = 3;
+
+/** A virtualised grid of page thumbnails with checkboxes. */
+export function PageGrid({
+  input,
+  pageIndexes,
+  selectedIndexes,
+  dimsSelection = false,
+  header,
+  selectionBar,
+  onToggle,
+}: PageGridProps): ReactNode {
+  const palette = usePalette();
+  const { columnCount, cellWidth, onLayout } = useGridColumns(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
+
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      <FlatList
+        // FlatList cannot change `numColumns` while it is mounted.
+        key={columnCount}
+        numColumns={columnCount}
+        data={pageIndexes}
+        keyExtractor={String}
+        renderItem={({ item: pageIndex, index }) => (
+          <PageCell
+            input={input}
+            pageIndex={pageIndex}
+            positionIndex={index}
+            width={cellWidth}
+            isSelected={selectedIndexes.has(pageIndex)}
+            isDimmed={dimsSelection && selectedIndexes.has(pageIndex)}
+            onPress={() => onToggle(pageIndex)}
+          />
+        )}
+        ListHeaderComponent={<View style={toolStyles.sections}>{header}</View>}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={THUMBNAIL_WINDOW_SIZE}
+        // On Android, clipping detaches the header's text fields and so closes their keyboard.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+        contentContainerStyle={toolStyles.scrollContent}
+      />
+      {selectedIndexes.size > 0 && (
+        <View
+          style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}
+        >
+          <View style={styles.barContent}>{selectionBar}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  row: { gap: CARD_GAP, paddingTop: CARD_GAP },
+  bar: { borderTopWidth: 1 },
+  barContent: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 4,
+  },
+});

@@ -1,0 +1,62 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+import { hasPdfErrorCode } from '../../jobs/inspectors';
+import type { ToolOptions } from '../../jobs/toolDefinition';
+import { isUnreadablePdfError } from '../../pdf/PdfError';
+import type { ToolId } from '../../storage/records';
+import { CompressFields } from './options/CompressFields';
+import { HeaderFooterFields } from './options/HeaderFooterFields';
+import { ImagesToPdfFields } from './options/ImagesToPdfFields';
+import type { OptionsProps, PageListProps } from './options/optionsProps';
+import { PageNumbersFields } from './options/PageNumbersFields';
+import { RemoveMetadataSummary } from './options/RemoveMetadataSummary';
+import { RemovePagesList } from './options/RemovePagesList';
+import { ReorderPagesList } from './options/ReorderPagesList';
+import { RotateFields } from './options/RotateFields';
+import { SplitFields } from './options/SplitFields';
+import { UnlockFields } from './options/UnlockFields';
+import { WatermarkFields } from './options/WatermarkFields';
+
+/** What the tool screen shows for one tool, beyond what it shows for all. */
+export interface ToolView<Id extends ToolId> {
+  Fields?: ComponentType<OptionsProps<Id>>;
+  PageList?: ComponentType<PageListProps<Id>>;
+  /** The output names get a part number. */
+  hasSeveralOutputs?: boolean;
+  /** Returns the field beside which a job's `failure` is shown. */
+  getFailedField?(failure: unknown): keyof ToolOptions[Id] | undefined;
+  /** Returns other options with which a failed job may succeed. */
+  getRetry?(
+    failure: unknown,
+    options: ToolOptions[Id],
+  ): { labelKey: ParseKeys; changes: Partial<ToolOptions[Id]> } | undefined;
+  /** Returns the message of a toast that follows a successful job. */
+  getResultWarning?(options: ToolOptions[Id]): ParseKeys | undefined;
+}
+
+export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
+  merge: {},
+  split: { Fields: SplitFields, hasSeveralOutputs: true },
+  rotate: { Fields: RotateFields },
+  removePages: { PageList: RemovePagesList },
+  watermark: { Fields: WatermarkFields },
+  pageNumbers: { Fields: PageNumbersFields },
+  headerFooter: { Fields: HeaderFooterFields },
+  imagesToPdf: { Fields: ImagesToPdfFields },
+  zip: {},
+  removeMetadata: { Fields: RemoveMetadataSummary },
+  unlock: {
+    Fields: UnlockFields,
+    getFailedField: (failure) =>
+      hasPdfErrorCode(failure, 'incorrectPassword') ? 'password' : undefined,
+    getRetry: (failure, { method }) =>
+      method === 'text' && isUnreadablePdfError(failure)
+        ? { labelKey: 'tools.unlock.methods.images', changes: { method: 'images' } }
+        : undefined,
+    getResultWarning: ({ method }) =>
+      method === 'images' ? 'tools.unlock.imagesToast' : undefined,
+  },
+  compress: { Fields: CompressFields },
+  reorder: { PageList: ReorderPagesList },
+};
