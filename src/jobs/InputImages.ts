@@ -10,8 +10,8 @@ import { readAsJpeg } from './openInput';
 
 const PHOTO_THUMBNAIL_QUALITY = 0.8;
 
-// A conversion cannot be cancelled once it has started, so requests wait here, where they can be.
-const photoQueue = new SerialQueue();
+// One photo or PDF is decoded at a time, and a request that still waits here can be cancelled.
+const coverQueue = new SerialQueue();
 
 /** Leaves no document open in the renderer. */
 export async function renderFirstPage(
@@ -40,7 +40,7 @@ export class InputImages {
   }
 
   renderPhoto(maxEdgePixels: number, signal: AbortSignal): Promise<{ uri: string }> {
-    return photoQueue.enqueue(async () => {
+    return coverQueue.enqueue(async () => {
       throwIfCancelled(signal);
       const conversion = { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY };
       const jpeg = await readAsJpeg(this.input.uri, conversion, this.services);
@@ -49,10 +49,13 @@ export class InputImages {
   }
 
   /** For lists of many PDFs, which must not all stay open in the renderer. */
-  async renderCover(maxEdgePixels: number, signal: AbortSignal): Promise<PageThumbnail> {
+  renderCover(maxEdgePixels: number, signal: AbortSignal): Promise<PageThumbnail> {
+ return coverQueue.enqueue(async () => {
+ throwIfCancelled(signal);
     const { fileSystem, renderer } = this.services;
     const source = await fileSystem.openSource(this.input.uri);
     return renderFirstPage(renderer, { ...this.input, source }, maxEdgePixels, signal);
+});
   }
 
   /** Keeps the document open in the renderer until `close`. */
@@ -61,7 +64,11 @@ export class InputImages {
     maxEdgePixels: number,
     signal: AbortSignal,
   ): Promise<PageThumbnail> {
-    this.pendingDocument ??= this.openDocument();
+    this.pendingDocument ??= this.openDocument().catch((error: unknown) => {
+      // The renderer restarts after a crash, so a later request may succeed.
+      this.pendingDocument = undefined;
+      throw error;
+    });
     return (await this.pendingDocument).renderThumbnail(pageIndex, maxEdgePixels, signal);
   }
 

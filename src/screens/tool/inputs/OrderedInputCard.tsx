@@ -59,7 +59,7 @@ export function OrderedInputCard({
       >
         <Icon icon={GripVertical} size={18} color="secondaryText" />
         <InputThumbnail input={input} kind={kind} renderImage={renderImage} />
-        <View style={styles.fill}>
+        <View style={styles.lines}>
           <View style={styles.line}>
             <View style={styles.fill}>
               <InputName input={input} />
@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
   },
   dragged: { boxShadow: SHADOWS.floating },
   fill: { flex: 1 },
+  lines: { flex: 1, paddingTop: 6 },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8 },
 });

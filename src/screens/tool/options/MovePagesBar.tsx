@@ -96,5 +96,5 @@ export function MovePagesBar({
 }
 
 const styles = StyleSheet.create({
-  moveTo: { flexShrink: 1 },
+  moveTo: { flexShrink: 1, paddingHorizontal: 4 },
 });

@@ -13,7 +13,7 @@ interface LivePreviewProps<Id extends ToolId> extends PreviewRequest<Id> {
   edges?: ('top' | 'bottom')[];
 }
 
-const PAGE_HEIGHT = 168;
+const PAGE_HEIGHT = 184;
 const MAX_ENLARGED_WIDTH = 400;
 const ENLARGED_IMAGE_EDGE = 480;
 const STAGE_PADDING = 12;
