@@ -162,7 +162,9 @@ export class NoteHtmlHandler implements Partial<Handler> {
     if (this.bufferedText === '') return;
     // HTML ignores a line break directly after `<pre>`.
     const text =
-      this.emptyElementName === 'pre' ? this.bufferedText.replace(/^\r?\n/, '') : this.bufferedText;
+      this.emptyElementName === 'pre'
+        ? this.bufferedText.replace(/^\r?\n?/, '')
+        : this.bufferedText;
     this.bufferedText = '';
     this.emptyElementName = null;
     if (this.wordList.consumeText(text)) return;

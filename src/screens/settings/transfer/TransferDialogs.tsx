@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { ProgressBar } from '../../../components/ProgressBar';
+import type { TransferRunner } from './useTransferRunner';
+
+export function TransferDialogs({ runner }: { runner: TransferRunner }): ReactNode {
+  const { t } = useTranslation();
+  const { progress, notice, setNotice } = runner;
+
+  if (progress) {
+    return (
+      <Dialog
+        key="progress"
+        title={progress.title}
+        onClose={progress.cancel}
+        buttons={
+          <Button variant="secondary" label={t('common.cancel')} onPress={progress.cancel} />
+        }
+      >
+        <ProgressBar label={progress.title} fraction={progress.fraction} />
+      </Dialog>
+    );
+  }
+  if (!notice) return null;
+  return (
+    <Dialog
+      key="notice"
+      title={notice.title}
+      onClose={() => setNotice(null)}
+      buttons={<Button label={t('common.close')} onPress={() => setNotice(null)} />}
+    >
+      {notice.lines.map((line) => (
+        <AppText key={line} color="secondaryText">
+          {line}
+        </AppText>
+      ))}
+      {[...new Set(notice.errorLines)].map((line) => (
+        <AppText key={line} variant="help" color="danger">
+          {line}
+        </AppText>
+      ))}
+    </Dialog>
+  );
+}

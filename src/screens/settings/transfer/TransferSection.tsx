@@ -1,0 +1,69 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileInput from 'lucide-react-native/icons/file-input';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { useSettings } from '../../../hooks/settingsData';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import { usePalette } from '../../../theme/PaletteProvider';
+import { SettingsCard } from '../SettingsCard';
+import { SettingsRow } from '../SettingsRow';
+import { TransferDialogs } from './TransferDialogs';
+import { useBackupAction } from './useBackupAction';
+import { useImportAction } from './useImportAction';
+import { useRestoreAction } from './useRestoreAction';
+import { useTransferRunner } from './useTransferRunner';
+
+export function TransferSection(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatDateTime } = useFormatters();
+  const { lastBackupAt } = useSettings();
+  const runner = useTransferRunner();
+  const startBackup = useBackupAction(runner);
+  const restoreAction = useRestoreAction(runner);
+  const importAction = useImportAction(runner);
+  // The picker can take seconds to copy a large file before any dialog opens.
+  const isPicking = restoreAction.isPending || importAction.isPending;
+  const spinner = <ActivityIndicator aria-hidden color={palette.accent} />;
+
+  return (
+    <SettingsCard title={t('transfer.title')}>
+      <AppText variant="help" color="secondaryText">
+        {t('transfer.help')}
+      </AppText>
+      <SettingsRow
+        icon={Archive}
+        label={t('transfer.backup.label')}
+        help={
+          lastBackupAt === null
+            ? t('transfer.backup.never')
+            : t('transfer.backup.lastAt', { date: formatDateTime(lastBackupAt) })
+        }
+        accessory={null}
+        disabled={isPicking}
+        onPress={startBackup}
+      />
+      <SettingsRow
+        icon={ArchiveRestore}
+        label={t('transfer.restore.label')}
+        help={t('transfer.restore.help')}
+        accessory={restoreAction.isPending ? spinner : undefined}
+        disabled={isPicking}
+        onPress={restoreAction.start}
+      />
+      <SettingsRow
+        icon={FileInput}
+        label={t('transfer.import.label')}
+        help={t('transfer.import.help')}
+        accessory={importAction.isPending ? spinner : undefined}
+        disabled={isPicking}
+        onPress={importAction.start}
+      />
+      <TransferDialogs runner={runner} />
+    </SettingsCard>
+  );
+}

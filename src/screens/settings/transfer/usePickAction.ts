@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { PickedFile } from '../../../device/device';
+import { useDevice } from '../../../hooks/services';
+import { useShowError } from '../../../hooks/toasts';
+import { attemptCleanup } from '../../../storage/attemptCleanup';
+
+// Providers label Markdown, JSON and ZIP files inconsistently, so any filter would hide valid ones.
+const ALL_MIME_TYPES = ['*/*'];
+
+export interface PickAction {
+  /** True from the press until the picked files have been handled. */
+  isPending: boolean;
+  start(): void;
+}
+
+/** Returns an action that picks files, passes them to `handleFiles` and then deletes the copies. */
+export function usePickAction(
+  { multiple }: { multiple: boolean },
+  handleFiles: (files: [PickedFile, ...PickedFile[]]) => Promise<void>,
+): PickAction {
+  const { pickers, fileSystem } = useDevice();
+  const { isPending, mutate } = useMutation({
+    mutationFn: async () => {
+      const files = await pickers.pickDocuments({ mimeTypes: ALL_MIME_TYPES, multiple });
+      const [firstFile, ...otherFiles] = files;
+      try {
+        if (firstFile) await handleFiles([firstFile, ...otherFiles]);
+      } finally {
+        for (const { uri } of files) await attemptCleanup(fileSystem.deleteEntry(uri));
+      }
+    },
+    onError: useShowError(),
+  });
+  return { isPending, start: () => mutate() };
+}

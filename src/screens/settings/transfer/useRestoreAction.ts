@@ -1,0 +1,63 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../../../hooks/toasts';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useHaptic } from '../../../hooks/useHaptic';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import { applyRestore } from '../../../transfer/backup/applyRestore';
+import type { RestorePlan } from '../../../transfer/backup/planRestore';
+import { usePickAction, type PickAction } from './usePickAction';
+import type { TransferRunner } from './useTransferRunner';
+
+/** Returns one sentence for each kind of change, and none if the plan changes nothing. */
+function describeChanges(plan: RestorePlan, t: TFunction): string[] {
+  const { notes, secondVersionCount, folders, settings } = plan;
+  return [
+    notes.length > 0 && t('transfer.restore.addsNotes', { count: notes.length }),
+    secondVersionCount > 0 && t('transfer.restore.keepsBoth', { count: secondVersionCount }),
+    folders.length > 0 && t('transfer.restore.addsFolders', { count: folders.length }),
+    settings !== null && t('transfer.restore.appliesSettings'),
+  ].filter((sentence) => sentence !== false);
+}
+
+export function useRestoreAction({ runTask, setNotice }: TransferRunner): PickAction {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const requestConfirmation = useConfirmation();
+  const showToast = useShowToast();
+  const playHaptic = useHaptic();
+
+  return usePickAction({ multiple: false }, async ([file]) => {
+    const plan = await runTask('check', async (context) => {
+      const { planRestore } = await import('../../../transfer/backup/planRestore');
+      return planRestore(file, context);
+    });
+    if (!plan) return;
+
+    const changes = describeChanges(plan, t);
+    if (changes.length === 0) {
+      const lines = [t('transfer.restore.allPresent')];
+      setNotice({ title: t('transfer.restore.nothingToAdd'), lines, errorLines: [] });
+      return;
+    }
+    const isAccepted = await requestConfirmation({
+      title: t('transfer.restore.question'),
+      message: [
+        t('transfer.restore.madeAt', { date: formatDateTime(plan.backupCreatedAt) }),
+        changes.join('\n'),
+        t('transfer.restore.deletesNothing'),
+      ].join('\n\n'),
+      acceptLabel: t('transfer.restore.accept'),
+    });
+    if (!isAccepted) return;
+
+    const isRestored = await runTask('restore', async (context) => {
+      await applyRestore(plan, context);
+      return true;
+    });
+    if (!isRestored) return;
+    playHaptic();
+    showToast({ tone: 'success', message: t('transfer.restore.done') });
+  });
+}

@@ -1,0 +1,95 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CACHE_KEYS } from '../../../hooks/queryCache';
+import { useDevice, useStorage } from '../../../hooks/services';
+import { useShowToast } from '../../../hooks/toasts';
+import { describeError } from '../../../i18n/describeError';
+import type { TransferContext } from '../../../transfer/transferContext';
+import { CancelledError, TimeSlicer } from '../../../utils/TimeSlicer';
+
+const CHANGED_QUERY_KEYS = {
+  backup: [CACHE_KEYS.files],
+  check: [],
+  restore: [CACHE_KEYS.notes, CACHE_KEYS.folders],
+  import: [CACHE_KEYS.notes, CACHE_KEYS.folders],
+};
+
+type TaskName = keyof typeof CHANGED_QUERY_KEYS;
+type TransferTask<Result> = (context: TransferContext) => Promise<Result>;
+
+export interface TransferProgress {
+  title: string;
+  fraction: number;
+  cancel(): void;
+}
+
+export interface TransferNotice {
+  title: string;
+  lines: string[];
+  errorLines: string[];
+}
+
+export interface TransferRunner {
+  progress: TransferProgress | null;
+  notice: TransferNotice | null;
+  setNotice(notice: TransferNotice | null): void;
+  /** Resolves with undefined after it has told the user of a failure or cancellation. */
+  runTask<Result>(name: TaskName, task: TransferTask<Result>): Promise<Result | undefined>;
+}
+
+/** Holds what backup, restore and import share: progress, cancellation and the outcome. */
+export function useTransferRunner(): TransferRunner {
+  const { t } = useTranslation();
+  const storage = useStorage();
+  const device = useDevice();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const [activeTask, setActiveTask] = useState<Omit<TransferProgress, 'fraction'> | null>(null);
+  const [percent, setPercent] = useState(0);
+  const [notice, setNotice] = useState<TransferNotice | null>(null);
+
+  async function refreshCaches(name: TaskName): Promise<void> {
+    for (const queryKey of CHANGED_QUERY_KEYS[name]) {
+      await queryClient.invalidateQueries({ queryKey });
+    }
+    queryClient.setQueryData(CACHE_KEYS.settings, await storage.getSettings());
+  }
+
+  async function runTask<Result>(
+    name: TaskName,
+    task: TransferTask<Result>,
+  ): Promise<Result | undefined> {
+    const abortController = new AbortController();
+    const context: TransferContext = {
+      storage,
+      device,
+      slicer: new TimeSlicer(abortController.signal),
+      // Rounding limits a task of any size to 100 renders.
+      reportProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+    };
+    setPercent(0);
+    setActiveTask({
+      title: t(`transfer.tasks.${name}.running`),
+      cancel: () => abortController.abort(),
+    });
+    try {
+      return await task(context).finally(() => refreshCaches(name));
+    } catch (error) {
+      const outcome = t(`transfer.tasks.${name}.interrupted`);
+      if (error instanceof CancelledError) {
+        showToast({ tone: 'info', message: outcome });
+      } else {
+        const title = t(`transfer.tasks.${name}.failed`);
+        setNotice({ title, lines: [describeError(error, t), outcome], errorLines: [] });
+      }
+      return undefined;
+    } finally {
+      setActiveTask(null);
+    }
+  }
+
+  const progress = activeTask && { ...activeTask, fraction: percent / 100 };
+  return { progress, notice, setNotice, runTask };
+}

@@ -1,0 +1,93 @@
+import type { PickedFile } from '../../device/device';
+import { parseHtmlInSlices } from '../../notes/parseNote';
+import { serializeNoteBody } from '../../notes/serializeNote';
+import { scaleProgress } from '../../pdf/toolContext';
+import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
+import type { Folder, Note, Settings } from '../../storage/records';
+import { NoteMatcher } from '../NoteMatcher';
+import { advanceProgress, type TransferContext } from '../transferContext';
+import { planFolders } from './planFolders';
+import { readBackup } from './readBackup';
+
+const READ_PROGRESS_SHARE = 0.3;
+
+interface NotePlan {
+  /** The records to save. */
+  notes: Note[];
+  /** How many of `notes` are kept beside a local version that differs. */
+  secondVersionCount: number;
+}
+
+export interface RestorePlan extends NotePlan {
+  backupCreatedAt: string;
+  folders: Folder[];
+  /** null if the backup's settings equal the current ones. */
+  settings: Partial<Settings> | null;
+}
+
+/** A backup is a foreign file, so its HTML is cleaned like any other. */
+async function cleanNote(note: Note, { slicer }: TransferContext): Promise<Note> {
+  const { tree } = await parseHtmlInSlices(note.bodyHtml, 'note', slicer);
+  const cleanedNote = { ...note, ...serializeNoteBody(tree) };
+  assertNoteSize(cleanedNote);
+  return cleanedNote;
+}
+
+/** Returns the local notes, by id, that the backup has with the same id, title and body. */
+function findUnchangedNotes(backupNotes: Note[], localNotes: Note[]): Map<string, Note> {
+  const backupNotesById = new Map(backupNotes.map((note) => [note.id, note]));
+  const unchangedNotes = localNotes.filter(({ id, title, bodyHtml }) => {
+    const backupNote = backupNotesById.get(id);
+    return backupNote?.title === title && backupNote.bodyHtml === bodyHtml;
+  });
+  return new Map(unchangedNotes.map((note) => [note.id, note]));
+}
+
+async function planNotes(backupNotes: Note[], context: TransferContext): Promise<NotePlan> {
+  const { notes: localNotes, unreadableCount } = await context.storage.getNotes();
+  const localIds = new Set(localNotes.map((note) => note.id));
+  const unchangedNotes = findUnchangedNotes(backupNotes, localNotes);
+  const matcher = new NoteMatcher(localNotes.filter((note) => !unchangedNotes.has(note.id)));
+  const plan: NotePlan = { notes: [], secondVersionCount: 0 };
+
+  for (const [index, backupNote] of backupNotes.entries()) {
+    const unchangedNote = unchangedNotes.get(backupNote.id);
+    const note = unchangedNote ? backupNote : await cleanNote(backupNote, context);
+    const match = unchangedNote ?? matcher.takeMatch(note);
+    if (!match) {
+      const isSecondVersion = localIds.has(note.id);
+      // The ids of unreadable records are unknown, and those records must not be overwritten.
+      const needsNewId = isSecondVersion || unreadableCount > 0;
+      plan.notes.push(needsNewId ? { ...note, id: context.device.createId() } : note);
+      if (isSecondVersion) plan.secondVersionCount += 1;
+    } else if (match.deletedAt !== null && note.deletedAt === null) {
+      plan.notes.push({ ...match, folderId: match.folderId ?? note.folderId, deletedAt: null });
+    }
+    await advanceProgress(context, (index + 1) / backupNotes.length);
+  }
+  return plan;
+}
+
+/** Works out what restoring `file` would add, without changing anything. */
+export async function planRestore(
+  file: PickedFile,
+  context: TransferContext,
+): Promise<RestorePlan> {
+  const { storage } = context;
+  const backup = await readBackup(file, scaleProgress(context, 0, READ_PROGRESS_SHARE));
+  const { addedFolders, folderIds } = planFolders(backup.folders, await storage.getFolders());
+  const backupNotes = backup.notes
+    .filter((note) => !isPastRetention(note))
+    .map((note) => ({ ...note, folderId: folderIds.get(note.folderId ?? '') ?? null }));
+  const localSettings = await storage.getSettings();
+  const hasSameSettings = Object.entries(backup.settings).every(
+    ([key, value]) => localSettings[key as keyof Settings] === value,
+  );
+
+  return {
+    ...(await planNotes(backupNotes, scaleProgress(context, READ_PROGRESS_SHARE, 1))),
+    backupCreatedAt: backup.createdAt,
+    folders: addedFolders,
+    settings: hasSameSettings ? null : backup.settings,
+  };
+}

@@ -1,0 +1,72 @@
+import type { GenericSchema } from 'valibot';
+
+import type { PickedFile } from '../../device/device';
+import { findFolderNameError } from '../../storage/findFolderNameError';
+import type { Note } from '../../storage/records';
+import { parseRecord } from '../../storage/recordSchemas';
+import { assertSizeWithin, BYTES_PER_MEGABYTE, readText, type InputFile } from '../inputFile';
+import { advanceProgress, type TransferContext } from '../transferContext';
+import { TransferError } from '../TransferError';
+import { listZipFiles } from '../zip/listZipFiles';
+import {
+  BACKUP_FORMAT_VERSION,
+  findManifestFile,
+  MANIFEST_FILE_NAME,
+  manifestSchema,
+  manifestVersionSchema,
+  noteFileSchema,
+  type BackupManifest,
+} from './backupFormat';
+
+const MAX_JSON_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
+const MAX_TOTAL_NOTE_BYTES = 1000 * BYTES_PER_MEGABYTE;
+
+export interface Backup extends BackupManifest {
+  notes: Note[];
+}
+
+function hasUniqueIds(records: { id: string }[]): boolean {
+  return new Set(records.map((record) => record.id)).size === records.length;
+}
+
+/** Reads and validates all the data of a backup, without changing anything. */
+export async function readBackup(
+  { uri, name }: PickedFile,
+  context: TransferContext,
+): Promise<Backup> {
+  function throwDamaged(): never {
+    throw new TransferError('backupDamaged', { name });
+  }
+  async function readJson<Value>(
+    file: InputFile,
+    schema: GenericSchema<unknown, Value>,
+  ): Promise<Value> {
+    return parseRecord(schema, await readText(file, MAX_JSON_FILE_BYTES)) ?? throwDamaged();
+  }
+
+  const source = await context.device.fileSystem.openSource(uri);
+  const files = await listZipFiles({ name, source, slicer: context.slicer });
+  const manifestFile = findManifestFile(files);
+  if (!manifestFile) throw new TransferError('notBackup', { name });
+  const { formatVersion } = await readJson(manifestFile, manifestVersionSchema);
+  if (formatVersion > BACKUP_FORMAT_VERSION) throw new TransferError('backupTooNew', { name });
+  const manifest = await readJson(manifestFile, manifestSchema);
+  if (manifest.folders.some((folder) => findFolderNameError(folder.name, []))) throwDamaged();
+
+  const rootPath = manifestFile.name.slice(0, -MANIFEST_FILE_NAME.length);
+  const filesByPath = new Map(files.map((file) => [file.name, file]));
+  const noteFiles = manifest.noteFiles.map(
+    (path) => filesByPath.get(rootPath + path) ?? throwDamaged(),
+  );
+  const totalSize = noteFiles.reduce((total, file) => total + file.size, 0);
+  assertSizeWithin(name, totalSize, MAX_TOTAL_NOTE_BYTES);
+
+  const batches: Note[][] = [];
+  for (const file of noteFiles) {
+    batches.push(await readJson(file, noteFileSchema));
+    await advanceProgress(context, batches.length / noteFiles.length);
+  }
+  const notes = batches.flat();
+  if (!hasUniqueIds(notes) || !hasUniqueIds(manifest.folders)) throwDamaged();
+  return { ...manifest, notes };
+}

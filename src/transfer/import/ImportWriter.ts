@@ -1,0 +1,91 @@
+import { parsePlainText } from '../../notes/parseNote';
+import { serializeNoteBody } from '../../notes/serializeNote';
+import { getNextSortOrder } from '../../storage/getNextSortOrder';
+import { assertNoteSize, MAX_NOTE_BYTES } from '../../storage/noteRules';
+import {
+  MAX_FOLDER_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  type Folder,
+  type Note,
+} from '../../storage/records';
+import { foldName } from '../../utils/fileNames';
+import { BYTES_PER_MEGABYTE } from '../inputFile';
+import { NoteMatcher } from '../NoteMatcher';
+import type { TransferContext } from '../transferContext';
+import { TransferError } from '../TransferError';
+import { collapseWhitespace, type ImportedNote } from './importedNote';
+
+/** Cuts to `maxLength` UTF-16 code units, never inside a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
+
+/** Saves imported notes, and creates the folders that they name. */
+export class ImportWriter {
+  private readonly context: TransferContext;
+  private readonly folders: Folder[];
+  private readonly existingNotes: NoteMatcher;
+
+  constructor(context: TransferContext, notes: Note[], folders: Folder[]) {
+    this.context = context;
+    this.folders = [...folders];
+    this.existingNotes = new NoteMatcher(notes.filter((note) => note.deletedAt === null));
+  }
+
+  /** Resolves with false, and saves nothing, if the note was present before this import. */
+  async saveNote(imported: ImportedNote, fileName: string): Promise<boolean> {
+    const note = this.createRecord(imported);
+    if (note.title === '' && note.bodyText.trim() === '') {
+      throw new TransferError('noText', { name: fileName });
+    }
+    try {
+      assertNoteSize(note);
+    } catch (cause) {
+      const megabytes = MAX_NOTE_BYTES / BYTES_PER_MEGABYTE;
+      throw new TransferError('textTooLong', { name: fileName, megabytes }, { cause });
+    }
+    const createdAt = imported.createdAt ?? imported.updatedAt;
+    if (this.existingNotes.takeMatch({ ...note, createdAt })) return false;
+    const folderId = await this.resolveFolderId(imported.folderName ?? '');
+    await this.context.storage.saveNote({ ...note, folderId });
+    return true;
+  }
+
+  private createRecord(imported: ImportedNote): Note {
+    const fullTitle = collapseWhitespace(imported.title);
+    const title = truncateText(fullTitle, MAX_TITLE_LENGTH);
+    const overflow = title === fullTitle ? [] : parsePlainText(fullTitle);
+    const updatedAt = imported.updatedAt ?? imported.createdAt ?? new Date().toISOString();
+    return {
+      id: this.context.device.createId(),
+      title,
+      ...serializeNoteBody(overflow.concat(imported.tree)),
+      colorIndex: imported.colorIndex ?? null,
+      folderId: null,
+      pinned: imported.pinned ?? false,
+      createdAt: imported.createdAt ?? updatedAt,
+      updatedAt,
+      deletedAt: null,
+    };
+  }
+
+  private async resolveFolderId(label: string): Promise<string | null> {
+    const name = truncateText(collapseWhitespace(label), MAX_FOLDER_NAME_LENGTH);
+    if (name === '') return null;
+    const foldedName = foldName(name);
+    const existingFolder = this.folders.find((folder) => foldName(folder.name) === foldedName);
+    if (existingFolder) return existingFolder.id;
+    const folder = {
+      id: this.context.device.createId(),
+      name,
+      createdAt: new Date().toISOString(),
+      sortOrder: getNextSortOrder(this.folders),
+    };
+    await this.context.storage.saveFolder(folder);
+    this.folders.push(folder);
+    return folder.id;
+  }
+}

@@ -1,0 +1,34 @@
+import { TransferError } from './TransferError';
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** A picked file or a ZIP entry. Its size is known before any of it is read. */
+export interface InputFile {
+  /** For a ZIP entry, its path in the archive. */
+  name: string;
+  size: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export function assertSizeWithin(name: string, size: number, maxBytes: number): void {
+  if (size > maxBytes) {
+    throw new TransferError('fileTooLarge', { name, megabytes: maxBytes / BYTES_PER_MEGABYTE });
+  }
+}
+
+function decodeUtf8(bytes: Uint8Array, name: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new TransferError('notUtf8', { name }, { cause });
+  }
+}
+
+/** Resolves with the file's text, without a byte order mark. */
+export async function readText(file: InputFile, maxBytes: number): Promise<string> {
+  assertSizeWithin(file.name, file.size, maxBytes);
+  const text = decodeUtf8(await file.readBytes(), file.name);
+  // UTF-16 without a byte order mark can be valid UTF-8, but text never contains U+0000.
+  if (text.includes('\0')) throw new TransferError('notUtf8', { name: file.name });
+  return text;
+}

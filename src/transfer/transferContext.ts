@@ -1,0 +1,14 @@
+import type { Device } from '../device/device';
+import type { ProgressContext } from '../pdf/toolContext';
+import type { Storage } from '../storage/storage';
+
+export interface TransferContext extends ProgressContext {
+  storage: Storage;
+  device: Pick<Device, 'createId' | 'fileSystem'>;
+}
+
+/** Reports progress after a unit of work, and yields to the UI if the time slice has expired. */
+export async function advanceProgress(context: TransferContext, fraction: number): Promise<void> {
+  context.reportProgress(fraction);
+  if (context.slicer.isSliceExpired()) await context.slicer.yieldToEventLoop();
+}

@@ -1,0 +1,155 @@
+import { exportHtml } from '../../../src/notes/export/exportHtml';
+import { exportMarkdown } from '../../../src/notes/export/exportMarkdown';
+import { parseNoteHtml } from '../../../src/notes/parseNote';
+import { serializeNoteBody } from '../../../src/notes/serializeNote';
+import { readNoteFile } from '../../../src/transfer/import/importFormats';
+import { TimeSlicer } from '../../../src/utils/TimeSlicer';
+import { buildKeepJson } from '../../support/transferHelpers';
+
+async function readNote(name: string, content: Buffer | string) {
+  const bytes = Buffer.from(content);
+  const file = { name, size: bytes.length, readBytes: async () => bytes };
+  const { tree, ...fields } = await readNoteFile(file, new TimeSlicer());
+  return { ...fields, ...serializeNoteBody(tree) };
+}
+
+describe.each([
+  ['txt', 'Café  list\n\n\tend\n'],
+  ['md', '---\npinned: true\n---\n# Café\n\n- a\n- b\n\n```\ncode\n```\n'],
+  ['html', '<title>Café</title>\n<p>a\nb</p>\n<pre>\nc\nd</pre>\n'],
+  ['json', '{\n"title": "Café",\n"textContent": "a\\nb"\n}\n'],
+])('a %s file', (extension, text) => {
+  const name = `Note.${extension}`;
+
+  test.each([
+    ['CRLF', name, text.replaceAll('\n', '\r\n')],
+    ['CR', name, text.replaceAll('\n', '\r')],
+    ['a byte order mark', name, `\ufeff${text}`],
+    ['no final newline', name, text.trimEnd()],
+    ['blank lines around it', name, `\n\n${text}\n\n`],
+    ['an upper-case extension', `Note.${extension.toUpperCase()}`, text],
+  ])('reads the same with %s', async (_variant, variantName, variantText) => {
+    expect(await readNote(variantName, variantText)).toEqual(await readNote(name, text));
+  });
+
+  test.each([
+    ['Latin-1', Buffer.from(text, 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le')],
+    ['UTF-16 without a byte order mark', Buffer.from(text.replace('é', 'e'), 'utf16le')],
+  ])('is rejected in %s', async (_encoding, bytes) => {
+    await expect(readNote(name, bytes)).rejects.toMatchObject({
+      code: 'notUtf8',
+      params: { name },
+    });
+  });
+});
+
+test('rejects a file over the limit without reading it', async () => {
+  const file = { name: 'a.txt', size: 2_000_000, readBytes: jest.fn() };
+  await expect(readNoteFile(file, new TimeSlicer())).rejects.toMatchObject({
+    code: 'fileTooLarge',
+    params: { megabytes: 1.5 },
+  });
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['the file name', 'v1.2 plan.txt', '<b>a</b>', 'v1.2 plan', '<b>a</b>'],
+  ['the file name, without repeating it', 'Plan.txt', 'Plan\n\na', 'Plan', 'a'],
+  ['a decomposed file name', 'Cafe\u0301.txt', 'Cafe\u0301\na', 'Café', 'a'],
+  ['a first heading', 'x.md', '# *Plan* &amp; more\n\na', 'Plan & more', 'a'],
+  ['front matter', 'x.md', '---\ntitle: "A: \\"b\\""\n---\n# Other', 'A: "b"', 'Other'],
+  ['the title element', 'x.htm', '<title>Plan</title><h1>Plan</h1><p>a', 'Plan', 'a'],
+])('takes the title from %s', async (_source, name, content, title, bodyText) => {
+  expect(await readNote(name, content)).toMatchObject({ title, bodyText });
+});
+
+describe("Deckle's own exports", () => {
+  const bodyHtml =
+    '<p>  a*b <b>Note:</b>c</p><p>1986. <i>d</i></p><p></p><p>e</p><ol><li>f  g<ul><li>h</li></ul></li></ol><hr><p>i</p>';
+  const noteDocument = { title: 'A <plan>', tree: parseNoteHtml(bodyHtml) };
+
+  test.each([
+    ['x.md', exportMarkdown(noteDocument)],
+    ['x.html', exportHtml([noteDocument], { pageTitle: noteDocument.title, fontSize: 16 })],
+  ])('%s imports as the same note', async (name, content) => {
+    expect(await readNote(name, content)).toMatchObject({ title: noteDocument.title, bodyHtml });
+  });
+});
+
+describe('Markdown', () => {
+  test.each([
+    ['lines and paragraphs', 'a\nb\n\nc', 'a\nb\n\nc'],
+    ['the state of tasks', '- [x] a\n- [ ] b', '☑ a\n☐ b'],
+    ['the state of tasks in a loose list', '- [x] a\n\n- [ ] b', '☑ a\n☐ b'],
+    [
+      'the address of a link',
+      '[a](https://example.com/?b&c) www.example.com',
+      'a (https://example.com/?b&c) www.example.com',
+    ],
+    ['the description of an image', '![A cat](cat.png)', 'A cat'],
+    ['strikethrough marks', '~~a~~ ~b~', '~~a~~ ~b~'],
+    ['numbers that do not start at 1', '1986. a\n1987. b', '1986. a\n1987. b'],
+    ['angle brackets that are not HTML', 'List<String> <u>a</u>', 'List<String> a'],
+    ['the indentation of code', '```\nif a:\n  <b>\n```', 'if a:\n  <b>'],
+    ['the cells of a table', '| a | b |\n|---|---|\n| c | d |', 'a\tb\nc\td'],
+    ['a footnote', 'a[^1]\n\n[^1]: Source', 'a[^1]\n\n[^1]: Source'],
+    [
+      'front matter that sets no field',
+      '---\ntags: [a]\ndate: 01/02/2024\n---\nb',
+      'tags: [a]\ndate: 01/02/2024\nb',
+    ],
+  ])('keeps %s', async (_name, markdown, bodyText) => {
+    expect(await readNote('x.md', markdown)).toMatchObject({ bodyText });
+  });
+
+  test('rejects nesting that overflows the parser', async () => {
+    await expect(readNote('x.md', '>'.repeat(20_000))).rejects.toMatchObject({
+      code: 'nestingTooDeep',
+    });
+  });
+
+  test('takes the pin, colour and dates from front matter', async () => {
+    const markdown =
+      '---\npinned: true\ncolor: Teal\ncreated: 2021-05-01 16:40:00Z\nupdated: 2022-01-01T00:30+01:00\n---\na';
+    expect(await readNote('x.md', markdown)).toMatchObject({
+      pinned: true,
+      colorIndex: 4,
+      createdAt: '2021-05-01T16:40:00.000Z',
+      updatedAt: '2021-12-31T23:30:00.000Z',
+      bodyText: 'a',
+    });
+  });
+});
+
+describe('Google Keep', () => {
+  test.each([
+    ['plain text as text', { textContent: '*a* <b>' }, '<p>*a* &lt;b&gt;</p>'],
+    [
+      'formatting',
+      { textContent: 'a b', textContentHtml: '<p><span style="font-weight:700;">a</span> b</p>' },
+      '<p><b>a</b> b</p>',
+    ],
+    ['the plain text where the HTML differs', { textContentHtml: '<p>Stale</p>' }, '<p>Body</p>'],
+    [
+      'a checklist',
+      {
+        textContent: undefined,
+        listContent: [{ text: 'a', isChecked: true }, { text: 'b' }, { text: '' }],
+      },
+      '<ul><li>☑ a</li><li>☐ b</li></ul>',
+    ],
+    [
+      'a saved link',
+      { annotations: [{ url: 'https://example.com' }] },
+      '<p>Body</p><p>https://example.com</p>',
+    ],
+    ['further labels', { labels: [{ name: 'A' }, { name: 'B' }] }, '<p>Body</p><p>#B</p>'],
+  ])('keeps %s', async (_name, fields, bodyHtml) => {
+    expect(await readNote('x.json', buildKeepJson(fields))).toMatchObject({ bodyHtml });
+  });
+
+  test.each(['{"title":"A photo"}', '[]', '{"textContent":'])('rejects %s', async (json) => {
+    await expect(readNote('x.json', json)).rejects.toMatchObject({ code: 'notKeepNote' });
+  });
+});
