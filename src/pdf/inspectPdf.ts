@@ -35,7 +35,22 @@ async function loadElements(
   return value instanceof PDFArray ? value.asArray() : undefined;
 }
 
-/** Does not load the kids of a node whose /Count says that each of them is one page. */
+/** True if /Count says that each kid of `node` is one page, and the first and the last kid are. */
+async function hasOnlyPages(
+  loader: ObjectLoader,
+  node: PDFDict,
+  kids: readonly PDFObject[],
+): Promise<boolean> {
+  const count = await loader.loadObject(node.get(PDFName.of('Count')));
+  if (!(count instanceof PDFNumber) || count.asNumber() !== kids.length) return false;
+  for (const value of [kids[0], kids[kids.length - 1]]) {
+    const kid = await loader.loadObject(value);
+    if (!(kid instanceof PDFDict) || kid.has(PDFName.of('Kids'))) return false;
+  }
+  return true;
+}
+
+/** Loads few of the pages themselves, because each of them can cost a read. */
 async function countPages(loader: ObjectLoader, catalog: PDFDict | undefined): Promise<number> {
   const visitedNodes = new Set<PDFDict>();
   const stack = [catalog?.get(PDFName.of('Pages'))];
@@ -49,8 +64,7 @@ async function countPages(loader: ObjectLoader, catalog: PDFDict | undefined): P
       continue;
     }
     visitedNodes.add(node);
-    const count = await loader.loadObject(node.get(PDFName.of('Count')));
-    if (count instanceof PDFNumber && count.asNumber() === kids.length) pageCount += kids.length;
+    if (await hasOnlyPages(loader, node, kids)) pageCount += kids.length;
     else kids.forEach((kid) => stack.push(kid));
   }
   if (pageCount === 0) throw new PdfError('unreadable', { reason: 'no pages' });

@@ -1,8 +1,9 @@
-import type { PDFArray, PDFContext } from 'pdf-lib/cjs';
+import type { PDFArray, PDFContext, PDFStream } from 'pdf-lib/cjs';
 
+import type { TimeSlicer } from '../utils/TimeSlicer';
 import { editPdf } from './core/editPdf';
 import type { PdfDocument } from './core/pdfDocument';
-import { createByteString } from './core/pdfObjects';
+import { createByteString, getName } from './core/pdfObjects';
 import { visitDicts } from './core/visitDicts';
 import { removeImageMetadata } from './metadata/removeImageMetadata';
 import { removeMetadataEntries } from './metadata/removeMetadataEntries';
@@ -17,6 +18,12 @@ function createFileId(context: PDFContext): PDFArray {
   return context.obj([id, id]);
 }
 
+async function removeStreamMetadata(stream: PDFStream, slicer: TimeSlicer): Promise<PDFStream> {
+  // XMP gets this far only if something other than a /Metadata entry refers to it.
+  if (getName(stream.dict, 'Type') === 'Metadata') return stream.dict.context.stream('');
+  return removeImageMetadata(stream, slicer);
+}
+
 /** Earlier revisions need no work: the writer copies only what the current one references. */
 export function removeMetadata(input: PdfInput, context: OutputContext): Promise<void> {
   const { slicer } = context;
@@ -27,6 +34,6 @@ export function removeMetadata(input: PdfInput, context: OutputContext): Promise
     await removeXfaMetadata(document, slicer);
   }
   return editPdf(input, context, removeDocumentMetadata, {
-    transformStream: (stream) => removeImageMetadata(stream, slicer),
+    transformStream: (stream) => removeStreamMetadata(stream, slicer),
   });
 }

@@ -1,9 +1,12 @@
 import { degrees, PDFName, PDFNumber } from 'pdf-lib/cjs';
 
 import { rotatePages, type RotateOptions } from '../../src/pdf/rotatePages';
+import { buildLabeledPdf } from '../support/buildLabeledPdf';
 import { buildPdf } from '../support/buildPdf';
-import { readPages, readPageTexts } from '../support/readPdf';
+import { readEncryptedPdf } from '../support/encryptedPdfs';
+import { readInfo, readPages, readPageTexts } from '../support/readPdf';
 import { createPdfInput, runTool } from '../support/runTool';
+import { readFeatures, TAGGED_REPORT, TAGGED_REPORT_FEATURES } from '../support/taggedReport';
 
 async function rotatePdf(bytes: Uint8Array, options: RotateOptions): Promise<Uint8Array> {
   return (await runTool((context) => rotatePages(createPdfInput(bytes), options, context))).output;
@@ -48,6 +51,18 @@ describe('rotatePages', () => {
   it('rotates a page that is listed twice once', async () => {
     const output = await rotatePdf(await buildPdf(), { pageIndexes: [0, 0], angle: 90 });
     expect(await readRotations(output)).toEqual([90]);
+  });
+
+  it('keeps every other feature', async () => {
+    const output = await rotatePdf(buildLabeledPdf(TAGGED_REPORT), { pageIndexes: [1], angle: 90 });
+    expect(await readFeatures(output)).toEqual(TAGGED_REPORT_FEATURES);
+    expect(await readInfo(output)).toMatchObject({ Title: 'Report', Producer: 'Typesetter' });
+  });
+
+  it('takes a locked file', async () => {
+    const input = readEncryptedPdf('owner-password-only');
+    const output = await rotatePdf(input, { pageIndexes: [0, 2], angle: 270 });
+    expect(await readRotations(output)).toEqual([270, 0, 0]);
   });
 
   it('names a page that does not exist', async () => {

@@ -46,3 +46,15 @@ export function buildRawPdf(objectBodies: readonly string[], trailerEntries = ''
   const trailer = `trailer\n<</Size ${size}/Root 1 0 R${trailerEntries}>>\n`;
   return toBytes(`${text}${xref}${trailer}startxref\n${text.length}\n%%EOF\n`);
 }
+
+/** Edits a file's bytes without updating its offsets. Throws if `pattern` does not occur. */
+export function replaceText(
+  bytes: Uint8Array,
+  pattern: string | RegExp,
+  replacement: string,
+): Uint8Array {
+  const text = toText(bytes);
+  const result = text.replace(pattern, replacement);
+  if (result === text) throw new Error(`pattern ${pattern} does not occur`);
+  return toBytes(result);
+}

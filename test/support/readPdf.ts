@@ -44,6 +44,11 @@ export function readPageTexts(bytes: Uint8Array, password?: string): Promise<str
   return readPages(bytes, readPageText, password);
 }
 
+/** Resolves with the entries of the information dictionary, among other facts from pdf.js. */
+export function readInfo(bytes: Uint8Array): Promise<object> {
+  return readPdf(bytes, async (document) => (await document.getMetadata()).info);
+}
+
 function tryInflate(data: string): string {
   try {
     return toText(inflateSync(toBytes(data), { finishFlush: constants.Z_SYNC_FLUSH }));

@@ -3,6 +3,7 @@ import { PDFRawStream, type PDFStream } from 'pdf-lib/cjs';
 import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeStream, getStreamFilters, setStreamFilters } from '../core/decodeStream';
+import { deflateBytes } from '../core/flate';
 import { stripJpegMetadata } from '../image/stripJpegMetadata';
 
 const BOX_HEADER_LENGTH = 8;
@@ -52,6 +53,8 @@ export async function removeImageMetadata(
       : blankJpxMetadata(bytes);
   if (strippedBytes === bytes) return stream;
   const dict = stream.dict.clone();
-  if (outerFilters.length > 0) setStreamFilters(dict, [imageFilter]);
-  return PDFRawStream.of(dict, strippedBytes);
+  if (outerFilters.length === 0) return PDFRawStream.of(dict, strippedBytes);
+  // Flate can halve the JPEG of a mostly blank scan, so dropping it would enlarge the file.
+  setStreamFilters(dict, [{ name: 'FlateDecode' }, imageFilter]);
+  return PDFRawStream.of(dict, await deflateBytes(strippedBytes, slicer));
 }

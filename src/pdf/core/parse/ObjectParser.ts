@@ -177,9 +177,10 @@ export class ObjectParser extends PDFObjectParser {
 
   /** An unknown keyword, such as the `nan` that some producers print, is read as null. */
   private parseKeyword(): PDFObject {
+    if (this.readKeyword('null')) return PDFNull;
+    if (this.readKeyword('true')) return PDFBool.True;
+    if (this.readKeyword('false')) return PDFBool.False;
     const token = this.readToken(this.bytes.offset());
-    if (token === 'true') return PDFBool.True;
-    if (token === 'false') return PDFBool.False;
     if (token === '' || STRUCTURE_KEYWORDS.has(token)) {
       throw new SyntaxError(`expected an object, found "${token}"`);
     }
