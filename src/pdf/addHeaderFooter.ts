@@ -1,7 +1,12 @@
 import { editPdf } from './core/editPdf';
 import { addSharedText } from './stamp/addSharedText';
 import type { TextLine } from './stamp/helvetica';
-import { drawMarginLine, MARGIN_FONT_SIZE, type MarginKind } from './stamp/stampLayout';
+import {
+  drawMarginLine,
+  MARGIN_FONT_SIZE,
+  MARGIN_OUTLINE_WIDTH_EM,
+  type MarginKind,
+} from './stamp/stampLayout';
 import { stampPages } from './stamp/stampPages';
 import type { PdfInput, ToolContext } from './toolContext';
 
@@ -10,6 +15,12 @@ export interface HeaderFooterOptions {
   header: string;
   footer: string;
 }
+
+const TEXT_STYLE = {
+  opacity: 1,
+  outlineWidthEm: MARGIN_OUTLINE_WIDTH_EM,
+  nominalFontSize: MARGIN_FONT_SIZE,
+};
 
 export function addHeaderFooter(
   input: PdfInput,
@@ -20,8 +31,7 @@ export function addHeaderFooter(
     const lines: { kind: MarginKind; line: TextLine }[] = [];
     async function addLine(kind: MarginKind, text: string): Promise<void> {
       if (text.trim() === '') return;
-      const textOptions = { text, opacity: 1, nominalFontSize: MARGIN_FONT_SIZE };
-      lines.push({ kind, line: await addSharedText(document, textOptions, editContext) });
+      lines.push({ kind, line: await addSharedText(document, text, TEXT_STYLE, editContext) });
     }
     await addLine('Header', header);
     await addLine('Footer', footer);

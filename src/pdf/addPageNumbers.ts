@@ -1,7 +1,9 @@
+import type { PDFRef } from 'pdf-lib/cjs';
+
 import { editPdf } from './core/editPdf';
 import { addPageResource } from './stamp/addPageResource';
-import { createHelveticaLine, registerHelvetica } from './stamp/helvetica';
-import { drawMarginLine } from './stamp/stampLayout';
+import { createHelveticaLine, registerOutlineFont, registerTextFont } from './stamp/helvetica';
+import { drawMarginLine, MARGIN_OUTLINE_WIDTH_EM } from './stamp/stampLayout';
 import { stampPages, type StampTarget } from './stamp/stampPages';
 import type { OutputContext, PdfInput } from './toolContext';
 
@@ -20,12 +22,17 @@ export function addPageNumbers(
   return editPdf(input, context, async (document, editContext) => {
     const total = lastNumber ?? startNumber + document.pages.length - 1;
     const suffix = format === 'n' ? '' : ` / ${total}`;
-    const fontRef = registerHelvetica(document.context);
-    const fontName = await addPageResource(document, 'Font', fontRef, editContext.slicer);
+    const addFont = (ref: PDFRef): Promise<string> =>
+      addPageResource(document, 'Font', ref, editContext.slicer);
+    const fontNames = {
+      text: await addFont(registerTextFont(document.context)),
+      outline: await addFont(registerOutlineFont(document.context)),
+    };
 
     function drawPageNumber(target: StampTarget): string {
       const label = `${startNumber + target.pageIndex}${suffix}`;
-      return drawMarginLine(createHelveticaLine(label, fontName), 'Footer', target);
+      const line = createHelveticaLine(label, fontNames, MARGIN_OUTLINE_WIDTH_EM);
+      return drawMarginLine(line, 'Footer', target);
     }
     await stampPages(document, drawPageNumber, editContext);
   });

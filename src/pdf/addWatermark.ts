@@ -14,6 +14,7 @@ export interface WatermarkOptions {
 /** The fraction of each page's shorter edge that the text spans. */
 const COVERAGE_BY_SIZE = { small: 0.45, medium: 0.7, large: 0.92 };
 const NOMINAL_FONT_SIZE = 96;
+const OUTLINE_WIDTH_EM = 0.02;
 const FIRST_VERSION_WITH_TRANSPARENCY = '1.4';
 
 export function addWatermark(
@@ -25,8 +26,8 @@ export function addWatermark(
     if (document.version < FIRST_VERSION_WITH_TRANSPARENCY) {
       document.version = FIRST_VERSION_WITH_TRANSPARENCY;
     }
-    const textOptions = { text, opacity, nominalFontSize: NOMINAL_FONT_SIZE };
-    const line = await addSharedText(document, textOptions, editContext);
+    const style = { opacity, outlineWidthEm: OUTLINE_WIDTH_EM, nominalFontSize: NOMINAL_FONT_SIZE };
+    const line = await addSharedText(document, text, style, editContext);
     await stampPages(
       document,
       ({ frame }) => drawDiagonalLine(line, COVERAGE_BY_SIZE[size], frame),

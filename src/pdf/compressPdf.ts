@@ -93,12 +93,11 @@ export async function compressPdf(
   // PDF/A-1 and older PDF/X files, which declare an output intent, may not have object streams.
   document.usesObjectStreams ||= !document.catalog.has(PDFName.of('OutputIntents'));
 
-  const replacements = await chooseReplacements(
-    document,
-    options,
-    scaleProgress(context, 0.1, 0.8),
-  );
   const originalBytes = input.source.size;
+  const isWithinTarget = 'targetBytes' in options && originalBytes <= options.targetBytes;
+  const replacements = isWithinTarget
+    ? NO_REPLACEMENTS
+    : await chooseReplacements(document, options, scaleProgress(context, 0.1, 0.8));
   const rewrittenBytes = await measureOutput(
     document,
     replacements,

@@ -1,6 +1,6 @@
-import { PDFHexString, type PDFContext, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
+import { PDFHexString, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
-import { formatTransform, registerContent } from '../contentStream';
+import { formatTransform } from '../contentStream';
 import type { PdfDocument } from '../core/pdfDocument';
 import { POINTS_PER_INCH } from '../pageSizes';
 import type { TextMask } from '../renderer';
@@ -9,25 +9,35 @@ import { addPageResource } from './addPageResource';
 import {
   canEncodeInHelvetica,
   createHelveticaLine,
-  registerHelvetica,
+  registerOutlineFont,
+  registerSearchFont,
+  registerTextFont,
+  SEARCH_GLYPH_HEX_CODE,
   type TextLine,
 } from './helvetica';
 
-interface SharedTextOptions {
-  text: string;
+interface TextStyle {
   /** The size, in points, at which text that is drawn as an image has its full resolution. */
   nominalFontSize: number;
   opacity: number;
+  /** A white outline keeps the text visible on a background of its own color. */
+  outlineWidthEm: number;
 }
 
 interface FormContent extends TextLine {
-  resources: Record<string, Record<string, PDFRef>>;
+  resources: Record<string, Record<string, PDFRef | undefined>>;
 }
 
 const MASK_DOTS_PER_INCH = 600;
+// A mask cannot be stroked, so its outline is a white copy shifted in each direction.
+const OUTLINE_DIRECTIONS = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
 // Room around the baseline for stacked diacritics and overhanging glyphs.
 const FORM_PADDING_EM = 4;
-const MAX_CMAP_STRING_LENGTH = 256;
 
 /** Composes accents, which Helvetica has only precomposed, and keeps the text on one line. */
 function normalizeText(text: string): string {
@@ -37,66 +47,64 @@ function normalizeText(text: string): string {
     .trim();
 }
 
-/** Returns a font whose only glyph, `x`, spans the line and is extracted as the whole `text`. */
-function createSearchFont(context: PDFContext, text: string, widthEm: number): PDFDict {
-  const utf16 = PDFHexString.fromText(text.slice(0, MAX_CMAP_STRING_LENGTH)).asString();
-  const toUnicode = [
-    '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
-    '/CMapName /Stamp def /CMapType 2 def',
-    '1 begincodespacerange <00> <FF> endcodespacerange',
-    `1 beginbfchar <78> <${utf16.replace(/^FEFF/, '')}> endbfchar`,
-    'endcmap CMapName currentdict /CMap defineresource pop end end',
-  ].join('\n');
-  return context.obj({
-    Type: 'Font',
-    Subtype: 'Type1',
-    BaseFont: 'Helvetica',
-    FirstChar: 0x78,
-    LastChar: 0x78,
-    Widths: [Math.round(widthEm * 1000)],
-    ToUnicode: registerContent(context, toUnicode),
-  });
+function createTextContent(
+  context: PDFContext,
+  text: string,
+  { outlineWidthEm }: TextStyle,
+): FormContent {
+  const fonts = {
+    Text: registerTextFont(context),
+    Outline: registerOutlineFont(context),
+  };
+  const line = createHelveticaLine(text, { text: 'Text', outline: 'Outline' }, outlineWidthEm);
+  return { ...line, resources: { Font: fonts } };
 }
 
-function createMaskContent(context: PDFContext, text: string, mask: TextMask): FormContent {
+function registerMask(context: PDFContext, mask: TextMask): PDFRef {
   const image = context.stream(mask.bytes, {
     Type: 'XObject',
     Subtype: 'Image',
     Width: mask.widthPixels,
     Height: mask.heightPixels,
     ImageMask: true,
+    BitsPerComponent: 1,
     Decode: [1, 0],
     Filter: 'FlateDecode',
   });
+  return context.register(image);
+}
+
+async function createMaskContent(
+  context: PDFContext,
+  text: string,
+  { nominalFontSize, opacity, outlineWidthEm }: TextStyle,
+  { renderer, slicer }: ToolContext,
+): Promise<FormContent> {
+  const pixelsPerEm = (nominalFontSize * MASK_DOTS_PER_INCH) / POINTS_PER_INCH;
+  const mask = await renderer.drawTextMask({ text, pixelsPerEm }, slicer.signal);
   const widthEm = mask.widthPixels / mask.pixelsPerEm;
   const heightEm = mask.heightPixels / mask.pixelsPerEm;
   const descentEm = mask.descentPixels / mask.pixelsPerEm;
-  const maskOperators = `q ${formatTransform([widthEm, 0, 0, heightEm, 0, -descentEm])} /Mask Do Q`;
+
+  const drawMask = (x: number, y: number): string =>
+    `q ${formatTransform([widthEm, 0, 0, heightEm, x, y - descentEm])} /Mask Do Q`;
+  const copies = OUTLINE_DIRECTIONS.map(([x, y]) =>
+    drawMask(x * outlineWidthEm, y * outlineWidthEm),
+  );
+  // Translucent copies would add up where they overlap, and hide the page.
+  const outline = opacity === 1 ? `q 1 g ${copies.join(' ')} Q` : '';
   // An invisible glyph keeps the text searchable. Some readers use ActualText, others ToUnicode.
-  const actualText = `/Span<</ActualText${PDFHexString.fromText(text)}>>`;
+  const searchGlyph =
+    `/Span<</ActualText${PDFHexString.fromText(text)}>> BDC ` +
+    `BT 3 Tr /Text 1 Tf <${SEARCH_GLYPH_HEX_CODE}> Tj ET EMC`;
   return {
     widthEm,
-    operators: `${maskOperators} ${actualText} BDC BT 3 Tr /Text 1 Tf (x) Tj ET EMC`,
+    operators: `${outline} ${drawMask(0, 0)} ${searchGlyph}`,
     resources: {
-      XObject: { Mask: context.register(image) },
-      Font: { Text: context.register(createSearchFont(context, text, widthEm)) },
+      XObject: { Mask: registerMask(context, mask) },
+      Font: { Text: registerSearchFont(context, text, widthEm) },
     },
   };
-}
-
-async function createFormContent(
-  context: PDFContext,
-  text: string,
-  nominalFontSize: number,
-  { renderer, slicer }: ToolContext,
-): Promise<FormContent> {
-  if (canEncodeInHelvetica(text)) {
-    const resources = { Font: { Text: registerHelvetica(context) } };
-    return { ...createHelveticaLine(text, 'Text'), resources };
-  }
-  const pixelsPerEm = (nominalFontSize * MASK_DOTS_PER_INCH) / POINTS_PER_INCH;
-  const mask = await renderer.drawTextMask({ text, pixelsPerEm }, slicer.signal);
-  return createMaskContent(context, text, mask);
 }
 
 function registerForm(context: PDFContext, content: FormContent, opacity: number): PDFRef {
@@ -105,7 +113,7 @@ function registerForm(context: PDFContext, content: FormContent, opacity: number
     Type: 'XObject',
     Subtype: 'Form',
     BBox: [-FORM_PADDING_EM, -FORM_PADDING_EM, right, FORM_PADDING_EM],
-    Resources: { ...content.resources, ExtGState: { Opacity: { ca: opacity } } },
+    Resources: { ...content.resources, ExtGState: { Opacity: { ca: opacity, CA: opacity } } },
   });
   return context.register(form);
 }
@@ -113,12 +121,16 @@ function registerForm(context: PDFContext, content: FormContent, opacity: number
 /** Stores text in any script once, as a form that every page of `document` can draw. */
 export async function addSharedText(
   document: PdfDocument,
-  { text, nominalFontSize, opacity }: SharedTextOptions,
+  typedText: string,
+  style: TextStyle,
   toolContext: ToolContext,
 ): Promise<TextLine> {
-  const line = normalizeText(text);
-  const content = await createFormContent(document.context, line, nominalFontSize, toolContext);
-  const formRef = registerForm(document.context, content, opacity);
+  const { context } = document;
+  const text = normalizeText(typedText);
+  const content = canEncodeInHelvetica(text)
+    ? createTextContent(context, text, style)
+    : await createMaskContent(context, text, style, toolContext);
+  const formRef = registerForm(context, content, style.opacity);
   const name = await addPageResource(document, 'XObject', formRef, toolContext.slicer);
   return { widthEm: content.widthEm, operators: `/${name} Do` };
 }

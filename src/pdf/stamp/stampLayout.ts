@@ -7,14 +7,14 @@ export type MarginKind = 'Header' | 'Footer';
 type ArtifactKind = MarginKind | 'Watermark';
 
 export const MARGIN_FONT_SIZE = 10;
+export const MARGIN_OUTLINE_WIDTH_EM = 0.08;
 const MARGIN_POINTS = 24;
 // On a page whose shorter edge is below this, the margin and the font shrink in proportion.
 const MIN_FULL_SIZE_EDGE_POINTS = 144;
-// Unlike black, these grays also show on a black page.
-const MARGIN_GRAY = 0.3;
+const MARGIN_GRAY = 0;
 const WATERMARK_GRAY = 0.4;
 
-const ASCENT_EM = 0.72;
+const ASCENT_EM = 0.73;
 const DESCENT_EM = 0.21;
 const LINE_HEIGHT_EM = 1.3;
 

@@ -3,6 +3,7 @@
 const CONTENT_LOSS_PATTERNS = [
   /Unable to decode (inline )?image/,
   /Dependent image isn't ready/,
+  /Image dimensions are missing/,
   // A name without an XObject draws nothing in any reader.
   /ignoring XObject: (?!.*XObject should be a stream)/,
   /getOperatorList - ignoring errors/,
