@@ -1,4 +1,5 @@
 import type { PickedFile, Pickers } from '../src/device/device';
+import { sanitizeFileName } from '../src/utils/fileNames';
 import { writeCacheBlob } from './writeCacheBlob';
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
@@ -13,7 +14,7 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
 function copyToCache(files: File[]): Promise<PickedFile[]> {
   return Promise.all(
     files.map(async (file) => ({
-      uri: await writeCacheBlob(file.name, file),
+      uri: await writeCacheBlob(sanitizeFileName(file.name), file),
       name: file.name,
       sizeBytes: file.size,
     })),

@@ -25,4 +25,12 @@ function DevApp(): ReactNode {
   );
 }
 
-registerRootComponent(DevApp);
+async function restartWithSampleData(): Promise<void> {
+  const { loadSampleData } = await import('./sampleData/loadSampleData');
+  await storage.open();
+  await loadSampleData(storage);
+  location.replace('/');
+}
+
+if (new URLSearchParams(location.search).has('sample')) void restartWithSampleData();
+else registerRootComponent(DevApp);

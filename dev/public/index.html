@@ -18,6 +18,13 @@
       textarea {
         field-sizing: content;
       }
+      /* expo-checkbox adds a focusable input and a white fill that it does not have on a phone. */
+      [aria-hidden='true'] > * > input[type='checkbox'] {
+        display: none;
+      }
+      [aria-hidden='true'] > * > input[type='checkbox']:not(:checked) + div {
+        background-color: transparent;
+      }
     </style>
   </head>
   <body>

@@ -1,10 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from './IconButton';
 import { PromptDialog } from './PromptDialog';
+import { usePasswordField } from './usePasswordField';
 
 interface PasswordDialogProps {
   fileName: string;
@@ -15,29 +13,13 @@ interface PasswordDialogProps {
 
 export function PasswordDialog({ fileName, onSubmit, onCancel }: PasswordDialogProps): ReactNode {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
+  const passwordField = usePasswordField();
 
   return (
     <PromptDialog
       title={t('password.title')}
       message={t('password.message', { name: fileName })}
-      field={{
-        label: t('password.label'),
-        secureTextEntry: !isVisible,
-        autoCapitalize: 'none',
-        autoCorrect: false,
-        autoComplete: 'off',
-        importantForAutofill: 'no',
-        accessory: (
-          <IconButton
-            icon={isVisible ? EyeOff : Eye}
-            size={20}
-            color="secondaryText"
-            label={t(isVisible ? 'password.hide' : 'password.show')}
-            onPress={() => setIsVisible(!isVisible)}
-          />
-        ),
-      }}
+      field={passwordField}
       submitLabel={t('password.submit')}
       onSubmit={onSubmit}
       onCancel={onCancel}

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
+import { toggleMember } from '../utils/toggleMember';
 import { useBackAction } from './useBackAction';
 
 export interface MultiSelection {
@@ -20,13 +21,10 @@ export function useMultiSelection(): MultiSelection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const selectIds = useCallback((newIds: string[]) => setIds(new Set(newIds)), []);
   const endSelection = useCallback(() => setIds(null), []);
-  const toggleId = useCallback((id: string) => {
-    setIds((currentIds) => {
-      const nextIds = new Set(currentIds);
-      if (!nextIds.delete(id)) nextIds.add(id);
-      return nextIds;
-    });
-  }, []);
+  const toggleId = useCallback(
+    (id: string) => setIds((currentIds) => toggleMember(currentIds ?? NO_IDS, id)),
+    [],
+  );
 
   useBackAction(endSelection, ids !== null);
   useFocusEffect(useCallback(() => endSelection, [endSelection]));

@@ -45,22 +45,24 @@ export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps)
 
   return (
     <SwipeActions onShare={() => shareFile(file)} onDelete={onDelete}>
-      <Card style={styles.card}>
-        <Touchable
-          onPress={() => openFile(file)}
-          onLongPress={onOpenMenu}
-          style={[styles.main, styles.beforeMenu]}
-        >
-          <FileSummary file={file} />
-        </Touchable>
-        <IconButton
-          icon={EllipsisVertical}
-          size={20}
-          color="secondaryText"
-          label={t('common.moreOptions')}
-          onPress={onOpenMenu}
-        />
-      </Card>
+      {(isRevealed) => (
+        <Card style={styles.card}>
+          <Touchable
+            onPress={isRevealed ? undefined : () => openFile(file)}
+            onLongPress={onOpenMenu}
+            style={[styles.main, styles.beforeMenu]}
+          >
+            <FileSummary file={file} />
+          </Touchable>
+          <IconButton
+            icon={EllipsisVertical}
+            size={20}
+            color="secondaryText"
+            label={t('common.moreOptions')}
+            onPress={onOpenMenu}
+          />
+        </Card>
+      )}
     </SwipeActions>
   );
 }

@@ -11,7 +11,7 @@ import { usePalette } from '../../theme/PaletteProvider';
 interface SwipeActionsProps {
   onShare(): void;
   onDelete(): void;
-  children: ReactNode;
+  children(isRevealed: boolean): ReactNode;
 }
 
 const ACTION_WIDTH = 72;
@@ -55,9 +55,7 @@ export function SwipeActions({ onShare, onDelete, children }: SwipeActionsProps)
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
     >
-      <View collapsable={false} style={isRevealed && styles.inactive}>
-        {children}
-      </View>
+      {children(isRevealed)}
     </Swipeable>
   );
 }
@@ -65,5 +63,4 @@ export function SwipeActions({ onShare, onDelete, children }: SwipeActionsProps)
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   action: { flex: 1, marginLeft: 8, borderRadius: 12 },
-  inactive: { pointerEvents: 'none' },
 });
