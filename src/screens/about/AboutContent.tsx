@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Image, StyleSheet, View } from 'react-native';
+
+import { version } from '../../../package.json';
+import { AppText } from '../../components/AppText';
+import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import licenseNotices from './generated/licenseNotices';
+import { LicenseRow } from './LicenseRow';
+import { PrivacyStatement } from './PrivacyStatement';
+
+function AboutHeader(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.identity}>
+        <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
+        <AppText variant="emptyTitle">Deckle</AppText>
+        <AppText color="secondaryText">{t('about.version', { version })}</AppText>
+      </View>
+      <PrivacyStatement />
+      <AppText variant="sectionTitle" role="heading">
+        {t('about.licenses')}
+      </AppText>
+    </View>
+  );
+}
+
+export function AboutContent(): ReactNode {
+  return (
+    <FlatList
+      data={licenseNotices}
+      renderItem={({ item }) => <LicenseRow {...item} />}
+      ListHeaderComponent={AboutHeader}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, padding: GUTTER, paddingTop: 8 },
+  header: { gap: 24, paddingBottom: 12 },
+  identity: { alignItems: 'center' },
+  icon: { width: 72, height: 72, marginBottom: 12, borderRadius: 16 },
+});
