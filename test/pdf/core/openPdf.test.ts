@@ -3,7 +3,7 @@ import { appendRevision } from '../../support/appendRevision';
 import { buildRawPdf, formatStream, replaceText, toBytes, toText } from '../../support/buildPdf';
 import { readAllContent, readInfo, readPages, readPageTexts } from '../../support/readPdf';
 import { openDocument, rewritePdf } from '../../support/rewritePdf';
-import { createPdfInput, runTool } from '../../support/runTool';
+import { runTool } from '../../support/runTool';
 
 const PAGES = 2;
 const PAGE = 3;
