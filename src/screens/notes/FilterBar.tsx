@@ -13,7 +13,7 @@ import { STRIPE_COLORS } from '../../theme/palette';
 import type { NoteFilter } from './noteSelectors';
 import { SearchField } from './SearchField';
 
-interface Filters extends NoteFilter {
+export interface Filters extends NoteFilter {
   query: string;
 }
 

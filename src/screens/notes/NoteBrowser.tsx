@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import {
   SelectableScreenLayout,
   type SelectionAction,
@@ -18,7 +19,7 @@ import type { Folder } from '../../storage/records';
 import type { NoteListing } from '../../storage/storage';
 import { BatchProgressDialog } from './BatchProgressDialog';
 import { EmptyNoteList } from './EmptyNoteList';
-import { FilterBar, NO_FILTERS } from './FilterBar';
+import { FilterBar, NO_FILTERS, type Filters } from './FilterBar';
 import { NewNoteButton } from './NewNoteButton';
 import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
 import { NoteList } from './NoteList';
@@ -60,6 +61,12 @@ export const NoteBrowser = memo(function NoteBrowser({
   );
   const openMenu = useCallback((noteId: string) => setSheet({ kind: 'menu', ids: [noteId] }), []);
 
+  function changeFilters(newFilters: Filters): void {
+    setFilters(newFilters);
+    // An action must not apply to notes that are out of view.
+    if (selection.ids.size > 0) selection.selectIds([]);
+  }
+
   function startNote(): void {
     // The search and the colour filter would hide the new note.
     setFilters({ ...NO_FILTERS, folderId });
@@ -81,7 +88,11 @@ export const NoteBrowser = memo(function NoteBrowser({
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
   ];
   const selectButton = matchingNotes.length > 0 && (
-    <Button variant="text" label={t('common.select')} onPress={() => selection.selectIds([])} />
+    <IconButton
+      icon={SquareCheck}
+      label={t('common.select')}
+      onPress={() => selection.selectIds([])}
+    />
   );
 
   return (
@@ -92,7 +103,7 @@ export const NoteBrowser = memo(function NoteBrowser({
       selectionActions={selectionActions}
       onSelectAll={() => selection.selectIds(matchingNotes.map((note) => note.id))}
     >
-      <FilterBar filters={filters} folders={folders} onChange={setFilters} />
+      <FilterBar filters={filters} folders={folders} onChange={changeFilters} />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
       {matchingNotes.length > 0 ? (
         <NoteList

@@ -22,6 +22,7 @@ import { LanguageRow } from './LanguageRow';
 import { SettingsCard } from './SettingsCard';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSwitch } from './SettingsSwitch';
+import { TransferSection } from './transfer/TransferSection';
 
 export function SettingsTabScreen(): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +79,7 @@ export function SettingsTabScreen(): ReactNode {
             help={t('settings.hapticsHelp')}
           />
         </SettingsCard>
+        <TransferSection />
         <SettingsCard title={t('settings.privacy')}>
           <SettingsRow
             icon={ShieldCheck}
