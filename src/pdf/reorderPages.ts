@@ -1,3 +1,4 @@
+import { PdfError } from './PdfError';
 import { selectPages } from './select/selectPages';
 import type { OutputContext, PdfInput } from './toolContext';
 
@@ -11,5 +12,9 @@ export function reorderPages(
   { pageIndexes }: ReorderOptions,
   context: OutputContext,
 ): Promise<void> {
-  return selectPages(input, context, () => [pageIndexes]);
+  return selectPages(input, context, (allPageIndexes) => {
+    // The order was made from the page count in the file, which is wrong in a damaged page tree.
+    if (new Set(pageIndexes).size < allPageIndexes.length) throw new PdfError('damagedPages');
+    return [pageIndexes];
+  });
 }

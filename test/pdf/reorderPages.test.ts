@@ -43,6 +43,12 @@ describe('reorderPages', () => {
     });
   });
 
+  it('rejects a document that has more pages than the order lists', async () => {
+    await expect(moveLastPageFirst({ pageCount: 4 })).rejects.toMatchObject({
+      code: 'damagedPages',
+    });
+  });
+
   it('moves labels with their pages', async () => {
     expect(await readPageLabels(await moveLastPageFirst())).toEqual(['A-8', 'i', 'A-7']);
   });

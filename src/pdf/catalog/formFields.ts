@@ -34,13 +34,15 @@ export async function listFormFields(
   annotations: readonly Annotation[],
   slicer: TimeSlicer,
 ): Promise<TreeNode[]> {
-  const listedRoots = getElements(getArray(getDict(catalog, 'AcroForm'), 'Fields'));
-  const widgetRoots: PDFObject[] = [];
-  const widgetDescendants: PDFObject[] = [];
-  for (const [entry, field] of await collectWidgetFields(annotations, slicer)) {
-    (field.has(PDFName.Parent) ? widgetDescendants : widgetRoots).push(entry);
-  }
-  // Descendants come last, so they become roots only if their parent's Kids does not list them.
-  const roots = [...listedRoots, ...widgetRoots, ...widgetDescendants];
-  return flattenTree(catalog.context, roots, 'Kids', slicer);
+  const { context } = catalog;
+  const entries = [
+    ...getElements(getArray(getDict(catalog, 'AcroForm'), 'Fields')),
+    ...(await collectWidgetFields(annotations, slicer)).keys(),
+  ];
+  const roots = entries.filter((entry) => {
+    const field = context.lookup(entry);
+    return field instanceof PDFDict && !field.has(PDFName.Parent);
+  });
+  // A field with a parent becomes a root only if the parent's Kids does not list it.
+  return flattenTree(context, [...roots, ...entries], 'Kids', slicer);
 }

@@ -26,9 +26,8 @@ export async function copyXmpWithout(
   const stream = getStream(catalog, 'Metadata');
   if (!stream) return undefined;
   const xml = decodeLatin1(await decodeOptionalStream(stream, slicer));
-  const editedXml = removeProperties(xml, namePattern);
-  if (editedXml === xml) return undefined;
+  if (!namePattern.test(xml)) return undefined;
   const { context } = catalog;
-  const bytes = encodeLatin1(editedXml);
+  const bytes = encodeLatin1(removeProperties(xml, namePattern));
   return context.register(context.stream(bytes, { Type: 'Metadata', Subtype: 'XML' }));
 }

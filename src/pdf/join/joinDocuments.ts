@@ -8,7 +8,7 @@ import { buildPageLabels } from '../catalog/pageLabels';
 import { copyXmpWithout } from '../catalog/xmpMetadata';
 import { setPages } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
-import { getName } from '../core/pdfObjects';
+import { getDict, getName } from '../core/pdfObjects';
 import { concatArrays } from './concatArrays';
 import { dropTags } from './dropTags';
 import { joinForms } from './joinForms';
@@ -75,6 +75,7 @@ export async function joinDocuments(
   const inputs: DocumentIndex[] = [];
   for (const document of documents) inputs.push(await prepareInput(document, slicer));
   moveOutputIntentsToPages(documents);
+  getDict(first.catalog, 'ViewerPreferences')?.delete(PDFName.of('PrintPageRange'));
 
   const form = await joinForms(inputs, context, slicer);
   const outlineItems = inputs.flatMap(({ outline }) => outline);

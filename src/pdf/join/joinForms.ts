@@ -1,18 +1,15 @@
-import { PDFBool, PDFName, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
+import { PDFName, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getNumber } from '../core/pdfObjects';
 import { concatArrays } from './concatArrays';
-import { deleteStaleAppearances, pushDownDefaults } from './formDefaults';
 import { isolateScripts } from './isolateScripts';
 import { joinDefaultResources } from './joinDefaultResources';
+import { joinNeedAppearances } from './joinNeedAppearances';
 import { NameRegistry, type NameScope } from './NameRegistry';
+import { pushDownDefaults } from './pushDownDefaults';
 import { renameFields } from './renameFields';
-
-function needsAppearances(input: DocumentIndex): boolean {
-  return input.form?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
-}
 
 /** Fields of one name share one value, so the names of different inputs must differ. */
 async function separateFields(inputs: readonly DocumentIndex[], slicer: TimeSlicer): Promise<void> {
@@ -38,14 +35,7 @@ export async function joinForms(
   const forms = inputs.flatMap((input) => input.form ?? []);
   if (forms.length === 0) return undefined;
 
-  // With the flag set, viewers would also redraw the fields of an input that did not set it.
-  const isFlagShared = inputs.every(
-    (input) => needsAppearances(input) || input.fields.length === 0,
-  );
-  for (const input of inputs) {
-    await pushDownDefaults(input, slicer);
-    if (!isFlagShared && needsAppearances(input)) await deleteStaleAppearances(input, slicer);
-  }
+  for (const input of inputs) await pushDownDefaults(input, slicer);
   const signatureFlags = forms.reduce(
     (flags, form) => flags | (getNumber(form, 'SigFlags') ?? 0),
     0,
@@ -56,7 +46,7 @@ export async function joinForms(
       CO: concatArrays(forms, 'CO'),
       DA: forms[0]?.get(PDFName.of('DA')),
       DR: await joinDefaultResources(inputs, context, slicer),
-      NeedAppearances: isFlagShared && inputs.some(needsAppearances),
+      NeedAppearances: await joinNeedAppearances(inputs, slicer),
       SigFlags: signatureFlags,
     }),
   );

@@ -46,21 +46,24 @@ describe('the names of merged fields', () => {
     expect(Object.keys(await readFieldValues(output))).toEqual(expected);
   });
 
-  it('change only at the first named level of a hierarchy', async () => {
-    const form = {
-      catalog: '/AcroForm<</Fields[@unnamed]>>',
-      pages: { 1: { entries: '/Annots[@city]' } },
-      objects: {
-        unnamed: '<</Kids[@address]>>',
-        address: '<</Parent @unnamed/T(address)/Kids[@city]>>',
-        city: formatAnnotation('Widget', '/Parent @address/FT/Tx/T(city)/V(Oslo)'),
-      },
-    };
-    expect(await readFieldValues(await mergeDocuments(form, form))).toEqual({
-      'address.city': 'Oslo',
-      'address_2.city': 'Oslo',
-    });
-  });
+  it.each(['@unnamed', '@city'])(
+    'change only at the first named level if the form lists %s',
+    async (listedField) => {
+      const form = {
+        catalog: `/AcroForm<</Fields[${listedField}]>>`,
+        pages: { 1: { entries: '/Annots[@city]' } },
+        objects: {
+          unnamed: '<</Kids[@address]>>',
+          address: '<</Parent @unnamed/T(address)/Kids[@city]>>',
+          city: formatAnnotation('Widget', '/Parent @address/FT/Tx/T(city)/V(Oslo)'),
+        },
+      };
+      expect(await readFieldValues(await mergeDocuments(form, form))).toEqual({
+        'address.city': 'Oslo',
+        'address_2.city': 'Oslo',
+      });
+    },
+  );
 
   it('differ for widgets that no form lists', async () => {
     const form = { ...createForm('/T(name)'), catalog: '' };
@@ -95,6 +98,16 @@ describe('merged forms', () => {
     ]);
   });
 
+  it('keep their default font for a field that sets only a color', async () => {
+    const output = await mergeDocuments(
+      createForm('/T(a)', '/DA(/F1 9 Tf)'),
+      createForm('/T(b)/DA(1 0 0 rg)', '/DA(/F1 14 Tf)'),
+    );
+    const [, widget] = await readAnnotations(output);
+    expect(widget.defaultAppearanceData.fontSize).toBe(14);
+    expect([...widget.defaultAppearanceData.fontColor]).toEqual([255, 0, 0]);
+  });
+
   it('keep their calculation orders', async () => {
     const form = createForm('/T(total)', '/CO[@field]');
     const output = await mergeDocuments(form, form);
@@ -106,6 +119,15 @@ describe('merged forms', () => {
 
   it('keep NeedAppearances when no other input has fields', async () => {
     const output = await mergeDocuments({}, createForm('/T(a)', '/NeedAppearances true'));
+    expect(readAllContent(output)).toContain('/NeedAppearances true');
+  });
+
+  it('keep NeedAppearances for a check box with empty appearances, as LaTeX writes them', async () => {
+    const checkBoxForm = {
+      ...createForm('', '/NeedAppearances true'),
+      objects: { field: formatAnnotation('Widget', '/FT/Btn/T(a)/AP<</N<</Yes<<>>>>>>') },
+    };
+    const output = await mergeDocuments(checkBoxForm, createForm('/T(b)'));
     expect(readAllContent(output)).toContain('/NeedAppearances true');
   });
 
