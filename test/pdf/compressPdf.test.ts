@@ -8,6 +8,7 @@ import {
 } from '../support/buildImages';
 import { buildPdf, formatStream, toText } from '../support/buildPdf';
 import { buildImagePdf } from '../support/buildSinglePagePdf';
+import { readEncryptedPdf } from '../support/encryptedPdfs';
 import { readQuadrantGrays, renderPixels, setUpRenderer } from '../support/pagePixels';
 import { readPageTexts } from '../support/readPdf';
 import { readImageSizes } from '../support/readPdfSizes';
@@ -86,6 +87,12 @@ describe('with a quality', () => {
     const { output, originalBytes, compressedBytes } = await runCompress(pdf);
 
     expect([originalBytes, compressedBytes]).toEqual([pdf.length, output.length]);
+  });
+
+  test('removes the encryption of a locked file', async () => {
+    const { output } = await runCompress(readEncryptedPdf('owner-password-only'));
+
+    expect(toText(output)).not.toContain('/Encrypt');
   });
 
   test('copies a file that cannot be made smaller', async () => {

@@ -23,11 +23,18 @@ export function startChromiumPage(options: PageOptions): RunningPage {
 
   const pendingBrowser = chromium.launch({ executablePath: findChromium() });
   const pendingPage = pendingBrowser.then((browser) => createBridgedPage(browser, options));
-  pendingPage.then((page) => page.setContent(options.html)).catch(reportFailure);
+  // Like `injectJavaScript` on the phone. `page.evaluate` would copy each message several times.
+  const pendingDevTools = pendingPage.then((page) => page.context().newCDPSession(page));
+  Promise.all([pendingPage, pendingDevTools])
+    .then(([page]) => page.setContent(options.html))
+    .catch(reportFailure);
 
   return {
     postMessage(message) {
-      pendingPage.then((page) => page.evaluate(createDeliveryScript(message))).catch(reportFailure);
+      const expression = createDeliveryScript(message);
+      pendingDevTools
+        .then((devTools) => devTools.send('Runtime.evaluate', { expression }))
+        .catch(reportFailure);
     },
     stop() {
       isStopped = true;

@@ -7,6 +7,11 @@ import { recompressImage } from './recompressImage';
 
 export type ImageReplacements = ReadonlyMap<PDFRef, PDFStream>;
 
+interface LevelResult {
+  levelIndex: number;
+  replacements: ImageReplacements;
+}
+
 // Best first. JPEG quality falls before the resolution goes below 150 dpi, which small print needs.
 const TARGET_LEVELS: readonly QualityLevel[] = [
   { dotsPerInch: 300, jpegQuality: 0.85 },
@@ -23,7 +28,12 @@ const TARGET_LEVELS: readonly QualityLevel[] = [
   { dotsPerInch: 96, jpegQuality: 0.25 },
   { dotsPerInch: 72, jpegQuality: 0.25 },
 ];
-const MAX_PASS_COUNT = Math.ceil(Math.log2(TARGET_LEVELS.length + 1));
+const LOWEST_LEVEL_INDEX = TARGET_LEVELS.length - 1;
+const MIDDLE_LEVEL_INDEX = Math.floor(LOWEST_LEVEL_INDEX / 2);
+// Above this share of the budget, the next better level is unlikely to fit.
+const SUFFICIENT_BUDGET_SHARE = 0.85;
+// The number of passes is unknown, so each covers this share of the remaining progress.
+const PASS_PROGRESS_SHARE = 0.6;
 
 /** Returns the total size of the data of `candidates` once `replacements` are applied. */
 export function countImageBytes(
@@ -50,24 +60,64 @@ export async function recompressAtLevel(
   return replacements;
 }
 
-/** Finds the best level within `budgetBytes` by bisection. If none fits, uses the lowest level. */
+/** Searches for the best level within `budgetBytes`. If none fits, uses the lowest level. */
+async function searchLevels(
+  candidates: readonly CompressibleImage[],
+  budgetBytes: number,
+  startIndex: number,
+  context: ToolContext,
+): Promise<LevelResult> {
+  let firstIndex = 0;
+  let lastIndex = LOWEST_LEVEL_INDEX;
+  let best: LevelResult = { levelIndex: startIndex, replacements: new Map() };
+  let progress = 0;
+  for (let pass = 0; firstIndex <= lastIndex; pass++) {
+    // Tries `startIndex`, then its neighbor, and then bisects.
+    const levelIndex =
+      pass < 2
+        ? Math.min(Math.max(startIndex, firstIndex), lastIndex)
+        : Math.floor((firstIndex + lastIndex) / 2);
+    const passEndProgress = progress + (1 - progress) * PASS_PROGRESS_SHARE;
+    const passContext = scaleProgress(context, progress, passEndProgress);
+    progress = passEndProgress;
+
+    const replacements = await recompressAtLevel(
+      candidates,
+      TARGET_LEVELS[levelIndex]!,
+      passContext,
+    );
+    const byteCount = countImageBytes(candidates, replacements);
+    if (byteCount > budgetBytes && levelIndex < LOWEST_LEVEL_INDEX) {
+      firstIndex = levelIndex + 1;
+      continue;
+    }
+    best = { levelIndex, replacements };
+    if (byteCount >= budgetBytes * SUFFICIENT_BUDGET_SHARE) break;
+    lastIndex = levelIndex - 1;
+  }
+  return best;
+}
+
+/** Each pass decodes every image, so the level is first estimated on the largest image alone. */
 export async function recompressToBudget(
   candidates: readonly CompressibleImage[],
   budgetBytes: number,
   context: ToolContext,
 ): Promise<ImageReplacements> {
-  const lowestIndex = TARGET_LEVELS.length - 1;
-  let firstIndex = 0;
-  let lastIndex = lowestIndex;
-  let best: ImageReplacements = new Map();
-  for (let pass = 0; firstIndex <= lastIndex; pass++) {
-    const index = Math.floor((firstIndex + lastIndex) / 2);
-    const passContext = scaleProgress(context, pass / MAX_PASS_COUNT, (pass + 1) / MAX_PASS_COUNT);
-    const replacements = await recompressAtLevel(candidates, TARGET_LEVELS[index]!, passContext);
-    const isWithinBudget = countImageBytes(candidates, replacements) <= budgetBytes;
-    if (isWithinBudget || index === lowestIndex) best = replacements;
-    if (isWithinBudget) lastIndex = index - 1;
-    else firstIndex = index + 1;
-  }
-  return best;
+  const sample = candidates.reduce((first, second) =>
+    second.byteCount > first.byteCount ? second : first,
+  );
+  const sampleShare = sample.byteCount / countImageBytes(candidates, new Map());
+  const sampleContext = scaleProgress(context, 0, sampleShare);
+  const estimate = await searchLevels(
+    [sample],
+    budgetBytes * sampleShare,
+    MIDDLE_LEVEL_INDEX,
+    sampleContext,
+  );
+  if (candidates.length === 1) return estimate.replacements;
+
+  const searchContext = scaleProgress(context, sampleShare, 1);
+  const result = await searchLevels(candidates, budgetBytes, estimate.levelIndex, searchContext);
+  return result.replacements;
 }

@@ -11,9 +11,6 @@ import type {
   TextMaskRequest,
 } from '../../pdf/renderer';
 
-/** Decoding this many bytes takes about 20 ms without a JIT. */
-export const MAX_CHUNK_BYTES = 192 * 1024;
-
 export type AssetKind = 'cMap' | 'font' | 'wasm';
 
 export interface SourceHandle {

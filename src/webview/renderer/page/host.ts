@@ -1,7 +1,11 @@
 import { listenToHost, postToHost } from '../../hostBridge';
 import { decodeBase64, encodeBase64 } from '../base64';
-import { MAX_CHUNK_BYTES, type AssetKind, type HostMethods, type PageMethods } from '../messages';
+import type { AssetKind, HostMethods, PageMethods } from '../messages';
 import { RpcEndpoint } from '../RpcEndpoint';
+
+// Without a JIT, the host takes under 20 ms to encode an input chunk or decode an output chunk.
+const INPUT_CHUNK_BYTES = 512 * 1024;
+const OUTPUT_CHUNK_BYTES = 192 * 1024;
 
 let endpoint: RpcEndpoint<PageMethods, HostMethods>;
 
@@ -18,8 +22,8 @@ export async function readSourceRange(
   end: number,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = new Uint8Array(end - start);
-  for (let offset = start; offset < end; offset += MAX_CHUNK_BYTES) {
-    const length = Math.min(MAX_CHUNK_BYTES, end - offset);
+  for (let offset = start; offset < end; offset += INPUT_CHUNK_BYTES) {
+    const length = Math.min(INPUT_CHUNK_BYTES, end - offset);
     const base64 = await endpoint.callMethod('readSource', { sourceId, offset, length });
     bytes.set(decodeBase64(base64), offset - start);
   }
@@ -32,8 +36,8 @@ export async function readAsset(kind: AssetKind, fileName: string): Promise<Uint
 
 /** Waits for the reply to each chunk, so that the host's UI runs between chunks. */
 export async function sendOutput(bytes: Uint8Array): Promise<void> {
-  for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTES) {
-    const base64 = encodeBase64(bytes.subarray(offset, offset + MAX_CHUNK_BYTES));
+  for (let offset = 0; offset < bytes.length; offset += OUTPUT_CHUNK_BYTES) {
+    const base64 = encodeBase64(bytes.subarray(offset, offset + OUTPUT_CHUNK_BYTES));
     await endpoint.callMethod('appendOutput', { base64 });
   }
 }
