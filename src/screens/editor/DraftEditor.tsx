@@ -15,7 +15,7 @@ import { IndentButtons } from './IndentButtons';
 import { PropertyLabels } from './PropertyLabels';
 import { StatusLine } from './StatusLine';
 import { TitleField } from './TitleField';
-import { useNoteDraft } from './useNoteDraft';
+import { useDraftValue, useNoteDraft } from './useNoteDraft';
 import { useSaveOnLeave } from './useSaveOnLeave';
 
 interface DraftEditorProps {
@@ -29,7 +29,9 @@ const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
 export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactNode {
-  const [draft, snapshot] = useNoteDraft(initialNote, isStored);
+  const draft = useNoteDraft(initialNote, isStored);
+  const fields = useDraftValue(draft, 'fields');
+  const saveStatus = useDraftValue(draft, 'saveStatus');
   const [connection] = useState(() => new EditorConnection());
   const [status, setStatus] = useState<EditorStatus | null>(null);
   // null while the find sheet is closed.
@@ -38,7 +40,7 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
 
   // While the page can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
   const canPageEdit = status?.isFocused === true || query !== null;
-  useSaveOnLeave(draft, connection, canPageEdit || snapshot.saveStatus.state !== 'saved');
+  useSaveOnLeave(draft, connection, canPageEdit || saveStatus.state !== 'saved');
 
   function changeQuery(nextQuery: SearchQuery | null): void {
     setQuery(nextQuery);
@@ -58,7 +60,7 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
           <HistoryButtons connection={connection} status={status} />
           <EditorMenu
             draft={draft}
-            fields={snapshot.fields}
+            fields={fields}
             connection={connection}
             onFind={() => changeQuery(query ?? EMPTY_QUERY)}
           />
@@ -79,11 +81,11 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
       }
     >
       <View style={styles.column}>
-        {!query && <PropertyLabels {...snapshot.fields} />}
+        {!query && <PropertyLabels {...fields} />}
         {!query && (
           <TitleField
             ref={titleRef}
-            title={snapshot.fields.title}
+            title={fields.title}
             onChange={(title) => draft.setTitle(title)}
             onSubmit={() => connection.focusBody()}
           />
@@ -98,7 +100,7 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
             />
           </Suspense>
         </View>
-        <StatusLine snapshot={snapshot}>
+        <StatusLine draft={draft}>
           {!query && status?.format.canOutdent && (
             <IndentButtons connection={connection} canIndent={status.format.canIndent} />
           )}

@@ -18,8 +18,8 @@ export interface NoteWriter {
 }
 
 export interface DraftSnapshot {
-  /** Every field but the body, which is in `lines`. */
-  fields: Omit<Note, 'bodyHtml' | 'bodyText'>;
+  /** Keeps its identity while only the body is edited. */
+  fields: Omit<Note, 'bodyHtml' | 'bodyText' | 'updatedAt'>;
   lines: readonly Line[];
   saveStatus: SaveStatus;
 }
@@ -38,6 +38,7 @@ export class NoteDraft {
   private readonly initialLines: readonly Line[];
   private readonly listeners = new Set<() => void>();
   private hasRecord: boolean;
+  private updatedAt: string;
   private snapshot: DraftSnapshot;
 
   constructor(note: Note, isStored: boolean, writer: NoteWriter) {
@@ -45,10 +46,13 @@ export class NoteDraft {
     this.initialNote = note;
     this.initialLines = normalizeLines(flattenTree(parseNoteHtml(note.bodyHtml)));
     this.hasRecord = isStored;
+    this.updatedAt = note.updatedAt;
     this.snapshot = { fields: note, lines: this.initialLines, saveStatus: { state: 'saved' } };
   }
 
-  readonly getSnapshot = (): DraftSnapshot => this.snapshot;
+  getSnapshot(): DraftSnapshot {
+ return this.snapshot;
+}
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -63,7 +67,7 @@ export class NoteDraft {
     const { fields, lines } = this.snapshot;
     const { bodyHtml, bodyText } =
       lines === this.initialLines ? this.initialNote : serializeNoteBody(buildTree(lines));
-    return { ...fields, bodyHtml, bodyText };
+    return { ...fields, bodyHtml, bodyText, updatedAt: this.updatedAt };
   }
 
   isEmpty(): boolean {
@@ -75,17 +79,17 @@ export class NoteDraft {
   }
 
   setTitle(title: string): void {
-    this.applyChange({ title, updatedAt: new Date().toISOString() });
+    this.editContent({ fields: { ...this.snapshot.fields, title } });
   }
 
   patchLines(patch: LinePatch): void {
-    const lines = applyLinePatch(this.snapshot.lines, patch);
-    this.applyChange({ updatedAt: new Date().toISOString() }, lines);
+    this.editContent({ lines: applyLinePatch(this.snapshot.lines, patch) });
   }
 
   /** Organising a note does not change `updatedAt`. */
   setProperties(properties: Partial<Pick<Note, 'colorIndex' | 'folderId' | 'pinned'>>): void {
-    this.applyChange(properties);
+    this.updateSnapshot({ fields: { ...this.snapshot.fields, ...properties } });
+    this.autosaver.markChanged();
   }
 
   /** Writes what is outstanding, and discards the note if it is empty. */
@@ -96,8 +100,9 @@ export class NoteDraft {
     if (state === 'failed') this.autosaver.stopSaving();
   }
 
-  private applyChange(changes: Partial<Note>, lines = this.snapshot.lines): void {
-    this.updateSnapshot({ fields: { ...this.snapshot.fields, ...changes }, lines });
+  private editContent(changes: Partial<DraftSnapshot>): void {
+    this.updatedAt = new Date().toISOString();
+    this.updateSnapshot(changes);
     this.autosaver.markChanged();
   }
 

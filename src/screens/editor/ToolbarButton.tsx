@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -14,6 +14,9 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
   isActive?: boolean;
 }
 
+// The eight buttons of the main row fit from this window width.
+const FULL_ROW_WIDTH = 360;
+
 export function ToolbarButton({
   label,
   icon,
@@ -21,12 +24,13 @@ export function ToolbarButton({
   ...touchableProps
 }: ToolbarButtonProps): ReactNode {
   const palette = usePalette();
+  const isRowScrollable = useWindowDimensions().width < FULL_ROW_WIDTH;
   const color = isActive ? 'accent' : 'text';
   return (
     <Touchable
       {...touchableProps}
       aria-label={label}
-      style={[styles.button, isActive && { backgroundColor: palette.accentTint }]}
+      style={[styles.button, isRowScrollable && styles.wide, isActive && { backgroundColor: palette.accentTint }]}
     >
       {icon ? (
         <Icon icon={icon} size={20} color={color} strokeWidth={isActive ? 2.5 : 2} />
@@ -47,4 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: 8,
   },
+  // Cuts an icon at the edge of the screen, which shows that the row scrolls.
+  wide: { minWidth: 48 },
 });

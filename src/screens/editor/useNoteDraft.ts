@@ -9,8 +9,13 @@ import type { Note } from '../../storage/records';
 import { CodedError } from '../../utils/CodedError';
 import { NoteDraft, type DraftSnapshot } from './NoteDraft';
 
+/** Subscribes to one part of the draft, so that a keystroke does not render the whole screen. */
+export function useDraftValue<Key extends keyof DraftSnapshot>(draft: NoteDraft, key: Key): DraftSnapshot[Key] {
+  return useSyncExternalStore(draft.subscribe, () => draft.getSnapshot()[key]);
+}
+
 /** Creates the draft and connects it to storage, the app's life cycle and the toasts. */
-export function useNoteDraft(initialNote: Note, isStored: boolean): [NoteDraft, DraftSnapshot] {
+export function useNoteDraft(initialNote: Note, isStored: boolean): NoteDraft {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { mutateAsync: saveNotes } = useSaveNotes();
@@ -22,7 +27,7 @@ export function useNoteDraft(initialNote: Note, isStored: boolean): [NoteDraft, 
         deleteNote: (id) => eraseNotes([id]),
       }),
   );
-  const snapshot = useSyncExternalStore(draft.subscribe, draft.getSnapshot);
+  const saveStatus = useDraftValue(draft, 'saveStatus');
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) =>
@@ -35,8 +40,8 @@ export function useNoteDraft(initialNote: Note, isStored: boolean): [NoteDraft, 
   }, [draft]);
 
   function getFailureMessage(): string | null {
-    if (snapshot.saveStatus.state !== 'failed') return null;
-    const { error } = snapshot.saveStatus;
+    if (saveStatus.state !== 'failed') return null;
+    const { error } = saveStatus;
     return error instanceof CodedError ? describeError(error, t) : t('editor.save.failed');
   }
 
@@ -46,5 +51,5 @@ export function useNoteDraft(initialNote: Note, isStored: boolean): [NoteDraft, 
     if (message) showToast({ tone: 'error', message });
   }, [message, showToast]);
 
-  return [draft, snapshot];
+  return draft;
 }

@@ -1,7 +1,7 @@
 import type { TextMatch } from '../../../notes/findMatches';
 import { createLineRange } from '../model/editorState';
 import type { MatchCursor } from '../model/MatchCursor';
-import { createDomRange } from './domPositions';
+import { getClientRectangles } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
 
 /**
@@ -31,8 +31,8 @@ export class HighlightLayer {
     });
   }
 
-  private createMatchRange({ lineIndex, start, end }: TextMatch): Range {
-    return createDomRange(this.renderer, createLineRange(lineIndex, start, end));
+  private measureMatch({ lineIndex, start, end }: TextMatch): DOMRect[] {
+    return getClientRectangles(this.renderer, createLineRange(lineIndex, start, end));
   }
 
   /** Binary search for the first match that ends below the client coordinate `y`. */
@@ -43,7 +43,7 @@ export class HighlightLayer {
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
       const match = matches[middle];
-      if (match && this.createMatchRange(match).getBoundingClientRect().bottom < y)
+      if (match && this.measureMatch(match).every(({ bottom }) => bottom < y))
         low = middle + 1;
       else high = middle;
     }
@@ -52,8 +52,7 @@ export class HighlightLayer {
 
   private createBoxes(match: TextMatch, isCurrent: boolean): HTMLElement[] {
     const origin = this.layer.getBoundingClientRect();
-    const rectangles = [...this.createMatchRange(match).getClientRects()];
-    return rectangles
+    return this.measureMatch(match)
       .filter(({ width }) => width > 0)
       .map(({ left, top, width, height }) => {
         const box = document.createElement('mark');

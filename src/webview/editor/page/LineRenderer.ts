@@ -4,10 +4,21 @@ import { serializeDisplayHtml } from '../../../notes/serializeNote';
 import { buildTree, createBlock, diffLines, getLine, type Line } from '../model/lines';
 import { arrangeElements } from './arrangeElements';
 
+const RIGHT_TO_LEFT_CHARACTER =
+  /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Exempts a paragraph from `unicode-bidi: plaintext`, which makes Blink reshape it on each key. */
+function updateDirection(element: Element): void {
+  const text = element.textContent;
+  element.toggleAttribute('data-ltr', text !== '' && !RIGHT_TO_LEFT_CHARACTER.test(text));
+}
+
 function createLineElements(lines: readonly Line[]): Element[] {
   const container = document.createElement('div');
   container.innerHTML = serializeDisplayHtml(lines.map(createBlock));
-  return [...container.children];
+  const elements = [...container.children];
+  elements.forEach(updateDirection);
+  return elements;
 }
 
 /** Keeps one `p` or `hr` under `root` for each line, and reports what the engine did to them. */
@@ -96,6 +107,7 @@ export class LineRenderer {
       const [block, extraBlock] = parseNoteHtml(element.outerHTML);
       if (block?.type !== 'paragraph' || extraBlock) return null;
       texts.set(lineIndex, getParagraphText(block));
+      updateDirection(element);
       this.editedElements.add(element);
     }
     return texts;

@@ -1,6 +1,9 @@
 import type { TextPosition, TextRange } from '../model/editorState';
 import type { LineRenderer } from './LineRenderer';
 
+// Shared, because the engine updates every uncollected Range on each DOM mutation.
+const scratchRange = new Range();
+
 /** Returns null if the selection is outside `root`. */
 export function getDomSelection(root: Element): Range | null {
   const selection = document.getSelection();
@@ -15,16 +18,16 @@ export function readPosition(
   nodeOffset: number,
   bias: 'backward' | 'forward',
 ): TextPosition {
-  const range = document.createRange();
-  range.setStart(node, nodeOffset);
+  scratchRange.setStart(node, nodeOffset);
+  scratchRange.collapse(true);
   const lineIndex = renderer.findLineIndex(node);
   if (lineIndex !== -1) {
-    range.setStart(renderer.getElement(lineIndex), 0);
-    return { lineIndex, offset: range.toString().length };
+    scratchRange.setStart(renderer.getElement(lineIndex), 0);
+    return { lineIndex, offset: scratchRange.toString().length };
   }
   const elements = renderer.getElements();
   const isParagraphOnSide = (element: Element, side: 1 | -1): boolean =>
-    element.localName === 'p' && range.comparePoint(element, 0) === side;
+    element.localName === 'p' && scratchRange.comparePoint(element, 0) === side;
   const nextIndex = elements.findIndex((element) => isParagraphOnSide(element, 1));
   const previousIndex = elements.findLastIndex((element) => isParagraphOnSide(element, -1));
   if (previousIndex === -1 || (bias === 'forward' && nextIndex !== -1)) {
@@ -46,11 +49,10 @@ function findDomPoint(renderer: LineRenderer, position: TextPosition): [Node, nu
   return [element, 0];
 }
 
-export function createDomRange(renderer: LineRenderer, { start, end }: TextRange): Range {
-  const range = document.createRange();
-  range.setStart(...findDomPoint(renderer, start));
-  range.setEnd(...findDomPoint(renderer, end));
-  return range;
+export function getClientRectangles(renderer: LineRenderer, { start, end }: TextRange): DOMRect[] {
+  scratchRange.setStart(...findDomPoint(renderer, start));
+  scratchRange.setEnd(...findDomPoint(renderer, end));
+  return [...scratchRange.getClientRects()];
 }
 
 export function writeSelection(renderer: LineRenderer, { start, end }: TextRange): void {

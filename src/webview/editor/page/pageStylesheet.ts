@@ -23,6 +23,7 @@ html[data-scheme="dark"] { color-scheme: dark; --match: #5c4a12; --current-match
   font-family: 'Inter Variable', system-ui, sans-serif;
   font-variant-ligatures: no-contextual;
 }
+#content [data-ltr] { direction: ltr; unicode-bidi: isolate; }
 #content.blank::before {
   content: attr(aria-placeholder);
   position: absolute;

@@ -1,5 +1,5 @@
 import type { TextRange } from '../model/editorState';
-import { createDomRange } from './domPositions';
+import { getClientRectangles } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
 
 const MARGIN_PIXELS = 16;
@@ -8,7 +8,7 @@ const MARGIN_PIXELS = 16;
 export function scrollToRange(scroller: Element, renderer: LineRenderer, range: TextRange): void {
   // A caret in a blank line has no rectangle of its own.
   const { top, bottom } =
-    [...createDomRange(renderer, range).getClientRects()].at(-1) ??
+    getClientRectangles(renderer, range).at(-1) ??
     renderer.getElement(range.end.lineIndex).getBoundingClientRect();
   const maxBottom = scroller.clientHeight - MARGIN_PIXELS;
   if (bottom > maxBottom) scroller.scrollTop += bottom - maxBottom;
