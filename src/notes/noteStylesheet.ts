@@ -35,7 +35,8 @@ export const NOTE_STYLESHEET = `
   unicode-bidi: plaintext;
 }
 .${NOTE_BODY_CLASS} p { margin: 0; }
-.${NOTE_BODY_CLASS} ul, .${NOTE_BODY_CLASS} ol { margin: 0; padding: 0; padding-inline-start: 2.25em; }
+.${NOTE_BODY_CLASS} ul, .${NOTE_BODY_CLASS} ol { margin: 0; padding: 0; }
+.${NOTE_BODY_CLASS} li { margin-inline-start: 2.25em; }
 .${NOTE_BODY_CLASS} hr { margin: 0.75em 0; border: 0; border-top: 1px solid; color: inherit; opacity: 0.3; }
 ${SIZE_RULES}
 `;

@@ -85,7 +85,7 @@ export function appendRun(runs: TextRun[], text: string, marks: Marks): void {
 }
 
 /** Returns every paragraph in reading order, including those in lists. */
-export function listParagraphs(blocks: readonly Block[]): Paragraph[] {
+function listParagraphs(blocks: readonly Block[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   function visitBlock(block: Block): void {
     if (block.type === 'paragraph') paragraphs.push(block);

@@ -17,12 +17,12 @@ export interface NoteBody {
 
 interface HtmlDialect {
   blankLineContent: string;
-  listAttributes: string;
+  itemAttributes: string;
 }
 
-const STORED_DIALECT: HtmlDialect = { blankLineContent: '', listAttributes: '' };
+const STORED_DIALECT: HtmlDialect = { blankLineContent: '', itemAttributes: '' };
 // An empty block has no height and takes no caret, and CSS cannot move a marker to the text's side.
-const DISPLAY_DIALECT: HtmlDialect = { blankLineContent: '<br>', listAttributes: ' dir="auto"' };
+const DISPLAY_DIALECT: HtmlDialect = { blankLineContent: '<br>', itemAttributes: ' dir="auto"' };
 
 const BLOCK_HANDLERS: BlockHandlers<string, HtmlDialect> = {
   paragraph(paragraph, dialect) {
@@ -32,12 +32,14 @@ const BLOCK_HANDLERS: BlockHandlers<string, HtmlDialect> = {
   divider: () => '<hr>',
   list({ ordered, items }, dialect) {
     const tag = ordered ? 'ol' : 'ul';
-    const content = items.map((item) => `<li>${serializeItem(item, dialect)}</li>`).join('');
-    return `<${tag}${dialect.listAttributes}>${content}</${tag}>`;
+    const content = items
+      .map((item) => `<li${dialect.itemAttributes}>${serializeItem(item, dialect)}</li>`)
+      .join('');
+    return `<${tag}>${content}</${tag}>`;
   },
 };
 
-export function serializeRun({ text, marks }: TextRun): string {
+function serializeRun({ text, marks }: TextRun): string {
   let html = escapeHtmlText(text);
   if (marks.underline) html = `<u>${html}</u>`;
   if (marks.italic) html = `<i>${html}</i>`;

@@ -56,7 +56,7 @@ export function parseDeclarations(style: string | undefined): ReadonlyMap<string
   return declarations;
 }
 
-export function hasClass({ attributes }: HtmlElement, className: string): boolean {
+function hasClass({ attributes }: HtmlElement, className: string): boolean {
   return attributes.class?.split(/\s+/).includes(className) ?? false;
 }
 

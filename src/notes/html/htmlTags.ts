@@ -21,6 +21,7 @@ const OTHER_TAGS = createTagSet(`
   sub sup tbody td tfoot th thead time tt u var wbr
 `);
 
-export function isHtmlTag(name: string): boolean {
-  return BLOCK_TAGS.has(name) || HIDDEN_TAGS.has(name) || OTHER_TAGS.has(name);
+/** Returns true for an HTML element whose content is parsed as markup and displayed. */
+export function isContentTag(name: string): boolean {
+  return name !== 'textarea' && (BLOCK_TAGS.has(name) || OTHER_TAGS.has(name));
 }

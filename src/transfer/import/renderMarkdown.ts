@@ -1,7 +1,7 @@
 import { Marked, type RendererObject, type Token, type TokenizerObject } from 'marked';
 
 import { escapeHtmlText } from '../../notes/html/escapeHtmlText';
-import { isHtmlTag } from '../../notes/html/htmlTags';
+import { isContentTag } from '../../notes/html/htmlTags';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { formatCheckbox } from './importedNote';
 
@@ -17,9 +17,9 @@ const RENDERER: RendererObject = {
     return delimiter + this.parser.parseInline(tokens) + delimiter;
   },
   html({ text }) {
-    // "List<String>" is text, although Markdown's grammar takes it for a tag.
+    // "List<String>" is text, and so is "a <script> tag", which would hide all that follows it.
     const tagName = /^\s*<\/?([a-z][\w-]*)/i.exec(text)?.[1];
-    const isText = tagName !== undefined && !isHtmlTag(tagName.toLowerCase());
+    const isText = tagName !== undefined && !isContentTag(tagName.toLowerCase());
     return isText ? escapeHtmlText(text).replaceAll('\n', '<br>') : text;
   },
   image({ tokens }) {

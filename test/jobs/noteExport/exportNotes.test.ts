@@ -24,7 +24,7 @@ function createContext() {
 test.each([
   ['txt', 'Plan\n\n• é\n'],
   ['md', '# Plan\n\n- é\n'],
-  ['html', '<h1 dir="auto">Plan</h1><ul dir="auto"><li>é</li></ul>'],
+  ['html', '<h1 dir="auto">Plan</h1><ul><li dir="auto">é</li></ul>'],
 ] as const)('writes and records a %s file', async (kind, expectedContent) => {
   const context = createContext();
   const { storage } = context;

@@ -91,6 +91,7 @@ describe('Markdown', () => {
     ['strikethrough marks', '~~a~~ ~b~', '~~a~~ ~b~'],
     ['numbers that do not start at 1', '1986. a\n1987. b', '1986. a\n1987. b'],
     ['angle brackets that are not HTML', 'List<String> <u>a</u>', 'List<String> a'],
+    ['the text after an unclosed script tag', 'a <script> b\n\nc <d e', 'a <script> b\n\nc <d e'],
     ['the indentation of code', '```\nif a:\n  <b>\n```', 'if a:\n  <b>'],
     ['the cells of a table', '| a | b |\n|---|---|\n| c | d |', 'a\tb\nc\td'],
     ['a footnote', 'a[^1]\n\n[^1]: Source', 'a[^1]\n\n[^1]: Source'],

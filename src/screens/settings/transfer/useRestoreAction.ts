@@ -45,7 +45,7 @@ export function useRestoreAction({ runTask, setNotice }: TransferRunner): PickAc
       title: t('transfer.restore.question'),
       message: [
         t('transfer.restore.madeAt', { date: formatDateTime(plan.backupCreatedAt) }),
-        changes.join('\n'),
+        changes.map((sentence) => `• ${sentence}`).join('\n'),
         t('transfer.restore.deletesNothing'),
       ].join('\n\n'),
       acceptLabel: t('transfer.restore.accept'),

@@ -19,7 +19,7 @@ const CHANGED_QUERY_KEYS = {
 type TaskName = keyof typeof CHANGED_QUERY_KEYS;
 type TransferTask<Result> = (context: TransferContext) => Promise<Result>;
 
-export interface TransferProgress {
+interface TransferProgress {
   title: string;
   fraction: number;
   cancel(): void;
