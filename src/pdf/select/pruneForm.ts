@@ -52,10 +52,11 @@ export async function pruneForm(selection: PageSelection): Promise<void> {
     if (removedFields.has(entry)) return combineCoverage('removed', kidsCoverage);
     if (!isWidget(dict)) return kidsCoverage;
     // No page lists this widget. Some editors leave such copies, with the values of the originals.
-    return getPageCoverage(selection, dict.get(WIDGET_PAGE)) === 'kept' ? 'kept' : 'removed';
+    const isOnKeptPage = getPageCoverage(selection, dict.get(WIDGET_PAGE)) === 'kept';
+    return combineCoverage(isOnKeptPage ? 'kept' : 'removed', kidsCoverage);
   });
 
-  for (const { dict } of mixedFields) {
+  for (const { dict } of mixedFields.values()) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     pruneButtonGroup(selection, dict);
     editor.removeOmittedElements(dict, 'Kids');

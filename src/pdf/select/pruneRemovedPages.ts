@@ -10,6 +10,7 @@ import { pruneOutline } from './pruneOutline';
 import { pruneResources } from './pruneResources';
 import { pruneStructureTree } from './pruneStructureTree';
 import { pruneThreads } from './pruneThreads';
+import type { StructureTree } from './readStructureTree';
 
 const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
 const ANNOTATION_PAGE = PDFName.of('P');
@@ -50,14 +51,17 @@ async function pruneAnnotations(selection: PageSelection): Promise<void> {
 }
 
 /** Removes the removed pages from every structure that refers to them or repeats their content. */
-export async function pruneRemovedPages(selection: PageSelection): Promise<void> {
+export async function pruneRemovedPages(
+  selection: PageSelection,
+  structureTree: StructureTree | undefined,
+): Promise<void> {
   for (const page of selection.removedPages) selection.editor.omitObject(page.ref);
   await deleteWholeDocumentData(selection);
   await pruneAnnotations(selection);
   await pruneForm(selection);
   await pruneThreads(selection);
   // The remaining steps read which objects the steps above have omitted.
-  await pruneStructureTree(selection);
+  if (structureTree) await pruneStructureTree(selection, structureTree);
   const removedDestinationNames = await pruneNames(selection);
   const prunedOwners = await pruneActions(selection, removedDestinationNames);
   await pruneOutline(selection, prunedOwners);

@@ -1,82 +1,15 @@
-import { PDFArray, PDFDict, PDFName, PDFNull, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
+import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject } from 'pdf-lib/cjs';
 
-import { flattenTree, type TreeNode } from '../catalog/flattenTree';
-import {
-  buildLookupTree,
-  NAME_TREE,
-  NUMBER_TREE,
-  readLookupTree,
-  type TreeEntry,
-} from '../catalog/lookupTrees';
-import { getDict, getNumber, getOneOrMany } from '../core/pdfObjects';
-import {
-  combineCoverage,
-  getPageCoverage,
-  type Coverage,
-  type PageSelection,
-} from './pageSelection';
+import { buildLookupTree, NAME_TREE, NUMBER_TREE, type TreeEntry } from '../catalog/lookupTrees';
+import { getOneOrMany } from '../core/pdfObjects';
+import { combineCoverage, getPageCoverage, type PageSelection } from './pageSelection';
 import { pruneTree } from './pruneTree';
+import { isMarkedContentId, type StructureTree } from './readStructureTree';
 
 const OBJECT = PDFName.of('Obj');
-const PAGE = PDFName.of('Pg');
-const REFERENCES = PDFName.of('Ref');
 /** The entries that repeat or describe the content of an element. */
 const TEXT_KEYS = ['ActualText', 'AF', 'Alt', 'E', 'Phoneme', 'T'].map((key) => PDFName.of(key));
-const PAGE_BOUND_KEYS = [PAGE, OBJECT, PDFName.of('MCID'), ...TEXT_KEYS];
-
-function isMarkedContentId(child: PDFObject): boolean {
-  return child instanceof PDFNumber;
-}
-
-/** Some producers omit Pg, so that only the parent tree gives the page of an element. */
-async function mapElementsToPages(
-  { context, index, slicer }: PageSelection,
-  parentTree: readonly TreeEntry<number>[],
-): Promise<Map<PDFObject, PDFObject>> {
-  const valueByKey = new Map<number | undefined, PDFObject>(
-    parentTree.map(({ sortKey, value }) => [sortKey, value]),
-  );
-  const pageRefByElement = new Map<PDFObject, PDFObject>();
-  for (const page of index.document.pages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const elements = context.lookup(valueByKey.get(getNumber(page.dict, 'StructParents')));
-    if (!(elements instanceof PDFArray)) continue;
-    for (const element of elements.asArray()) pageRefByElement.set(element, page.ref);
-  }
-  return pageRefByElement;
-}
-
-/** Maps each node to the coverage of the page that its marked content is on. */
-async function locateNodes(
-  selection: PageSelection,
-  nodes: readonly TreeNode[],
-  parentTree: readonly TreeEntry<number>[],
-): Promise<Map<TreeNode | undefined, Coverage | undefined>> {
-  const pageRefByElement = await mapElementsToPages(selection, parentTree);
-  const coverageByNode = new Map<TreeNode | undefined, Coverage | undefined>();
-  for (const node of nodes) {
-    if (selection.slicer.isSliceExpired()) await selection.slicer.yieldToEventLoop();
-    const pageRef = node.dict.get(PAGE) ?? pageRefByElement.get(node.entry);
-    const coverage = pageRef
-      ? getPageCoverage(selection, pageRef)
-      : coverageByNode.get(node.parent);
-    coverageByNode.set(node, coverage);
-  }
-  return coverageByNode;
-}
-
-function getElementCoverage(
-  element: PDFDict,
-  pageCoverage: Coverage,
-  childrenCoverage: Coverage,
-): Coverage {
-  if (getOneOrMany(element, 'K').some(isMarkedContentId)) {
-    return combineCoverage(pageCoverage, childrenCoverage);
-  }
-  if (childrenCoverage !== 'unknown') return childrenCoverage;
-  // An empty element with no page of its own, such as a blank table cell, follows its parent.
-  return PAGE_BOUND_KEYS.some((key) => element.has(key)) ? pageCoverage : 'unknown';
-}
+const PAGE_BOUND_KEYS = [PDFName.of('Pg'), OBJECT, PDFName.of('MCID'), ...TEXT_KEYS];
 
 /** The text of an element that spans kept and removed pages cannot be divided, so it is deleted. */
 function trimElement(
@@ -97,25 +30,23 @@ function trimElement(
 
 async function pruneElements(
   selection: PageSelection,
-  nodes: readonly TreeNode[],
-  parentTree: readonly TreeEntry<number>[],
+  { nodes, pageRefs, hasMarkedContent }: StructureTree,
 ): Promise<void> {
   const { editor, slicer } = selection;
-  const pageCoverageByNode = await locateNodes(selection, nodes, parentTree);
   const keptAnnotations = new Set(selection.keptAnnotations.map(({ entry }) => entry));
-  const mixedNodes = await pruneTree(selection, nodes, (node, childrenCoverage) => {
-    const object = node.dict.get(OBJECT);
-    if (editor.isOmitted(object)) return 'removed';
+  const mixedNodes = await pruneTree(selection, nodes, ({ dict }, childrenCoverage, nodeIndex) => {
+    const object = dict.get(OBJECT);
+    if (object && editor.isOmitted(object)) return 'removed';
     if (object && keptAnnotations.has(object)) return 'kept';
-    return getElementCoverage(
-      node.dict,
-      pageCoverageByNode.get(node) ?? 'unknown',
-      childrenCoverage,
-    );
+    const pageCoverage = getPageCoverage(selection, pageRefs[nodeIndex]);
+    if (hasMarkedContent[nodeIndex]) return combineCoverage(pageCoverage, childrenCoverage);
+    if (childrenCoverage !== 'unknown') return childrenCoverage;
+    // An empty element with no page of its own, such as a blank table cell, follows its parent.
+    return PAGE_BOUND_KEYS.some((key) => dict.has(key)) ? pageCoverage : 'unknown';
   });
-  for (const node of mixedNodes) {
+  for (const [nodeIndex, { dict }] of mixedNodes) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    trimElement(selection, node.dict, pageCoverageByNode.get(node) === 'removed');
+    trimElement(selection, dict, getPageCoverage(selection, pageRefs[nodeIndex]) === 'removed');
   }
 }
 
@@ -140,38 +71,30 @@ async function filterParentTree(
 }
 
 /** Removes the tags of removed pages, and their entries in the parent tree and the id tree. */
-export async function pruneStructureTree(selection: PageSelection): Promise<void> {
-  const { catalog, context, editor, slicer } = selection;
-  const root = getDict(catalog, 'StructTreeRoot');
-  if (!root) return;
-  const nodes = await flattenTree(context, getOneOrMany(root, 'K'), 'K', slicer);
-  const parentTree = await readLookupTree(NUMBER_TREE, getDict(root, 'ParentTree'), slicer);
-  await pruneElements(selection, nodes, parentTree);
+export async function pruneStructureTree(
+  selection: PageSelection,
+  tree: StructureTree,
+): Promise<void> {
+  const { context, editor, slicer } = selection;
+  const { root } = tree;
+  await pruneElements(selection, tree);
   editor.removeOmittedElements(root, 'K');
 
   const keptElements = new Set<PDFObject>();
-  const referringElements: PDFDict[] = [];
-  for (const { entry, dict } of nodes) {
+  for (const { entry } of tree.nodes) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    if (editor.isOmitted(entry)) continue;
-    keptElements.add(entry);
-    if (dict.has(REFERENCES)) referringElements.push(dict);
+    if (!editor.isOmitted(entry)) keptElements.add(entry);
   }
   const isKept = (element: PDFObject): boolean => keptElements.has(element);
-  for (const element of referringElements) {
+  for (const element of tree.referringElements) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.setEntry(element, 'Ref', context.obj(getOneOrMany(element, 'Ref').filter(isKept)));
   }
 
-  const keptParents = await filterParentTree(selection, parentTree, isKept);
-  editor.setEntry(
-    root,
-    'ParentTree',
-    await buildLookupTree(NUMBER_TREE, keptParents, context, slicer),
-  );
-  const ids = await readLookupTree(NAME_TREE, getDict(root, 'IDTree'), slicer);
-  if (ids.length > 0) {
-    const keptIds = ids.filter(({ value }) => isKept(value));
-    editor.setEntry(root, 'IDTree', await buildLookupTree(NAME_TREE, keptIds, context, slicer));
+  const parents = await filterParentTree(selection, tree.parentTree, isKept);
+  editor.setEntry(root, 'ParentTree', await buildLookupTree(NUMBER_TREE, parents, context, slicer));
+  if (tree.idTree.length > 0) {
+    const ids = tree.idTree.filter(({ value }) => isKept(value));
+    editor.setEntry(root, 'IDTree', await buildLookupTree(NAME_TREE, ids, context, slicer));
   }
 }

@@ -3,23 +3,26 @@ import { combineCoverage, type Coverage, type PageSelection } from './pageSelect
 
 /**
  * Omits each subtree that has something on a removed page and nothing on a kept page. `nodes` is in
- * pre-order. Returns the nodes that lost a part of their subtree.
+ * pre-order. Returns the nodes that lost a part of their subtree, by their index.
  */
 export async function pruneTree(
   { editor, slicer }: PageSelection,
   nodes: readonly TreeNode[],
-  getCoverage: (node: TreeNode, childrenCoverage: Coverage) => Coverage,
-): Promise<TreeNode[]> {
+  getCoverage: (node: TreeNode, childrenCoverage: Coverage, nodeIndex: number) => Coverage,
+): Promise<Map<number, TreeNode>> {
   const coverageByParent = new Map<TreeNode | undefined, Coverage>();
-  const mixedNodes: TreeNode[] = [];
-  for (const node of nodes.toReversed()) {
+  const mixedNodes = new Map<number, TreeNode>();
+  const pagelessNodes: TreeNode[] = [];
+  for (let nodeIndex = nodes.length - 1; nodeIndex >= 0; nodeIndex--) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const coverage = getCoverage(node, coverageByParent.get(node) ?? 'unknown');
+    const node = nodes[nodeIndex]!;
+    const coverage = getCoverage(node, coverageByParent.get(node) ?? 'unknown', nodeIndex);
     coverageByParent.set(node.parent, combineCoverage(coverageByParent.get(node.parent), coverage));
     if (coverage === 'removed') editor.omitObject(node.entry);
-    if (coverage === 'mixed') mixedNodes.push(node);
+    if (coverage === 'mixed') mixedNodes.set(nodeIndex, node);
+    if (coverage === 'unknown') pagelessNodes.push(node);
   }
-  for (const node of nodes) {
+  for (const node of pagelessNodes.reverse()) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (editor.isOmitted(node.parent?.entry)) editor.omitObject(node.entry);
   }

@@ -8,6 +8,7 @@ import { writePdf } from '../core/writePdf';
 import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
 import { createPageSelection, type PageSelection } from './pageSelection';
 import { pruneRemovedPages } from './pruneRemovedPages';
+import { readStructureTree, type StructureTree } from './readStructureTree';
 
 const OPEN_END_PROGRESS = 0.5;
 
@@ -40,11 +41,15 @@ export async function selectPages(
   await normalizeDestinations(index, slicer);
 
   const writeContext = scaleProgress(context, OPEN_END_PROGRESS, 1);
+  let structureTree: StructureTree | undefined;
   let selection: PageSelection | undefined;
   for (const [outputIndex, pageIndexes] of outputs.entries()) {
     await selection?.editor.undoEdits(slicer);
     selection = await createPageSelection(index, pageIndexes, slicer);
-    if (selection.removedPages.length > 0) await pruneRemovedPages(selection);
+    if (selection.removedPages.length > 0) {
+      structureTree ??= await readStructureTree(document, slicer);
+      await pruneRemovedPages(selection, structureTree);
+    }
     await updatePagePositions(selection, pageIndexes);
     const output = { ...document };
     setPages(output, selection.keptPages);
