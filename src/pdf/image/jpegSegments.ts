@@ -63,14 +63,17 @@ export async function readJpegSegments(
   slicer: TimeSlicer,
 ): Promise<JpegSegment[]> {
   const segments: JpegSegment[] = [];
+  let hasScan = false;
   let start = await findMarker(file, 0, slicer);
   while (start < file.length) {
     const marker = file[start + 1]!;
     const hasLength = marker !== JPEG_MARKERS.startOfImage && marker !== JPEG_MARKERS.endOfImage;
     const length = hasLength ? (file[start + 2] ?? 0) * 256 + (file[start + 3] ?? 0) : 0;
     const payloadEnd = start + 2 + length;
-    const nextStart =
-      marker === JPEG_MARKERS.endOfImage ? file.length : await findMarker(file, payloadEnd, slicer);
+    hasScan ||= marker === JPEG_MARKERS.startOfScan;
+    // Data from a TIFF can start with a block of tables that has its own end marker.
+    const isLastSegment = hasScan && marker === JPEG_MARKERS.endOfImage;
+    const nextStart = isLastSegment ? file.length : await findMarker(file, payloadEnd, slicer);
     segments.push({
       marker,
       bytes: file.subarray(start, marker === JPEG_MARKERS.startOfScan ? nextStart : payloadEnd),

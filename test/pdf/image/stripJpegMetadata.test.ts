@@ -59,6 +59,17 @@ test('keeps restart markers and stuffed bytes inside a scan', async () => {
   expect(await stripMetadata(file)).toBe(file);
 });
 
+test('keeps an image that follows a block of tables', async () => {
+  const file = concatBytes([
+    toBytes('\xff\xd8'),
+    createJpegSegment(0xdb, 'table'),
+    toBytes('\xff\xd9'),
+    PLAIN_JPEG,
+  ]);
+
+  expect(await stripMetadata(file)).toBe(file);
+});
+
 test('keeps the color profile', async () => {
   const file = buildJpeg(RASTER, [createJpegSegment(0xe2, 'ICC_PROFILE\0\x01\x01profile')]);
 
