@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import type { PdfViewProps } from '../device/pdfView';
@@ -42,7 +42,8 @@ export function PhonePdfView({
       maxScale={MAX_ZOOM}
       // Android paints a transparent background white.
       style={[styles.pdf, { backgroundColor: palette.page }]}
-      renderActivityIndicator={() => <ActivityIndicator color={palette.accent} />}
+      // The default is a download percentage, and the screen has its own indicator.
+      renderActivityIndicator={() => <></>}
       onLoadComplete={(pageCount) => onLoad(pageCount)}
       onPageChanged={(pageNumber) => onPageChange(pageNumber)}
       onError={({ message }) =>

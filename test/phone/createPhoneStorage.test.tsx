@@ -75,6 +75,16 @@ describe('on a full disk', () => {
     await expect(storage.saveNote(buildNoteRecord())).rejects.toMatchObject({ code: 'diskFull' });
   });
 
+  test('a failed save of a shortened note keeps the stored version', async () => {
+    const note = buildNoteRecord({ bodyText: 'x'.repeat(2000) });
+    await storage.saveNote(note);
+    fakePhone.isDiskFull = true;
+
+    await expect(storage.saveNote({ ...note, bodyText: 'x' })).rejects.toThrow();
+
+    expect((await storage.getNotes()).notes).toEqual([note]);
+  });
+
   test('a job names the cause and leaves no file or open handle', async () => {
     const job = storage.addFiles(async (createFile) => {
       for (const name of ['Part 1', 'Part 2']) {

@@ -1,4 +1,7 @@
-// Import this first. It replaces only native code, so each library's JavaScript runs as it ships.
+// Import this first. It fakes the native code behind the adapters, whose libraries then run as they
+// ship. Gestures, animation and safe areas use the mocks that their own packages provide.
+import 'react-native-gesture-handler/jestSetup';
+
 import { randomUUID } from 'node:crypto';
 
 import { NativeModules } from 'react-native';
@@ -13,6 +16,13 @@ import { NativeWebView } from './NativeWebView';
 import { documentPickerModule, imagePickerModule } from './pickerModules';
 import { printModule } from './printModule';
 import { closeBrowser } from './systemBrowser';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 // A view command calls the method of the same name on the fake view.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
