@@ -53,11 +53,13 @@ export function useClearAllData(): UseMutationResult<void, unknown, void> {
   const { notes, folders, files, images, settings } = CACHE_KEYS;
   return useMutation({
     mutationFn: () => storage.clearAllData(),
-    onSuccess: () => queryClient.setQueryData(settings, DEFAULT_SETTINGS),
     onError: useShowError(),
-    onSettled: () =>
-      Promise.all(
+    // A failed call may have removed part of the data, so everything is read again either way.
+    onSettled: async () => {
+      queryClient.setQueryData(settings, await storage.getSettings());
+      await Promise.all(
         [notes, folders, files, images].map((queryKey) => queryClient.resetQueries({ queryKey })),
-      ),
+      );
+    },
   });
 }
