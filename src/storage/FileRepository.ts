@@ -16,6 +16,10 @@ import { RecordTable } from './RecordTable';
 import type { StagingArea } from './StagingArea';
 import { FILE_KEY_PREFIX, JOURNAL_KEY_PREFIX } from './storageKeys';
 
+function listPossibleNames({ name, pendingName }: FileRecord): string[] {
+  return pendingName ? [name, pendingName] : [name];
+}
+
 /** Returns `record` under the name that its file has on disk, or undefined if it has no file. */
 function locateFile(record: FileRecord, diskNames: ReadonlySet<string>): OutputFile | undefined {
   const { pendingName, ...file } = record;
@@ -59,7 +63,7 @@ export class FileRepository {
   }
 
   async renameFile(id: string, typedName: string): Promise<OutputFile> {
-    const file = await this.findFile(id);
+    const file = (await this.listFiles()).find((listedFile) => listedFile.id === id);
     if (!file) throw new DeviceError('fileMissing');
     const otherNames = (await this.listReservedNames()).filter((name) => name !== file.name);
     const renamedFile = applyFileName(file, createUniqueFileName(typedName, file.kind, otherNames));
@@ -72,9 +76,11 @@ export class FileRepository {
   }
 
   async deleteFile(id: string): Promise<void> {
-    const file = await this.findFile(id);
-    if (!file) return;
-    await this.fileSystem.deleteEntry(this.getFileUri(file));
+    const record = await this.records.readRow(id);
+    if (!record) return;
+    for (const name of listPossibleNames(record)) {
+      await this.fileSystem.deleteEntry(this.getFileUri(applyFileName(record, name)));
+    }
     await attemptCleanup(this.records.deleteRow(id));
   }
 
@@ -108,7 +114,7 @@ export class FileRepository {
   }
 
   async rollBackTransaction(transactionId: string): Promise<void> {
-    const journal = (await this.journals.readRows()).rows.find(({ id }) => id === transactionId);
+    const journal = await this.journals.readRow(transactionId);
     if (!journal) return;
     for (const file of journal.files) await this.fileSystem.deleteEntry(this.getFileUri(file));
     await this.records.deleteRows(journal.files.map((file) => file.id));
@@ -117,10 +123,6 @@ export class FileRepository {
 
   private getExportsUri(): string {
     return this.fileSystem.resolveUri('documents', EXPORTS_DIRECTORY);
-  }
-
-  private async findFile(id: string): Promise<OutputFile | undefined> {
-    return (await this.listFiles()).find((file) => file.id === id);
   }
 
   private async listDiskNames(): Promise<string[]> {
@@ -139,7 +141,7 @@ export class FileRepository {
     return [
       ...(await this.listDiskNames()),
       ...(await this.listUncommittedFiles()).map((file) => file.name),
-      ...rows.flatMap(({ name, pendingName }) => (pendingName ? [name, pendingName] : [name])),
+      ...rows.flatMap(listPossibleNames),
     ];
   }
 }

@@ -30,15 +30,18 @@ export class RecordTable<Row extends { id: string }> {
     return (await this.listKeys()).map((key) => key.slice(this.keyPrefix.length));
   }
 
+  async readRow(id: string): Promise<Row | undefined> {
+    const key = this.keyPrefix + id;
+    return this.parseEntry([key, await this.store.getItem(key)]);
+  }
+
   async readRows(): Promise<TableContents<Row>> {
     const keys = await this.listKeys();
     const rows: Row[] = [];
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      for (const [key, json] of await this.readEntries(
-        keys.slice(start, start + READ_BATCH_SIZE),
-      )) {
-        const row = json === null ? undefined : parseRecord(this.schema, json);
-        if (row && key === this.keyPrefix + row.id) rows.push(row);
+      for (const entry of await this.readEntries(keys.slice(start, start + READ_BATCH_SIZE))) {
+        const row = this.parseEntry(entry);
+        if (row) rows.push(row);
       }
     }
     return { rows, unreadableCount: keys.length - rows.length };
@@ -55,6 +58,11 @@ export class RecordTable<Row extends { id: string }> {
 
   async deleteRows(ids: readonly string[]): Promise<void> {
     if (ids.length > 0) await this.store.multiRemove(ids.map((id) => this.keyPrefix + id));
+  }
+
+  private parseEntry([key, json]: Entry): Row | undefined {
+    const row = json === null ? undefined : parseRecord(this.schema, json);
+    return row && key === this.keyPrefix + row.id ? row : undefined;
   }
 
   private async listKeys(): Promise<string[]> {
