@@ -35,14 +35,21 @@ async function loadElements(
   return value instanceof PDFArray ? value.asArray() : undefined;
 }
 
+async function loadCount(
+  loader: ObjectLoader,
+  node: PDFDict | undefined,
+): Promise<number | undefined> {
+  const value = await loader.loadObject(node?.get(PDFName.of('Count')));
+  return value instanceof PDFNumber ? value.asNumber() : undefined;
+}
+
 /** True if /Count says that each kid of `node` is one page, and the first and the last kid are. */
 async function hasOnlyPages(
   loader: ObjectLoader,
   node: PDFDict,
   kids: readonly PDFObject[],
 ): Promise<boolean> {
-  const count = await loader.loadObject(node.get(PDFName.of('Count')));
-  if (!(count instanceof PDFNumber) || count.asNumber() !== kids.length) return false;
+  if ((await loadCount(loader, node)) !== kids.length) return false;
   for (const value of [kids[0], kids[kids.length - 1]]) {
     const kid = await loader.loadObject(value);
     if (!(kid instanceof PDFDict) || kid.has(PDFName.of('Kids'))) return false;
@@ -50,29 +57,30 @@ async function hasOnlyPages(
   return true;
 }
 
-/** Loads few of the pages themselves, because each of them can cost a read. */
-async function countPages(loader: ObjectLoader, catalog: PDFDict | undefined): Promise<number> {
+/**
+ * Loads few of the pages themselves, because each of them can cost a read. Resolves with undefined
+ * if the page tree is irregular.
+ */
+async function countPages(loader: ObjectLoader): Promise<number | undefined> {
+  const root = await loadDict(loader, await loadDict(loader, loader.trailer, 'Root'), 'Pages');
   const visitedNodes = new Set<PDFDict>();
-  const stack = [catalog?.get(PDFName.of('Pages'))];
+  const stack: (PDFObject | undefined)[] = [root];
   let pageCount = 0;
   while (stack.length > 0) {
     const node = await loader.loadObject(stack.pop());
-    if (!(node instanceof PDFDict) || visitedNodes.has(node)) throw new PdfError('damagedPages');
-    const kids = await loadElements(loader, node, 'Kids');
-    if (!kids) {
-      pageCount++;
-      continue;
-    }
+    if (!(node instanceof PDFDict) || visitedNodes.has(node)) return undefined;
     visitedNodes.add(node);
-    if (await hasOnlyPages(loader, node, kids)) pageCount += kids.length;
+    const kids = await loadElements(loader, node, 'Kids');
+    if (!kids) pageCount++;
+    else if (await hasOnlyPages(loader, node, kids)) pageCount += kids.length;
     else kids.forEach((kid) => stack.push(kid));
   }
-  if (pageCount === 0) throw new PdfError('unreadable', { reason: 'no pages' });
-  return pageCount;
+  return pageCount > 0 && pageCount === (await loadCount(loader, root)) ? pageCount : undefined;
 }
 
 /** Looks for a certification or usage-rights signature, and for a signed field. */
-async function hasSignature(loader: ObjectLoader, catalog: PDFDict | undefined): Promise<boolean> {
+async function hasSignature(loader: ObjectLoader): Promise<boolean> {
+  const catalog = await loadDict(loader, loader.trailer, 'Root');
   if ((await loadDict(loader, catalog, 'Perms'))?.keys().length) return true;
   const form = await loadDict(loader, catalog, 'AcroForm');
   const fields = new Set(await loadElements(loader, form, 'Fields'));
@@ -94,13 +102,14 @@ export async function inspectPdf(input: PdfInput, slicer: TimeSlicer): Promise<P
     return await readPdfFile(input, PDFContext.create(), slicer, async (file) => {
       const { loader, encryptionKey } = file;
       // A damaged file is checked in full, so that it is refused now and not at the end of the job.
-      if (file.isXrefRebuilt) await loadDocument(file, { slicer, reportProgress: () => {} });
-      const catalog = await loadDict(loader, loader.trailer, 'Root');
+      const pageCount =
+        (file.isXrefRebuilt ? undefined : await countPages(loader)) ??
+        (await loadDocument(file, { slicer, reportProgress: () => {} })).pages.length;
       const encryptedLock = input.password ? 'openedWithPassword' : 'opensWithoutPassword';
       return {
         lock: encryptionKey ? encryptedLock : 'none',
-        pageCount: await countPages(loader, catalog),
-        isSigned: await hasSignature(loader, catalog),
+        pageCount,
+        isSigned: await hasSignature(loader),
         encryptionKey,
       };
     });

@@ -9,13 +9,13 @@ import { FileWriter } from './write/FileWriter';
 import { ObjectSerializer } from './write/ObjectSerializer';
 
 export interface WriteOptions {
-  /** Objects to write instead of those in the context. `PDFNull` leaves an object out. */
+  /** Objects to write instead of those in the context. `PDFNull` leaves out any but a page or the catalog. */
   replacements?: ReadonlyMap<PDFRef, PDFObject>;
   /** Called for each stream just before it is written, so only one result is in memory. */
   transformStream?: (stream: PDFStream) => Promise<PDFStream>;
 }
 
-interface QueuedObject {
+interface PendingObject {
   objectNumber: number;
   object: PDFObject;
   ref?: PDFRef;
@@ -29,7 +29,9 @@ export class PdfWriter {
   private readonly file: FileWriter;
   private readonly serializer = new ObjectSerializer((ref) => this.getObjectNumber(ref));
   private readonly objectNumbers = new Map<PDFRef, number>();
-  private queue: QueuedObject[] = [];
+  private readonly requiredObjects = new Map<PDFRef, PDFObject>();
+  /** Those that the last serialized object was the first to reference. */
+  private readonly pendingObjects: PendingObject[] = [];
 
   constructor(
     document: PdfDocument,
@@ -49,68 +51,74 @@ export class PdfWriter {
    */
   async flushObject(ref: PDFRef): Promise<void> {
     this.getObjectNumber(ref);
-    await this.writeQueue();
-    for (const queued of this.queue) if (queued.ref) this.document.context.delete(queued.ref);
-    this.queue = [];
+    await this.writePendingObjects({ deletesObjects: true });
   }
 
   /** Writes the remaining objects and the trailer. */
   async finish(): Promise<void> {
-    const { context, catalogRef, info, fileId } = this.document;
+    const { context, catalogRef, catalog, info, fileId, pages } = this.document;
+    // In a damaged file, what a tool left out as an annotation can really be a page or the catalog.
+    this.requiredObjects.set(catalogRef, catalog);
+    for (const { ref, dict } of pages) this.requiredObjects.set(ref, dict);
+
     let trailerEntries = `/Root${this.serializer.serializeObject(catalogRef)}`;
-    if (info) trailerEntries += `/Info ${this.enqueueObject(info)} 0 R`;
+    if (info) trailerEntries += `/Info ${this.addPendingObject(info)} 0 R`;
     if (fileId) trailerEntries += `/ID${this.serializer.serializeObject(fileId)}`;
-    await this.writeQueue((writtenCount) =>
-      this.context.reportProgress(Math.min(1, writtenCount / context.largestObjectNumber)),
-    );
+    await this.writePendingObjects({ expectedCount: context.largestObjectNumber });
     await this.file.finish(trailerEntries);
     this.context.reportProgress(1);
   }
 
-  /** Queues the object when it is first referenced. */
+  /** Schedules the object when it is first referenced. */
   private getObjectNumber(ref: PDFRef): number | undefined {
     let objectNumber = this.objectNumbers.get(ref);
     if (objectNumber === undefined) {
-      const { context, catalogRef, catalog } = this.document;
       const object =
-        this.options.replacements?.get(ref) ?? (ref === catalogRef ? catalog : context.lookup(ref));
+        this.requiredObjects.get(ref) ??
+        this.options.replacements?.get(ref) ??
+        this.document.context.lookup(ref);
       if (!object || object === PDFNull) return undefined;
-      objectNumber = this.enqueueObject(object, ref);
+      objectNumber = this.addPendingObject(object, ref);
       this.objectNumbers.set(ref, objectNumber);
     }
     return objectNumber;
   }
 
-  private enqueueObject(object: PDFObject, ref?: PDFRef): number {
+  private addPendingObject(object: PDFObject, ref?: PDFRef): number {
     const objectNumber = this.file.allocateObjectNumber();
-    this.queue.push({ objectNumber, object, ref });
+    this.pendingObjects.push({ objectNumber, object, ref });
     return objectNumber;
   }
 
-  private async writeQueue(onSliceEnd?: (writtenCount: number) => void): Promise<void> {
-    const { file, queue, serializer } = this;
+  /**
+   * Writes depth first, so that a page is followed by its content. Progress is then even, and a
+   * viewer finds a page in one part of the file. It is reported if `expectedCount` is given.
+   */
+  private async writePendingObjects({ deletesObjects = false, expectedCount = 0 }): Promise<void> {
+    const { file, pendingObjects, serializer } = this;
     const { slicer } = this.context;
-    const { transformStream } = this.options;
     throwIfCancelled(slicer.signal);
-    // Serializing an object appends the objects that it references to the queue.
-    for (let index = 0; index < queue.length; index++) {
-      const { objectNumber, object } = queue[index]!;
-      if (object instanceof PDFStream) {
-        const stream = transformStream ? await transformStream(object) : object;
-        const bytes = await readStreamBytes(stream, slicer);
-        file.addStream(
-          objectNumber,
-          serializer.serializeEntries(stream.dict, PDFName.Length),
-          bytes,
-        );
-      } else {
-        file.addObject(objectNumber, serializer.serializeObject(object));
-      }
+    const stack: PendingObject[] = [];
+    for (let writtenCount = 1; pendingObjects.length + stack.length > 0; writtenCount++) {
+      while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
+      const { objectNumber, object, ref } = stack.pop()!;
+      if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
+      else file.addObject(objectNumber, serializer.serializeObject(object));
+      if (deletesObjects && ref) this.document.context.delete(ref);
       if (file.needsFlush()) await file.flush();
       if (slicer.isSliceExpired()) {
-        onSliceEnd?.(index + 1);
+        if (expectedCount > 0)
+          this.context.reportProgress(Math.min(1, writtenCount / expectedCount));
         await slicer.yieldToEventLoop();
       }
     }
+  }
+
+  private async writeStream(objectNumber: number, original: PDFStream): Promise<void> {
+    const { transformStream } = this.options;
+    const stream = transformStream ? await transformStream(original) : original;
+    const bytes = await readStreamBytes(stream, this.context.slicer);
+    const entries = this.serializer.serializeEntries(stream.dict, PDFName.Length);
+    this.file.addStream(objectNumber, entries, bytes);
   }
 }

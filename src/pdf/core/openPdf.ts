@@ -35,7 +35,7 @@ async function checkPageContents(
   }
 }
 
-/** Points a trailer whose /Root is missing or wrong at the file's catalog, if it has only one. */
+/** Points a trailer whose /Root is wrong at the file's catalog, if it has only one. */
 function repairRoot(loader: ObjectLoader): void {
   if (getDict(getDict(loader.trailer, 'Root'), 'Pages')) return;
   const catalogRefs = loader.getRefs().filter((ref) => {

@@ -4,10 +4,11 @@ import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import { checkNestingDepth } from './limits';
 import type { PdfDocument, PdfPage } from './pdfDocument';
-import { getArray, getName, getNumber } from './pdfObjects';
+import { getArray, getDict, getElements, getName, getNumber } from './pdfObjects';
 
 const INHERITABLE_KEYS = [PDFName.Resources, PDFName.MediaBox, PDFName.CropBox, PDFName.Rotate];
 const PAGES = PDFName.of('Pages');
+const KIDS = PDFName.of('Kids');
 const COUNT = PDFName.of('Count');
 
 type InheritedValues = ReadonlyMap<PDFName, PDFObject>;
@@ -20,6 +21,17 @@ function isPage(dict: PDFDict): boolean {
   const type = getName(dict, 'Type');
   if (type === 'Page') return true;
   return type !== 'Pages' && (dict.has(PDFName.Contents) || dict.has(PDFName.MediaBox));
+}
+
+function isNode(dict: PDFDict): boolean {
+  return getArray(dict, 'Kids') !== undefined;
+}
+
+/** Gives a root node to a file whose /Pages is its only page. */
+function wrapSinglePage(catalog: PDFDict): void {
+  const dict = getDict(catalog, 'Pages');
+  if (!dict || isNode(dict) || !isPage(dict) || dict.has(PDFName.Parent)) return;
+  catalog.set(PAGES, catalog.context.obj({ Kids: [catalog.get(PAGES)] }));
 }
 
 /** Removes the inheritable attributes from `node`, and returns those that its children inherit. */
@@ -43,9 +55,9 @@ export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promis
   const { context } = catalog;
   const pages: PdfPage[] = [];
   const visitedDicts = new Set<PDFDict>();
+  let hasInvalidKid = false;
 
   function addPage(value: PDFObject, original: PDFDict, inherited: InheritedValues): PdfPage {
-    if (!isPage(original)) throw new PdfError('damagedPages');
     const dict = visitedDicts.has(original) ? original.clone() : original;
     const ref = dict === original && value instanceof PDFRef ? value : context.register(dict);
     visitedDicts.add(original);
@@ -65,39 +77,44 @@ export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promis
     depth: number,
   ): Promise<{ ref: PDFRef; dict: PDFDict }> {
     checkNestingDepth(depth);
-    const kids = getArray(dict, 'Kids');
-    if (!kids || visitedDicts.has(dict)) throw new PdfError('damagedPages');
+    if (visitedDicts.has(dict)) throw new PdfError('damagedPages');
     visitedDicts.add(dict);
     const ref = value instanceof PDFRef ? value : context.register(dict);
     const inherited = takeInheritedValues(dict, parentValues);
     const firstPageIndex = pages.length;
+    const kidRefs: PDFRef[] = [];
 
-    for (let index = 0; index < kids.size(); index++) {
-      const kidDict = kids.lookup(index);
-      if (!(kidDict instanceof PDFDict)) throw new PdfError('damagedPages');
-      const kid = getArray(kidDict, 'Kids')
-        ? await addNode(kids.get(index), kidDict, inherited, depth + 1)
-        : addPage(kids.get(index), kidDict, inherited);
-      kid.dict.set(PDFName.Parent, ref);
-      kids.set(index, kid.ref);
+    for (const kidValue of getElements(getArray(dict, 'Kids'))) {
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+      const kidDict = context.lookup(kidValue);
+      if (!(kidDict instanceof PDFDict) || !(isNode(kidDict) || isPage(kidDict))) {
+        hasInvalidKid = true;
+        continue;
+      }
+      const kid = isNode(kidDict)
+        ? await addNode(kidValue, kidDict, inherited, depth + 1)
+        : addPage(kidValue, kidDict, inherited);
+      kid.dict.set(PDFName.Parent, ref);
+      kidRefs.push(kid.ref);
     }
 
-    const pageCount = pages.length - firstPageIndex;
-    const isRoot = depth === 1;
-    if (isRoot && pageCount < (getNumber(dict, 'Count') ?? 0)) throw new PdfError('damagedPages');
     dict.set(PDFName.Type, PAGES);
-    dict.set(COUNT, PDFNumber.of(pageCount));
+    dict.set(KIDS, context.obj(kidRefs));
+    dict.set(COUNT, PDFNumber.of(pages.length - firstPageIndex));
     return { ref, dict };
   }
 
-  const rootValue = catalog.get(PAGES);
-  const rootDict = context.lookup(rootValue);
-  if (rootValue && rootDict instanceof PDFDict) {
-    const root = await addNode(rootValue, rootDict, new Map(), 1);
-    root.dict.delete(PDFName.Parent);
-    catalog.set(PAGES, root.ref);
-  }
+  wrapSinglePage(catalog);
+  const rootDict = getDict(catalog, 'Pages');
+  if (!rootDict) throw new PdfError('unreadable', { reason: 'no page tree' });
+  const declaredCount = getNumber(rootDict, 'Count') ?? 0;
+  const root = await addNode(catalog.get(PAGES)!, rootDict, new Map(), 1);
+  root.dict.delete(PDFName.Parent);
+  catalog.set(PAGES, root.ref);
+
+  // An invalid kid may be a lost page, unless /Count confirms that all pages were found.
+  const isComplete = hasInvalidKid ? pages.length === declaredCount : pages.length >= declaredCount;
+  if (!isComplete) throw new PdfError('damagedPages');
   if (pages.length === 0) throw new PdfError('unreadable', { reason: 'no pages' });
   return pages;
 }

@@ -7,6 +7,7 @@ import { deriveKey } from './decrypt/deriveKey';
 import { ObjectDecryptor } from './decrypt/ObjectDecryptor';
 import { readEncryption } from './decrypt/readEncryption';
 import { FileParser } from './parse/FileParser';
+import { getFileLayout } from './parse/getFileLayout';
 import { ObjectLoader } from './parse/ObjectLoader';
 import { readXref } from './parse/readXref';
 import { rebuildXref } from './parse/rebuildXref';
@@ -56,7 +57,8 @@ export async function readPdfFile<Result>(
     const parser = new FileParser(input.source, new RefTable(context), slicer);
     const { offset, version } = await readHeader(parser);
     const rebuiltXref = isXrefRebuilt ? await rebuildXref(parser, offset) : undefined;
-    const loader = new ObjectLoader(parser, rebuiltXref ?? (await readXref(parser, offset)));
+    const xref = rebuiltXref ?? (await readXref(parser, offset));
+    const loader = new ObjectLoader(parser, xref, await getFileLayout(xref, parser));
     const isEncrypted = loader.trailer.has(PDFName.of('Encrypt'));
     if (isEncrypted) await enableDecryption(loader);
     for (const entry of rebuiltXref?.objectStreams ?? []) await loader.indexObjectStream(entry);

@@ -76,7 +76,7 @@ function isInformationDict(dict: PDFDict): boolean {
   return (
     dict.has(PDFName.Producer) &&
     isString(dict.lookup(PDFName.Producer)) &&
-    !hasAnyKey(dict, ['Type', 'Subtype', 'Length'])
+    !hasAnyKey(dict, ['Type', 'Subtype', 'Length', 'Pages', 'Parent', 'Kids'])
   );
 }
 

@@ -1,4 +1,4 @@
-import { PDFName } from 'pdf-lib/cjs';
+import { PDFName, PDFNull } from 'pdf-lib/cjs';
 
 import { editPdf } from '../../../src/pdf/core/editPdf';
 import { openPdf } from '../../../src/pdf/core/openPdf';
@@ -31,7 +31,9 @@ describe('PdfWriter', () => {
       Number(row[1]),
     );
     expect(table).toMatch(/^xref\n0 12\n/);
-    expect(listedOffsets).toEqual(Array.from(text.matchAll(/^\d+ 0 obj/gm), ({ index }) => index));
+    expect(listedOffsets).toEqual(
+      Array.from({ length: 11 }, (_, index) => text.indexOf(`\n${index + 1} 0 obj`) + 1),
+    );
   });
 
   it.each([false, true])(
@@ -64,6 +66,14 @@ describe('PdfWriter', () => {
       await writePdf(first, context);
     });
     expect(await readPageTexts(output)).toEqual(['Second 1', 'First 1']);
+  });
+
+  it('never leaves out a listed page or the catalog', async () => {
+    const document = await openDocument(buildLabeledPdf({ pageCount: 1 }));
+    const refs = [document.catalogRef, document.pages[0]!.ref];
+    const replacements = new Map(refs.map((ref) => [ref, PDFNull]));
+    const { output } = await runTool((context) => writePdf(document, context, { replacements }));
+    expect(await readPageTexts(output)).toEqual(['Page 1']);
   });
 
   it('writes a flushed object once and frees it', async () => {

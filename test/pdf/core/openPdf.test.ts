@@ -88,10 +88,17 @@ describe('openPdf with incremental updates', () => {
     );
   });
 
-  it('keeps an update whose cross-reference section was cut off', async () => {
-    const updated = toText(appendRevision(buildFile(), { objects: { [CONTENT]: updatedContent } }));
-    const input = toBytes(updated.slice(0, updated.lastIndexOf('\nxref')));
+  it('keeps an update that was cut off after its trailer', async () => {
+    const updated = appendRevision(buildFile(), { objects: { [CONTENT]: updatedContent } });
+    const input = replaceText(updated, /startxref\s\d+\s%%EOF\s$/, '');
     expect(await readRewrittenTexts(input)).toEqual(['updated']);
+  });
+
+  it('does not fall back to the previous revision when an update is cut short', async () => {
+    const objects = { [PAGES]: '<</Type/Pages/Kids[3 0 R 7 0 R]/Count 2>>', 7: formatPage() };
+    const updated = appendRevision(buildFile(), { objects: { 1: '<</Pages 2 0 R>>', ...objects } });
+    const input = updated.slice(0, toText(updated).lastIndexOf('2 0 obj'));
+    await expect(openDocument(input)).rejects.toMatchObject({ code: 'damagedPages' });
   });
 
   it('takes the last definition, compressed or not, when it rebuilds the sections', async () => {
@@ -114,7 +121,7 @@ describe('openPdf with a malformed file structure', () => {
     ['a startxref past the end', /startxref\n/, 'startxref\n99'],
     ['a /Prev that is a cycle', /(>>\nstartxref\n(\d+))/, '/Prev $2$1'],
     ['a /Root that is not the catalog', '/Root 1 0 R', '/Root 5 0 R'],
-    ['no cross-reference table or trailer', /xref[^]*/, ''],
+    ['no cross-reference table', /xref[^]*trailer/, 'trailer'],
     ['no endobj keywords', /endobj/g, '      '],
     ['an entry in use at offset 0', /\d{10}( 00000 n \ntrailer)/, '0000000000$1'],
   ])('reads a file with %s', async (_, pattern, replacement) => {
@@ -163,6 +170,16 @@ describe('openPdf with stream lengths', () => {
     expect(toText(output)).toContain(formatStream(data));
   });
 
+  it('accepts a correct /Length when the endstream keyword is missing', async () => {
+    const output = await rewritePdf(buildFile({ [EXTRA]: '<</Length 3>>stream\nabc' }));
+    expect(toText(output)).toContain(formatStream('abc'));
+  });
+
+  it('does not extend an unterminated stream over the next object', async () => {
+    const input = buildFile({ [EXTRA]: '<</Length 1>>stream\nabc', 7: '(unreachable endstream)' });
+    expect(toText(await rewritePdf(input))).not.toContain('unreachable');
+  });
+
   it("does not take an attachment's objects for its own when it rebuilds the sections", async () => {
     const input = replaceText(buildFile({ [EXTRA]: formatStream(nestedPdf) }), /\d+\n%%EOF\n$/, '');
     expect(await readRewrittenTexts(input)).toEqual(['original']);
@@ -187,10 +204,17 @@ describe('openPdf with page trees', () => {
     ['a page that is listed twice', '/Kids[3 0 R 3 0 R]/Count 2'],
     ['a page that is a direct object', `/Kids[3 0 R${formatPage()}]/Count 2`],
     ['a page without a /Type', `/Kids[3 0 R${formatPage().replace('/Type/Page', '')}]/Count 2`],
+    ['a null kid that /Count leaves out', '/Kids[3 0 R null 3 0 R]/Count 2'],
+    ['an empty node', '/Kids[3 0 R<</Type/Pages/Count 0>>3 0 R]/Count 2'],
     ['a /Count that is too low', '/Kids[3 0 R 3 0 R]/Count 1'],
   ])('lists both pages of a tree with %s', async (_, entries) => {
     const input = buildFile({ [PAGES]: `<</Type/Pages${entries}>>` });
     expect(await readRewrittenTexts(input)).toEqual(['original', 'original']);
+  });
+
+  it('reads a file whose page tree is a single page', async () => {
+    const input = buildFile({ [PAGES]: formatPage().replace('/Parent 2 0 R', '') });
+    expect(await readRewrittenTexts(input)).toEqual(['original']);
   });
 
   it.each([
@@ -200,8 +224,8 @@ describe('openPdf with page trees', () => {
     ['a cycle', buildFile({ [PAGES]: '<</Type/Pages/Kids[3 0 R 2 0 R]/Count 1>>' })],
     ['a malformed page', buildFile({ [PAGE]: '<</Type/Page/Title(open' })],
     ['malformed page content', buildFile({ [CONTENT]: '<</Length(>>stream\nendstream' })],
-    ['a cut inside the page content', replaceText(buildFile(), /original[^]*/, '')],
-    ['a cut before the font', replaceText(buildFile(), /5 0 obj[^]*/, '')],
+    ['lost page content', replaceText(buildFile(), /4 0 obj[^]*?endobj/, '')],
+    ['a lost font', replaceText(buildFile(), /5 0 obj[^]*?endobj/, '')],
   ])('refuses a file with %s', async (_, input) => {
     await expect(openDocument(input)).rejects.toMatchObject({ code: 'damagedPages' });
   });

@@ -51,7 +51,9 @@ export class ObjectDecryptor {
       return object;
     }
     if (object instanceof PDFArray) {
-      object.asArray().forEach((value, index) => object.set(index, this.decryptObject(value, id)));
+      for (let index = 0; index < object.size(); index++) {
+        object.set(index, this.decryptObject(object.get(index), id));
+      }
       return object;
     }
     const bytes = getStringBytes(object);

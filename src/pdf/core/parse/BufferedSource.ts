@@ -44,15 +44,19 @@ export class BufferedSource {
     return decodeLatin1(bytes.subarray(0, end - offset));
   }
 
-  /** Returns the offset of the first `keyword` at or after `start`, or undefined. */
+  /** Returns the offset of the first `keyword` between `start` and `end`, or undefined. */
   async findKeyword(
     keyword: string,
     start: number,
+    end: number,
     slicer: TimeSlicer,
   ): Promise<number | undefined> {
     const pattern = encodeLatin1(keyword);
     for (let offset = start; ;) {
-      const bytes = await this.read(offset, pattern.length);
+      const bytes = (await this.read(offset, pattern.length)).subarray(
+        0,
+        Math.max(0, end - offset),
+      );
       const lastIndex = bytes.length - pattern.length;
       if (lastIndex < 0) return undefined;
       // indexOf is native, so only the candidates cost interpreter time.

@@ -14,7 +14,13 @@ interface IndirectObject extends ObjectId {
   end: number;
 }
 
-type ResolveLength = (ref: PDFRef) => Promise<PDFObject | undefined>;
+interface ReadOptions {
+  /** The offset at which the object must have ended. */
+  limit: number;
+  /** Replaces `limit` for stream data. */
+  streamLimit?: number;
+  resolveLength?: (ref: PDFRef) => Promise<PDFObject | undefined>;
+}
 
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
@@ -85,14 +91,10 @@ export class FileParser {
     return trailer instanceof PDFDict ? trailer : undefined;
   }
 
-  /**
-   * Resolves with undefined if there is no object header at `offset`. Only stream data may extend
-   * past `limit`.
-   */
+  /** Resolves with undefined if there is no object header at `offset`. */
   async readIndirectObject(
     offset: number,
-    limit: number,
-    resolveLength?: ResolveLength,
+    { limit, streamLimit = limit, resolveLength }: ReadOptions,
   ): Promise<IndirectObject | undefined> {
     const parsed = await this.parseAt(offset, limit, (parser, bytes) => {
       const objectNumber = parser.readUnsignedInteger();
@@ -111,10 +113,10 @@ export class FileParser {
     let declaredLength = dict.get(PDFName.Length);
     if (declaredLength instanceof PDFRef) declaredLength = await resolveLength?.(declaredLength);
     const length =
-      (await this.verifyStreamLength(start, declaredLength)) ??
-      (await this.measureStreamLength(start));
+      (await this.verifyStreamLength(start, streamLimit, declaredLength)) ??
+      (await this.measureStreamLength(start, streamLimit));
     if (length === undefined) {
-      return { objectNumber, generation, object: undefined, end: this.file.source.size };
+      return { objectNumber, generation, object: undefined, end: streamLimit };
     }
     const view = length <= MAX_RETAINED_STREAM_LENGTH ? this.file.peek(start, length) : undefined;
     const readBytes = view
@@ -128,30 +130,32 @@ export class FileParser {
     };
   }
 
-  /** Resolves with the declared length if `endstream` follows that many bytes. */
+  /** Resolves with the declared length if the object ends after that many bytes. */
   private async verifyStreamLength(
     start: number,
+    limit: number,
     declaredLength: PDFObject | undefined,
   ): Promise<number | undefined> {
     const length = declaredLength instanceof PDFNumber ? declaredLength.asNumber() : -1;
-    if (length < 0 || !Number.isInteger(length)) return undefined;
     const end = start + length;
+    if (length < 0 || end > limit || !Number.isInteger(length)) return undefined;
     const view =
       this.file.peek(end, LOOKAHEAD_LENGTH) ?? (await this.file.read(end, LOOKAHEAD_LENGTH));
-    return new ObjectParser(view, this.refs).readKeyword('endstream') ? length : undefined;
+    const parser = new ObjectParser(view, this.refs);
+    return parser.readKeyword('endstream') || parser.readKeyword('endobj') ? length : undefined;
   }
 
   /** Searches for the matching `endstream`. An uncompressed attachment may contain streams too. */
-  private async measureStreamLength(start: number): Promise<number | undefined> {
+  private async measureStreamLength(start: number, limit: number): Promise<number | undefined> {
     let depth = 1;
-    let offset = await this.file.findKeyword('stream', start, this.slicer);
+    let offset = await this.file.findKeyword('stream', start, limit, this.slicer);
     while (offset !== undefined) {
       const textBefore = await this.file.readText(Math.max(start, offset - 8), offset);
       const terminator = /(\r\n|\r|\n)?end$/.exec(textBefore)?.[0];
       if (terminator && --depth === 0) return offset - terminator.length - start;
       if (/>>\s*$/.test(textBefore)) depth++;
       if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
-      offset = await this.file.findKeyword('stream', offset + 1, this.slicer);
+      offset = await this.file.findKeyword('stream', offset + 1, limit, this.slicer);
     }
     return undefined;
   }

@@ -124,7 +124,8 @@ class XrefReader {
 
   private async readStream(streamOffset: number): Promise<PDFDict> {
     const { slicer } = this.parser;
-    const stream = (await this.parser.readIndirectObject(streamOffset, this.fileSize))?.object;
+    const stream = (await this.parser.readIndirectObject(streamOffset, { limit: this.fileSize }))
+      ?.object;
     if (!(stream instanceof PDFStream)) {
       throw createXrefError(`no cross-reference section at offset ${streamOffset}`);
     }

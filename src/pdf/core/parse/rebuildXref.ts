@@ -45,34 +45,40 @@ export async function rebuildXref(parser: FileParser, headerOffset: number): Pro
   const entries = new Map<number, XrefEntry>();
   const trailer = PDFDict.withContext(parser.refs.context);
   const objectStreams: UncompressedEntry[] = [];
-  let hasEncryptionDict = false;
 
+  const { size } = file.source;
+  let limit = 0;
+  // The end of the last object, if no trailer has followed it.
+  let openRevisionEnd: number | undefined;
   let marker = await findMarker(parser, headerOffset);
-  while (marker.start < file.source.size) {
+  while (marker.start < size) {
     // An unterminated string must not swallow the objects after it.
-    const limit = (await file.findKeyword('endobj', marker.end, slicer)) ?? file.source.size;
-    const parsed = await parser.readIndirectObject(marker.start, limit);
+    if (limit < marker.end)
+      limit = (await file.findKeyword('endobj', marker.end, size, slicer)) ?? size;
+    const parsed = await parser.readIndirectObject(marker.start, { limit, streamLimit: size });
     if (parsed) {
       const { objectNumber, generation, object } = parsed;
       const offset = marker.start;
       const entry: UncompressedEntry = { type: 'uncompressed', objectNumber, generation, offset };
       entries.set(objectNumber, entry);
-      if (object instanceof PDFStream) {
-        const type = getName(object.dict, 'Type');
-        if (type === 'ObjStm') objectStreams.push(entry);
-        if (type === 'XRef') copyTrailerEntries(object.dict, trailer);
-      } else if (object instanceof PDFDict && getName(object, 'Filter') === 'Standard') {
-        hasEncryptionDict = true;
-      }
+      const streamDict = object instanceof PDFStream ? object.dict : undefined;
+      const streamType = getName(streamDict, 'Type');
+      if (streamType === 'ObjStm') objectStreams.push(entry);
+      if (streamType === 'XRef') copyTrailerEntries(streamDict, trailer);
+      openRevisionEnd = streamType === 'XRef' ? undefined : parsed.end;
     } else {
       copyTrailerEntries(await parser.readTrailer(marker.start, limit), trailer);
+      openRevisionEnd = undefined;
     }
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     marker = await findMarker(parser, parsed?.end ?? marker.end);
   }
 
-  if (hasEncryptionDict && !trailer.has(PDFName.of('Root'))) {
-    throw new PdfError('unreadable', { reason: 'encrypted file without a trailer' });
+  // Only a trailer says whether the file is encrypted, and ciphertext would give blank pages.
+  if (!trailer.has(PDFName.of('Root'))) throw new PdfError('unreadable', { reason: 'no trailer' });
+  // The part that was cut off may have added pages, and nothing that is left would show it.
+  if (openRevisionEnd && !(await file.findKeyword('%%EOF', openRevisionEnd, size, slicer))) {
+    throw new PdfError('damagedPages');
   }
   return { entries, trailer, objectStreams };
 }

@@ -1,0 +1,44 @@
+import { PdfError } from '../../PdfError';
+import type { FileParser } from './FileParser';
+import type { UncompressedEntry, Xref } from './readXref';
+
+export interface FileLayout {
+  /** The uncompressed objects in file order, each with the offset of the next one. */
+  limitsByEntry: Map<UncompressedEntry, number>;
+  /** The numbers of the compressed objects, by the number of their object stream. */
+  membersByStream: Map<number, number[]>;
+}
+
+export async function getFileLayout(
+  { entries }: Xref,
+  { file, slicer }: FileParser,
+): Promise<FileLayout> {
+  const entriesByOffset = new Map<number, UncompressedEntry>();
+  const membersByStream = new Map<number, number[]>();
+  for (const objectNumber of entries.keys()) {
+    const entry = entries.get(objectNumber)!;
+    if (entry.type === 'uncompressed') {
+      if (entriesByOffset.has(entry.offset)) {
+        throw new PdfError('unreadable', { reason: `two objects at offset ${entry.offset}` });
+      }
+      entriesByOffset.set(entry.offset, entry);
+    } else if (entry.type === 'compressed') {
+      const members = membersByStream.get(entry.objectStreamNumber);
+      if (members) members.push(objectNumber);
+      else membersByStream.set(entry.objectStreamNumber, [objectNumber]);
+    }
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+
+  // A typed array sorts natively. With a comparison callback, 100,000 entries would block the UI.
+  const offsets = new Float64Array([...entriesByOffset.keys()]).sort();
+  const limitsByEntry = new Map<UncompressedEntry, number>();
+  for (let index = 0; index < offsets.length; index++) {
+    limitsByEntry.set(
+      entriesByOffset.get(offsets[index]!)!,
+      offsets[index + 1] ?? file.source.size,
+    );
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+  return { limitsByEntry, membersByStream };
+}

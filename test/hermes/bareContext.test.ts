@@ -1,0 +1,113 @@
+// Lint checks Deckle's own code for what Hermes lacks. This test checks the dependencies too.
+
+import { buildSync } from 'esbuild';
+import JSZip from 'jszip';
+import { createContext, runInContext } from 'node:vm';
+
+import { buildJpeg, buildPng, createQuadrants } from '../support/buildImages';
+import { LOCKED_PDF_NAMES, readEncryptedPdf, USER_PASSWORD } from '../support/encryptedPdfs';
+import { PDF_TOOLS } from '../support/pdfTools';
+import { readPages, readPageTexts } from '../support/readPdf';
+import * as nodeWorkload from './workload';
+
+// A new context has only the language's built-ins. This removes those that Hermes lacks, and adds
+// what Hermes, React Native and Expo provide.
+const HERMES_SETUP = `({ encodeUtf8, decodeUtf8 }) => {
+  for (const name of ['WebAssembly', 'SharedArrayBuffer', 'Atomics']) delete globalThis[name];
+  for (const name of ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames']) {
+    delete Intl[name];
+  }
+  delete Array.prototype.toSorted;
+  delete Array.fromAsync;
+  delete Object.groupBy;
+  delete Map.groupBy;
+  for (const name of ['toBase64', 'toHex']) delete Uint8Array.prototype[name];
+  for (const name of ['fromBase64', 'fromHex']) delete Uint8Array[name];
+
+  globalThis.global = globalThis.window = globalThis.self = globalThis;
+  globalThis.setImmediate = (callback, ...args) => queueMicrotask(() => callback(...args));
+  globalThis.TextEncoder = class {
+    encode(text) {
+      return new Uint8Array(encodeUtf8(text));
+    }
+  };
+  globalThis.TextDecoder = class {
+    constructor(label = 'utf-8') {
+      if (!/^utf-?8$/i.test(label)) throw new RangeError('Unknown encoding: ' + label);
+    }
+    decode(bytes) {
+      return decodeUtf8(bytes);
+    }
+  };
+}`;
+
+const bareContext = createContext({ setTimeout, clearTimeout, queueMicrotask, atob, btoa });
+
+function loadWorkload(): typeof nodeWorkload {
+  runInContext(
+    HERMES_SETUP,
+    bareContext,
+  )({
+    encodeUtf8: (text: string) => new TextEncoder().encode(text),
+    decodeUtf8: (bytes: Uint8Array) => new TextDecoder().decode(bytes),
+  });
+  // Packages resolve as they do under Metro, where no Node module exists.
+  const { outputFiles } = buildSync({
+    entryPoints: [require.resolve('./workload')],
+    bundle: true,
+    write: false,
+    globalName: 'workload',
+    platform: 'browser',
+    mainFields: ['react-native', 'browser', 'main'],
+    conditions: ['react-native'],
+  });
+  return runInContext(`${outputFiles[0]!.text}; workload`, bareContext);
+}
+
+describe('in a context with only what the phone provides', () => {
+  const workload = loadWorkload();
+  const pdf = readEncryptedPdf('r3-rc4-128-object-streams');
+
+  it.each(['Buffer', 'crypto', 'WebAssembly', 'require', 'document'])('%s is undefined', (name) => {
+    expect(runInContext(`typeof ${name}`, bareContext)).toBe('undefined');
+  });
+
+  it.each(PDF_TOOLS)('$name gives the right pages', async ({ name, outputPages }) => {
+    const outputs = await workload.runPdfTool(name, pdf, USER_PASSWORD);
+    expect(await Promise.all(outputs.map((output) => readPageTexts(output)))).toEqual(
+      outputPages.map((pages) => pages.map((page) => expect.stringContaining(`Page ${page}`))),
+    );
+  });
+
+  it.each(LOCKED_PDF_NAMES)('%s is decrypted', async (name) => {
+    const [output] = await workload.runPdfTool('unlock', readEncryptedPdf(name), USER_PASSWORD);
+    expect(await readPageTexts(output!)).toEqual(['Page 1', 'Page 2', 'Page 3']);
+  });
+
+  it.each([
+    ['JPEG', buildJpeg(createQuadrants())],
+    ['PNG', buildPng(createQuadrants())],
+  ])('a %s image becomes a page', async (_, image) => {
+    const output = await workload.convertImage(image);
+    const operators = await readPages(
+      output,
+      async (page) => (await page.getOperatorList()).fnArray,
+    );
+    expect(operators).toEqual([expect.arrayContaining([pdfjs.OPS.paintImageXObject])]);
+  });
+
+  it('a PDF is stored in a ZIP archive', async () => {
+    const archive = await JSZip.loadAsync(new Uint8Array(await workload.zipPdf(pdf, '你好.pdf')));
+    expect(await archive.file('你好.pdf')?.async('uint8array')).toEqual(pdf);
+  });
+
+  it('a note is parsed, searched and exported as it is under Node', () => {
+    const html = '<p>Caf&eacute; <strong>big</strong> 🙂</p><ul><li>café</li></ul><hr>';
+    const result = workload.processNote('Title', html, 'CAFÉ');
+    expect(result).toMatchObject({
+      matchCount: 2,
+      markdown: expect.stringContaining('Café **big**'),
+    });
+    expect(result).toEqual(nodeWorkload.processNote('Title', html, 'CAFÉ'));
+  });
+});

@@ -1,0 +1,19 @@
+import { PDFContext } from 'pdf-lib/cjs';
+
+import { ObjectStream } from '../../../../src/pdf/core/parse/ObjectStream';
+import { RefTable } from '../../../../src/pdf/core/parse/RefTable';
+import { TimeSlicer } from '../../../../src/utils/TimeSlicer';
+
+describe('ObjectStream', () => {
+  it.each([
+    ['that no whitespace separates', '1 0 2 2 ', '1234', ['12', '34']],
+    ['whose offsets are not in order', '1 3 2 0 ', '(a)(b)', ['(b)', '(a)']],
+    ['after an unterminated string', '1 0 2 2 ', '(a(b))', [undefined, '(b)']],
+    ['of a header that is too short', '1 0 ', '(a)', ['(a)', undefined]],
+  ])('reads objects %s', async (_, header, bodies, expected) => {
+    const context = PDFContext.create();
+    const stream = context.stream(header + bodies, { N: 2, First: header.length });
+    const objectStream = await ObjectStream.decode(stream, new RefTable(context), new TimeSlicer());
+    expect([1, 2].map((number) => objectStream?.readObject(number)?.toString())).toEqual(expected);
+  });
+});
