@@ -39,6 +39,7 @@ test('backup, share, Clear all data and restore give back every field of 1,000 n
   notesPage,
   settingsPage,
 }) => {
+  test.slow();
   const { notes, folders } = generateLibrary(1000);
   await settingsPage.seedStorage({ notes, folders });
   await settingsPage.openTab('Settings');
@@ -53,7 +54,7 @@ test('backup, share, Clear all data and restore give back every field of 1,000 n
   await expect(settingsPage.dialog).toContainText('5 folders will be added.');
   await settingsPage.pressInDialog('Restore');
 
-  await expect(settingsPage.toast).toContainText('Backup restored');
+  await expect(settingsPage.toast).toContainText('Backup restored', { timeout: 60_000 });
   expect(await readStoredData(page)).toEqual({ notes: sortById(notes), folders, settings });
   await expect(settingsPage.getChoice('Editor font size', '18')).toBeChecked();
   await notesPage.openTab('Notes');

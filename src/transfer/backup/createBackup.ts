@@ -1,4 +1,6 @@
+import { BufferedSink } from '../../pdf/core/write/BufferedSink';
 import type { Note, OutputFile } from '../../storage/records';
+import type { ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { writeZip, type ZipEntry } from '../../utils/writeZip';
 import type { TransferContext } from '../transferContext';
@@ -45,6 +47,21 @@ function formatLocalDay(date: Date): string {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
+/** The ZIP writer emits three small chunks for each entry, and each write is a native call. */
+async function writeBufferedZip(
+  entries: ZipEntry[],
+  sink: ByteSink,
+  context: TransferContext,
+): Promise<void> {
+  const bufferedSink = new BufferedSink(sink, context.slicer);
+  async function write(chunk: Uint8Array): Promise<void> {
+    bufferedSink.appendBytes(chunk.slice());
+    if (bufferedSink.isFull()) await bufferedSink.flush();
+  }
+  await writeZip(entries, { write }, context);
+  await bufferedSink.flush();
+}
+
 /** Writes all notes, folders and settings to one ZIP in Files, and records the time. */
 export async function createBackup(
   names: BackupNames,
@@ -74,7 +91,11 @@ export async function createBackup(
 
   const name = `${names.archive} ${formatLocalDay(now)}`;
   const [file] = await storage.addFiles(async (createFile) => {
-    await writeZip(entries, await createFile({ name, kind: 'zip', source: 'backup' }), context);
+    await writeBufferedZip(
+      entries,
+      await createFile({ name, kind: 'zip', source: 'backup' }),
+      context,
+    );
   });
   await storage.updateSettings({ lastBackupAt: manifest.createdAt });
   return { file: requireValue(file, 'backup file'), unreadableCount };

@@ -1,3 +1,5 @@
+import { BufferedSource } from '../../pdf/core/parse/BufferedSource';
+import type { ByteSource } from '../../utils/byteStreams';
 import type { InputFile } from '../inputFile';
 import { TransferError } from '../TransferError';
 import { readZipEntry } from './readZipEntry';
@@ -6,16 +8,25 @@ import { readZipDirectory, type ZipInput } from './zipDirectory';
 // macOS adds a "._name" entry with the extended attributes of each file.
 const DIRECTORY_OR_METADATA_PATH = /\/$|(?:^|\/)\._/;
 
+function addReadAhead(source: ByteSource): ByteSource {
+  const bufferedSource = new BufferedSource(source);
+  return {
+    size: source.size,
+    read: async (offset, length) => (await bufferedSource.read(offset, length)).slice(0, length),
+  };
+}
+
 /**
  * Lists the files of a ZIP archive by random access. JSZip is no use here: it needs the whole
  * archive in memory, which for a Keep export includes every photo, and cannot yield while it lists.
  */
-export async function listZipFiles(input: ZipInput): Promise<InputFile[]> {
+export async function listZipFiles({ name, source, slicer }: ZipInput): Promise<InputFile[]> {
   function translateError(error: unknown): never {
     if (!(error instanceof RangeError)) throw error;
-    throw new TransferError('zipDamaged', { name: input.name }, { cause: error });
+    throw new TransferError('zipDamaged', { name }, { cause: error });
   }
 
+  const input = { name, source: addReadAhead(source), slicer };
   const headers = await readZipDirectory(input).catch(translateError);
   return headers
     .filter((header) => !DIRECTORY_OR_METADATA_PATH.test(header.path))
