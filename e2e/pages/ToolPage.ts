@@ -4,7 +4,9 @@ import { AppPage, type UploadFile } from './AppPage';
 
 export class ToolPage extends AppPage {
   readonly chooseButton = this.page.getByRole('button', { name: /^Choose (PDFs?|photos)$/ });
-  readonly inputCards = this.page.getByRole('group').filter({ has: this.page.getByRole('button', { name: /^Remove / }) });
+  readonly inputCards = this.page
+    .getByRole('group')
+    .filter({ has: this.page.getByRole('button', { name: /^Remove / }) });
   readonly resultCards = this.page.getByRole('group').filter({ has: this.getButton('Share') });
   readonly errors = this.page.getByRole('alert');
   readonly warnings = this.page.getByRole('note');
@@ -88,7 +90,10 @@ export class ToolPage extends AppPage {
   /** Returns the stored file records by name, and the number of temporary files. */
   readStoredState() {
     return this.page.evaluate(async () => {
-      const { storage, device: { fileSystem } } = globalThis.deckle;
+      const {
+        storage,
+        device: { fileSystem },
+      } = globalThis.deckle;
       let temporaryFileCount = 0;
       for (const directory of await fileSystem.listDirectory(fileSystem.resolveUri('cache', ''))) {
         const names = await fileSystem.listDirectory(fileSystem.resolveUri('cache', directory));
@@ -103,7 +108,9 @@ export class ToolPage extends AppPage {
   }
 
   async expectNothingStored() {
-    await expect.poll(() => this.readStoredState()).toEqual({ recordNames: [], exportNames: [], temporaryFileCount: 0 });
+    await expect
+      .poll(() => this.readStoredState())
+      .toEqual({ recordNames: [], exportNames: [], temporaryFileCount: 0 });
   }
 
   /** Holds a job before its first output. Call the result to let it continue. */

@@ -1,7 +1,21 @@
 import { expect, test } from '../fixtures';
-import { createPdfUpload, createPhotoUpload, LOCKED_UPLOAD, toPdfUpload } from '../fixtures/toolFiles';
+import {
+  createPdfUpload,
+  createPhotoUpload,
+  LOCKED_UPLOAD,
+  toPdfUpload,
+} from '../fixtures/toolFiles';
 
-const FORM_TOOL_NAMES = ['Merge', 'Split', 'Rotate', 'Watermark', 'Page Numbers', 'Header & Footer', 'Remove Metadata', 'Compress'];
+const FORM_TOOL_NAMES = [
+  'Merge',
+  'Split',
+  'Rotate',
+  'Watermark',
+  'Page Numbers',
+  'Header & Footer',
+  'Remove Metadata',
+  'Compress',
+];
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`in the ${colorScheme} theme`, () => {
@@ -33,12 +47,17 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
 
     test('Images to PDF is accessible', async ({ page, toolPage }) => {
-      await toolPage.openToolWith('Images to PDF', [await createPhotoUpload(page, 'a.png', 90, 90)]);
+      await toolPage.openToolWith('Images to PDF', [
+        await createPhotoUpload(page, 'a.png', 90, 90),
+      ]);
       await toolPage.expectAccessible();
     });
 
     test('PDFs to ZIP is accessible with a refused and a locked file', async ({ toolPage }) => {
-      await toolPage.openToolWith('PDFs to ZIP', [toPdfUpload('empty.pdf', new Uint8Array(0)), LOCKED_UPLOAD]);
+      await toolPage.openToolWith('PDFs to ZIP', [
+        toPdfUpload('empty.pdf', new Uint8Array(0)),
+        LOCKED_UPLOAD,
+      ]);
       await toolPage.expectAccessible();
     });
 

@@ -10,7 +10,10 @@ test('a file that is no PDF is refused and leaves nothing behind', async ({ tool
   await toolPage.expectNothingStored();
 });
 
-test('Merge is disabled, with the reason, once only one input is left', async ({ page, toolPage }) => {
+test('Merge is disabled, with the reason, once only one input is left', async ({
+  page,
+  toolPage,
+}) => {
   await toolPage.openToolWith('Merge', [createPdfUpload('A', 1), createPdfUpload('B', 1)]);
   await toolPage.getButton('Remove A.pdf').click();
 
@@ -47,7 +50,8 @@ test('large inputs get both warnings and may continue', async ({ page, toolPage 
   await page.evaluate(() => {
     const { pickers } = globalThis.deckle.device;
     const { pickDocuments } = pickers;
-    pickers.pickDocuments = async (request) => (await pickDocuments(request)).map((file) => ({ ...file, sizeBytes: 120_000_000 }));
+    pickers.pickDocuments = async (request) =>
+      (await pickDocuments(request)).map((file) => ({ ...file, sizeBytes: 120_000_000 }));
   });
   await toolPage.openToolWith('Merge', [createPdfUpload('A', 1), createPdfUpload('B', 1)]);
 
@@ -65,9 +69,14 @@ for (const [typedName, expectedName] of [
   ['', 'A clean.pdf'],
   ['Report', 'Report (2).pdf'],
 ] as const) {
-  test(`the name "${typedName}" is written, shared and opened as "${expectedName}"`, async ({ toolPage, viewerPage }) => {
+  test(`the name "${typedName}" is written, shared and opened as "${expectedName}"`, async ({
+    toolPage,
+    viewerPage,
+  }) => {
     const upload = createPdfUpload('A', 1);
-    await toolPage.seedStorage({ files: [{ name: 'report', kind: 'pdf', bytes: new Uint8Array(upload.buffer) }] });
+    await toolPage.seedStorage({
+      files: [{ name: 'report', kind: 'pdf', bytes: new Uint8Array(upload.buffer) }],
+    });
     await toolPage.openToolWith('Remove Metadata', [upload]);
     await toolPage.getField('File name').fill(typedName);
     await toolPage.runTool('Remove Metadata');
@@ -78,7 +87,10 @@ for (const [typedName, expectedName] of [
   });
 }
 
-test('a disk that fills during the second part of a split keeps neither part', async ({ page, toolPage }) => {
+test('a disk that fills during the second part of a split keeps neither part', async ({
+  page,
+  toolPage,
+}) => {
   await toolPage.openToolWith('Split', [createPdfUpload('A', 4)]);
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
@@ -97,7 +109,10 @@ test('a disk that fills during the second part of a split keeps neither part', a
   await toolPage.expectNothingStored();
 });
 
-test('a double tap runs one job, which plays one haptic and leaves no temporary file', async ({ page, toolPage }) => {
+test('a double tap runs one job, which plays one haptic and leaves no temporary file', async ({
+  page,
+  toolPage,
+}) => {
   const haptics = await page.evaluateHandle(() => {
     const counter = { count: 0 };
     globalThis.deckle.device.playHaptic = () => counter.count++;
@@ -110,11 +125,15 @@ test('a double tap runs one job, which plays one haptic and leaves no temporary 
   });
 
   await expect(toolPage.resultCards).toHaveCount(1);
-  await expect.poll(() => toolPage.readStoredState()).toEqual({ recordNames: ['A clean.pdf'], exportNames: ['A clean.pdf'], temporaryFileCount: 0 });
+  await expect
+    .poll(() => toolPage.readStoredState())
+    .toEqual({ recordNames: ['A clean.pdf'], exportNames: ['A clean.pdf'], temporaryFileCount: 0 });
   expect(await haptics.jsonValue()).toEqual({ count: 1 });
 });
 
-test('Start again does not carry selected pages or the name over to the next file', async ({ toolPage }) => {
+test('Start again does not carry selected pages or the name over to the next file', async ({
+  toolPage,
+}) => {
   await toolPage.openToolWith('Remove Pages', [createPdfUpload('A', 3)]);
   await toolPage.getPageCell(2).click();
   await toolPage.getField('File name').fill('First');

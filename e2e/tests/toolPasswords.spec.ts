@@ -1,4 +1,5 @@
-import { toBytes, toText } from '../../test/support/buildPdf';
+import { appendRevision } from '../../test/support/appendRevision';
+import { toText } from '../../test/support/buildPdf';
 import { readEncryptedPdf, USER_PASSWORD } from '../../test/support/encryptedPdfs';
 import { readPageTexts } from '../../test/support/readPdf';
 import { expect, test } from '../fixtures';
@@ -10,13 +11,22 @@ function readLockedTexts() {
   return readPageTexts(new Uint8Array(LOCKED_UPLOAD.buffer), USER_PASSWORD);
 }
 
-/** Adds nesting past the engine's limit, which the renderer does not share. */
-function createDeeplyNestedUpload(bytes: Uint8Array) {
-  const nestedEntry = `/Nested ${'['.repeat(600)}${']'.repeat(600)}`;
-  return toPdfUpload('Nested.pdf', toBytes(toText(bytes).replace('/Type /Catalog', `$& ${nestedEntry}`)));
+/** Nests an entry of one dictionary past the engine's limit, which the renderer does not share. */
+function createDeeplyNestedUpload(bytes: Uint8Array, trailerKey: 'Root' | 'Info') {
+  const text = toText(bytes);
+  const objectNumber = new RegExp(`/${trailerKey} (\\d+) 0 R`).exec(text)![1]!;
+  const pagesEntry = /\/Pages \d+ 0 R/.exec(text)![0];
+  const revision = {
+    objects: { [objectNumber]: `<<${pagesEntry}/Nested${'['.repeat(600)}${']'.repeat(600)}>>` },
+    trailerEntries: /trailer <<(.*)>>/.exec(text)![1],
+  };
+  return toPdfUpload('Nested.pdf', appendRevision(bytes, revision));
 }
 
-test('acceptance 9: Unlock refuses a wrong password, then gives a file that opens freely', async ({ toolPage, viewerPage }) => {
+test('acceptance 9: Unlock refuses a wrong password, then gives a file that opens freely', async ({
+  toolPage,
+  viewerPage,
+}) => {
   await toolPage.openToolWith('Unlock', [LOCKED_UPLOAD]);
   await toolPage.getField('Password').fill('wrong');
   await toolPage.getButton('Unlock').click();
@@ -25,7 +35,9 @@ test('acceptance 9: Unlock refuses a wrong password, then gives a file that open
   await toolPage.getField('Password').fill(USER_PASSWORD);
   await toolPage.runTool('Unlock');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(await readLockedTexts());
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(
+    await readLockedTexts(),
+  );
   await toolPage.getButton('Open').click();
   await expect(viewerPage.indicator).toHaveText('Page 1 of 3');
   await expect(toolPage.dialog).toHaveCount(0);
@@ -42,7 +54,9 @@ test('Unlock as images warns that text will not be selectable', async ({ toolPag
 });
 
 test('Unlock offers images after Keep text fails to read a file', async ({ toolPage }) => {
-  await toolPage.openToolWith('Unlock', [createDeeplyNestedUpload(readEncryptedPdf('r4-aes-128'))]);
+  await toolPage.openToolWith('Unlock', [
+    createDeeplyNestedUpload(readEncryptedPdf('r4-aes-128'), 'Info'),
+  ]);
   await toolPage.getField('Password').fill(USER_PASSWORD);
   await toolPage.getButton('Unlock').click();
   await toolPage.runTool('Rebuild as images');
@@ -50,16 +64,25 @@ test('Unlock offers images after Keep text fails to read a file', async ({ toolP
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['', '', '']);
 });
 
-test('Unlock uses images for a file that Keep text cannot even inspect', async ({ page, toolPage }) => {
-  await toolPage.openToolWith('Unlock', [createDeeplyNestedUpload(readEncryptedPdf('owner-password-only'))]);
+test('Unlock uses images for a file that Keep text cannot even inspect', async ({
+  page,
+  toolPage,
+}) => {
+  await toolPage.openToolWith('Unlock', [
+    createDeeplyNestedUpload(readEncryptedPdf('owner-password-only'), 'Root'),
+  ]);
   await expect(page.getByText('It can still be rebuilt as images')).toBeVisible();
   await toolPage.runTool('Unlock');
 
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['', '', '']);
 });
 
-test('Unlock asks for no password where the file has only an owner password', async ({ toolPage }) => {
-  await toolPage.openToolWith('Unlock', [toPdfUpload('Bank.pdf', readEncryptedPdf('owner-password-only'))]);
+test('Unlock asks for no password where the file has only an owner password', async ({
+  toolPage,
+}) => {
+  await toolPage.openToolWith('Unlock', [
+    toPdfUpload('Bank.pdf', readEncryptedPdf('owner-password-only')),
+  ]);
   await expect(toolPage.getField('Password')).toHaveCount(0);
   await toolPage.runTool('Unlock');
 
@@ -73,14 +96,19 @@ test('Unlock refuses a file that is not locked', async ({ toolPage }) => {
   await expect(toolPage.errors).toContainText("This PDF isn't locked");
 });
 
-test('Merge asks for a password with retry, and says that the result has none', async ({ toolPage }) => {
+test('Merge asks for a password with retry, and says that the result has none', async ({
+  toolPage,
+}) => {
   await toolPage.openTool('Merge');
   await toolPage.chooseFiles([LOCKED_UPLOAD, createPdfUpload('A', 1)]);
   await toolPage.submitPassword('wrong');
   await expect(toolPage.errors).toHaveText('Incorrect password');
   await toolPage.submitPassword(USER_PASSWORD);
-  await expect(toolPage.warnings).toContainText('The result will have no password');
+  await expect(toolPage.warnings).toContainText(['The result will have no password']);
   await toolPage.runTool('Merge');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([...(await readLockedTexts()), 'A 1']);
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
+    ...(await readLockedTexts()),
+    'A 1',
+  ]);
 });

@@ -7,7 +7,10 @@ import { createPdfUpload, createPhotoUpload, loadPdfJs } from '../fixtures/toolF
 
 test.beforeAll(loadPdfJs);
 
-test('View opens a picked PDF, and its copy is deleted afterwards', async ({ toolPage, viewerPage }) => {
+test('View opens a picked PDF, and its copy is deleted afterwards', async ({
+  toolPage,
+  viewerPage,
+}) => {
   await toolPage.openTab('PDF Tools');
   await toolPage.pickFiles(toolPage.getButton('View'), [createPdfUpload('A', 2)]);
   await expect(viewerPage.indicator).toHaveText('Page 1 of 2');
@@ -16,7 +19,10 @@ test('View opens a picked PDF, and its copy is deleted afterwards', async ({ too
   await toolPage.expectNothingStored();
 });
 
-test('acceptance 7: a merge opens in the viewer with 5 pages in the chosen order', async ({ toolPage, viewerPage }) => {
+test('acceptance 7: a merge opens in the viewer with 5 pages in the chosen order', async ({
+  toolPage,
+  viewerPage,
+}) => {
   await toolPage.openToolWith('Merge', [createPdfUpload('A', 2), createPdfUpload('B', 3)]);
   await toolPage.getButton('Move up', toolPage.inputCards.last()).click();
   await expect(toolPage.inputCards).toHaveText([/B\.pdf3 pages · [\d.]+ K?B/, /A\.pdf2 pages/]);
@@ -29,7 +35,10 @@ test('acceptance 7: a merge opens in the viewer with 5 pages in the chosen order
 });
 
 test('Merge follows the order set by dragging', async ({ toolPage }) => {
-  await toolPage.openToolWith('Merge', ['A', 'B', 'C'].map((label) => createPdfUpload(label, 1)));
+  await toolPage.openToolWith(
+    'Merge',
+    ['A', 'B', 'C'].map((label) => createPdfUpload(label, 1)),
+  );
   await toolPage.dragInput(0, 2);
   await expect(toolPage.inputCards).toHaveText([/^B/, /^C/, /^A/]);
   await toolPage.dragInput(1, 0);
@@ -39,7 +48,9 @@ test('Merge follows the order set by dragging', async ({ toolPage }) => {
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['C 1', 'B 1', 'A 1']);
 });
 
-test('acceptance 8: Split refuses page 4 of 4, and page 1 gives 1 and 3 pages', async ({ toolPage }) => {
+test('acceptance 8: Split refuses page 4 of 4, and page 1 gives 1 and 3 pages', async ({
+  toolPage,
+}) => {
   await toolPage.openToolWith('Split', [createPdfUpload('A', 4)]);
   await toolPage.getField('Split after page').fill('4');
   await expect(toolPage.errors).toContainText('Enter a page from 1 to 3');
@@ -81,7 +92,10 @@ test('Watermark stamps every page', async ({ toolPage }) => {
   await toolPage.getField('Text').fill('Draft');
   await toolPage.runTool('Watermark');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['A 1 Draft', 'A 2 Draft']);
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
+    'A 1 Draft',
+    'A 2 Draft',
+  ]);
 });
 
 test('Page Numbers uses the format and the start number', async ({ toolPage }) => {
@@ -91,7 +105,10 @@ test('Page Numbers uses the format and the start number', async ({ toolPage }) =
   await toolPage.getButton('Increase: Start number').click();
   await toolPage.runTool('Page Numbers');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['A 1 7 / 8', 'A 2 8 / 8']);
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
+    'A 1 7 / 8',
+    'A 2 8 / 8',
+  ]);
 });
 
 test('Header & Footer adds both lines', async ({ toolPage }) => {
@@ -117,7 +134,10 @@ test('Images to PDF takes JPEG, PNG and WebP in the chosen order', async ({ page
   expect(pageSizes.map(([width, height]) => Math.round(width! / height!))).toEqual([2, 1, 3]);
 });
 
-test('acceptance 10: a ZIP in Files contains both PDFs by name', async ({ toolPage, filesPage }) => {
+test('acceptance 10: a ZIP in Files contains both PDFs by name', async ({
+  toolPage,
+  filesPage,
+}) => {
   const secondPdf = createPdfUpload('B', 2);
   await toolPage.openToolWith('PDFs to ZIP', [createPdfUpload('A', 1), secondPdf]);
   await toolPage.runTool('PDFs to ZIP');
@@ -129,7 +149,9 @@ test('acceptance 10: a ZIP in Files contains both PDFs by name', async ({ toolPa
 });
 
 test('Remove Metadata erases the author', async ({ toolPage }) => {
-  await toolPage.openToolWith('Remove Metadata', [createPdfUpload('A', 1, { info: '/Author(Ada Lovelace)' })]);
+  await toolPage.openToolWith('Remove Metadata', [
+    createPdfUpload('A', 1, { info: '/Author(Ada Lovelace)' }),
+  ]);
   await toolPage.runTool('Remove Metadata');
 
   const { bytes } = await toolPage.shareResult();
@@ -148,12 +170,19 @@ test('Reorder Pages moves pages by a step and to a typed position', async ({ too
   await toolPage.pressInDialog('Move');
   await toolPage.runTool('Reorder Pages');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['A 2', 'A 4', 'A 1', 'A 3']);
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
+    'A 2',
+    'A 4',
+    'A 1',
+    'A 3',
+  ]);
 });
 
 test.describe('Compress', () => {
   test.beforeEach(async ({ page, toolPage }) => {
-    await toolPage.openToolWith('Images to PDF', [await createPhotoUpload(page, 'scan.jpeg', 2000, 2800)]);
+    await toolPage.openToolWith('Images to PDF', [
+      await createPhotoUpload(page, 'scan.jpeg', 2000, 2800),
+    ]);
     await toolPage.runTool('Images to PDF');
     await toolPage.useResultIn('Compress');
   });
@@ -162,7 +191,9 @@ test.describe('Compress', () => {
     await toolPage.runTool('Compress');
 
     const { bytes } = await toolPage.shareResult();
-    await expect(page.getByText('After').locator('..')).toContainText(`${Math.round(bytes.length / 1000)} KB`);
+    await expect(page.getByText('After').locator('..')).toContainText(
+      `${Math.round(bytes.length / 1000)} KB`,
+    );
     await expect(page.getByText(/^\d+% smaller$/)).toBeVisible();
   });
 

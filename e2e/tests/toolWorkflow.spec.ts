@@ -1,13 +1,23 @@
 import { USER_PASSWORD } from '../../test/support/encryptedPdfs';
 import { readAllContent, readPageTexts } from '../../test/support/readPdf';
 import { expect, test } from '../fixtures';
-import { createPdfUpload, createPhotoUpload, loadPdfJs, LOCKED_UPLOAD } from '../fixtures/toolFiles';
+import {
+  createPdfUpload,
+  createPhotoUpload,
+  loadPdfJs,
+  LOCKED_UPLOAD,
+} from '../fixtures/toolFiles';
 
 test.beforeAll(loadPdfJs);
 
 test('From Files offers only PDFs, and the chosen file survives the job', async ({ toolPage }) => {
   const bytes = new Uint8Array(createPdfUpload('A', 1).buffer);
-  await toolPage.seedStorage({ files: [{ name: 'Lease', kind: 'pdf', bytes }, { name: 'List', kind: 'txt', bytes }] });
+  await toolPage.seedStorage({
+    files: [
+      { name: 'Lease', kind: 'pdf', bytes },
+      { name: 'List', kind: 'txt', bytes },
+    ],
+  });
   await toolPage.openTool('Rotate');
   await toolPage.getButton('From Files').click();
   const fileRows = toolPage.dialog.getByRole('button', { name: /Lease|List/ });
@@ -20,7 +30,11 @@ test('From Files offers only PDFs, and the chosen file survives the job', async 
   expect(exportNames.sort()).toEqual(['Lease rotated.pdf', 'Lease.pdf', 'List.txt']);
 });
 
-test('a cover note, a statement and photos become one numbered PDF without metadata', async ({ page, editorPage, toolPage }) => {
+test('a cover note, a statement and photos become one numbered PDF without metadata', async ({
+  page,
+  editorPage,
+  toolPage,
+}) => {
   test.slow();
   await test.step('export a cover note as PDF', async () => {
     await editorPage.openNewNote();

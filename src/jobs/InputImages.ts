@@ -50,12 +50,12 @@ export class InputImages {
 
   /** For lists of many PDFs, which must not all stay open in the renderer. */
   renderCover(maxEdgePixels: number, signal: AbortSignal): Promise<PageThumbnail> {
- return coverQueue.enqueue(async () => {
- throwIfCancelled(signal);
-    const { fileSystem, renderer } = this.services;
-    const source = await fileSystem.openSource(this.input.uri);
-    return renderFirstPage(renderer, { ...this.input, source }, maxEdgePixels, signal);
-});
+    return coverQueue.enqueue(async () => {
+      throwIfCancelled(signal);
+      const { fileSystem, renderer } = this.services;
+      const source = await fileSystem.openSource(this.input.uri);
+      return renderFirstPage(renderer, { ...this.input, source }, maxEdgePixels, signal);
+    });
   }
 
   /** Keeps the document open in the renderer until `close`. */

@@ -7,7 +7,11 @@ import type { OutputContext, PdfInput } from './toolContext';
 // Small, because each read allocates an array that stays in memory until the next collection.
 const READ_LENGTH = 64 * 1024;
 
-async function readIntoBuffer(source: ByteSource, buffer: Uint8Array, slicer: TimeSlicer): Promise<Uint8Array> {
+async function readIntoBuffer(
+  source: ByteSource,
+  buffer: Uint8Array,
+  slicer: TimeSlicer,
+): Promise<Uint8Array> {
   for (let offset = 0; offset < source.size; offset += READ_LENGTH) {
     buffer.set(await source.read(offset, READ_LENGTH), offset);
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();

@@ -24,6 +24,10 @@ const MAX_ENTRY_COUNT = 0xffff;
 // JSZip adds this many bytes to an entry's checksum in each setImmediate callback.
 const JSZIP_BLOCK_LENGTH = 16 * 1024;
 
+function waitForImmediate(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
 /** Drives JSZip one entry at a time. JSZip gets each entry as a promise that is resolved later. */
 class ZipEncoder {
   private readonly stream: JSZip.JSZipStreamHelper<Uint8Array>;
@@ -48,13 +52,15 @@ class ZipEncoder {
   async takeChunks(onBlock?: (byteCount: number) => void): Promise<Uint8Array[]> {
     for (let byteCount = 0; this.chunks.length === 0; byteCount += JSZIP_BLOCK_LENGTH) {
       // setImmediate is a microtask in React Native, so only another one can interrupt JSZip.
-      await new Promise<void>((resolve) => setImmediate(resolve));
+      await waitForImmediate();
       if (this.error) throw this.error;
       if (!this.slicer.isSliceExpired()) continue;
       onBlock?.(byteCount);
       this.stream.pause();
       await this.slicer.yieldToEventLoop();
       this.stream.resume();
+      // Resuming takes one callback, and a pause right after it would let no block through.
+      await waitForImmediate();
     }
     return this.chunks.splice(0);
   }

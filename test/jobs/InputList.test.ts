@@ -19,13 +19,16 @@ function createList(toolId: ToolId) {
       return list.pickFiles();
     },
     listNames: () => list.getState().inputs.map(({ name }) => name),
-    listRejections: () => list.getState().rejections.map(({ fileName, error }) => [fileName, getMessage(error)]),
+    listRejections: () =>
+      list.getState().rejections.map(({ fileName, error }) => [fileName, getMessage(error)]),
     countCopies: () => harness.fileSystem.listPaths('cache').length,
   };
 }
 
 async function waitForPasswordRequest(list: InputList) {
-  await new Promise<void>((resolve) => list.subscribe(() => list.getState().passwordRequest && resolve()));
+  await new Promise<void>((resolve) =>
+    list.subscribe(() => list.getState().passwordRequest && resolve()),
+  );
   return list.getState().passwordRequest!;
 }
 

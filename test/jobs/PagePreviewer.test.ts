@@ -34,7 +34,9 @@ test('the preview has one page, and the total of the whole file', async () => {
 });
 
 test('a later preview does not read the input again', async () => {
-  const { previewPageNumbers, deleteInput } = await createPreviewer(await buildPdf({ pageCount: 5 }));
+  const { previewPageNumbers, deleteInput } = await createPreviewer(
+    await buildPdf({ pageCount: 5 }),
+  );
   await previewPageNumbers('1');
   await deleteInput();
 
@@ -42,7 +44,10 @@ test('a later preview does not read the input again', async () => {
 });
 
 test('a locked input has a preview', async () => {
-  const { previewPageNumbers } = await createPreviewer(readEncryptedPdf('r4-aes-128'), USER_PASSWORD);
+  const { previewPageNumbers } = await createPreviewer(
+    readEncryptedPdf('r4-aes-128'),
+    USER_PASSWORD,
+  );
 
   expect(await previewPageNumbers('1')).toEqual([expect.stringContaining('1 / 3')]);
 });

@@ -15,7 +15,14 @@ export function getMessage(error: unknown) {
 }
 
 export function buildJobInput(fields: Partial<JobInput> = {}): JobInput {
-  return { uri: 'memory://a', name: 'a.pdf', sizeBytes: 1000, lock: 'none', pageCount: 4, ...fields };
+  return {
+    uri: 'memory://a',
+    name: 'a.pdf',
+    sizeBytes: 1000,
+    lock: 'none',
+    pageCount: 4,
+    ...fields,
+  };
 }
 
 /** The real storage over in-memory stores, with a test device. */

@@ -45,5 +45,7 @@ test.each<[ToolId, object, string]>([
 
 test('Unlock requires a password only if the file does', () => {
   expect(listMessages('unlock', {}, buildJobInput({ lock: 'opensWithoutPassword' }))).toEqual([]);
-  expect(listMessages('unlock', {}, buildJobInput({ lock: 'needsPassword' }))).toEqual(['This PDF needs its password']);
+  expect(listMessages('unlock', {}, buildJobInput({ lock: 'needsPassword' }))).toEqual([
+    'This PDF needs its password',
+  ]);
 });

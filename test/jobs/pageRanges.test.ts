@@ -25,9 +25,9 @@ test.each([
   ['1, 12', 'There is no page 12: this PDF ends at page 9'],
   ['12-', 'There is no page 12'],
   ['1-99999999999', 'There is no page 99,999,999,999'],
-  ['1-2-3', '“1-2-3” isn\'t a page or a range'],
-  ['1.5', '“1.5” isn\'t a page or a range'],
-  ['-', '“-” isn\'t a page or a range'],
+  ['1-2-3', "“1-2-3” isn't a page or a range"],
+  ['1.5', "“1.5” isn't a page or a range"],
+  ['-', "“-” isn't a page or a range"],
 ])('%j is refused with a message that names it', (text, expectedMessage) => {
   expect(getMessage(parsePageRanges(text, 9).error)).toContain(expectedMessage);
 });

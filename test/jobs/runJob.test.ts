@@ -15,7 +15,10 @@ beforeEach(() => {
 async function runSplit(overrides: Partial<JobRequest<'split'>> = {}) {
   const inputs = [await harness.loadInput('split', await buildPdf({ pageCount: 3 }))];
   const getOutputName = (outputIndex: number) => `Part ${outputIndex + 1}`;
-  return runJob({ toolId: 'split', inputs, options: { page: '1' }, getOutputName, ...overrides }, harness);
+  return runJob(
+    { toolId: 'split', inputs, options: { page: '1' }, getOutputName, ...overrides },
+    harness,
+  );
 }
 
 function failSecondOutput(error: Error) {
@@ -52,7 +55,9 @@ test('progress rises strictly and ends at 1', async () => {
 });
 
 test('invalid options are refused', async () => {
-  await expect(runSplit({ options: { page: '3' } })).rejects.toMatchObject({ code: 'splitPageOutOfRange' });
+  await expect(runSplit({ options: { page: '3' } })).rejects.toMatchObject({
+    code: 'splitPageOutOfRange',
+  });
   await expectNoOutput();
 });
 
@@ -78,7 +83,9 @@ test.each([
 });
 
 test('the JPEG converted from another format is deleted after use', async () => {
-  harness.imageConverter.convertToJpeg.mockImplementation(async () => harness.putFile(buildJpeg(createQuadrants()), 'converted.jpg').uri);
+  harness.imageConverter.convertToJpeg.mockImplementation(
+    async () => harness.putFile(buildJpeg(createQuadrants()), 'converted.jpg').uri,
+  );
   const inputs = [await harness.loadInput('imagesToPdf', toBytes('\0\0\0\x18ftypheic'))];
   const options = { pageSize: 'a4', quality: 'original' } as const;
 

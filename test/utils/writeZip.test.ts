@@ -7,7 +7,11 @@ import { writeZip, type ZipEntry } from '../../src/utils/writeZip';
 const LARGE_BYTES = Uint8Array.from({ length: 200_000 }, (_, index) => index % 251);
 const LARGE_ENTRY = { path: 'large.bin', readBytes: () => LARGE_BYTES };
 
-async function writeArchive(entries: ZipEntry[], slicer = new TimeSlicer(), reportProgress = (_fraction: number) => {}) {
+async function writeArchive(
+  entries: ZipEntry[],
+  slicer = new TimeSlicer(),
+  reportProgress = (_fraction: number) => {},
+) {
   const sink = createMemorySink();
   await writeZip(entries, sink, { slicer, reportProgress });
   return sink.getBytes();
@@ -21,7 +25,8 @@ afterEach(() => jest.restoreAllMocks());
 
 describe.each(['a macrotask', 'a microtask'])('where setImmediate is %s', (kind) => {
   beforeEach(() => {
-    if (kind === 'a microtask') jest.spyOn(globalThis, 'setImmediate').mockImplementation(queueMicrotask as never);
+    if (kind === 'a microtask')
+      jest.spyOn(globalThis, 'setImmediate').mockImplementation(queueMicrotask as never);
   });
 
   test('entries survive being paused at every block', async () => {
@@ -36,10 +41,14 @@ describe.each(['a macrotask', 'a microtask'])('where setImmediate is %s', (kind)
   test('a timer can cancel in the middle of an entry', async () => {
     const controller = new AbortController();
     const fractions: number[] = [];
-    const archive = writeArchive([LARGE_ENTRY], createExpiredSlicer(controller.signal), (fraction) => {
-      fractions.push(fraction);
-      if (fraction > 0.2) setTimeout(() => controller.abort());
-    });
+    const archive = writeArchive(
+      [LARGE_ENTRY],
+      createExpiredSlicer(controller.signal),
+      (fraction) => {
+        fractions.push(fraction);
+        if (fraction > 0.2) setTimeout(() => controller.abort());
+      },
+    );
 
     await expect(archive).rejects.toThrow(CancelledError);
     expect(fractions.at(-1)).toBeLessThan(0.5);
@@ -49,7 +58,11 @@ describe.each(['a macrotask', 'a microtask'])('where setImmediate is %s', (kind)
 test('an entry is stored with its size in the local header and no data descriptor', async () => {
   const header = Buffer.from(await writeArchive([LARGE_ENTRY]));
 
-  expect({ flags: header.readUInt16LE(6), method: header.readUInt16LE(8), size: header.readUInt32LE(18) }).toEqual({ flags: 0, method: 0, size: LARGE_BYTES.length });
+  expect({
+    flags: header.readUInt16LE(6),
+    method: header.readUInt16LE(8),
+    size: header.readUInt32LE(18),
+  }).toEqual({ flags: 0, method: 0, size: LARGE_BYTES.length });
 });
 
 test('no entries make a valid empty archive', async () => {

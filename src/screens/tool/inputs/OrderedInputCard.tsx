@@ -20,6 +20,7 @@ interface OrderedInputCardProps {
   list: InputList;
   index: number;
   isLast: boolean;
+  isInView: boolean;
   isDragged: boolean;
   onDragStart(): void;
 }
@@ -32,6 +33,7 @@ export function OrderedInputCard({
   list,
   index,
   isLast,
+  isInView,
   isDragged,
   onDragStart,
 }: OrderedInputCardProps): ReactNode {
@@ -58,7 +60,11 @@ export function OrderedInputCard({
         style={[styles.card, isDragged && [styles.dragged, { borderColor: palette.accent }]]}
       >
         <Icon icon={GripVertical} size={18} color="secondaryText" />
-        <InputThumbnail input={input} kind={kind} renderImage={renderImage} />
+        <InputThumbnail
+          input={input}
+          kind={kind}
+          renderImage={isInView ? renderImage : undefined}
+        />
         <View style={styles.lines}>
           <View style={styles.line}>
             <View style={styles.fill}>

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
@@ -6,7 +6,6 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import { AppText } from '../../../components/AppText';
 import type { ListedInput } from '../../../jobs/InputList';
 import { TOOLS } from '../../../jobs/tools';
-import { THUMBNAIL_WINDOW_SIZE } from '../pages/useRenderedImage';
 import { toolStyles } from '../toolStyles';
 import { OrderedInputCard } from './OrderedInputCard';
 import type { InputListProps } from './useInputList';
@@ -21,6 +20,10 @@ const IDLE_ACTIVATION_DISTANCE = 10_000;
 const DRAG_ACTIVATION_DISTANCE = 1;
 // The library sets rest thresholds that Reanimated 4 ignores, which would delay each drop.
 const DROP_ANIMATION = { energyThreshold: 1e-4 };
+// A row that only scrolls past gets no thumbnail, because a photo is decoded at full size for it.
+const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
+
+const MemoizedInputCard = memo(OrderedInputCard);
 
 export function OrderedInputList({
   toolId,
@@ -30,21 +33,23 @@ export function OrderedInputList({
 }: OrderedInputListProps): ReactNode {
   const { t } = useTranslation();
   const [isDragging, setIsDragging] = useState(false);
+  const [viewableIds, setViewableIds] = useState<string[]>([]);
   const { kind } = TOOLS[toolId].inputs;
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<ListedInput>) => (
-      <OrderedInputCard
+      <MemoizedInputCard
         input={item}
         kind={kind}
         list={list}
         index={inputs.indexOf(item)}
         isLast={item === inputs.at(-1)}
+        isInView={viewableIds.includes(item.id)}
         isDragged={isActive}
         onDragStart={drag}
       />
     ),
-    [inputs, kind, list],
+    [inputs, kind, list, viewableIds],
   );
 
   return (
@@ -59,7 +64,10 @@ export function OrderedInputList({
       }}
       activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION}
-      windowSize={THUMBNAIL_WINDOW_SIZE}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setViewableIds(viewableItems.map(({ key }) => key))
+      }
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.container}
       contentContainerStyle={toolStyles.scrollContent}

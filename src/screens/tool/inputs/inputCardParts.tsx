@@ -27,7 +27,7 @@ export function InputThumbnail({
   input,
   kind,
   renderImage,
-}: InputPartProps & { renderImage: RenderImage<{ uri: string }> }): ReactNode {
+}: InputPartProps & { renderImage: RenderImage<{ uri: string }> | undefined }): ReactNode {
   const palette = usePalette();
   const isLocked = input.lock === 'needsPassword';
   const { data: image } = useRenderedImage(

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGridColumns } from '../../../hooks/useGridColumns';
 import type { ListedInput } from '../../../jobs/InputList';
 import { CARD_GAP, CONTENT_COLUMN } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { toolStyles } from '../toolStyles';
-import { PageCell } from './PageCell';
-import { THUMBNAIL_WINDOW_SIZE } from './useRenderedImage';
+import { getCellHeight, PageCell } from './PageCell';
 
 interface PageGridProps {
   input: ListedInput;
@@ -24,6 +23,8 @@ interface PageGridProps {
 const MIN_CELL_WIDTH = 88;
 const MAX_COLUMN_COUNT = 5;
 const INITIAL_ROW_COUNT = 3;
+// A row is mounted, and its thumbnails rendered, only within half a screen of the viewport.
+const WINDOW_SIZE = 2;
 
 /** A virtualised grid of page thumbnails with checkboxes. */
 export function PageGrid({
@@ -37,6 +38,9 @@ export function PageGrid({
 }: PageGridProps): ReactNode {
   const palette = usePalette();
   const { columnCount, cellWidth, onLayout } = useGridColumns(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
+  const cellHeight = getCellHeight(cellWidth, useWindowDimensions().fontScale);
+  const rowHeight = cellHeight + CARD_GAP;
+  const [headerHeight, setHeaderHeight] = useState(0);
 
   return (
     <View onLayout={onLayout} style={styles.container}>
@@ -52,14 +56,28 @@ export function PageGrid({
             pageIndex={pageIndex}
             positionIndex={index}
             width={cellWidth}
+            height={cellHeight}
             isSelected={selectedIndexes.has(pageIndex)}
             isDimmed={dimsSelection && selectedIndexes.has(pageIndex)}
             onPress={() => onToggle(pageIndex)}
           />
         )}
-        ListHeaderComponent={<View style={toolStyles.sections}>{header}</View>}
+        // Without it, a fling would stop at the last row that has been measured.
+        getItemLayout={(_rows, index) => ({
+          index,
+          length: rowHeight,
+          offset: headerHeight + index * rowHeight,
+        })}
+        ListHeaderComponent={
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={toolStyles.sections}
+          >
+            {header}
+          </View>
+        }
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={THUMBNAIL_WINDOW_SIZE}
+        windowSize={WINDOW_SIZE}
         // On Android, clipping detaches the header's text fields and so closes their keyboard.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

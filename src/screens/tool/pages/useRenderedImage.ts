@@ -5,8 +5,6 @@ import { CACHE_KEYS } from '../../../hooks/queryCache';
 
 export type RenderImage<Image> = (maxEdgePixels: number, signal: AbortSignal) => Promise<Image>;
 
-/** A list's `windowSize`: its rows are mounted, and so rendered, within half a screen of the view. */
-export const THUMBNAIL_WINDOW_SIZE = 2;
 // Long enough to scroll back, and short enough that a long document does not fill the memory.
 const RETENTION_MS = 15_000;
 
