@@ -31,10 +31,11 @@ function readProjectFile(relativePath: string): string {
   return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
 }
 
-/** Removes comment markers and hard line wraps, which would not fit a phone's width. */
+/** Removes comment markers, rules and hard line wraps, which would not fit a phone's width. */
 function readLicenseText(relativePath: string): string {
   return readProjectFile(relativePath)
     .replace(/^(\/\/| ?\/?\*\/?(?= |$)|%%Copyright:)/gm, '')
+    .replace(/[-=]{10,}/g, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))

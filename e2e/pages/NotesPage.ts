@@ -1,3 +1,5 @@
+import type { Folder, Note } from '../../src/storage/records';
+import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { AppPage } from './AppPage';
 
 /** The Notes tab. Recently deleted has the same cards. */
@@ -14,6 +16,17 @@ export class NotesPage extends AppPage {
   /** A folder chip, or a colour or folder in the open sheet. */
   getOption(name: string) {
     return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  /** Stores the notes so that the first is the most recently updated. */
+  async seedNotes(notes: Partial<Note>[], folders: Folder[] = []) {
+    const records = notes.map((fields, index) =>
+      buildNoteRecord({
+        updatedAt: new Date(Date.UTC(2020, 0, 20 - index)).toISOString(),
+        ...fields,
+      }),
+    );
+    await this.seedStorage({ notes: records, folders });
   }
 
   async openNote(title: string) {

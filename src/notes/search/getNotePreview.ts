@@ -39,5 +39,6 @@ export function getNotePreview(note: NoteText, terms: string[]): string {
   const text = PREVIEW_TEXT.exec(bodyText.slice(start))?.[0];
   if (text === undefined) return '';
   const isLineStart = start === 0 || bodyText[start - 1] === '\n';
-  return (isLineStart ? '' : '…') + text.replace(/\s+/g, ' ').trimEnd();
+  const line = text.trimEnd().replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
+  return isLineStart ? line : `…${line}`;
 }

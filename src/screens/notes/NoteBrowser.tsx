@@ -4,8 +4,9 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import {
@@ -15,7 +16,7 @@ import {
 import { useDevice } from '../../hooks/services';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
-import type { Folder } from '../../storage/records';
+import type { Folder, Note } from '../../storage/records';
 import type { NoteListing } from '../../storage/storage';
 import { BatchProgressDialog } from './BatchProgressDialog';
 import { EmptyNoteList } from './EmptyNoteList';
@@ -42,6 +43,7 @@ export const NoteBrowser = memo(function NoteBrowser({
   const device = useDevice();
   const selection = useMultiSelection();
   const { deleteNotes } = useNoteActions();
+  const listRef = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const { query, folderId, colorIndex } = filters;
@@ -63,13 +65,14 @@ export const NoteBrowser = memo(function NoteBrowser({
 
   function changeFilters(newFilters: Filters): void {
     setFilters(newFilters);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     // An action must not apply to notes that are out of view.
     if (selection.ids.size > 0) selection.selectIds([]);
   }
 
   function startNote(): void {
     // The search and the colour filter would hide the new note.
-    setFilters({ ...NO_FILTERS, folderId });
+    changeFilters({ ...NO_FILTERS, folderId });
     navigation.navigate('Editor', { noteId: device.createId(), folderId: folderId ?? undefined });
   }
 
@@ -107,8 +110,7 @@ export const NoteBrowser = memo(function NoteBrowser({
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
       {matchingNotes.length > 0 ? (
         <NoteList
-          // Other results start at the top, and render only the first screenful at once.
-          key={JSON.stringify([terms, folderId === undefined, folderId, colorIndex])}
+          listRef={listRef}
           notes={matchingNotes}
           folders={folders}
           terms={terms}

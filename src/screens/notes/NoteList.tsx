@@ -1,7 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { NoteSummaryCard } from '../../components/NoteSummaryCard';
@@ -11,6 +17,7 @@ import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { NEW_NOTE_BUTTON_CLEARANCE } from './NewNoteButton';
 
 interface NoteListProps {
+  listRef: RefObject<FlatList<Note> | null>;
   /** Pinned notes come first. */
   notes: Note[];
   folders: Folder[];
@@ -23,8 +30,10 @@ interface NoteListProps {
 
 // In screen heights. Entering selection mode renders every mounted card again.
 const WINDOW_SIZE = 7;
+const MIN_ROW_HEIGHT = 96;
 
 export function NoteList({
+  listRef,
   notes,
   folders,
   terms,
@@ -34,7 +43,10 @@ export function NoteList({
 }: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const listRef = useRef<FlatList<Note>>(null);
+  const { height: windowHeight } = useWindowDimensions();
+  const [scrolledTerms, setScrolledTerms] = useState<string[]>();
+  // Until the results are scrolled, a keystroke renders only the cards that fill the screen.
+  const isTypingQuery = terms.length > 0 && terms !== scrolledTerms;
   useScrollToTop(listRef);
 
   function formatCaption({ updatedAt, folderId }: Note): string {
@@ -71,7 +83,10 @@ export function NoteList({
   return (
     <FlatList
       ref={listRef}
-      data={notes}
+      data={isTypingQuery ? notes.slice(0, Math.ceil(windowHeight / MIN_ROW_HEIGHT)) : notes}
+      // Cards hold no state, so new results update the mounted ones instead of replacing them.
+      keyExtractor={(_note, index) => String(index)}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledTerms(terms)}
       renderItem={renderNote}
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { indexNotes, parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
 import type { Note } from '../../storage/records';
@@ -8,10 +8,8 @@ interface NoteSearch {
   matchingNotes: Note[];
 }
 
-/** The results are deferred, so that rendering them never delays a keystroke. */
 export function useNoteSearch(notes: Note[], query: string): NoteSearch {
-  const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
+  const terms = useMemo(() => parseSearchTerms(query), [query]);
   const matchingNotes = useMemo(() => searchNotes(notes, terms), [notes, terms]);
 
   useEffect(() => {

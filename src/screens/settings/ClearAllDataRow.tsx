@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BusyDialog } from '../../components/BusyDialog';
 import { useClearAllData } from '../../hooks/settingsData';
 import { useShowToast } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useHaptic } from '../../hooks/useHaptic';
+import { FinalClearDialog } from './FinalClearDialog';
 import { SettingsRow } from './SettingsRow';
-
-const CONFIRMATION_STEPS = ['first', 'second'] as const;
 
 export function ClearAllDataRow(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +17,8 @@ export function ClearAllDataRow(): ReactNode {
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
   const clearMutation = useClearAllData();
+  const playHaptic = useHaptic();
+  const [isFinalDialogOpen, setIsFinalDialogOpen] = useState(false);
 
   function showFirstLaunchState(): void {
     // A new route mounts new screens, which discards every filter, query and scroll position.
@@ -24,16 +26,19 @@ export function ClearAllDataRow(): ReactNode {
     showToast({ tone: 'success', message: t('settings.clear.done') });
   }
 
-  async function confirmAndClear(): Promise<void> {
-    for (const step of CONFIRMATION_STEPS) {
-      const isConfirmed = await requestConfirmation({
-        title: t(`settings.clear.${step}.title`),
-        message: t(`settings.clear.${step}.message`),
-        acceptLabel: t(`settings.clear.${step}.accept`),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-    }
+  async function requestFirstConfirmation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.clear.first.title'),
+      message: t('settings.clear.first.message'),
+      acceptLabel: t('settings.clear.first.accept'),
+      isDestructive: true,
+    });
+    setIsFinalDialogOpen(isConfirmed);
+  }
+
+  function clearAllData(): void {
+    playHaptic();
+    setIsFinalDialogOpen(false);
     clearMutation.mutate(undefined, { onSuccess: showFirstLaunchState });
   }
 
@@ -45,8 +50,11 @@ export function ClearAllDataRow(): ReactNode {
         help={t('settings.clear.help')}
         isDestructive
         accessory={null}
-        onPress={confirmAndClear}
+        onPress={requestFirstConfirmation}
       />
+      {isFinalDialogOpen && (
+        <FinalClearDialog onAccept={clearAllData} onCancel={() => setIsFinalDialogOpen(false)} />
+      )}
       {clearMutation.isPending && <BusyDialog title={t('settings.clear.progress')} />}
     </>
   );

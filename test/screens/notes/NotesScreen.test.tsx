@@ -1,0 +1,109 @@
+import '../../support/native/installNativeModules';
+
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '../../../src/App';
+import { pressControl } from '../../phone/phoneApp';
+import { createTestDevice } from '../../support/createTestDevice';
+import { MemoryStorage } from '../../support/MemoryStorage';
+import { buildNoteRecord } from '../../support/recordBuilders';
+
+const NOTE = buildNoteRecord({ title: 'Soup' });
+
+let storage: MemoryStorage;
+let device: ReturnType<typeof createTestDevice>;
+
+beforeEach(() => {
+  storage = new MemoryStorage();
+  storage.notes.set(NOTE.id, NOTE);
+  device = createTestDevice(storage.fileSystem);
+});
+
+function renderApp() {
+  render(<App storage={storage} device={device} />);
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) await pressControl(name);
+}
+
+async function openSettings() {
+  await screen.findByText('Soup');
+  fireEvent.press(screen.getByText('Settings'));
+}
+
+test('skeleton cards show until the notes have loaded', async () => {
+  const getNotes = jest.spyOn(storage, 'getNotes').mockReturnValue(new Promise(() => {}));
+  renderApp();
+
+  await waitFor(() => expect(getNotes).toHaveBeenCalled());
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a failed read is shown as an error that can be retried, not as an empty list', async () => {
+  jest.spyOn(storage, 'getNotes').mockRejectedValueOnce(new Error('read failed'));
+  renderApp();
+  await screen.findByText("Your notes couldn't be loaded");
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Soup')).toBeOnTheScreen();
+});
+
+test('unreadable notes are reported above the rest', async () => {
+  jest.spyOn(storage, 'getNotes').mockResolvedValue({ notes: [NOTE], unreadableCount: 2 });
+  renderApp();
+
+  expect(await screen.findByText(/^2 notes couldn't be read/)).toBeOnTheScreen();
+  expect(screen.getByText('Soup')).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 2],
+  [false, 0],
+])('with haptics set to %s, pin and delete play %i taps', async (haptics, tapCount) => {
+  await storage.updateSettings({ haptics });
+  renderApp();
+
+  await pressButtons('More options', 'Pin', 'More options', 'Delete', 'Delete');
+  await screen.findByText('Note deleted');
+
+  expect(device.playHaptic).toHaveBeenCalledTimes(tapCount);
+});
+
+test('an autosave does not render the list behind the editor', async () => {
+  renderApp();
+  fireEvent.press(await screen.findByText('Soup'));
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Stew');
+  await waitFor(() => expect(storage.notes.get(NOTE.id)?.title).toBe('Stew'));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+
+  expect(screen.getByText('Soup', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a double tap on Continue does not confirm Clear all data twice', async () => {
+  renderApp();
+  await openSettings();
+  await pressControl('Clear all data');
+  jest.useFakeTimers();
+
+  await act(async () => fireEvent.press(screen.getByText('Continue')));
+  await act(async () => fireEvent.press(screen.getByText('Erase everything')));
+  jest.useRealTimers();
+
+  expect(screen.getByText('Erase everything for good?')).toBeOnTheScreen();
+  expect(storage.notes.size).toBe(1);
+});
+
+test('a switch returns to the stored value when its write fails', async () => {
+  jest.spyOn(storage, 'updateSettings').mockRejectedValue(new Error('write failed'));
+  renderApp();
+  await openSettings();
+
+  fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
+  await screen.findByText(/^Something went wrong/);
+
+  expect(screen.getByLabelText('Haptics')).toHaveProp('value', true);
+});
