@@ -163,6 +163,15 @@ test('a composition replaces a selection across lines', async ({ editorPage }) =
   await editorPage.expectBodyHtml('<p>one 한 four</p>');
 });
 
+test('a format command during a composition keeps the composed text once', async ({ editorPage }) => {
+  await editorPage.openNewNote();
+  await editorPage.composeText('m', 'milk');
+  await editorPage.applyFormat('Bullet list');
+  await editorPage.typeText('\neggs');
+
+  await editorPage.expectBodyHtml('<ul><li>milk</li><li>eggs</li></ul>');
+});
+
 test('a line break that cannot be cancelled is read back with its caret', async ({
   editorPage,
 }) => {

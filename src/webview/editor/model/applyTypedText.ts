@@ -52,10 +52,11 @@ export function applyTypedText(
     sliceRuns(line.runs, oldEnd),
   );
   const patch = { startIndex: lineIndex, deleteCount: 1, insertedLines: [{ ...line, runs }] };
+  const unusedMarks = isInsertion ? null : state.pendingMarks;
   return {
     ...state,
     lines: applyLinePatch(state.lines, patch),
     // Text that is deleted and retyped keeps its marks.
-    pendingMarks: text === '' ? marks : state.pendingMarks,
+    pendingMarks: text === '' ? marks : unusedMarks,
   };
 }

@@ -16,7 +16,7 @@ export interface TextRange {
 export interface EditorState {
   readonly lines: readonly Line[];
   readonly selection: TextRange;
-  /** Overrides the marks that typed text would inherit, until the user moves the caret. */
+  /** Overrides the marks that typed text would inherit, until it is typed or the caret moves. */
   readonly pendingMarks: Marks | null;
 }
 

@@ -84,12 +84,8 @@ export class BodyEditor {
       writeSelection(this.renderer, selection);
     }
     if (areRangesEqual(selection, this.state.selection)) return;
-    if (this.composition === 'none') {
-      this.state = { ...this.state, selection, pendingMarks: null };
-      this.lastTypingTime = null;
-    } else {
-      this.state = { ...this.state, selection };
-    }
+    this.state = { ...this.state, selection, pendingMarks: null };
+    if (this.composition === 'none') this.lastTypingTime = null;
     this.onUpdate();
   }
 

@@ -33,7 +33,7 @@ export function arrangeElements(root: Element, tree: NoteTree, lineElements: Ele
     const current = listContainers(root, lineElements[lineIndex])[level];
     const isReusable = current?.localName === tagName && !usedContainers.has(current);
     const container = isReusable ? current : document.createElement(tagName);
-    if (!isReusable && tagName !== 'li') container.setAttribute('dir', 'auto');
+    if (!isReusable && tagName === 'li') container.setAttribute('dir', 'auto');
     usedContainers.add(container);
     return container;
   }

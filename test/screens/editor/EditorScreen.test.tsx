@@ -1,0 +1,115 @@
+// The page is scripted here, so that a test controls when its messages arrive.
+import '../../support/native/installNativeModules';
+
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
+import { AppState } from 'react-native';
+
+import { App } from '../../../src/App';
+import type { WebViewHostProps } from '../../../src/device/webViewHost';
+import type { EditorEvent, EditorRequest } from '../../../src/webview/editor/messages';
+import { pressControl } from '../../phone/phoneApp';
+import { createTestDevice } from '../../support/createTestDevice';
+import { MemoryStorage } from '../../support/MemoryStorage';
+import { buildNoteRecord } from '../../support/recordBuilders';
+import { parseLines } from '../../webview/editor/stateNotation';
+
+const receiveRequest = jest.fn<void, [EditorRequest]>();
+
+function ScriptedHost({ ref }: WebViewHostProps) {
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => receiveRequest(JSON.parse(message)),
+    requestFocus: () => {},
+  }));
+  return null;
+}
+
+function getHostProps() {
+  return screen.UNSAFE_getByType(ScriptedHost).props as WebViewHostProps;
+}
+
+async function postEvent(event: EditorEvent) {
+  await act(async () => getHostProps().onMessage(JSON.stringify(event)));
+}
+
+function postFirstLine(text: string) {
+  const patch = { startIndex: 0, deleteCount: 1, insertedLines: parseLines(text) };
+  return postEvent({ type: 'linesChanged', patch });
+}
+
+async function enterBackground() {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener('background')));
+}
+
+function waitForEditorToClose() {
+  return waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+}
+
+async function openStoredNote() {
+  const storage = new MemoryStorage();
+  const note = buildNoteRecord({ title: 'Plan', bodyHtml: '<p>old</p>', bodyText: 'old' });
+  await storage.saveNote(note);
+  render(<App storage={storage} device={{ ...createTestDevice(), EditorHost: ScriptedHost }} />);
+  fireEvent.press(await screen.findByText('Plan'));
+  await waitFor(getHostProps);
+  return { note, getStoredNotes: async () => (await storage.getNotes()).notes };
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('leaves the note unchanged if the user goes back before the page has loaded', async () => {
+  const { note, getStoredNotes } = await openStoredNote();
+
+  await pressControl('Back');
+  await waitForEditorToClose();
+
+  expect(await getStoredNotes()).toEqual([note]);
+});
+
+it('keeps the body when the title is edited before the page has loaded', async () => {
+  const { getStoredNotes } = await openStoredNote();
+
+  fireEvent.changeText(screen.getByLabelText('Title'), '');
+  await pressControl('Back');
+  await waitForEditorToClose();
+
+  expect(await getStoredNotes()).toMatchObject([{ title: '', bodyText: 'old' }]);
+});
+
+it('saves in the background, where no timer fires', async () => {
+  const { getStoredNotes } = await openStoredNote();
+  await postEvent({ type: 'ready' });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+  await postFirstLine('abc');
+  await enterBackground();
+
+  expect(await getStoredNotes()).toMatchObject([{ bodyText: 'abc' }]);
+});
+
+it('loads the unsaved text into the page that replaces a crashed one', async () => {
+  await openStoredNote();
+  await postEvent({ type: 'ready' });
+  await postFirstLine('unsaved');
+
+  act(() => getHostProps().onCrash());
+  await postEvent({ type: 'ready' });
+
+  expect(receiveRequest).toHaveBeenLastCalledWith(
+    expect.objectContaining({ type: 'loadLines', lines: parseLines('unsaved') }),
+  );
+});
+
+it('saves and leaves if the page crashes instead of answering', async () => {
+  const { getStoredNotes } = await openStoredNote();
+  await postEvent({ type: 'ready' });
+  await postFirstLine('abc');
+  const { onCrash } = getHostProps();
+
+  await pressControl('Back');
+  act(() => onCrash());
+  await waitForEditorToClose();
+
+  expect(await getStoredNotes()).toMatchObject([{ bodyText: 'abc' }]);
+});
