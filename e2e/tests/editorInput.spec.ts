@@ -163,7 +163,9 @@ test('a composition replaces a selection across lines', async ({ editorPage }) =
   await editorPage.expectBodyHtml('<p>one 한 four</p>');
 });
 
-test('a format command during a composition keeps the composed text once', async ({ editorPage }) => {
+test('a format command during a composition keeps the composed text once', async ({
+  editorPage,
+}) => {
   await editorPage.openNewNote();
   await editorPage.composeText('m', 'milk');
   await editorPage.applyFormat('Bullet list');

@@ -51,8 +51,8 @@ export class NoteDraft {
   }
 
   getSnapshot(): DraftSnapshot {
- return this.snapshot;
-}
+    return this.snapshot;
+  }
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);

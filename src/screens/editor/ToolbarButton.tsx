@@ -30,7 +30,11 @@ export function ToolbarButton({
     <Touchable
       {...touchableProps}
       aria-label={label}
-      style={[styles.button, isRowScrollable && styles.wide, isActive && { backgroundColor: palette.accentTint }]}
+      style={[
+        styles.button,
+        isRowScrollable && styles.wide,
+        isActive && { backgroundColor: palette.accentTint },
+      ]}
     >
       {icon ? (
         <Icon icon={icon} size={20} color={color} strokeWidth={isActive ? 2.5 : 2} />

@@ -10,7 +10,10 @@ import { CodedError } from '../../utils/CodedError';
 import { NoteDraft, type DraftSnapshot } from './NoteDraft';
 
 /** Subscribes to one part of the draft, so that a keystroke does not render the whole screen. */
-export function useDraftValue<Key extends keyof DraftSnapshot>(draft: NoteDraft, key: Key): DraftSnapshot[Key] {
+export function useDraftValue<Key extends keyof DraftSnapshot>(
+  draft: NoteDraft,
+  key: Key,
+): DraftSnapshot[Key] {
   return useSyncExternalStore(draft.subscribe, () => draft.getSnapshot()[key]);
 }
 

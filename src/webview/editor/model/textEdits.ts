@@ -87,7 +87,11 @@ export function insertText(state: EditorState, text: string): EditorState {
   // The parser drops one final line break. A plain "\n" would fuse with a final "\r" in `text`.
   const fragment = getBodyText(parsePlainText(`${text}\r\n`))
     .split('\n')
-    .map((lineText) => ({ ...BLANK_LINE, alignment, runs: concatRuns([{ text: lineText, marks }]) }));
+    .map((lineText) => ({
+      ...BLANK_LINE,
+      alignment,
+      runs: concatRuns([{ text: lineText, marks }]),
+    }));
   // Text that is deleted and retyped keeps its marks.
   return { ...insertLines(state, fragment), pendingMarks: text === '' ? marks : null };
 }

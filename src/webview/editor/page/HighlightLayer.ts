@@ -43,8 +43,7 @@ export class HighlightLayer {
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
       const match = matches[middle];
-      if (match && this.measureMatch(match).every(({ bottom }) => bottom < y))
-        low = middle + 1;
+      if (match && this.measureMatch(match).every(({ bottom }) => bottom < y)) low = middle + 1;
       else high = middle;
     }
     return low;
