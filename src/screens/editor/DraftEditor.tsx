@@ -1,6 +1,9 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { SearchQuery } from '../../notes/findMatches';
 import type { Note } from '../../storage/records';
@@ -29,6 +32,7 @@ const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
 export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactNode {
+  const { t } = useTranslation();
   const draft = useNoteDraft(initialNote, isStored);
   const fields = useDraftValue(draft, 'fields');
   const saveStatus = useDraftValue(draft, 'saveStatus');
@@ -57,6 +61,14 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
       kind="stack"
       actions={
         <>
+          {/* The iOS keyboard has no key that closes it. */}
+          {status?.isFocused && (
+            <IconButton
+              icon={KeyboardOff}
+              label={t('editor.hideKeyboard')}
+              onPress={() => connection.blurBody()}
+            />
+          )}
           <HistoryButtons connection={connection} status={status} />
           <EditorMenu
             draft={draft}

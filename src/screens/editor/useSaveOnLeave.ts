@@ -3,6 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { describeError } from '../../i18n/describeError';
+import { CodedError } from '../../utils/CodedError';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import type { NoteDraft } from './NoteDraft';
 
@@ -21,11 +23,13 @@ export function useSaveOnLeave(
     // Losing the focus makes an input method commit its text.
     connection.blurBody();
     await connection.flushEdits();
-    const { state } = await draft.autosaver.flushChanges();
-    if (state !== 'failed') return true;
+    const saveStatus = await draft.autosaver.flushChanges();
+    if (saveStatus.state !== 'failed') return true;
+    const { error } = saveStatus;
+    const causeParagraph = error instanceof CodedError ? `${describeError(error, t)}\n\n` : '';
     const shouldDiscard = await requestConfirmation({
       title: t('editor.save.leaveTitle'),
-      message: t('editor.save.leaveMessage'),
+      message: causeParagraph + t('editor.save.leaveMessage'),
       acceptLabel: t('editor.save.discard'),
       rejectLabel: t('editor.save.keepEditing'),
       isDestructive: true,
