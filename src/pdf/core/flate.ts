@@ -9,7 +9,9 @@ const ZLIB_HEADER_LENGTH = 2;
 // Deflate expands by up to 1,032 times, so one step produces at most about 1 MB.
 const INFLATE_STEP_LENGTH = 1024;
 const DEFLATE_STEP_LENGTH = 16 * 1024;
-const DEFLATE_LEVEL = 2;
+// The default level takes twice as long for a seventh less output. A low `memLevel` shrinks the
+// hash table that is cleared for each stream.
+const DEFLATE_OPTIONS = { level: 2, memLevel: 5 } as const;
 
 /** Like PDF readers, ignores the zlib checksum and accepts data that lacks its final block. */
 export async function inflateBytes(bytes: Uint8Array, slicer: TimeSlicer): Promise<Uint8Array> {
@@ -31,7 +33,7 @@ export async function inflateBytes(bytes: Uint8Array, slicer: TimeSlicer): Promi
 }
 
 export async function deflateBytes(bytes: Uint8Array, slicer: TimeSlicer): Promise<Uint8Array> {
-  const deflater = new Deflate({ level: DEFLATE_LEVEL });
+  const deflater = new Deflate(DEFLATE_OPTIONS);
   for (let offset = 0; offset < bytes.length; offset += DEFLATE_STEP_LENGTH) {
     deflater.push(bytes.subarray(offset, offset + DEFLATE_STEP_LENGTH), false);
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();

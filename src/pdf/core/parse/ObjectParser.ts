@@ -15,6 +15,7 @@ import { checkNestingDepth } from '../limits';
 import { CHARACTERS, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from './byteClasses';
 import type { RefTable } from './RefTable';
 
+const SPACE = 0x20;
 const PERCENT = 0x25;
 const LEFT_PARENTHESIS = 0x28;
 const SLASH = 0x2f;
@@ -53,10 +54,6 @@ export class ObjectParser extends PDFObjectParser {
     return this.bytes.offset();
   }
 
-  setOffset(offset: number): void {
-    this.bytes.moveTo(offset);
-  }
-
   /**
    * Parses one object, up to the `stream` keyword if it has one. Returns undefined on a syntax
    * error, so that the rest of the file stays readable.
@@ -74,9 +71,8 @@ export class ObjectParser extends PDFObjectParser {
 
   /** Consumes the next token if it starts with a digit. */
   readUnsignedInteger(): number | undefined {
-    this.skipWhitespaceAndComments();
     const { buffer } = this;
-    let offset = this.bytes.offset();
+    let offset = this.findToken();
     let byte = buffer[offset]!;
     if (!IS_DIGIT[byte]) return undefined;
     let value = 0;
@@ -90,8 +86,7 @@ export class ObjectParser extends PDFObjectParser {
 
   /** Consumes `keyword` if it comes next. */
   readKeyword(keyword: string): boolean {
-    this.skipWhitespaceAndComments();
-    const offset = this.bytes.offset();
+    const offset = this.findToken();
     for (let index = 0; index < keyword.length; index++) {
       if (CHARACTERS[this.buffer[offset + index]!] !== keyword[index]) return false;
     }
@@ -100,8 +95,7 @@ export class ObjectParser extends PDFObjectParser {
   }
 
   override parseObject(): PDFObject {
-    this.skipWhitespaceAndComments();
-    const offset = this.bytes.offset();
+    const offset = this.findToken();
     const byte = this.buffer[offset]!;
     if (byte === SLASH) return this.parseName();
     if (IS_NUMERIC[byte]) return this.parseNumberOrRef();
@@ -115,13 +109,7 @@ export class ObjectParser extends PDFObjectParser {
   }
 
   protected override skipWhitespaceAndComments(): void {
-    const { buffer, bytes } = this;
-    let offset: number;
-    do {
-      offset = bytes.offset();
-      while (IS_WHITESPACE[buffer[offset]!]) offset++;
-      bytes.moveTo(offset);
-    } while (buffer[offset] === PERCENT && this.skipComment());
+    this.findToken();
   }
 
   protected override parseName(): PDFName {
@@ -136,6 +124,16 @@ export class ObjectParser extends PDFObjectParser {
     if (integer === undefined || IS_REGULAR[buffer[end]!] || integer > Number.MAX_SAFE_INTEGER) {
       return this.parseNumberToken(start);
     }
+    // Nearly every reference is spelled this way, and tagged files consist mostly of references.
+    if (
+      buffer[end + 3] === LETTER_R &&
+      buffer[end + 2] === SPACE &&
+      buffer[end + 1] === ZERO &&
+      buffer[end] === SPACE
+    ) {
+      bytes.moveTo(end + 4);
+      return this.refs.getRef(integer, 0);
+    }
     const generation = this.readUnsignedInteger();
     if (generation !== undefined) {
       this.skipWhitespaceAndComments();
@@ -147,20 +145,20 @@ export class ObjectParser extends PDFObjectParser {
 
   /** Skips a token that is not a key, and a last key that has no value. */
   protected override parseDict(): PDFDict {
-    const { bytes } = this;
+    const { buffer, bytes } = this;
     const entries = new Map<PDFName, PDFObject>();
     let key: PDFName | undefined;
     bytes.moveTo(bytes.offset() + '<<'.length);
-    this.skipWhitespaceAndComments();
-    while (bytes.peek() !== GREATER_THAN) {
-      const object = this.parseObject();
+    let byte = buffer[this.findToken()];
+    while (byte !== GREATER_THAN) {
+      const object = byte === SLASH ? this.parseName() : this.parseObject();
       if (key) {
         entries.set(key, object);
         key = undefined;
       } else if (object instanceof PDFName) {
         key = object;
       }
-      this.skipWhitespaceAndComments();
+      byte = buffer[this.findToken()];
     }
     bytes.next();
     bytes.assertNext(GREATER_THAN);
@@ -185,6 +183,20 @@ export class ObjectParser extends PDFObjectParser {
       throw new SyntaxError(`expected an object, found "${token}"`);
     }
     return PDFNull;
+  }
+
+  /** Skips whitespace and comments, and returns the offset after them. */
+  private findToken(): number {
+    const { buffer, bytes } = this;
+    let offset = bytes.offset();
+    // No byte above the percent sign is whitespace or starts a comment.
+    if (buffer[offset]! > PERCENT) return offset;
+    do {
+      offset = bytes.offset();
+      while (IS_WHITESPACE[buffer[offset]!]) offset++;
+      bytes.moveTo(offset);
+    } while (buffer[offset] === PERCENT && this.skipComment());
+    return offset;
   }
 
   private readToken(start: number): string {

@@ -28,6 +28,7 @@ const MIN_OBJECT_STREAM_VERSION = '1.5';
 const MAX_OBJECTS_PER_STREAM = 255;
 const MAX_OBJECT_STREAM_LENGTH = 128 * 1024;
 const XREF_ENTRY_LENGTH = 6;
+const PNG_UP_FILTER = 2;
 
 /** Writes the structure of a PDF file around objects that are already serialized. */
 export class FileWriter {
@@ -142,17 +143,22 @@ export class FileWriter {
     const { locations, slicer } = this;
     const objectNumber = this.allocateObjectNumber();
     this.markLocation(objectNumber);
-    const bytes = new Uint8Array(locations.length * XREF_ENTRY_LENGTH);
-    const view = new DataView(bytes.buffer);
+    // Rows hold bytewise differences (PNG's Up filter), which deflate many times faster and smaller.
+    const bytes = new Uint8Array(locations.length * (1 + XREF_ENTRY_LENGTH));
     let offset = 0;
-    for (const { type, position, index } of locations) {
-      bytes[offset] = type;
-      view.setUint32(offset + 1, position);
-      bytes[offset + 5] = index;
-      offset += XREF_ENTRY_LENGTH;
+    let previous: Location = { type: 0, position: 0, index: 0 };
+    for (const location of locations) {
+      bytes[offset++] = PNG_UP_FILTER;
+      bytes[offset++] = location.type - previous.type;
+      for (let shift = 24; shift >= 0; shift -= 8) {
+        bytes[offset++] = (location.position >>> shift) - (previous.position >>> shift);
+      }
+      bytes[offset++] = location.index - previous.index;
+      previous = location;
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
-    const entries = `/Type/XRef/W[1 4 1]/Size ${locations.length}${trailerEntries}/Filter/FlateDecode`;
+    const filterEntries = `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${XREF_ENTRY_LENGTH}>>`;
+    const entries = `/Type/XRef/W[1 4 1]/Size ${locations.length}${trailerEntries}${filterEntries}`;
     this.addStream(objectNumber, entries, await deflateBytes(bytes, slicer));
   }
 }
