@@ -1,8 +1,10 @@
-import { PDFDict, PDFStream, type PDFArray, type PDFObject } from 'pdf-lib/cjs';
+import { PDFDict, PDFName, PDFStream, type PDFArray, type PDFObject } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfPage } from '../core/pdfDocument';
 import { getArray, getDict } from '../core/pdfObjects';
+
+const ANNOTATION_KEYS = ['Rect', 'FT', 'Dest'].map((key) => PDFName.of(key));
 
 export interface Annotation {
   /** The object as the page lists it: a reference, or `dict` itself. */
@@ -23,7 +25,9 @@ export async function listAnnotations(
     for (const entry of array.asArray()) {
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const dict = page.dict.context.lookup(entry);
-      if (dict instanceof PDFDict) annotations.push({ entry, dict });
+      // In a damaged file, the array can list any object.
+      const isAnnotation = dict instanceof PDFDict && ANNOTATION_KEYS.some((key) => dict.has(key));
+      if (isAnnotation) annotations.push({ entry, dict });
     }
   }
   return annotations;

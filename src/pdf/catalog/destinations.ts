@@ -3,6 +3,7 @@ import {
   PDFDict,
   PDFName,
   PDFNumber,
+  PDFRef,
   type PDFContext,
   type PDFObject,
 } from 'pdf-lib/cjs';
@@ -65,6 +66,6 @@ export async function normalizeDestinations(
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const destination = getExplicitDestination(document.context, entry);
     const pageRef = destination && findPageRef(document, destination);
-    if (pageRef) destination.set(0, pageRef);
+    if (pageRef instanceof PDFRef) destination?.set(0, pageRef);
   }
 }

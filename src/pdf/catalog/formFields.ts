@@ -5,8 +5,16 @@ import { getArray, getDict, getElements, getName } from '../core/pdfObjects';
 import type { Annotation } from './annotations';
 import { flattenTree, type TreeNode } from './flattenTree';
 
+const FIELD_KEYS = ['FT', 'Kids', 'T'].map((key) => PDFName.of(key));
+
 export function isWidget(dict: PDFDict): boolean {
   return getName(dict, 'Subtype') === 'Widget';
+}
+
+/** In a damaged file, the parent of a widget can be any object. */
+function isField(object: PDFObject | undefined): object is PDFDict {
+  if (!(object instanceof PDFDict) || getName(object, 'Type') === 'Pages') return false;
+  return isWidget(object) || FIELD_KEYS.some((key) => object.has(key));
 }
 
 /** Collects the widgets among `annotations` and all their ancestors, keyed by reference. */
@@ -20,7 +28,7 @@ export async function collectWidgetFields(
     while (entry && !fields.has(entry)) {
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const field = annotation.dict.context.lookup(entry);
-      if (!(field instanceof PDFDict)) break;
+      if (!isField(field)) break;
       fields.set(entry, field);
       entry = field.get(PDFName.Parent);
     }

@@ -2,6 +2,7 @@ import { PDFName, PDFNumber, type PDFContext, type PDFDict, type PDFRef } from '
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getDict, getNumber } from '../core/pdfObjects';
+import { copyEntries } from './copyEntries';
 
 const PARENT = PDFName.of('Parent');
 const FIRST = PDFName.of('First');
@@ -9,6 +10,8 @@ const LAST = PDFName.of('Last');
 const PREVIOUS = PDFName.of('Prev');
 const NEXT = PDFName.of('Next');
 const COUNT = PDFName.of('Count');
+/** The entries of a bookmark other than those that link it into the tree. */
+const ITEM_KEYS = ['Title', 'A', 'Dest', 'SE', 'C', 'F'];
 
 export interface OutlineItem {
   dict: PDFDict;
@@ -75,8 +78,8 @@ export async function buildOutline(
   const nodeByItem = new Map<OutlineItem | undefined, OutputNode>();
   for (const item of items) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    const node = createNode(item.dict.clone(), (getNumber(item.dict, 'Count') ?? 0) > 0);
-    for (const key of [FIRST, LAST, PREVIOUS, NEXT, COUNT]) node.dict.delete(key);
+    const dict = copyEntries(item.dict, context.obj({}), ITEM_KEYS);
+    const node = createNode(dict, (getNumber(item.dict, 'Count') ?? 0) > 0);
     appendChild(nodeByItem.get(item.parent) ?? root, node);
     nodeByItem.set(item, node);
   }

@@ -1,8 +1,9 @@
-import { PDFDict, PDFName, PDFNumber, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
+import { PDFDict, PDFNumber, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getNumber } from '../core/pdfObjects';
+import { copyEntries } from './copyEntries';
 import { buildLookupTree, NUMBER_TREE, readLookupTree, type TreeEntry } from './lookupTrees';
 
 export interface PageLabel {
@@ -44,8 +45,7 @@ export async function buildPageLabels(
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const label = sourceLabel ?? { range: decimalRange, number: pageIndex + 1 };
     if (label.range !== previous?.range || label.number !== previous.number + 1) {
-      const value = label.range.clone();
-      value.set(PDFName.of('St'), PDFNumber.of(label.number));
+      const value = copyEntries(label.range, context.obj({ St: label.number }), ['S', 'P']);
       entries.push({ key: PDFNumber.of(pageIndex), sortKey: pageIndex, value });
     }
     previous = label;

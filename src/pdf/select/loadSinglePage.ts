@@ -9,6 +9,7 @@ import {
 } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { copyEntries } from '../catalog/copyEntries';
 import { checkNestingDepth } from '../core/limits';
 import { readPageTree } from '../core/pageTree';
 import type { ObjectLoader } from '../core/parse/ObjectLoader';
@@ -85,14 +86,6 @@ async function loadReferencedObjects(
     if (isBoundary && entry instanceof PDFRef) loader.context.delete(entry);
     else for (const [key, value] of object.entries()) if (key !== KIDS) entries.add(value);
   }
-}
-
-function copyEntries(source: PDFDict, target: PDFDict, keys: readonly string[]): PDFDict {
-  for (const key of keys.map((text) => PDFName.of(text))) {
-    const value = source.get(key);
-    if (value) target.set(key, value);
-  }
-  return target;
 }
 
 /** Returns a document of one page of `file`, parsing only the objects that draw that page. */

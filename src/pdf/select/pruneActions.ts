@@ -8,6 +8,7 @@ import type { PageSelection } from './pageSelection';
 import { isRemovedDestination } from './pruneNames';
 
 const ACTION = PDFName.of('A');
+const ACTION_DESTINATION = PDFName.of('D');
 const DESTINATION = PDFName.of('Dest');
 /** In a form action, this flag makes Fields a list of exclusions. */
 const EXCLUDE_FLAG = 1;
@@ -59,6 +60,7 @@ export async function pruneActions(
 ): Promise<Set<PDFDict>> {
   const { editor, index, slicer } = selection;
   const prunedOwners = new Set<PDFDict>();
+  const prunedGoToActions = new Set<PDFDict>();
 
   function deleteTarget({ owner, key }: DictEntry): void {
     editor.deleteEntries(owner, key);
@@ -77,13 +79,15 @@ export async function pruneActions(
       name === undefined
         ? isRemovedDestination(selection, destination)
         : removedDestinationNames.has(name);
-    if (isRemoved) deleteTarget(entry);
+    if (!isRemoved) continue;
+    deleteTarget(entry);
+    if (entry.key === ACTION_DESTINATION) prunedGoToActions.add(entry.owner);
   }
   // In reverse order, the successors of an action are pruned before the action is.
   for (const action of index.actions.toReversed()) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.removeOmittedElements(action.dict, 'Next');
-    const hasNoEffect = prunedOwners.has(action.dict) || pruneOperands(selection, action.dict);
+    const hasNoEffect = prunedGoToActions.has(action.dict) || pruneOperands(selection, action.dict);
     if (hasNoEffect) removeAction(selection, action);
   }
   for (const entry of index.actionEntries) {

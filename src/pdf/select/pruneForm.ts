@@ -1,8 +1,14 @@
 import { PDFDict, PDFName } from 'pdf-lib/cjs';
 
+import type { TreeNode } from '../catalog/flattenTree';
 import { collectWidgetFields, isWidget } from '../catalog/formFields';
 import { getArray, getDict, getElements, getName, getOneOrMany } from '../core/pdfObjects';
-import { combineCoverage, getPageCoverage, type PageSelection } from './pageSelection';
+import {
+  combineCoverage,
+  getPageCoverage,
+  type Coverage,
+  type PageSelection,
+} from './pageSelection';
 import { pruneTree } from './pruneTree';
 
 const VALUE = PDFName.of('V');
@@ -47,15 +53,16 @@ export async function pruneForm(selection: PageSelection): Promise<void> {
   const keptFields = await collectWidgetFields(selection.keptAnnotations, slicer);
   const removedFields = await collectWidgetFields(selection.removedAnnotations, slicer);
 
-  const mixedFields = await pruneTree(selection, index.fields, ({ entry, dict }, kidsCoverage) => {
+  function getCoverage({ entry, dict }: TreeNode, kidsCoverage: Coverage): Coverage {
     if (keptFields.has(entry)) return combineCoverage('kept', kidsCoverage);
     if (removedFields.has(entry)) return combineCoverage('removed', kidsCoverage);
     if (!isWidget(dict)) return kidsCoverage;
     // No page lists this widget. Some editors leave such copies, with the values of the originals.
     const isOnKeptPage = getPageCoverage(selection, dict.get(WIDGET_PAGE)) === 'kept';
     return combineCoverage(isOnKeptPage ? 'kept' : 'removed', kidsCoverage);
-  });
+  }
 
+  const mixedFields = await pruneTree(selection, index.fields, 'Parent', getCoverage);
   for (const { dict } of mixedFields.values()) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     pruneButtonGroup(selection, dict);

@@ -1,7 +1,7 @@
-import { PDFName } from 'pdf-lib/cjs';
+import { PDFName, PDFStream } from 'pdf-lib/cjs';
 
 import { copyXmpWithout } from '../catalog/xmpMetadata';
-import { getDict, getName } from '../core/pdfObjects';
+import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
 import { getPageCoverage, type PageSelection } from './pageSelection';
 import { pruneActions } from './pruneActions';
 import { pruneForm } from './pruneForm';
@@ -14,6 +14,21 @@ import type { StructureTree } from './readStructureTree';
 
 const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
 const ANNOTATION_PAGE = PDFName.of('P');
+
+/** Some editors leave copies of a page outside the page tree, so its content is omitted too. */
+async function omitPages(selection: PageSelection): Promise<void> {
+  const { context, editor, keptPages, removedPages, slicer } = selection;
+  const keptStreams = new Set(keptPages.flatMap(({ dict }) => getOneOrMany(dict, 'Contents')));
+  for (const page of removedPages) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    editor.omitObject(page.ref);
+    for (const entry of getOneOrMany(page.dict, 'Contents')) {
+      const stream = context.lookup(entry);
+      const isOnlyPageContent = stream instanceof PDFStream && !getName(stream.dict, 'Subtype');
+      if (isOnlyPageContent && !keptStreams.has(entry)) editor.omitObject(entry);
+    }
+  }
+}
 
 /**
  * Deletes data that covers all pages and that cannot be divided: applications' private copies of
@@ -55,7 +70,7 @@ export async function pruneRemovedPages(
   selection: PageSelection,
   structureTree: StructureTree | undefined,
 ): Promise<void> {
-  for (const page of selection.removedPages) selection.editor.omitObject(page.ref);
+  await omitPages(selection);
   await deleteWholeDocumentData(selection);
   await pruneAnnotations(selection);
   await pruneForm(selection);

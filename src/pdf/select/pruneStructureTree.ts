@@ -1,8 +1,14 @@
 import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject } from 'pdf-lib/cjs';
 
+import type { TreeNode } from '../catalog/flattenTree';
 import { buildLookupTree, NAME_TREE, NUMBER_TREE, type TreeEntry } from '../catalog/lookupTrees';
 import { getOneOrMany } from '../core/pdfObjects';
-import { combineCoverage, getPageCoverage, type PageSelection } from './pageSelection';
+import {
+  combineCoverage,
+  getPageCoverage,
+  type Coverage,
+  type PageSelection,
+} from './pageSelection';
 import { pruneTree } from './pruneTree';
 import { isMarkedContentId, type StructureTree } from './readStructureTree';
 
@@ -34,7 +40,12 @@ async function pruneElements(
 ): Promise<void> {
   const { editor, slicer } = selection;
   const keptAnnotations = new Set(selection.keptAnnotations.map(({ entry }) => entry));
-  const mixedNodes = await pruneTree(selection, nodes, ({ dict }, childrenCoverage, nodeIndex) => {
+
+  function getCoverage(
+    { dict }: TreeNode,
+    childrenCoverage: Coverage,
+    nodeIndex: number,
+  ): Coverage {
     const object = dict.get(OBJECT);
     if (object && editor.isOmitted(object)) return 'removed';
     if (object && keptAnnotations.has(object)) return 'kept';
@@ -43,7 +54,9 @@ async function pruneElements(
     if (childrenCoverage !== 'unknown') return childrenCoverage;
     // An empty element with no page of its own, such as a blank table cell, follows its parent.
     return PAGE_BOUND_KEYS.some((key) => dict.has(key)) ? pageCoverage : 'unknown';
-  });
+  }
+
+  const mixedNodes = await pruneTree(selection, nodes, 'P', getCoverage);
   for (const [nodeIndex, { dict }] of mixedNodes) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     trimElement(selection, dict, getPageCoverage(selection, pageRefs[nodeIndex]) === 'removed');

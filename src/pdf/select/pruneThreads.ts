@@ -1,6 +1,6 @@
-import { PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
+import { PDFDict, PDFName, PDFRef } from 'pdf-lib/cjs';
 
-import { getArray, getElements } from '../core/pdfObjects';
+import { getArray, getDict, getElements } from '../core/pdfObjects';
 import { getPageCoverage, type PageSelection } from './pageSelection';
 
 const FIRST_BEAD = PDFName.of('F');
@@ -11,22 +11,23 @@ const BEAD_THREAD = PDFName.of('T');
 
 async function pruneThread(
   selection: PageSelection,
-  threadRef: PDFObject,
+  threadRef: PDFRef,
   visited: Set<PDFDict>,
 ): Promise<void> {
   const { context, editor, slicer } = selection;
   const thread = context.lookup(threadRef);
-  if (!(thread instanceof PDFDict)) return;
+  if (!(thread instanceof PDFDict) || !getDict(thread, 'F')) return;
 
-  const keptBeads: { ref: PDFObject; dict: PDFDict }[] = [];
+  const keptBeads: { ref: PDFRef; dict: PDFDict }[] = [];
   let ref = thread.get(FIRST_BEAD);
-  while (ref) {
+  while (ref instanceof PDFRef) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const dict = context.lookup(ref);
     if (!(dict instanceof PDFDict) || visited.has(dict)) break;
     visited.add(dict);
-    if (getPageCoverage(selection, dict.get(BEAD_PAGE)) === 'kept') keptBeads.push({ ref, dict });
-    else editor.omitObject(ref);
+    const coverage = getPageCoverage(selection, dict.get(BEAD_PAGE));
+    if (coverage === 'kept') keptBeads.push({ ref, dict });
+    if (coverage === 'removed') editor.omitObject(ref);
     ref = dict.get(NEXT_BEAD);
   }
 
@@ -44,7 +45,7 @@ async function pruneThread(
 export async function pruneThreads(selection: PageSelection): Promise<void> {
   const visitedBeads = new Set<PDFDict>();
   for (const threadRef of new Set(getElements(getArray(selection.catalog, 'Threads')))) {
-    await pruneThread(selection, threadRef, visitedBeads);
+    if (threadRef instanceof PDFRef) await pruneThread(selection, threadRef, visitedBeads);
   }
   selection.editor.removeOmittedElements(selection.catalog, 'Threads');
 }

@@ -1,3 +1,5 @@
+import { PDFName } from 'pdf-lib/cjs';
+
 import type { TreeNode } from '../catalog/flattenTree';
 import { combineCoverage, type Coverage, type PageSelection } from './pageSelection';
 
@@ -8,6 +10,7 @@ import { combineCoverage, type Coverage, type PageSelection } from './pageSelect
 export async function pruneTree(
   { editor, slicer }: PageSelection,
   nodes: readonly TreeNode[],
+  parentKey: string,
   getCoverage: (node: TreeNode, childrenCoverage: Coverage, nodeIndex: number) => Coverage,
 ): Promise<Map<number, TreeNode>> {
   const coverageByParent = new Map<TreeNode | undefined, Coverage>();
@@ -24,7 +27,8 @@ export async function pruneTree(
   }
   for (const node of pagelessNodes.reverse()) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    if (editor.isOmitted(node.parent?.entry)) editor.omitObject(node.entry);
+    // In a damaged file a child can be any object, so it has to point back to an omitted parent.
+    if (editor.isOmitted(node.dict.get(PDFName.of(parentKey)))) editor.omitObject(node.entry);
   }
   return mixedNodes;
 }

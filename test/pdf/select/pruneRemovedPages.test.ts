@@ -4,12 +4,14 @@ import { getArray, getDict } from '../../../src/pdf/core/pdfObjects';
 import { formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
 import { formatStream } from '../../support/buildPdf';
 import { readAnnotations, removeSecondPage } from '../../support/pageTools';
-import { readAllContent } from '../../support/readPdf';
+import { readAllContent, readPageTexts } from '../../support/readPdf';
 
 describe('a removed page', () => {
   it.each<[string, PdfSyntax]>([
     ['an entry that the engine does not know', { catalog: '/Custom<</Target @page2>>' }],
     ['the old page tree', { catalog: '/Custom @pages' }],
+    ['a thread of direct objects', { catalog: '/Threads[<</F<</P @page1/N<</P @page2>>>>>>]' }],
+    ['a copy outside the page tree', { catalog: '/Custom<</Type/Page/Contents @content2>>' }],
     ['its name', { catalog: '/Names<</Pages<</Names[(Secret)@page2]>>>>' }],
     ['web capture records', { catalog: '/Names<</URLS<</Names[(Secret)<</O[@page2]>>]>>>>' }],
     [
@@ -74,6 +76,11 @@ describe('a removed page', () => {
       objects: { note: formatAnnotation('Text', '/Contents(Shared)/P @page2') },
     });
     expect(await readAnnotations(output)).toMatchObject([{ contentsObj: { str: 'Shared' } }]);
+  });
+
+  it('does not take along a content stream that a kept page shares', async () => {
+    const output = await removeSecondPage({ objects: { content3: '[@content2]' } });
+    expect(await readPageTexts(output)).toEqual(['Page 1', 'Page 2']);
   });
 
   it('is unlinked from a thread that continues on kept pages', async () => {
