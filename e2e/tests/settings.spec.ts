@@ -17,6 +17,21 @@ test('settings survive a restart', async ({ settingsPage }) => {
   await expect(settingsPage.getChoice('Editor font size', '18')).toBeChecked();
 });
 
+test('a switch returns to the stored value when its write fails', async ({
+  page,
+  settingsPage,
+}) => {
+  await page.evaluate(() => {
+    globalThis.deckle.storage.updateSettings = () => Promise.reject(new Error('write failed'));
+  });
+  await settingsPage.openTab('Settings');
+
+  await settingsPage.getSwitch('Haptics').click();
+
+  await expect(settingsPage.toast).toContainText('Something went wrong');
+  await expect(settingsPage.getSwitch('Haptics')).toBeChecked();
+});
+
 test('the theme overrides that of the system', async ({ page, settingsPage }) => {
   await settingsPage.openTab('Settings');
 

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '../../components/ChipRow';
 import { ColorSheet } from '../../components/ColorSheet';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Folder } from '../../storage/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
+import { FolderChips } from './FolderChips';
 import type { NoteFilter } from './noteSelectors';
 import { SearchField } from './SearchField';
 
@@ -20,7 +20,7 @@ export interface Filters extends NoteFilter {
 interface FilterBarProps {
   filters: Filters;
   folders: Folder[];
-  onChange(filters: Filters): void;
+  onChange(changes: Partial<Filters>): void;
 }
 
 export const NO_FILTERS: Filters = { query: '' };
@@ -32,20 +32,11 @@ export function FilterBar({ filters, folders, onChange }: FilterBarProps): React
   const colorLabel = color
     ? t('notes.filteredByColor', { color: t(`notes.colorNames.${color.name}`) })
     : t('notes.filterByColor');
-  const chips = [
-    { value: 'all', label: t('notes.allFolders'), folderId: undefined },
-    { value: 'unfiled', label: t('folders.unfiled'), folderId: null },
-    ...folders.map(({ id, name }) => ({ value: `folder:${id}`, label: name, folderId: id })),
-  ];
-
-  function selectChip(value: string): void {
-    onChange({ ...filters, folderId: chips.find((chip) => chip.value === value)?.folderId });
-  }
 
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
-        <SearchField query={filters.query} onChange={(query) => onChange({ ...filters, query })} />
+        <SearchField query={filters.query} onChange={(query) => onChange({ query })} />
         <Touchable
           aria-label={colorLabel}
           onPress={() => setIsColorSheetOpen(true)}
@@ -58,18 +49,13 @@ export function FilterBar({ filters, folders, onChange }: FilterBarProps): React
           )}
         </Touchable>
       </View>
-      <ChipRow
-        label={t('folders.title')}
-        options={chips}
-        value={chips.find((chip) => chip.folderId === filters.folderId)?.value ?? 'all'}
-        onChange={selectChip}
-      />
+      <FolderChips folders={folders} folderId={filters.folderId} onChange={onChange} />
       {isColorSheetOpen && (
         <ColorSheet
           title={t('notes.filterByColor')}
           noColorLabel={t('notes.anyColor')}
           colorIndex={filters.colorIndex ?? null}
-          onSelect={(colorIndex) => onChange({ ...filters, colorIndex: colorIndex ?? undefined })}
+          onSelect={(colorIndex) => onChange({ colorIndex: colorIndex ?? undefined })}
           onClose={() => setIsColorSheetOpen(false)}
         />
       )}

@@ -42,6 +42,7 @@ export const NoteBrowser = memo(function NoteBrowser({
   const navigation = useNavigation();
   const device = useDevice();
   const selection = useMultiSelection();
+  const { isActive: isSelecting, selectIds } = selection;
   const { deleteNotes } = useNoteActions();
   const listRef = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
@@ -63,16 +64,19 @@ export const NoteBrowser = memo(function NoteBrowser({
   );
   const openMenu = useCallback((noteId: string) => setSheet({ kind: 'menu', ids: [noteId] }), []);
 
-  function changeFilters(newFilters: Filters): void {
-    setFilters(newFilters);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    // An action must not apply to notes that are out of view.
-    if (selection.ids.size > 0) selection.selectIds([]);
-  }
+  const changeFilters = useCallback(
+    (changes: Partial<Filters>) => {
+      setFilters((current) => ({ ...current, ...changes }));
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      // An action must not apply to notes that are out of view.
+      if (isSelecting) selectIds([]);
+    },
+    [isSelecting, selectIds],
+  );
 
   function startNote(): void {
     // The search and the colour filter would hide the new note.
-    changeFilters({ ...NO_FILTERS, folderId });
+    changeFilters({ query: '', colorIndex: undefined });
     navigation.navigate('Editor', { noteId: device.createId(), folderId: folderId ?? undefined });
   }
 
@@ -91,11 +95,7 @@ export const NoteBrowser = memo(function NoteBrowser({
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
   ];
   const selectButton = matchingNotes.length > 0 && (
-    <IconButton
-      icon={SquareCheck}
-      label={t('common.select')}
-      onPress={() => selection.selectIds([])}
-    />
+    <IconButton icon={SquareCheck} label={t('common.select')} onPress={() => selectIds([])} />
   );
 
   return (
@@ -104,7 +104,7 @@ export const NoteBrowser = memo(function NoteBrowser({
       actions={selectButton}
       selection={selection}
       selectionActions={selectionActions}
-      onSelectAll={() => selection.selectIds(matchingNotes.map((note) => note.id))}
+      onSelectAll={() => selectIds(matchingNotes.map((note) => note.id))}
     >
       <FilterBar filters={filters} folders={folders} onChange={changeFilters} />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
@@ -114,8 +114,8 @@ export const NoteBrowser = memo(function NoteBrowser({
           notes={matchingNotes}
           folders={folders}
           terms={terms}
-          selectedIds={selection.isActive ? selection.ids : undefined}
-          onPress={selection.isActive ? selection.toggleId : openNote}
+          selectedIds={isSelecting ? selection.ids : undefined}
+          onPress={isSelecting ? selection.toggleId : openNote}
           onOpenMenu={openMenu}
         />
       ) : (
@@ -126,7 +126,7 @@ export const NoteBrowser = memo(function NoteBrowser({
           onClearFilters={() => setFilters(NO_FILTERS)}
         />
       )}
-      <NewNoteButton isHidden={selection.isActive} onPress={startNote} />
+      <NewNoteButton isHidden={isSelecting} onPress={startNote} />
       {sheet && (
         <NoteActionSheet
           kind={sheet.kind}

@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow } from '../../components/ChipRow';
+import type { Folder } from '../../storage/records';
+import type { NoteFilter } from './noteSelectors';
+
+type FolderFilter = Pick<NoteFilter, 'folderId'>;
+
+interface FolderChipsProps extends FolderFilter {
+  folders: Folder[];
+  onChange(filter: FolderFilter): void;
+}
+
+/** Memoised, so that a keystroke in the search field costs the same with any number of folders. */
+export const FolderChips = memo(function FolderChips({
+  folders,
+  folderId,
+  onChange,
+}: FolderChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const chips = [
+    { value: 'all', label: t('notes.allFolders'), folderId: undefined },
+    { value: 'unfiled', label: t('folders.unfiled'), folderId: null },
+    ...folders.map(({ id, name }) => ({ value: `folder:${id}`, label: name, folderId: id })),
+  ];
+
+  function selectChip(value: string): void {
+    onChange({ folderId: chips.find((chip) => chip.value === value)?.folderId });
+  }
+
+  return (
+    <ChipRow
+      label={t('folders.title')}
+      options={chips}
+      value={chips.find((chip) => chip.folderId === folderId)?.value ?? 'all'}
+      onChange={selectChip}
+    />
+  );
+});
