@@ -1,7 +1,7 @@
 import { countUtf8Bytes } from './countUtf8Bytes';
 
 /** In code points, with the duplicate suffix and the extension. */
-export const MAX_FILE_NAME_LENGTH = 80;
+const MAX_FILE_NAME_LENGTH = 80;
 const MAX_FILE_NAME_BYTES = 255;
 const DEFAULT_BASE_NAME = 'Untitled';
 
