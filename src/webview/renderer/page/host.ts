@@ -3,9 +3,10 @@ import { decodeBase64, encodeBase64 } from '../base64';
 import type { AssetKind, HostMethods, PageMethods } from '../messages';
 import { RpcEndpoint } from '../RpcEndpoint';
 
-// Without a JIT, the host takes under 20 ms to encode an input chunk or decode an output chunk.
+// Without a JIT, the host encodes an input chunk or decodes an output chunk in under 10 ms.
 const INPUT_CHUNK_BYTES = 512 * 1024;
-const OUTPUT_CHUNK_BYTES = 192 * 1024;
+// Longer messages outlive minor garbage collections, which raises the peak memory of a long job.
+const OUTPUT_CHUNK_BYTES = 64 * 1024;
 
 let endpoint: RpcEndpoint<PageMethods, HostMethods>;
 
