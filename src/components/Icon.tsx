@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorRole } from '../theme/palette';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 24,
   color = 'text',
@@ -25,4 +25,4 @@ export function Icon({
       <Glyph size={size} color={palette[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
