@@ -1,14 +1,13 @@
 // The page is scripted here, so that a test controls when its messages arrive.
 import '../../support/native/installNativeModules';
 
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { AppState } from 'react-native';
 
 import { App } from '../../../src/App';
 import type { WebViewHostProps } from '../../../src/device/webViewHost';
 import type { EditorEvent, EditorRequest } from '../../../src/webview/editor/messages';
-import { pressControl } from '../../phone/phoneApp';
 import { createTestDevice } from '../../support/createTestDevice';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { buildNoteRecord } from '../../support/recordBuilders';
@@ -42,6 +41,10 @@ async function enterBackground() {
   await act(async () => calls.forEach(([, listener]) => listener('background')));
 }
 
+async function pressBack() {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+}
+
 function waitForEditorToClose() {
   return waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
 }
@@ -50,18 +53,22 @@ async function openStoredNote() {
   const storage = new MemoryStorage();
   const note = buildNoteRecord({ title: 'Plan', bodyHtml: '<p>old</p>', bodyText: 'old' });
   await storage.saveNote(note);
-  render(<App storage={storage} device={{ ...createTestDevice(), EditorHost: ScriptedHost }} />);
-  fireEvent.press(await screen.findByText('Plan'));
+  await renderAsync(
+    <App storage={storage} device={{ ...createTestDevice(), EditorHost: ScriptedHost }} />,
+  );
+  const card = await screen.findByText('Plan');
+  await act(async () => fireEvent.press(card));
   await waitFor(getHostProps);
   return { note, getStoredNotes: async () => (await storage.getNotes()).notes };
 }
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
 
 it('leaves the note unchanged if the user goes back before the page has loaded', async () => {
   const { note, getStoredNotes } = await openStoredNote();
 
-  await pressControl('Back');
+  await pressBack();
   await waitForEditorToClose();
 
   expect(await getStoredNotes()).toEqual([note]);
@@ -71,7 +78,7 @@ it('keeps the body when the title is edited before the page has loaded', async (
   const { getStoredNotes } = await openStoredNote();
 
   fireEvent.changeText(screen.getByLabelText('Title'), '');
-  await pressControl('Back');
+  await pressBack();
   await waitForEditorToClose();
 
   expect(await getStoredNotes()).toMatchObject([{ title: '', bodyText: 'old' }]);
@@ -80,7 +87,6 @@ it('keeps the body when the title is edited before the page has loaded', async (
 it('saves in the background, where no timer fires', async () => {
   const { getStoredNotes } = await openStoredNote();
   await postEvent({ type: 'ready' });
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
   await postFirstLine('abc');
   await enterBackground();
@@ -107,7 +113,7 @@ it('saves and leaves if the page crashes instead of answering', async () => {
   await postFirstLine('abc');
   const { onCrash } = getHostProps();
 
-  await pressControl('Back');
+  await pressBack();
   act(() => onCrash());
   await waitForEditorToClose();
 
