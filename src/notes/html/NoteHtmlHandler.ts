@@ -9,9 +9,11 @@ import {
   type HtmlElement,
 } from './elementStyle';
 import { BLOCK_TAGS, HIDDEN_TAGS } from './htmlTags';
+import { shouldKeepLinkAddress } from './shouldKeepLinkAddress';
 import { getWordListLevel, WordListReader } from './WordListReader';
 
-export type HtmlOrigin = 'note' | 'foreign';
+/** `imported` is foreign HTML in which each link's address is kept as text after its label. */
+export type HtmlOrigin = 'note' | 'foreign' | 'imported';
 
 type CloseAction = (isImplied: boolean) => void;
 
@@ -32,6 +34,7 @@ export class NoteHtmlHandler implements Partial<Handler> {
   private readonly builder = new NoteTreeBuilder();
   private readonly wordList = new WordListReader(this.builder);
   private readonly openElements: OpenElement[] = [];
+  private readonly keepsLinkAddresses: boolean;
   private style: ElementStyle;
   private title = '';
   private isInTitle = false;
@@ -42,8 +45,11 @@ export class NoteHtmlHandler implements Partial<Handler> {
   private pendingGap: TextRun | null = null;
   /** The name of the innermost open element while it has no children. */
   private emptyElementName: string | null = null;
+  /** The text of the open link so far. */
+  private linkLabel: string | null = null;
 
   constructor(origin: HtmlOrigin) {
+    this.keepsLinkAddresses = origin === 'imported';
     this.style = { marks: PLAIN_MARKS, alignment: null, preservesWhitespace: origin === 'note' };
   }
 
@@ -103,6 +109,8 @@ export class NoteHtmlHandler implements Partial<Handler> {
 
   private openElement(element: HtmlElement): CloseAction | undefined {
     switch (element.name) {
+      case 'a':
+        return this.keepsLinkAddresses ? this.openLink(element) : undefined;
       case 'br':
         this.builder.addLineBreak(this.style.alignment);
         return undefined;
@@ -126,6 +134,23 @@ export class NoteHtmlHandler implements Partial<Handler> {
         this.wordList.startMarker();
         return () => this.wordList.endMarker();
     }
+  }
+
+  private openLink({ attributes }: HtmlElement): CloseAction {
+    const address = (attributes.href ?? '').replace(/[\t\n\r]/g, '').trim();
+    this.linkLabel = '';
+    return () => {
+      if (shouldKeepLinkAddress(address, this.linkLabel ?? '')) this.addLinkAddress(address);
+      this.linkLabel = null;
+    };
+  }
+
+  private addLinkAddress(address: string): void {
+    // A space at the end of the label also separates the address from the text after it.
+    const trailingSpace = this.pendingGap?.text === ' ' ? this.pendingGap : null;
+    this.pendingGap ??= { text: ' ', marks: this.style.marks };
+    this.addText(`(${address})`);
+    this.pendingGap = trailingSpace;
   }
 
   private openListItem(): CloseAction {
@@ -190,6 +215,7 @@ export class NoteHtmlHandler implements Partial<Handler> {
       this.builder.addText(this.pendingGap.text, this.pendingGap.marks, alignment);
     }
     this.pendingGap = null;
+    if (this.linkLabel !== null) this.linkLabel += text;
     this.builder.addText(text, marks, alignment);
   }
 }

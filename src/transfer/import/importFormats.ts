@@ -56,7 +56,7 @@ async function parseMarkdownFile(
     if (!(cause instanceof RangeError)) throw cause;
     throw new TransferError('nestingTooDeep', { name: fileName }, { cause });
   });
-  const { tree } = await parseHtmlInSlices(html, 'foreign', slicer);
+  const { tree } = await parseHtmlInSlices(html, 'imported', slicer);
   const title = html.startsWith('<h1>') ? getBodyText(tree.slice(0, 1)) : '';
   const note = resolveTitle({ title, tree, ...fields }, fileName);
   return { ...note, tree: parsePlainText(unusedLines.join('\n')).concat(note.tree) };
@@ -67,7 +67,7 @@ async function parseHtmlFile(
   fileName: string,
   slicer: TimeSlicer,
 ): Promise<ImportedNote> {
-  return resolveTitle(await parseHtmlInSlices(text, 'foreign', slicer), fileName);
+  return resolveTitle(await parseHtmlInSlices(text, 'imported', slicer), fileName);
 }
 
 async function parseKeepFile(

@@ -27,8 +27,9 @@ const RENDERER: RendererObject = {
   },
   link({ raw, href, text, tokens }) {
     if (!raw.startsWith('[')) return escapeHtmlText(text);
-    const label = this.parser.parseInline(tokens);
-    return href === '' || href === text ? label : `${label} (${escapeHtmlText(href)})`;
+    // marked's own renderer would percent-encode the address.
+    const address = escapeHtmlText(href).replaceAll('"', '&quot;');
+    return `<a href="${address}">${this.parser.parseInline(tokens)}</a>`;
   },
   list({ start, items }) {
     if (start === '' || start === 1) return false;

@@ -77,6 +77,34 @@ describe("Deckle's own exports", () => {
   });
 });
 
+describe('an HTML link', () => {
+  test.each([
+    [
+      'in a sentence',
+      'a <a href="https://example.com/?b&amp;c">d</a>.',
+      'a d (https://example.com/?b&c).',
+    ],
+    ['whose label ends with a space', '<a href=" b.html ">a </a>c', 'a (b.html) c'],
+    ['around an image', '<table><tr><td>a<td><a href="b.html"><img></a><td>c', 'a\t(b.html)\tc'],
+    ['around a block', '<a href="b.html"><p>a</p></a><p>c</p>', 'a\n(b.html)\nc'],
+    ['that is never closed', '<a href="b.html">a', 'a (b.html)'],
+  ])('%s keeps its address', async (_name, html, bodyText) => {
+    expect(await readNote('x.html', html)).toMatchObject({ bodyText });
+  });
+
+  test.each([
+    ['https://example.com/', 'example.com'],
+    ['mailto:a@example.com', 'a@example.com'],
+    ['#top', 'Top'],
+    ['javascript:run()', 'Run'],
+    ['data:image/png;base64,AAAA', 'Picture'],
+    ['', 'Anchor'],
+  ])('to "%s" with the label %s keeps only its label', async (address, label) => {
+    const html = `<a href="${address}">${label}</a>`;
+    expect(await readNote('x.html', html)).toMatchObject({ bodyText: label });
+  });
+});
+
 describe('Markdown', () => {
   test.each([
     ['lines and paragraphs', 'a\nb\n\nc', 'a\nb\n\nc'],
@@ -87,6 +115,8 @@ describe('Markdown', () => {
       '[a](https://example.com/?b&c) www.example.com',
       'a (https://example.com/?b&c) www.example.com',
     ],
+    ['an address with quotes and accents', '[a](<café "b".md>)', 'a (café "b".md)'],
+    ['the address of an HTML link', '<a href="b.html">a</a> c', 'a (b.html) c'],
     ['the description of an image', '![A cat](cat.png)', 'A cat'],
     ['strikethrough marks', '~~a~~ ~b~', '~~a~~ ~b~'],
     ['numbers that do not start at 1', '1986. a\n1987. b', '1986. a\n1987. b'],
