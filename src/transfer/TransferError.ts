@@ -3,6 +3,7 @@ import { CodedError } from '../utils/CodedError';
 type TransferErrorCode =
   | 'backupDamaged'
   | 'backupNotImportable'
+  | 'backupTooManyNotes'
   | 'backupTooNew'
   | 'fileTooLarge'
   | 'nestingTooDeep'
@@ -19,5 +20,5 @@ type TransferErrorCode =
   | 'zipMethodUnsupported'
   | 'zipTooManyEntries';
 
-/** Every message names the file, so `params` always has `name`. */
+/** A message about an input names the file, so its `params` has `name`. */
 export class TransferError extends CodedError<TransferErrorCode> {}

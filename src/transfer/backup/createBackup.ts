@@ -4,6 +4,7 @@ import type { ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { writeZip, type ZipEntry } from '../../utils/writeZip';
 import type { TransferContext } from '../transferContext';
+import { TransferError } from '../TransferError';
 import { BACKUP_FORMAT_VERSION, MANIFEST_FILE_NAME, type BackupManifest } from './backupFormat';
 import { listReadableCopies, type CopyNames } from './listReadableCopies';
 
@@ -18,6 +19,8 @@ interface BackupResult {
   unreadableCount: number;
 }
 
+// Each note takes one of a ZIP's 65,535 entries. The rest hold 550 MB of note files or more.
+const MAX_NOTE_COUNT = 60_000;
 // Each note file is encoded and decoded in one step, which must fit in a time slice.
 const BATCH_CHARACTER_COUNT = 100_000;
 const RECORD_OVERHEAD_CHARACTERS = 250;
@@ -70,6 +73,9 @@ export async function createBackup(
   const { storage, slicer } = context;
   const now = new Date();
   const { notes, unreadableCount } = await storage.getNotes();
+  if (notes.length > MAX_NOTE_COUNT) {
+    throw new TransferError('backupTooManyNotes', { limit: MAX_NOTE_COUNT });
+  }
   const folders = await storage.getFolders();
   const { lastBackupAt, ...settings } = await storage.getSettings();
 

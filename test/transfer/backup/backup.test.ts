@@ -50,6 +50,16 @@ async function editEntry(bytes: Buffer, path: string, edit: (text: string) => st
 afterEach(() => jest.restoreAllMocks());
 
 describe('createBackup', () => {
+  test('rejects more than 60,000 notes, and writes no file', async () => {
+    const context = createContext(Array.from({ length: 60_001 }, () => buildNoteRecord()));
+
+    await expect(createBackup(BACKUP_NAMES, context)).rejects.toMatchObject({
+      code: 'backupTooManyNotes',
+      params: { limit: 60_000 },
+    });
+    expect(await context.storage.listFiles()).toEqual([]);
+  });
+
   test('adds a readable copy of each note under a safe, unique path', async () => {
     const folder = buildFolderRecord({ name: '../Work' });
     const notes = [
