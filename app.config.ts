@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { LANGUAGE_CODES } from './src/storage/records';
+import { LANGUAGE_CODES, type LanguageCode } from './src/storage/records';
 
 const APPLICATION_ID = 'app.deckle.mobile';
 const BRAND_COLOR = '#2563eb';
@@ -22,6 +22,18 @@ const BLOCKED_PERMISSIONS = [
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+// iOS shows this text in its own permission dialog, so it cannot come from i18next.
+const PHOTO_PERMISSION_TEXTS: Record<LanguageCode, string> = {
+  en: 'Deckle turns the photos that you choose into a PDF, on this device.',
+  de: 'Deckle wandelt die Fotos, die du auswählst, auf diesem Gerät in eine PDF um.',
+  es: 'Deckle convierte las fotos que eliges en un PDF, en este dispositivo.',
+  fr: 'Deckle convertit en PDF les photos que vous choisissez, sur cet appareil.',
+  it: 'Deckle converte in PDF le foto che scegli, su questo dispositivo.',
+  nl: 'Deckle zet de foto’s die je kiest op dit apparaat om in een pdf.',
+  pl: 'Deckle zamienia wybrane przez Ciebie zdjęcia na plik PDF na tym urządzeniu.',
+  pt: 'O Deckle converte as fotos que você escolhe em um PDF, neste dispositivo.',
+};
 
 const config: ExpoConfig = {
   name: 'Deckle',
@@ -41,6 +53,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
   },
+  locales: Object.fromEntries(
+    LANGUAGE_CODES.map((code) => [
+      code,
+      { ios: { NSPhotoLibraryUsageDescription: PHOTO_PERMISSION_TEXTS[code] } },
+    ]),
+  ),
   plugins: [
     './plugins/withAsyncStorageSize.ts',
     './plugins/withDebugInternet.ts',
@@ -59,7 +77,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Deckle turns the photos that you choose into a PDF, on this device.',
+        photosPermission: PHOTO_PERMISSION_TEXTS.en,
         cameraPermission: false,
         microphonePermission: false,
       },

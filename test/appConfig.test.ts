@@ -131,6 +131,12 @@ describe('iOS', () => {
     ]);
   });
 
+  test('the photo permission text is localized', () => {
+    expect(readProjectFile('ios/Deckle/Supporting/de.lproj/InfoPlist.strings')).toContain(
+      'NSPhotoLibraryUsageDescription = "Deckle wandelt die Fotos',
+    );
+  });
+
   test('Info.plist neither backs up AsyncStorage nor exposes Documents', () => {
     expect(readProjectFile('ios/Deckle/Info.plist')).not.toMatch(
       /RCTAsyncStorageExcludeFromBackup|UIFileSharingEnabled/,
