@@ -18,7 +18,6 @@ import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
 import type { Folder, Note } from '../../storage/records';
 import type { NoteListing } from '../../storage/storage';
-import { BatchProgressDialog } from './BatchProgressDialog';
 import { EmptyNoteList } from './EmptyNoteList';
 import { FilterBar, NO_FILTERS, type Filters } from './FilterBar';
 import { NewNoteButton } from './NewNoteButton';
@@ -135,7 +134,6 @@ export const NoteBrowser = memo(function NoteBrowser({
           onChange={setSheet}
         />
       )}
-      <BatchProgressDialog />
     </SelectableScreenLayout>
   );
 });

@@ -6,10 +6,11 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SkeletonCards } from '../../components/SkeletonCards';
 import { useFolders } from '../../hooks/folderData';
 import { useNoteListing } from '../../hooks/noteData';
+import { BatchProgressDialog } from './BatchProgressDialog';
 import { NoteBrowser } from './NoteBrowser';
 import { useValueWhileFocused } from './useValueWhileFocused';
 
-export function NotesScreen(): ReactNode {
+function NotesLoader(): ReactNode {
   const { t } = useTranslation();
   const notesQuery = useNoteListing();
   const foldersQuery = useFolders();
@@ -33,5 +34,14 @@ export function NotesScreen(): ReactNode {
         <SkeletonCards />
       )}
     </ScreenLayout>
+  );
+}
+
+export function NotesScreen(): ReactNode {
+  return (
+    <>
+      <NotesLoader />
+      <BatchProgressDialog />
+    </>
   );
 }
