@@ -1,5 +1,5 @@
 import { buildFolderRecord } from '../../test/support/recordBuilders';
-import { expect, test } from '../fixtures';
+import { test } from '../fixtures';
 import type { AppPage } from '../pages/AppPage';
 
 /** Presses each button in turn, and checks the state that it leads to. */
