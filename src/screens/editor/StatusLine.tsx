@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { useSettings } from '../../hooks/settingsData';
 import { GUTTER } from '../../theme/metrics';
 import { computeTextCounts } from '../../webview/editor/model/computeTextCounts';
-import type { Line } from '../../webview/editor/model/lines';
 import type { NoteDraft } from './NoteDraft';
 import { useDraftValue } from './useNoteDraft';
 
@@ -16,8 +15,27 @@ interface StatusLineProps {
   children: ReactNode;
 }
 
-const CountsText = memo(function CountsText({ lines }: { lines: readonly Line[] }): ReactNode {
+// Keeps the recount out of the frame that paints a keystroke.
+const COUNT_DELAY_MS = 100;
+
+function CountsText({ draft }: { draft: NoteDraft }): ReactNode {
   const { t } = useTranslation();
+  const [lines, setLines] = useState(draft.getSnapshot().lines);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = draft.subscribe(() => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setLines(draft.getSnapshot().lines);
+      }, COUNT_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [draft]);
+
   const { wordCount, characterCount } = computeTextCounts(lines);
   return (
     <AppText variant="caption" color="secondaryText" style={styles.text}>
@@ -26,13 +44,12 @@ const CountsText = memo(function CountsText({ lines }: { lines: readonly Line[] 
       {t('editor.characterCount', { count: characterCount })}
     </AppText>
   );
-});
+}
 
 export function StatusLine({ draft, children }: StatusLineProps): ReactNode {
   const { t } = useTranslation();
   const { showCounts } = useSettings();
   const saveStatus = useDraftValue(draft, 'saveStatus');
-  const lines = useDeferredValue(useDraftValue(draft, 'lines'));
   return (
     <View style={styles.line}>
       {children}
@@ -42,7 +59,7 @@ export function StatusLine({ draft, children }: StatusLineProps): ReactNode {
             {t('editor.save.notSaved')}
           </AppText>
         )}
-        {showCounts && <CountsText lines={lines} />}
+        {showCounts && <CountsText draft={draft} />}
       </View>
     </View>
   );
