@@ -10,7 +10,7 @@ const IGNORED_CHARACTERS =
   /[\u034f\u180b-\u180d\ufe00-\ufe0f\u00ad\u1806\u2060\ufeff\u200c\u200d]/g;
 
 /** Returns undefined if `password` has a character that PDFDocEncoding lacks. */
-export function encodePdfDocPassword(password: string): Uint8Array | undefined {
+function encodePdfDocPassword(password: string): Uint8Array | undefined {
   const codes = Array.from(password.normalize('NFC'), (character) =>
     PDF_DOC_CHARACTERS.indexOf(character),
   );
