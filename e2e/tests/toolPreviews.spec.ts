@@ -66,3 +66,12 @@ test('60 photos, one of 48 megapixels, get small thumbnails only for the rows in
   expect(await firstThumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(80);
   expect((await conversions.jsonValue()).length).toBeLessThan(10);
 });
+
+test('a photo gets its thumbnail once it is scrolled into view', async ({ page, toolPage }) => {
+  const photo = await createPhotoUpload(page, 'photo.png', 200, 200);
+  await toolPage.openToolWith('Images to PDF', Array(30).fill(photo));
+
+  await toolPage.inputCards.nth(29).scrollIntoViewIfNeeded();
+
+  await expect(toolPage.inputCards.nth(29).locator('img')).toBeAttached();
+});

@@ -67,6 +67,7 @@ export function MovePagesBar({
         aria-label={t('common.cancelSelection')}
         accessibilityHint={t('common.selectedCount', { count: selectedIndexes.size })}
         onPress={onClearSelection}
+        style={styles.count}
       />
       {moves.map(({ name, icon, getOrder }) => (
         <IconButton
@@ -96,5 +97,6 @@ export function MovePagesBar({
 }
 
 const styles = StyleSheet.create({
+  count: { gap: 4, paddingHorizontal: 4 },
   moveTo: { flexShrink: 1, paddingHorizontal: 4 },
 });
