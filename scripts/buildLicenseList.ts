@@ -12,14 +12,19 @@ const LICENSE_FILE_NAME = /^licen[cs]e/i;
 // Meta publishes these under the same MIT notice as React Native, without the file.
 const META_PACKAGE_NAME = /^(@react-native\/|metro-runtime$|deprecated-react-native-prop-types$)/;
 
-// No source map shows these: they are inside the editor page and JSZip's prebuilt file.
-const EMBEDDED_PACKAGES = ['@fontsource-variable/inter', 'immediate', 'lie', 'setimmediate'];
+// No source map shows these: they are inside the WebView pages and JSZip's prebuilt file.
+const EMBEDDED_PACKAGES = [
+  '@expo-google-fonts/arimo',
+  '@fontsource-variable/inter',
+  'immediate',
+  'lie',
+  'setimmediate',
+];
 
 // What pdf.js brings with it, as name, licence and file under node_modules.
 const PDFJS_COMPONENTS = [
   ['Adobe CMaps', 'BSD-3-Clause', 'pdfjs-dist/cmaps/LICENSE'],
   ['Foxit fonts', 'BSD-3-Clause', 'pdfjs-dist/standard_fonts/LICENSE_FOXIT'],
-  ['Liberation fonts', 'OFL-1.1', 'pdfjs-dist/standard_fonts/LICENSE_LIBERATION'],
   ['PDFium JBIG2 decoder', 'BSD-3-Clause', 'pdfjs-dist/wasm/LICENSE_JBIG2'],
   ['OpenJPEG', 'BSD-2-Clause', 'pdfjs-dist/wasm/LICENSE_OPENJPEG'],
   ['OpenJPEG bindings', 'BSD-2-Clause', 'pdfjs-dist/wasm/LICENSE_PDFJS_OPENJPEG'],

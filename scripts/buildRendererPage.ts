@@ -7,17 +7,36 @@ const RENDERER_DIRECTORY = path.join(__dirname, '../src/webview/renderer');
 const OUTPUT_DIRECTORY = path.join(RENDERER_DIRECTORY, 'generated');
 const PDFJS_DIRECTORY = path.dirname(require.resolve('pdfjs-dist/package.json'));
 
-/** Writes a module that maps the name of each matching pdf.js file to its base64 content. */
-async function buildAssetModule(
-  moduleName: string,
+// pdf.js substitutes Liberation Sans 1.07 for Helvetica. That version is under the GPL, whatever
+// its licence file says, so Arimo, which has the same design under the OFL, takes its file names.
+const ARIMO_PATHS = {
+  'LiberationSans-Regular.ttf':
+    require.resolve('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf'),
+  'LiberationSans-Italic.ttf':
+    require.resolve('@expo-google-fonts/arimo/400Regular_Italic/Arimo_400Regular_Italic.ttf'),
+  'LiberationSans-Bold.ttf': require.resolve('@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf'),
+  'LiberationSans-BoldItalic.ttf':
+    require.resolve('@expo-google-fonts/arimo/700Bold_Italic/Arimo_700Bold_Italic.ttf'),
+};
+
+/** Returns the path of each matching pdf.js file, keyed by its name. */
+async function listPdfJsFiles(
   directoryName: string,
   fileNamePattern: RegExp,
-): Promise<void> {
+): Promise<Record<string, string>> {
   const directory = path.join(PDFJS_DIRECTORY, directoryName);
+  const fileNames = (await readdir(directory)).filter((name) => fileNamePattern.test(name));
+  return Object.fromEntries(fileNames.map((name) => [name, path.join(directory, name)]));
+}
+
+/** Writes a module that maps each name to the base64 content of its file. */
+async function buildAssetModule(
+  moduleName: string,
+  pathsByName: Record<string, string>,
+): Promise<void> {
   const assets: Record<string, string> = {};
-  for (const fileName of await readdir(directory)) {
-    if (!fileNamePattern.test(fileName)) continue;
-    assets[fileName] = await readFile(path.join(directory, fileName), 'base64');
+  for (const [name, filePath] of Object.entries(pathsByName)) {
+    assets[name] = await readFile(filePath, 'base64');
   }
   await writeValueModule(path.join(OUTPUT_DIRECTORY, moduleName), 'Record<string, string>', assets);
 }
@@ -33,8 +52,11 @@ export async function buildRendererPage(shouldWatch: boolean): Promise<void> {
       },
       shouldWatch,
     ),
-    buildAssetModule('cMaps.ts', 'cmaps', /\.bcmap$/),
-    buildAssetModule('fonts.ts', 'standard_fonts', /\.(pfb|ttf)$/),
-    buildAssetModule('wasm.ts', 'wasm', /^(jbig2|openjpeg)\.wasm$/),
+    buildAssetModule('cMaps.ts', await listPdfJsFiles('cmaps', /\.bcmap$/)),
+    buildAssetModule('fonts.ts', {
+      ...(await listPdfJsFiles('standard_fonts', /\.pfb$/)),
+      ...ARIMO_PATHS,
+    }),
+    buildAssetModule('wasm.ts', await listPdfJsFiles('wasm', /^(jbig2|openjpeg)\.wasm$/)),
   ]);
 }
