@@ -25,14 +25,14 @@ export const SAMPLE_NOTES: SampleNote[] = [
     ageHours: 2,
     html: [
       '<p>The agency wants <b>one PDF under 5 MB</b> by Friday.</p>',
-      '<h1>To include</h1>',
+      '<p></p><p><span class="size-large"><b>To include</b></span></p>',
       buildList('ol', [
         'Cover letter',
         'Last three payslips',
         'Bank statement, <i>unlocked first</i>',
         'Photo of passport',
       ]),
-      '<hr><h1>To ask at the viewing</h1>',
+      '<hr><p><span class="size-large"><b>To ask at the viewing</b></span></p>',
       buildList('ul', [
         'Is heating included in the rent?',
         'Where can a bike be kept?',
@@ -60,7 +60,7 @@ export const SAMPLE_NOTES: SampleNote[] = [
     ageHours: 4,
     html: [
       '<p>The launch moves by two weeks, so that <b>onboarding</b> ships with it.</p>',
-      '<h1>Next steps</h1>',
+      '<p><span class="size-large"><b>Next steps</b></span></p>',
       buildList('ul', [
         'Send the revised estimate to finance',
         'Book five usability tests',
