@@ -1,10 +1,9 @@
-import { fromByteArray } from 'base64-js';
-
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
+import { encodeBase64 } from '../webview/renderer/base64';
 import type { InputServices, JobInput } from './jobInput';
 import { readAsJpeg } from './openInput';
 
@@ -44,7 +43,7 @@ export class InputImages {
       throwIfCancelled(signal);
       const conversion = { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY };
       const jpeg = await readAsJpeg(this.input.uri, conversion, this.services);
-      return { uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}` };
+      return { uri: `data:image/jpeg;base64,${encodeBase64(jpeg)}` };
     });
   }
 

@@ -6,6 +6,7 @@ type JobErrorCode =
   | 'inputsTooLarge'
   | 'keepTextUnavailable'
   | 'noPagesSelected'
+  | 'notesTooLarge'
   | 'numberOutOfRange'
   | 'outOfMemory'
   | 'pageOrderInvalid'
