@@ -16,8 +16,8 @@ interface MemorySink extends ByteSink {
   getBytes(): Uint8Array;
 }
 
-// A native read or write blocks the JavaScript thread, and copies its bytes on the way.
-const IO_CHUNK_LENGTH = 2 * 1024 * 1024;
+// A native read or write blocks the JavaScript thread. A typical photo fits one chunk, uncopied.
+const IO_CHUNK_LENGTH = 4 * 1024 * 1024;
 
 export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
