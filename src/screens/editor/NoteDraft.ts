@@ -12,7 +12,7 @@ import {
 } from '../../webview/editor/model/lines';
 import { Autosaver, type SaveStatus } from './Autosaver';
 
-export interface NoteWriter {
+interface NoteWriter {
   saveNote(note: Note): Promise<void>;
   deleteNote(id: string): Promise<void>;
 }
