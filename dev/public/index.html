@@ -18,12 +18,15 @@
       textarea {
         field-sizing: content;
       }
-      /* expo-checkbox adds a focusable input and a white fill that it does not have on a phone. */
+      /* expo-checkbox has a focusable input, a white fill and square corners only in a browser. */
       [aria-hidden='true'] > * > input[type='checkbox'] {
         display: none;
       }
       [aria-hidden='true'] > * > input[type='checkbox']:not(:checked) + div {
         background-color: transparent;
+      }
+      input[type='checkbox'] + div {
+        border-radius: inherit;
       }
     </style>
   </head>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, GUTTER, MIN_TARGET_SIZE } from '../theme/metrics';
+import { getOptionColors } from '../theme/palette';
 import { usePalette } from '../theme/PaletteProvider';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceGroup';
@@ -15,8 +16,6 @@ export function ChipRow<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const palette = usePalette();
-  const selectedColors = { backgroundColor: palette.accentTint, borderColor: palette.accent };
-  const defaultColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
     <View role="radiogroup" aria-label={label} style={CONTENT_COLUMN}>
@@ -36,7 +35,7 @@ export function ChipRow<Value extends string>({
               onPress={() => onChange(option.value)}
               style={styles.target}
             >
-              <View style={[styles.chip, isSelected ? selectedColors : defaultColors]}>
+              <View style={[styles.chip, getOptionColors(palette, isSelected)]}>
                 <AppText variant="chip" color={isSelected ? 'accent' : 'text'} numberOfLines={1}>
                   {option.label}
                 </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOptionColors } from '../theme/palette';
 import { usePalette } from '../theme/PaletteProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -25,8 +26,6 @@ export function ChoiceGroup<Value extends string | number>({
   help,
 }: ChoiceGroupProps<Value>): ReactNode {
   const palette = usePalette();
-  const selectedColors = { backgroundColor: palette.accentTint, borderColor: palette.accent };
-  const defaultColors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
     <View style={styles.field}>
@@ -40,7 +39,7 @@ export function ChoiceGroup<Value extends string | number>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.option, isSelected ? selectedColors : defaultColors]}
+              style={[styles.option, getOptionColors(palette, isSelected)]}
             >
               <AppText variant="label" color={isSelected ? 'accent' : 'text'} style={styles.text}>
                 {option.label}

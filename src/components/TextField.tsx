@@ -41,7 +41,11 @@ export function TextField({
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: palette.text }]}
+          style={[
+            styles.input,
+            accessory !== undefined && styles.beforeAccessory,
+            { color: palette.text },
+          ]}
         />
         {accessory}
       </View>
@@ -73,4 +77,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  beforeAccessory: { paddingRight: 0 },
 });

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToastRequest } from '../hooks/toasts';
 import { SHADOWS } from '../theme/palette';
+import { usePalette } from '../theme/PaletteProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -29,11 +30,17 @@ const TONE_ICONS = {
 
 export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
+  const { icon, color } = TONE_ICONS[toast.tone];
 
   return (
-    <Card role="status" aria-label={t('common.notification')} style={styles.card}>
+    <Card
+      role="status"
+      aria-label={t('common.notification')}
+      style={[styles.card, toast.actions && styles.wrapping, { borderColor: palette[color] }]}
+    >
       <View style={styles.summary}>
-        <Icon {...TONE_ICONS[toast.tone]} size={20} />
+        <Icon icon={icon} color={color} size={20} />
         <AppText style={styles.message}>{toast.message}</AppText>
       </View>
       <View style={styles.actions}>
@@ -63,22 +70,21 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: 4,
     boxShadow: SHADOWS.floating,
   },
-  // The actions move to a second row when less than `flexBasis` is left for the message.
+  // The actions move to a second row when they do not fit beside the message.
+  wrapping: { flexWrap: 'wrap' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     gap: 12,
     padding: 8,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 });

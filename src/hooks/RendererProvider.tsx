@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Device } from '../device/device';
 import type { WebViewHostHandle, WebViewHostProps } from '../device/webViewHost';
 import type { Renderer } from '../pdf/renderer';
+import { requireValue } from '../utils/requireValue';
 import { RendererClient } from '../webview/renderer/RendererClient';
 
 interface RendererProviderProps {
@@ -52,9 +53,7 @@ export function RendererProvider({ Host, children }: RendererProviderProps): Rea
 
 /** The result keeps its identity for the life of the provider. */
 export function useRenderer(): Renderer {
-  const renderer = use(RendererContext);
-  if (!renderer) throw new Error('useRenderer requires a RendererProvider ancestor');
-  return renderer;
+  return requireValue(use(RendererContext), 'RendererContext');
 }
 
 const styles = StyleSheet.create({

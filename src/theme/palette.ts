@@ -44,6 +44,16 @@ export const DARK_PALETTE: Palette = {
   isDark: true,
 };
 
+/** The fill and border of a chip or an option. */
+export function getOptionColors(
+  palette: Palette,
+  isSelected: boolean,
+): { backgroundColor: string; borderColor: string } {
+  return isSelected
+    ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
+    : { backgroundColor: palette.surface, borderColor: palette.border };
+}
+
 /** Indexed by `Note.colorIndex`, so the order is part of the stored format. */
 export const STRIPE_COLORS = [
   { name: 'red', hex: '#ef4444' },

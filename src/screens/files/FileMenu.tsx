@@ -1,9 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function FileMenu({
 }: FileMenuProps): ReactNode {
   const { t } = useTranslation();
   const { openInOtherApp, shareFile } = useFileOpener();
-  const toolItem = { label: t('tools.useInAnotherTool'), icon: LayoutGrid, onPress: onUseInTool };
+  const toolItem = { label: t('tools.useInAnotherTool'), icon: Wrench, onPress: onUseInTool };
   const items: MenuItem[] = [
     { label: t('common.share'), icon: Share2, onPress: () => shareFile(file) },
     { label: t('files.openInOtherApp'), icon: ExternalLink, onPress: () => openInOtherApp(file) },

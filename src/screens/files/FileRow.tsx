@@ -1,12 +1,10 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { CheckboxIndicator } from '../../components/CheckboxIndicator';
 import { FileSummary } from '../../components/FileSummary';
-import { IconButton } from '../../components/IconButton';
+import { RowMenuButton } from '../../components/RowMenuButton';
 import { Touchable } from '../../components/Touchable';
 import { useFileOpener } from '../../hooks/useFileOpener';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
@@ -22,7 +20,6 @@ interface FileRowProps {
 }
 
 export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps): ReactNode {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { openFile, shareFile } = useFileOpener();
   const isSelected = selection.ids.has(file.id);
@@ -54,13 +51,7 @@ export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps)
           >
             <FileSummary file={file} />
           </Touchable>
-          <IconButton
-            icon={EllipsisVertical}
-            size={20}
-            color="secondaryText"
-            label={t('common.moreOptions')}
-            onPress={onOpenMenu}
-          />
+          <RowMenuButton onPress={onOpenMenu} />
         </Card>
       )}
     </SwipeActions>

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
+import { RowMenuButton } from '../../components/RowMenuButton';
 import { Touchable } from '../../components/Touchable';
 import { CARD_GAP } from '../../theme/metrics';
 
@@ -33,13 +32,7 @@ export function FolderRow({ name, noteCount, onOpenMenu }: FolderRowProps): Reac
           )}
         </View>
       </Touchable>
-      <IconButton
-        icon={EllipsisVertical}
-        size={20}
-        color="secondaryText"
-        label={t('common.moreOptions')}
-        onPress={onOpenMenu}
-      />
+      <RowMenuButton onPress={onOpenMenu} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -43,7 +43,7 @@ export function ViewerScreen({ navigation, route }: RouteProps<'Viewer'>): React
         status === 'loaded' && (
           <>
             <IconButton
-              icon={LayoutGrid}
+              icon={Wrench}
               label={t('tools.useInAnotherTool')}
               onPress={() => setIsToolPickerOpen(true)}
             />
