@@ -49,6 +49,11 @@ export class AppPage {
     await this.getButton(buttonName, this.dialog).click();
   }
 
+  async submitPassword(password: string) {
+    await this.dialog.getByLabel('Password', { exact: true }).fill(password);
+    await this.pressInDialog('Continue');
+  }
+
   /** Presses `trigger` and answers the system picker with `files`. */
   async pickFiles(trigger: Locator, files: UploadFile[]) {
     const chooser = this.page.waitForEvent('filechooser');

@@ -44,11 +44,6 @@ export class ToolPage extends AppPage {
     await this.dialog.getByRole('button', { name: /^Add/ }).click();
   }
 
-  async submitPassword(password: string) {
-    await this.getField('Password').fill(password);
-    await this.pressInDialog('Continue');
-  }
-
   async chooseOption(label: string) {
     await this.page.getByRole('radio', { name: label, exact: true }).click();
   }

@@ -13,11 +13,6 @@ export class ViewerPage extends AppPage {
     await this.getButton('Go').click();
   }
 
-  async submitPassword(password: string) {
-    await this.dialog.getByLabel('Password', { exact: true }).fill(password);
-    await this.pressInDialog('Continue');
-  }
-
   /** Moves two fingers apart until their distance has grown by `factor`. */
   async pinchOpen(factor: number) {
     const session = await this.page.context().newCDPSession(this.page);

@@ -3,6 +3,7 @@ import { serializeNoteBody } from '../../src/notes/serializeNote';
 import { readAllContent, readPages, readPageTexts } from '../../test/support/readPdf';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { expect, test as base } from '../fixtures';
+import { loadPdfJs } from '../fixtures/toolFiles';
 import { ExportSheetPage } from '../pages/ExportSheetPage';
 
 const A4_WIDTH = 595;
@@ -29,9 +30,7 @@ function readPageLayouts(bytes: Buffer) {
   });
 }
 
-test.beforeAll(async () => {
-  globalThis.pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-});
+test.beforeAll(loadPdfJs);
 
 test('acceptance 6: a bullet list exports to a Markdown file in Files', async ({
   page,
