@@ -50,7 +50,7 @@ export function ChipRow<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { gap: 8, paddingHorizontal: GUTTER },
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: 4 },
   chip: {
     minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',

@@ -16,8 +16,8 @@ import { TimeSlicer } from '../utils/TimeSlicer';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ChoiceGroup } from './ChoiceGroup';
+import { FileNameField } from './FileNameField';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
 
 interface ExportSheetProps {
   /** Several notes are exported as one PDF, in this order. */
@@ -103,20 +103,12 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
         ) : (
           <AppText color="secondaryText">{t('noteExport.helpForSeveral')}</AppText>
         )}
-        <TextField
-          label={t('noteExport.fileName')}
+        <FileNameField
+          extension={kind}
           value={typedName}
           placeholder={defaultName}
-          autoCorrect={false}
-          selectTextOnFocus
-          returnKeyType="done"
           onChangeText={setTypedName}
           onSubmitEditing={startExport}
-          accessory={
-            <AppText variant="field" color="secondaryText" style={styles.extension}>
-              .{kind}
-            </AppText>
-          }
         />
         {noteExport.isError && (
           <AppText color="danger" role="alert" aria-live="polite">
@@ -135,5 +127,4 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   form: { gap: 16 },
-  extension: { paddingRight: 12 },
 });

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 12,
+    paddingVertical: 8,
     // The frame shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { TextField } from '../../components/TextField';
+import { FileNameField } from '../../components/FileNameField';
 import { FormSection } from './FormSection';
 
 interface OutputNameSectionProps {
@@ -21,24 +19,14 @@ export function OutputNameSection({
 }: OutputNameSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FormSection heading={t('tools.output.name')}>
-      <TextField
-        label={t('tools.output.name')}
+    <FormSection heading={t('files.fileName')}>
+      <FileNameField
         isLabelHidden
+        extension={extension}
         value={name}
         placeholder={defaultName}
-        selectTextOnFocus
-        autoCorrect={false}
-        returnKeyType="done"
         onChangeText={onChange}
-        accessory={
-          <AppText color="secondaryText" style={styles.extension}>{`.${extension}`}</AppText>
-        }
       />
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  extension: { paddingRight: 12 },
-});
