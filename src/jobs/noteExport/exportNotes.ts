@@ -11,6 +11,7 @@ import type { Storage } from '../../storage/storage';
 import type { ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
+import { assertPrintable } from './assertPrintable';
 
 export type NoteFileKind = Exclude<FileKind, 'zip'>;
 
@@ -81,6 +82,7 @@ export async function exportNotes(
   context: NoteExportContext,
 ): Promise<OutputFile> {
   const { notes, kind, name } = request;
+  if (kind === 'pdf') await assertPrintable(notes, context.slicer);
   const content = await renderNotes(request, context);
   const sourceNoteId = notes.length === 1 ? notes[0]?.id : undefined;
   const [file] = await context.storage.addFiles(async (createFile) => {

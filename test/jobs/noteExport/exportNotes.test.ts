@@ -47,6 +47,35 @@ test("removes the printer's metadata and temporary file", async () => {
   expect(storage.fileSystem.listPaths('cache')).toEqual([]);
 });
 
+describe('the limits of one PDF', () => {
+  function buildNotes(noteCount: number, text: string) {
+    return Array.from({ length: noteCount }, () => buildNoteRecord({ bodyHtml: `<p>${text}</p>` }));
+  }
+
+  test('allow 1,000 notes of 1.5 MB in all', async () => {
+    const notes = buildNotes(1000, 'a'.repeat(1500 - '<p></p>'.length));
+
+    const file = await exportNotes({ notes, kind: 'pdf', name: 'Notes' }, createContext());
+
+    expect(file.name).toBe('Notes.pdf');
+  });
+
+  test.each([
+    ['1,001 notes', buildNotes(1001, 'a')],
+    ['more than 1.5 MB of UTF-8', buildNotes(5, '日'.repeat(100_000))],
+  ])('reject %s before printing', async (_name, notes) => {
+    const context = createContext();
+
+    const result = exportNotes({ notes, kind: 'pdf', name: 'Notes' }, context);
+
+    await expect(result).rejects.toMatchObject({
+      code: 'notesTooLarge',
+      params: { maxNotes: 1000, maxMegabytes: 1.5 },
+    });
+    expect(context.device.printer.printToPdf).not.toHaveBeenCalled();
+  });
+});
+
 test('leaves no file when printing fails', async () => {
   const context = createContext();
   context.device.printer.printToPdf.mockRejectedValue(new Error('print failed'));
