@@ -12,7 +12,7 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { LanguageCode } from '../storage/records';
 import de from './locales/de.json';
-import en from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import it from './locales/it.json';

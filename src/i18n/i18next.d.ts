@@ -1,4 +1,4 @@
-import type en from './locales/en';
+import type en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
