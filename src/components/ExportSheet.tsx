@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { useFileMutation } from '../hooks/fileData';
 import { useDevice, useStorage } from '../hooks/services';
 import { useShowToast } from '../hooks/toasts';
 import { useFileOpener } from '../hooks/useFileOpener';
+import { useGuardedMutate } from '../hooks/useGuardedMutate';
 import { useHaptic } from '../hooks/useHaptic';
 import { describeError } from '../i18n/describeError';
 import type { NoteFileKind } from '../jobs/noteExport/exportNotes';
@@ -16,6 +17,7 @@ import { TimeSlicer } from '../utils/TimeSlicer';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ChoiceGroup } from './ChoiceGroup';
+import { ErrorText } from './ErrorText';
 import { FileNameField } from './FileNameField';
 import { Sheet } from './Sheet';
 
@@ -47,13 +49,14 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
     : t('noteExport.defaultNameForSeveral');
   const [kind, setKind] = useState<NoteFileKind>('pdf');
   const [typedName, setTypedName] = useState(defaultName);
-  const abortControllerRef = useRef<AbortController>(null);
+  const [abortController] = useState(() => new AbortController());
 
   const noteExport = useFileMutation(async (signal: AbortSignal) => {
     const { exportNotes } = await import('../jobs/noteExport/exportNotes');
     const name = sanitizeBaseName(typedName, kind) === '' ? defaultName : typedName;
     return exportNotes({ notes, kind, name }, { storage, device, slicer: new TimeSlicer(signal) });
   });
+  const runExport = useGuardedMutate(noteExport);
 
   function announceFile(file: OutputFile): void {
     playHaptic();
@@ -69,13 +72,11 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   }
 
   function startExport(): void {
-    if (noteExport.isPending) return;
-    abortControllerRef.current = new AbortController();
-    noteExport.mutate(abortControllerRef.current.signal, { onSuccess: announceFile });
+    runExport(abortController.signal, { onSuccess: announceFile });
   }
 
   function cancelAndClose(): void {
-    abortControllerRef.current?.abort();
+    abortController.abort();
     onClose();
   }
 
@@ -105,16 +106,12 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
         )}
         <FileNameField
           extension={kind}
-          value={typedName}
+          defaultValue={defaultName}
           placeholder={defaultName}
           onChangeText={setTypedName}
           onSubmitEditing={startExport}
         />
-        {noteExport.isError && (
-          <AppText color="danger" role="alert" aria-live="polite">
-            {describeError(noteExport.error, t)}
-          </AppText>
-        )}
+        {noteExport.isError && <ErrorText message={describeError(noteExport.error, t)} />}
         <Button
           label={t('noteExport.submit')}
           isBusy={noteExport.isPending}

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,9 @@ import { usePalette } from '../theme/PaletteProvider';
 import { FONT_ASSETS } from '../theme/typography';
 import { ErrorState } from './ErrorState';
 
+// The splash would otherwise give way to an empty page, drawn before the stored theme is known.
+void SplashScreen.preventAutoHideAsync();
+
 /** Renders `children` once the fonts have loaded and the storage has opened. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const palette = usePalette();
@@ -18,6 +22,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // Without Inter the text is still readable in the system font.
   const areFontsSettled = areFontsLoaded || fontError !== null;
+  const hasContent = areFontsSettled && !launch.isPending;
   const wasJobInterrupted = launch.data?.wasJobInterrupted;
 
   const reportInterruptedJob = useEffectEvent(() =>
@@ -26,6 +31,9 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (wasJobInterrupted) reportInterruptedJob();
   }, [wasJobInterrupted]);
+  useEffect(() => {
+    if (hasContent) SplashScreen.hide();
+  }, [hasContent]);
 
   return (
     <View style={[styles.page, { backgroundColor: palette.page }]}>

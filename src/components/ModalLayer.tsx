@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastController } from '../hooks/toasts';
 import { useBackAction } from '../hooks/useBackAction';
 import { usePalette } from '../theme/PaletteProvider';
 import { OverlayPortal } from './OverlayHost';
@@ -37,21 +38,38 @@ export function ModalLayer({
 }: ModalLayerProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { dismissToast } = useToastController();
+  const safeAreaStyle = {
+    paddingTop: insets.top + TOP_MARGIN,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    // A sheet extends behind the system's bottom bar, and pads its own content.
+    marginBottom: position === 'center' ? insets.bottom : 0,
+  };
+
   useBackAction(onClose);
   // Runs before the portal mounts `children`, so an autofocused field keeps its keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // A toast would cover the panel, and its action could open a screen behind the panel.
+  useLayoutEffect(() => dismissToast(), [dismissToast]);
+
+  function handleScrimPress(): void {
+    // A tap that is meant to close the keyboard must not discard the typed text.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
 
   return (
     <OverlayPortal>
       <SlideIn distance={0} aria-hidden style={StyleSheet.absoluteFill}>
         <Pressable
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleScrimPress}
           style={[styles.scrim, { backgroundColor: palette.scrim }]}
         />
       </SlideIn>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={[styles.layer, styles[position], { paddingTop: insets.top + TOP_MARGIN }]}>
+        <View style={[styles.layer, styles[position], safeAreaStyle]}>
           <SlideIn
             distance={SLIDE_DISTANCES[position]}
             role="dialog"

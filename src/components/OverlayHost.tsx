@@ -53,7 +53,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Renders `children` in the `OverlayHost`. They see the host's contexts, not the screen's. */
+/**
+ * Renders `children` in the `OverlayHost`. They see the host's contexts, not the screen's, and get
+ * new props one commit late. A text field among them must therefore take `defaultValue`: with a
+ * late `value`, TextInput would reset the native text, and the caret, at each keystroke.
+ */
 export function OverlayPortal({ children }: { children: ReactNode }): ReactNode {
   const registry = requireValue(use(OverlayRegistryContext), 'OverlayRegistryContext');
   const id = useId();

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../theme/PaletteProvider';
 
 interface ProgressBarProps {
@@ -19,10 +20,9 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const percent = Math.round(fraction * 100);
   const announcedPercent = percent - (percent % ANNOUNCEMENT_STEP_PERCENT);
 
-  useEffect(() => {
-    if (announcedPercent === 0) return;
-    AccessibilityInfo.announceForAccessibility(t('common.percent', { percent: announcedPercent }));
-  }, [announcedPercent, t]);
+  useAnnouncement(
+    announcedPercent > 0 ? t('common.percent', { percent: announcedPercent }) : undefined,
+  );
 
   return (
     <View

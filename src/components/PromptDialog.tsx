@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGuardedMutate } from '../hooks/useGuardedMutate';
 import { describeError } from '../i18n/describeError';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -31,9 +32,10 @@ export function PromptDialog({
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
   const submission = useMutation({ mutationFn: (text: string) => onSubmit(text) });
+  const startSubmission = useGuardedMutate(submission);
 
   function submitValue(): void {
-    if (!submission.isPending) submission.mutate(value);
+    startSubmission(value);
   }
 
   function changeValue(text: string): void {
@@ -59,7 +61,7 @@ export function PromptDialog({
         returnKeyType="done"
         submitBehavior="submit"
         {...field}
-        value={value}
+        defaultValue={initialValue}
         error={submission.isError ? describeError(submission.error, t) : undefined}
         onChangeText={changeValue}
         onSubmitEditing={submitValue}

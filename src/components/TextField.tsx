@@ -5,6 +5,7 @@ import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteProvider';
 import { TEXT_STYLES } from '../theme/typography';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -50,9 +51,7 @@ export function TextField({
         {accessory}
       </View>
       {error ? (
-        <AppText variant="help" color="danger" role="alert" aria-live="polite">
-          {error}
-        </AppText>
+        <ErrorText message={error} />
       ) : (
         help !== undefined && (
           <AppText variant="help" color="secondaryText">

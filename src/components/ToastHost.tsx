@@ -17,7 +17,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastRequest | null>(null);
   const [clearance, setClearance] = useState(0);
   const controller = useMemo<ToastController>(
-    () => ({ showToast: setToast, setToastClearance: setClearance }),
+    () => ({
+      showToast: setToast,
+      dismissToast: () => setToast((current) => (current?.tone === 'error' ? current : null)),
+      setToastClearance: setClearance,
+    }),
     [],
   );
 

@@ -1,10 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToolOpener } from '../hooks/useToolOpener';
 import { TOOL_IDS, TOOLS } from '../jobs/tools';
 import type { FileReference } from '../storage/createFileReference';
-import type { ToolId } from '../storage/records';
 import { MenuSheet } from './MenuSheet';
 import { TOOL_ICONS } from './toolIcons';
 
@@ -17,19 +16,13 @@ interface ToolPickerSheetProps {
 const PDF_TOOL_IDS = TOOL_IDS.filter((toolId) => TOOLS[toolId].inputs.kind === 'pdf');
 
 export function ToolPickerSheet({ file, onClose }: ToolPickerSheetProps): ReactNode {
-  const navigation = useNavigation();
+  const openTool = useToolOpener();
   const { t } = useTranslation();
-
-  function openTool(toolId: ToolId): void {
-    const params: ReactNavigation.RootParamList['Tool'] = { toolId, inputs: [file] };
-    // On a tool's result, `navigate` would reuse that screen and its state.
-    navigation.dispatch(StackActions.push('Tool', params));
-  }
 
   const items = PDF_TOOL_IDS.map((toolId) => ({
     label: t(`tools.names.${toolId}`),
     icon: TOOL_ICONS[toolId],
-    onPress: () => openTool(toolId),
+    onPress: () => openTool({ toolId, inputs: [file] }),
   }));
   return <MenuSheet title={t('tools.useInAnotherTool')} items={items} onClose={onClose} />;
 }

@@ -18,6 +18,8 @@ export interface ToastRequest {
 export interface ToastController {
   /** Replaces the toast that is showing. */
   showToast(request: ToastRequest): void;
+  /** Removes the toast that is showing, unless it reports an error. */
+  dismissToast(): void;
   /** Lifts toasts by `height` beyond the bottom bar that they always clear. */
   setToastClearance(height: number): void;
 }

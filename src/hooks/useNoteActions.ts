@@ -74,7 +74,7 @@ export function useNoteActions(): NoteActions {
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    // The Undo toast stays usable above the dialog, and may have restored some of the notes.
+    // A restore that was still being written when `ids` were listed may have finished since.
     const isErased = await runBatch(ids, (notes) =>
       eraseMutation.mutateAsync(notes.filter((note) => note.deletedAt).map((note) => note.id)),
     );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
@@ -14,7 +15,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function StackNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+      screenListeners={{ blur: () => Keyboard.dismiss() }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Tool" component={ToolScreen} />

@@ -4,12 +4,13 @@ import BlobUtil from 'react-native-blob-util';
 
 import type { ExternalApps } from '../device/device';
 import { MIME_TYPES } from '../storage/records';
+import { createReentryGuard } from '../utils/createReentryGuard';
 import { DeviceError } from '../utils/DeviceError';
-import { createPresentationGuard } from './createPresentationGuard';
 import { getExistingFile } from './phoneFileSystem';
 import { toNativePath } from './toNativePath';
 
-const presentShareSheet = createPresentationGuard();
+// The share sheet throws if it is opened twice, as by a double tap.
+const presentShareSheet = createReentryGuard();
 
 async function shareFile(uri: string, mimeType: string): Promise<void> {
   const file = getExistingFile(uri);

@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { DocumentRequest, PickedFile, Pickers } from '../device/device';
+import { createReentryGuard } from '../utils/createReentryGuard';
 import { sanitizeFileName } from '../utils/fileNames';
 import { getUriFileName } from '../utils/uriPaths';
-import { createPresentationGuard } from './createPresentationGuard';
 import { toDeviceError } from './nativeErrors';
 import { phoneFileSystem } from './phoneFileSystem';
 import { toNativePath } from './toNativePath';
@@ -16,7 +16,8 @@ import { toNativePath } from './toNativePath';
 // The image picker's codes for a photo that was chosen but could not be read or copied.
 const PHOTO_READ_ERROR_PREFIX = 'ERR_FAILED_';
 
-const presentPicker = createPresentationGuard();
+// A picker throws if it is opened twice, as by a double tap.
+const presentPicker = createReentryGuard();
 
 /** Measures the file, because the pickers may report no size. */
 function describePickedFile(uri: string, name: string): PickedFile {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { SelectionAction } from '../../components/SelectableScreenLayout';
 import { useStorage } from '../../hooks/services';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
+import { useToolOpener } from '../../hooks/useToolOpener';
 import { createFileReference } from '../../storage/createFileReference';
 import type { OutputFile } from '../../storage/records';
 import { useFileDeletion } from './useFileDeletion';
@@ -16,7 +16,7 @@ export function useFileSelectionActions(
   selection: MultiSelection,
 ): SelectionAction[] {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTool = useToolOpener();
   const storage = useStorage();
   const { requestDeletion } = useFileDeletion();
   const filesById = new Map(files.map((file) => [file.id, file]));
@@ -25,7 +25,7 @@ export function useFileSelectionActions(
 
   function sendToTool(toolId: 'merge' | 'zip'): void {
     const inputs = selectedFiles.map((file) => createFileReference(storage, file));
-    navigation.navigate('Tool', { toolId, inputs });
+    openTool({ toolId, inputs });
   }
 
   async function deleteSelectedFiles(): Promise<void> {

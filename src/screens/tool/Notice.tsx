@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../theme/PaletteProvider';
 
 interface NoticeProps {
@@ -26,7 +27,7 @@ const TONES = {
 export function Notice({ tone, title, message, action }: NoticeProps): ReactNode {
   const palette = usePalette();
   const { icon, color, fill, border } = TONES[tone];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View

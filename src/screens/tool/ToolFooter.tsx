@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme/metrics';
 import { toolStyles } from './toolStyles';
 
@@ -12,15 +13,11 @@ interface ToolFooterProps extends ComponentProps<typeof Button> {
 }
 
 export function ToolFooter({ hint, ...buttonProps }: ToolFooterProps): ReactNode {
+  useAnnouncement(hint);
   return (
     <View style={styles.footer}>
       {hint !== undefined && (
-        <AppText
-          variant="help"
-          color="secondaryText"
-          aria-live="polite"
-          style={toolStyles.centeredText}
-        >
+        <AppText variant="help" color="secondaryText" style={toolStyles.centeredText}>
           {hint}
         </AppText>
       )}

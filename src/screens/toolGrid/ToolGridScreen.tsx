@@ -11,6 +11,8 @@ import { TOOL_ICONS } from '../../components/toolIcons';
 import { useDevice } from '../../hooks/services';
 import { useShowError } from '../../hooks/toasts';
 import { useGridColumns } from '../../hooks/useGridColumns';
+import { useGuardedMutate } from '../../hooks/useGuardedMutate';
+import { useToolOpener } from '../../hooks/useToolOpener';
 import { TOOL_IDS } from '../../jobs/tools';
 import { MIME_TYPES, type ToolId } from '../../storage/records';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
@@ -24,6 +26,7 @@ const MAX_COLUMN_COUNT = 4;
 export function ToolGridScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTool = useToolOpener();
   const { pickers } = useDevice();
   const showError = useShowError();
   const { fontScale } = useWindowDimensions();
@@ -33,6 +36,7 @@ export function ToolGridScreen(): ReactNode {
     onSuccess: ([file]) => file && navigation.navigate('Viewer', { file, isTemporary: true }),
     onError: showError,
   });
+  const startViewerPick = useGuardedMutate(viewerPick);
 
   function renderTile(toolId: ToolId): ReactNode {
     return (
@@ -41,7 +45,7 @@ export function ToolGridScreen(): ReactNode {
         id={toolId}
         icon={TOOL_ICONS[toolId]}
         width={cellWidth}
-        onPress={() => navigation.navigate('Tool', { toolId })}
+        onPress={() => openTool({ toolId })}
       />
     );
   }
@@ -56,7 +60,7 @@ export function ToolGridScreen(): ReactNode {
               icon={BookOpen}
               width={cellWidth}
               disabled={viewerPick.isPending}
-              onPress={() => viewerPick.mutate()}
+              onPress={() => startViewerPick()}
             />
             {MAIN_TOOL_IDS.map(renderTile)}
             <AppText

@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
+import { parseIntegerInRange } from '../../jobs/optionRules';
 
 interface PageControlsProps {
   pageNumber: number;
@@ -27,9 +28,10 @@ export function PageControls({ pageNumber, pageCount, onGoToPage }: PageControls
   }
 
   function submitPage(): void {
-    const requestedPage = Number(text);
-    if (!Number.isInteger(requestedPage) || requestedPage < 1 || requestedPage > pageCount) {
-      setIsInvalid(true);
+    const { value: requestedPage, error } = parseIntegerInRange(text, { min: 1, max: pageCount });
+    if (error) {
+      // On iOS, submitting the empty field is the only way to close the number pad.
+      setIsInvalid(text !== '');
       return;
     }
     onGoToPage(requestedPage);

@@ -3,12 +3,13 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PasswordDialog } from '../../components/PasswordDialog';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { Spinner } from '../../components/Spinner';
 import { ToolPickerSheet } from '../../components/ToolPickerSheet';
 import type { PdfViewHandle } from '../../device/pdfView';
 import { useDevice } from '../../hooks/services';
@@ -16,14 +17,12 @@ import { useShowError } from '../../hooks/toasts';
 import type { RouteProps } from '../../navigation/routes';
 import { attemptCleanup } from '../../storage/attemptCleanup';
 import { MIME_TYPES } from '../../storage/records';
-import { usePalette } from '../../theme/PaletteProvider';
 import { PageControls } from './PageControls';
 import { useViewerDocument } from './useViewerDocument';
 
 export function ViewerScreen({ navigation, route }: RouteProps<'Viewer'>): ReactNode {
   const { file, isTemporary } = route.params;
   const { t } = useTranslation();
-  const palette = usePalette();
   const showError = useShowError();
   const { PdfView, externalApps, fileSystem } = useDevice();
   const viewRef = useRef<PdfViewHandle>(null);
@@ -76,12 +75,7 @@ export function ViewerScreen({ navigation, route }: RouteProps<'Viewer'>): React
         <PdfView key={viewKey} ref={viewRef} uri={file.uri} {...viewProps} />
       )}
       {status === 'loading' && (
-        <ActivityIndicator
-          size="large"
-          color={palette.accent}
-          aria-label={t('common.loading')}
-          style={StyleSheet.absoluteFill}
-        />
+        <Spinner label={t('common.loading')} style={StyleSheet.absoluteFill} />
       )}
       {status === 'password' && (
         <PasswordDialog

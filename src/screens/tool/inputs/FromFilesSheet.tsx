@@ -1,7 +1,7 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CheckboxIndicator } from '../../../components/CheckboxIndicator';
@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { FileSummary } from '../../../components/FileSummary';
 import { Sheet } from '../../../components/Sheet';
+import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
 import { useOutputFiles } from '../../../hooks/fileData';
 import { useStorage } from '../../../hooks/services';
@@ -42,7 +43,7 @@ function PdfChooser({ allowsMultiple, onChoose, onClose }: FromFilesSheetProps):
 
   if (error)
     return <ErrorState title={t('tools.inputs.filesFailed')} error={error} onRetry={refetch} />;
-  if (!files) return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  if (!files) return <Spinner label={t('common.loading')} style={styles.spinner} />;
   const pdfs = files.filter(({ kind }) => kind === 'pdf');
   if (pdfs.length === 0) {
     return (

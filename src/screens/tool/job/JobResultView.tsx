@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { JobResult } from '../../../jobs/runJob';
 import { StatusHeader } from '../StatusHeader';
 import { toolStyles } from '../toolStyles';
@@ -18,7 +19,7 @@ interface JobResultViewProps {
 export function JobResultView({ result, onStartAgain }: JobResultViewProps): ReactNode {
   const { t } = useTranslation();
   const message = t('tools.result.saved', { count: result.files.length });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
