@@ -38,8 +38,13 @@ export class RecordTable<Row extends { id: string }> {
   async readRows(): Promise<TableContents<Row>> {
     const keys = await this.listKeys();
     const rows: Row[] = [];
+    let pendingEntries = this.readEntries(keys.slice(0, READ_BATCH_SIZE));
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      for (const entry of await this.readEntries(keys.slice(start, start + READ_BATCH_SIZE))) {
+      const entries = await pendingEntries;
+      // The store reads the next batch on its own thread while this one is parsed.
+      const nextStart = start + READ_BATCH_SIZE;
+      pendingEntries = this.readEntries(keys.slice(nextStart, nextStart + READ_BATCH_SIZE));
+      for (const entry of entries) {
         const row = this.parseEntry(entry);
         if (row) rows.push(row);
       }
@@ -71,6 +76,7 @@ export class RecordTable<Row extends { id: string }> {
 
   /** An unreadable value is null. */
   private async readEntries(keys: string[]): Promise<readonly Entry[]> {
+    if (keys.length === 0) return [];
     try {
       return await this.store.multiGet(keys);
     } catch {
