@@ -7,6 +7,7 @@ import { useDevice, useStorage } from '../../../hooks/services';
 import { useShowToast } from '../../../hooks/toasts';
 import { describeError } from '../../../i18n/describeError';
 import type { TransferContext } from '../../../transfer/transferContext';
+import { throttleProgress } from '../../../utils/throttleProgress';
 import { CancelledError, TimeSlicer } from '../../../utils/TimeSlicer';
 
 const CHANGED_QUERY_KEYS = {
@@ -47,7 +48,7 @@ export function useTransferRunner(): TransferRunner {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [activeTask, setActiveTask] = useState<Omit<TransferProgress, 'fraction'> | null>(null);
-  const [percent, setPercent] = useState(0);
+  const [fraction, setFraction] = useState(0);
   const [notice, setNotice] = useState<TransferNotice | null>(null);
 
   async function refreshCaches(name: TaskName): Promise<void> {
@@ -66,10 +67,9 @@ export function useTransferRunner(): TransferRunner {
       storage,
       device,
       slicer: new TimeSlicer(abortController.signal),
-      // Rounding limits a task of any size to 100 renders.
-      reportProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+      reportProgress: throttleProgress(setFraction),
     };
-    setPercent(0);
+    setFraction(0);
     setActiveTask({
       title: t(`transfer.tasks.${name}.running`),
       cancel: () => abortController.abort(),
@@ -90,6 +90,6 @@ export function useTransferRunner(): TransferRunner {
     }
   }
 
-  const progress = activeTask && { ...activeTask, fraction: percent / 100 };
+  const progress = activeTask && { ...activeTask, fraction };
   return { progress, notice, setNotice, runTask };
 }
