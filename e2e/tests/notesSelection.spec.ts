@@ -43,6 +43,17 @@ test.describe('with two of three notes selected', () => {
   });
 });
 
+test('Select all includes the search results below the screen', async ({ page, notesPage }) => {
+  const matchingNotes = Array.from({ length: 30 }, () => ({ title: 'Soup' }));
+  await notesPage.seedNotes([{ title: 'Bread' }, ...matchingNotes]);
+  await notesPage.searchField.fill('soup');
+  await notesPage.selectNotes([]);
+
+  await notesPage.getButton('Select all').click();
+
+  await expect(page.getByRole('heading', { name: '30 selected' })).toBeVisible();
+});
+
 test('input is blocked while a long batch is written', async ({ page, notesPage }) => {
   await notesPage.seedNotes(Array.from({ length: 25 }, () => ({})));
   const resumeWrites = await page.evaluateHandle(() => {

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { CheckboxIndicator } from './CheckboxIndicator';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { RowMenuButton } from './RowMenuButton';
 import { Touchable } from './Touchable';
 
 interface NoteSummaryCardProps {
@@ -99,13 +98,7 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
         {isSelectable ? (
           <CheckboxIndicator isChecked={isSelected} />
         ) : (
-          <IconButton
-            icon={EllipsisVertical}
-            size={20}
-            color="secondaryText"
-            label={t('common.moreOptions')}
-            onPress={() => onOpenMenu(note.id)}
-          />
+          <RowMenuButton onPress={() => onOpenMenu(note.id)} />
         )}
       </View>
     </Card>

@@ -34,14 +34,22 @@ export function parseSearchTerms(query: string): string[] {
   return [...new Set(foldText(query).match(/\S+/g))];
 }
 
-/** Returns the notes that contain every one of `terms` in their title or text, in input order. */
-export function searchNotes<Item extends NoteText>(notes: Item[], terms: string[]): Item[] {
-  let matches = notes;
-  for (const term of terms) {
-    matches = matches.filter((note) => {
-      const { title, bodyText } = getFoldedNote(note);
-      return title.includes(term) || bodyText.includes(term);
-    });
+function containsTerms(note: NoteText, terms: string[]): boolean {
+  const { title, bodyText } = getFoldedNote(note);
+  return terms.every((term) => title.includes(term) || bodyText.includes(term));
+}
+
+/** Returns the first `maxCount` of `notes` that contain every one of `terms` in title or text. */
+export function searchNotes<Item extends NoteText>(
+  notes: Item[],
+  terms: string[],
+  maxCount = Infinity,
+): Item[] {
+  if (terms.length === 0) return notes.slice(0, maxCount);
+  const matches: Item[] = [];
+  for (const note of notes) {
+    if (matches.length === maxCount) break;
+    if (containsTerms(note, terms)) matches.push(note);
   }
   return matches;
 }

@@ -16,6 +16,7 @@ import {
 import { useDevice } from '../../hooks/services';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
+import { searchNotes } from '../../notes/search/searchNotes';
 import type { Folder, Note } from '../../storage/records';
 import type { NoteListing } from '../../storage/storage';
 import { EmptyNoteList } from './EmptyNoteList';
@@ -55,7 +56,7 @@ export const NoteBrowser = memo(function NoteBrowser({
     () => filterNotes(activeNotes, { folderId, colorIndex }),
     [activeNotes, folderId, colorIndex],
   );
-  const { terms, matchingNotes } = useNoteSearch(filteredNotes, query);
+  const { terms, matchingNotes, loadAllMatches } = useNoteSearch(filteredNotes, query);
 
   const openNote = useCallback(
     (noteId: string) => navigation.navigate('Editor', { noteId }),
@@ -103,7 +104,7 @@ export const NoteBrowser = memo(function NoteBrowser({
       actions={selectButton}
       selection={selection}
       selectionActions={selectionActions}
-      onSelectAll={() => selectIds(matchingNotes.map((note) => note.id))}
+      onSelectAll={() => selectIds(searchNotes(filteredNotes, terms).map((note) => note.id))}
     >
       <FilterBar filters={filters} folders={folders} onChange={changeFilters} />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
@@ -116,6 +117,7 @@ export const NoteBrowser = memo(function NoteBrowser({
           selectedIds={isSelecting ? selection.ids : undefined}
           onPress={isSelecting ? selection.toggleId : openNote}
           onOpenMenu={openMenu}
+          onScrollDown={loadAllMatches}
         />
       ) : (
         <EmptyNoteList

@@ -1,13 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { NoteSummaryCard } from '../../components/NoteSummaryCard';
@@ -26,11 +20,11 @@ interface NoteListProps {
   selectedIds: ReadonlySet<string> | undefined;
   onPress(noteId: string): void;
   onOpenMenu(noteId: string): void;
+  onScrollDown(): void;
 }
 
 // In screen heights. Entering selection mode renders every mounted card again.
 const WINDOW_SIZE = 7;
-const MIN_ROW_HEIGHT = 96;
 
 export function NoteList({
   listRef,
@@ -40,13 +34,10 @@ export function NoteList({
   selectedIds,
   onPress,
   onOpenMenu,
+  onScrollDown,
 }: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { height: windowHeight } = useWindowDimensions();
-  const [scrolledTerms, setScrolledTerms] = useState<string[]>();
-  // Until the results are scrolled, a keystroke renders only the cards that fill the screen.
-  const isTypingQuery = terms.length > 0 && terms !== scrolledTerms;
   useScrollToTop(listRef);
 
   function formatCaption({ updatedAt, folderId }: Note): string {
@@ -83,10 +74,10 @@ export function NoteList({
   return (
     <FlatList
       ref={listRef}
-      data={isTypingQuery ? notes.slice(0, Math.ceil(windowHeight / MIN_ROW_HEIGHT)) : notes}
+      data={notes}
       // Cards hold no state, so new results update the mounted ones instead of replacing them.
       keyExtractor={(_note, index) => String(index)}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledTerms(terms)}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && onScrollDown()}
       renderItem={renderNote}
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"

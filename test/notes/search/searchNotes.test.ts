@@ -41,3 +41,9 @@ test('the terms may be spread over the title and the text, in any order', () => 
 test('a term does not match across the end of the title', () => {
   expect(isFound('soupfinish', 'Finish with lemon', 'Lentil soup')).toBe(false);
 });
+
+test('maxCount limits the result to the first matches', () => {
+  const notes = ['a1', 'b', 'a2', 'a3'].map((title) => ({ title, bodyText: '' }));
+
+  expect(searchNotes(notes, ['a'], 2).map((note) => note.title)).toEqual(['a1', 'a2']);
+});
