@@ -60,6 +60,13 @@ describe.each(['Łódź ₹500', 'Копия', '机密', 'Done ✅'])('the text 
   });
 });
 
+test.each(['טיוטה סודית', 'سري للغاية', 'עותק 12 מתוך 30', 'Confidential draft טיוטה'])(
+  'the right-to-left text %s is extracted in reading order',
+  async (footer) => {
+    expect(await readPageTexts(await stampPdf({ footer }))).toEqual([footer]);
+  },
+);
+
 test.each(['W', 'Ж'])('shrinks 100 letters %s to the space between the margins', async (letter) => {
   const output = await stampPdf({ header: letter.repeat(100) });
 

@@ -15,6 +15,7 @@ import {
   SEARCH_GLYPH_HEX_CODE,
   type TextLine,
 } from './helvetica';
+import { toVisualOrder } from './toVisualOrder';
 
 interface TextStyle {
   /** The size, in points, at which text that is drawn as an image has its full resolution. */
@@ -94,15 +95,19 @@ async function createMaskContent(
   // Translucent copies would add up where they overlap, and hide the page.
   const outline = opacity === 1 ? `q 1 g ${copies.join(' ')} Q` : '';
   // An invisible glyph keeps the text searchable. Some readers use ActualText, others ToUnicode.
+  const glyph = `BT 3 Tr /Text 1 Tf <${SEARCH_GLYPH_HEX_CODE}> Tj ET`;
+  const visualText = toVisualOrder(text);
+  // Readers reorder right-to-left text from ToUnicode, but disagree on the order of ActualText.
   const searchGlyph =
-    `/Span<</ActualText${PDFHexString.fromText(text)}>> BDC ` +
-    `BT 3 Tr /Text 1 Tf <${SEARCH_GLYPH_HEX_CODE}> Tj ET EMC`;
+    visualText === text
+      ? `/Span<</ActualText${PDFHexString.fromText(text)}>> BDC ${glyph} EMC`
+      : glyph;
   return {
     widthEm,
     operators: `${outline} ${drawMask(0, 0)} ${searchGlyph}`,
     resources: {
       XObject: { Mask: registerMask(context, mask) },
-      Font: { Text: registerSearchFont(context, text, widthEm) },
+      Font: { Text: registerSearchFont(context, visualText, widthEm) },
     },
   };
 }
