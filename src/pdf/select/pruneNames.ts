@@ -14,7 +14,7 @@ export function isRemovedDestination(
 }
 
 /** Returns the keys of the entries that it removed. */
-async function filterNameTree(
+export async function filterNameTree(
   { catalog, context, editor, index, slicer }: PageSelection,
   treeKey: string,
   isRemoved: (value: PDFObject) => boolean,

@@ -4,6 +4,7 @@ import { copyXmpWithout } from '../catalog/xmpMetadata';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
 import { getPageCoverage, type PageSelection } from './pageSelection';
 import { pruneActions } from './pruneActions';
+import { pruneAttachments } from './pruneAttachments';
 import { pruneForm } from './pruneForm';
 import { pruneNames } from './pruneNames';
 import { pruneOutline } from './pruneOutline';
@@ -73,6 +74,7 @@ export async function pruneRemovedPages(
   await omitPages(selection);
   await deleteWholeDocumentData(selection);
   await pruneAnnotations(selection);
+  await pruneAttachments(selection);
   await pruneForm(selection);
   await pruneThreads(selection);
   // The remaining steps read which objects the steps above have omitted.

@@ -1,0 +1,40 @@
+import type { PDFDict, PDFObject, PDFRef } from 'pdf-lib/cjs';
+
+import { listEmbeddedFileRefs } from '../catalog/listEmbeddedFileRefs';
+import { getOneOrMany } from '../core/pdfObjects';
+import type { PageSelection } from './pageSelection';
+import { filterNameTree } from './pruneNames';
+
+/** Collects the files that pages or annotations carry (FS) or are associated with (AF). */
+async function collectAttachedFiles(
+  { context, slicer }: PageSelection,
+  owners: readonly { dict: PDFDict }[],
+): Promise<Set<PDFRef>> {
+  const fileRefs = new Set<PDFRef>();
+  for (const { dict } of owners) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    for (const entry of [...getOneOrMany(dict, 'FS'), ...getOneOrMany(dict, 'AF')]) {
+      for (const ref of listEmbeddedFileRefs(context.lookup(entry))) fileRefs.add(ref);
+    }
+  }
+  return fileRefs;
+}
+
+/** Removes the files that belong only to removed pages, which the catalog may list as well. */
+export async function pruneAttachments(selection: PageSelection): Promise<void> {
+  const { catalog, context, editor } = selection;
+  const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
+  const candidates = await collectAttachedFiles(selection, [
+    ...removedPages,
+    ...removedAnnotations,
+  ]);
+  if (candidates.size === 0) return;
+  const keptFiles = await collectAttachedFiles(selection, [...keptPages, ...keptAnnotations]);
+  for (const ref of candidates) if (!keptFiles.has(ref)) editor.omitObject(ref);
+
+  const isRemoved = (fileSpec: PDFObject): boolean =>
+    listEmbeddedFileRefs(context.lookup(fileSpec)).some((ref) => editor.isOmitted(ref));
+  await filterNameTree(selection, 'EmbeddedFiles', isRemoved);
+  for (const entry of getOneOrMany(catalog, 'AF').filter(isRemoved)) editor.omitObject(entry);
+  editor.removeOmittedElements(catalog, 'AF');
+}

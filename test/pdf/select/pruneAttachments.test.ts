@@ -1,0 +1,32 @@
+import { formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
+import { formatStream } from '../../support/buildPdf';
+import { readAttachments, removeSecondPage } from '../../support/pageTools';
+import { readAllContent } from '../../support/readPdf';
+
+const ANNOTATION_ENTRIES = `/Annots[${formatAnnotation('FileAttachment', '/FS @pageSpec')}]`;
+const CATALOG_SYNTAX: PdfSyntax = {
+  catalog: '/AF[@pageSpec @spec]/Names<</EmbeddedFiles<</Names[(Secret)@pageSpec(Terms)@spec]>>>>',
+  objects: {
+    pageSpec: '<</F(Secret.txt)/EF<</F @pageFile>>>>',
+    pageFile: formatStream('Secret data'),
+    spec: '<</F(Terms.txt)/EF<</F @file>>>>',
+    file: formatStream('Terms of sale'),
+  },
+};
+
+describe('a file that the catalog lists', () => {
+  it.each([
+    ['attached to', ANNOTATION_ENTRIES],
+    ['associated with', '/AF[@pageSpec]'],
+  ])('is removed if it is %s a removed page', async (_description, entries) => {
+    const output = await removeSecondPage({ ...CATALOG_SYNTAX, pages: { 2: { entries } } });
+    expect(readAllContent(output)).not.toContain('Secret');
+    expect(await readAttachments(output)).toEqual({ Terms: 'Terms of sale' });
+  });
+
+  it('stays if a kept page has it too', async () => {
+    const page = { entries: ANNOTATION_ENTRIES };
+    const output = await removeSecondPage({ ...CATALOG_SYNTAX, pages: { 1: page, 2: page } });
+    expect(await readAttachments(output)).toMatchObject({ Secret: 'Secret data' });
+  });
+});
