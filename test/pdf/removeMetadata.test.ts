@@ -2,17 +2,17 @@ import { deflateSync } from 'node:zlib';
 
 import { removeMetadata } from '../../src/pdf/removeMetadata';
 import { appendRevision } from '../support/appendRevision';
-import { buildJpeg, createJpegSegment, createQuadrants } from '../support/buildImages';
+import { buildJpeg, createJpegSegment, createQuadrants, formatExif } from '../support/buildImages';
 import {
   buildLabeledPdf,
   formatAnnotation,
   formatFormXObject,
   type PdfSyntax,
 } from '../support/buildLabeledPdf';
-import { formatStream, replaceText, toBytes, toText } from '../support/buildPdf';
+import { buildPdf, formatStream, replaceText, toBytes, toText } from '../support/buildPdf';
 import { readEncryptedPdf } from '../support/encryptedPdfs';
 import { readAnnotations, readNamedDestinations } from '../support/pageTools';
-import { readAllContent } from '../support/readPdf';
+import { readAllContent, readPageTexts, readPdf } from '../support/readPdf';
 import { createPdfInput, runTool } from '../support/runTool';
 import { readFeatures, TAGGED_REPORT, TAGGED_REPORT_FEATURES } from '../support/taggedReport';
 
@@ -46,6 +46,15 @@ function createCommentSyntax(entries: string): PdfSyntax {
   return createPageSyntax(
     `/Annots[${formatAnnotation('Text', `/Contents(Check this)${entries}`)}]`,
   );
+}
+
+function buildPdfWithAttachment(name: string, file: Uint8Array): Promise<Uint8Array> {
+  return buildPdf({ edit: (document) => document.attach(file, name) });
+}
+
+async function readAttachment(pdf: Uint8Array, name: string): Promise<Uint8Array> {
+  const files = await readPdf(pdf, (document) => document.getAttachments());
+  return Uint8Array.from(files[name].content);
 }
 
 async function removeFromBytes(bytes: Uint8Array): Promise<Uint8Array> {
@@ -145,5 +154,47 @@ describe('removeMetadata', () => {
     const catalog = '/Dests<</Info<</D[@page2/Fit]>>/Author[@page3/Fit]>>';
     const output = await removeFromBytes(buildLabeledPdf({ catalog }));
     expect(await readNamedDestinations(output)).toEqual({ Info: 2, Author: 3 });
+  });
+});
+
+describe('an attachment', () => {
+  const authoredPdf = buildLabeledPdf({ pageCount: 1, info: '/Author(SECRET)' });
+
+  async function cleanAsAttachment(name: string, file: Uint8Array): Promise<Uint8Array> {
+    return readAttachment(await removeFromBytes(await buildPdfWithAttachment(name, file)), name);
+  }
+
+  it('loses its metadata if it is a PDF', async () => {
+    expect(readAllContent(await cleanAsAttachment('a.PDF', authoredPdf))).not.toContain('SECRET');
+  });
+
+  it('keeps its pages', async () => {
+    expect(await readPageTexts(await cleanAsAttachment('a.pdf', authoredPdf))).toEqual(['Page 1']);
+  });
+
+  it('loses its metadata inside another attachment', async () => {
+    const outerPdf = await buildPdfWithAttachment('inner.pdf', authoredPdf);
+    const output = await readAttachment(await cleanAsAttachment('a.pdf', outerPdf), 'inner.pdf');
+    expect(readAllContent(output)).not.toContain('SECRET');
+  });
+
+  it('loses its EXIF if it is a JPEG', async () => {
+    expect(toText(await cleanAsAttachment('a.jpg', toBytes(EXIF_JPEG)))).toBe(CLEAN_JPEG);
+  });
+
+  it('keeps only the orientation of its EXIF', async () => {
+    const buildPhoto = (otherData: string): Uint8Array =>
+      buildJpeg(createQuadrants(), [
+        createJpegSegment(0xe1, `Exif\0\0${formatExif(6)}${otherData}`),
+      ]);
+    expect(await cleanAsAttachment('a.jpeg', buildPhoto('SECRET'))).toEqual(buildPhoto(''));
+  });
+
+  it.each([
+    ['signed', buildLabeledPdf({ catalog: '/Perms<</DocMDP<</ByteRange[0 1 2 3]>>>>' })],
+    ['locked', readEncryptedPdf('r4-aes-128')],
+    ['not what its name says', toBytes('text')],
+  ])('stays unchanged if it is %s', async (_, file) => {
+    expect(await cleanAsAttachment('a.pdf', file)).toEqual(file);
   });
 });
