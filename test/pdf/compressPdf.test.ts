@@ -5,10 +5,12 @@ import {
   createQuadrants,
   formatExif,
   packSamples,
+  QUADRANT_GRAYS,
 } from '../support/buildImages';
 import { buildPdf, formatStream, toText } from '../support/buildPdf';
 import { buildImagePdf } from '../support/buildSinglePagePdf';
 import { readEncryptedPdf } from '../support/encryptedPdfs';
+import { GRAY_PROFILE } from '../support/grayProfile';
 import { readQuadrantGrays, renderPixels, setUpRenderer } from '../support/pagePixels';
 import { readPageTexts } from '../support/readPdf';
 import { readImageSizes } from '../support/readPdfSizes';
@@ -19,6 +21,7 @@ const SIZE_ENTRIES = '/Width 960/Height 640/BitsPerComponent 8';
 const JPEG_ENTRIES = `${SIZE_ENTRIES}/Filter/DCTDecode`;
 const RGB_RASTER = createQuadrants(undefined, 960, 640);
 const GRAY_RASTER = createQuadrants((gray) => [gray], 960, 640);
+const INDEX_RASTER = createQuadrants((gray) => [QUADRANT_GRAYS.indexOf(gray)], 960, 640);
 const RGB_JPEG = buildJpeg(RGB_RASTER);
 const GRAY_JPEG = buildJpeg(GRAY_RASTER);
 const DETAILED_JPEG = buildJpeg({
@@ -162,8 +165,27 @@ test.each([
     packSamples(GRAY_RASTER),
     `${SIZE_ENTRIES}/ColorSpace/DeviceGray/Decode[1 0]`,
   ],
+  ['a JPEG with a gray profile', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace[/ICCBased 7 0 R]`],
+  [
+    'indexes into an RGB palette',
+    packSamples(INDEX_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace[/Indexed/DeviceRGB 3<ffffff 005500 aaaaaa 000000>]`,
+  ],
+  [
+    'indexes into a gray palette',
+    packSamples(INDEX_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace[/Indexed/DeviceGray 3<ff 55 aa 00>]`,
+  ],
+  [
+    'indexes that /Decode reverses',
+    packSamples(GRAY_RASTER),
+    `${SIZE_ENTRIES}/Decode[255 0]/ColorSpace[/Indexed/DeviceGray 255<${'55'.repeat(255)}ff>]`,
+  ],
 ])('resamples %s without changing its appearance', async (_description, data, entries) => {
-  const pdf = buildImagePdf(data, entries, [formatSoftMask()]);
+  const pdf = buildImagePdf(data, entries, [
+    formatSoftMask(),
+    formatStream(toText(GRAY_PROFILE), '/N 1'),
+  ]);
   const expectedGrays = readQuadrantGrays(await renderPixels(renderer, pdf));
 
   const { output } = await runCompress(pdf);
@@ -180,14 +202,14 @@ test.each([
     buildJpeg(createQuadrants((gray) => [0, 0, 0, gray], 960, 640)),
     `${JPEG_ENTRIES}/ColorSpace/DeviceCMYK`,
   ],
-  ['indexed', packSamples(GRAY_RASTER), `${SIZE_ENTRIES}/ColorSpace[/Indexed/DeviceGray 0<00>]`],
+  ['described by a malformed profile', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace[/ICCBased 7 0 R]`],
   ['color-keyed', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/Mask[0 0 0 0 0 0]`],
   ['premultiplied', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/SMask 6 0 R`],
   ['truncated', RGB_JPEG.subarray(0, -500), `${JPEG_ENTRIES}/ColorSpace/DeviceRGB`],
   ['undecodable', RGB_JPEG, `${SIZE_ENTRIES}/Filter/JPXDecode/ColorSpace/DeviceRGB`],
 ])('leaves the data of an image that is %s unchanged', async (_description, data, entries) => {
   const { output } = await runCompress(
-    buildImagePdf(data, entries, [formatSoftMask('/Matte[0 0 0]')]),
+    buildImagePdf(data, entries, [formatSoftMask('/Matte[0 0 0]'), formatStream('', '/N 1')]),
   );
 
   expect(toText(output).includes(toText(data))).toBe(true);

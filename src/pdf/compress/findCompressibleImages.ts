@@ -1,4 +1,4 @@
-import { PDFArray, PDFName, PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
+import { PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getStreamFilters } from '../core/decodeStream';
@@ -8,12 +8,12 @@ import { getPageFrame } from '../getPageFrame';
 import { getDotsPerInch, isTooLargeToDecode } from '../image/imageQuality';
 import { PAPER_SIZES, type Size } from '../pageSizes';
 import type { PixelSize } from '../renderer';
+import { ColorSpaceReader, type ImageColors } from './ColorSpaceReader';
 
-export interface CompressibleImage extends PixelSize {
+export interface CompressibleImage extends PixelSize, ImageColors {
   ref: PDFRef;
   stream: PDFStream;
   byteCount: number;
-  componentCount: 1 | 3;
   /** The area that the image is assumed to cover. Its real position would need the page content. */
   area: Size;
 }
@@ -22,17 +22,6 @@ export interface CompressibleImage extends PixelSize {
 const MIN_IMAGE_BYTES = 8 * 1024;
 const MAX_SCREEN_DOTS_PER_INCH = 100;
 const MAX_OFFICE_PAPER_EDGE_POINTS = 1224;
-
-/** Returns `undefined` for a color space whose samples an RGB JPEG cannot carry. */
-function getComponentCount(imageDict: PDFDict): 1 | 3 | undefined {
-  const colorSpace = imageDict.lookup(PDFName.of('ColorSpace'));
-  const family = colorSpace instanceof PDFArray ? colorSpace.lookup(0) : colorSpace;
-  if (family === PDFName.of('DeviceGray')) return 1;
-  if (family === PDFName.of('DeviceRGB') || family === PDFName.of('CalRGB')) return 3;
-  if (family !== PDFName.of('ICCBased') || !(colorSpace instanceof PDFArray)) return undefined;
-  const profile = colorSpace.lookup(1);
-  return profile instanceof PDFStream && getNumber(profile.dict, 'N') === 3 ? 3 : undefined;
-}
 
 /** A color key needs exact sample values, and a premultiplied mask needs the same dimensions. */
 function hasDependentMask(imageDict: PDFDict): boolean {
@@ -59,22 +48,24 @@ function getAssumedArea(image: PixelSize, pageSize: Size): Size {
   return isSizedFromPixels ? PAPER_SIZES.a4 : pageSize;
 }
 
-function describeImage(
+async function describeImage(
   ref: PDFRef,
   stream: PDFStream,
   pageSize: Size,
-): CompressibleImage | undefined {
+  colorSpaceReader: ColorSpaceReader,
+): Promise<CompressibleImage | undefined> {
   const { dict } = stream;
   const size = {
     widthPixels: getNumber(dict, 'Width') ?? 0,
     heightPixels: getNumber(dict, 'Height') ?? 0,
   };
   const byteCount = getNumber(dict, 'Length') ?? 0;
-  const componentCount = getComponentCount(dict);
   if (size.widthPixels < 1 || size.heightPixels < 1 || isTooLargeToDecode(size)) return undefined;
-  if (!componentCount || byteCount < MIN_IMAGE_BYTES) return undefined;
+  if (byteCount < MIN_IMAGE_BYTES) return undefined;
   if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
-  return { ...size, ref, stream, byteCount, componentCount, area: getAssumedArea(size, pageSize) };
+  const colors = await colorSpaceReader.readImageColors(dict);
+  if (!colors) return undefined;
+  return { ...size, ...colors, ref, stream, byteCount, area: getAssumedArea(size, pageSize) };
 }
 
 /** Largest first, so that an image on several pages is sized for the largest of them. */
@@ -100,6 +91,7 @@ export async function findCompressibleImages(
 ): Promise<CompressibleImage[]> {
   const candidates: CompressibleImage[] = [];
   const softMasks = new Set<PDFStream | undefined>();
+  const colorSpaceReader = new ColorSpaceReader(document.context, slicer);
   const visited = new Set<PDFDict | PDFRef>();
 
   for (const page of await listPagesByArea(document, slicer)) {
@@ -121,7 +113,7 @@ export async function findCompressibleImages(
           continue;
         }
         softMasks.add(getStream(stream.dict, 'SMask'));
-        const image = describeImage(ref, stream, page);
+        const image = await describeImage(ref, stream, page, colorSpaceReader);
         if (image) candidates.push(image);
       }
     }

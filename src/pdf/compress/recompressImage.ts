@@ -18,16 +18,18 @@ import type { CompressibleImage } from './findCompressibleImages';
 
 // A result that saves less than a tenth is not worth another generation of JPEG loss.
 const MAX_SIZE_RATIO = 0.9;
+const DECODE = PDFName.of('Decode');
 const SAMPLE_KEYS = ['Subtype', 'Width', 'Height', 'BitsPerComponent', 'Filter', 'DecodeParms'].map(
   PDFName.of,
 );
 
-/** A browser cannot be told the /ColorTransform parameter. */
-function isPlainJpeg({ stream }: CompressibleImage): boolean {
+/** A browser cannot be given a palette or the /ColorTransform parameter. */
+function isPlainJpeg({ stream, palette }: CompressibleImage): boolean {
   const [filter, ...otherFilters] = getStreamFilters(stream.dict);
   return (
     filter?.name === 'DCTDecode' &&
     otherFilters.length === 0 &&
+    !palette &&
     getNumber(filter.parameters, 'ColorTransform') !== 0
   );
 }
@@ -48,20 +50,22 @@ async function resampleJpeg(
   return matchesDictionary ? renderer.resampleImage(jpeg.bytes, request, slicer.signal) : undefined;
 }
 
-/** Returns a PDF that shows only the image's raw samples, at one point per requested pixel. */
+/** Returns a PDF that shows the raw samples or palette entries, at one point per requested pixel. */
 async function createSamplePdf(
-  { stream, componentCount }: CompressibleImage,
+  { stream, componentCount, palette }: CompressibleImage,
   request: ResampleRequest,
   { slicer }: ToolContext,
 ): Promise<Uint8Array> {
   const samples = stream.clone();
   const { context } = samples.dict;
+  const keptKeys = palette ? [...SAMPLE_KEYS, DECODE] : SAMPLE_KEYS;
   for (const key of samples.dict.keys()) {
-    if (!SAMPLE_KEYS.includes(key)) samples.dict.delete(key);
+    if (!keptKeys.includes(key)) samples.dict.delete(key);
   }
+  const deviceSpace = PDFName.of(componentCount === 1 ? 'DeviceGray' : 'DeviceRGB');
   samples.dict.set(
     PDFName.of('ColorSpace'),
-    PDFName.of(componentCount === 1 ? 'DeviceGray' : 'DeviceRGB'),
+    palette ? context.obj(['Indexed', deviceSpace, ...palette]) : deviceSpace,
   );
 
   const document = createPdfDocument(context);
@@ -97,7 +101,7 @@ async function resampleWithPdfJs(
 
 /** The samples were resampled raw, so the color space, /Decode and masks still apply to them. */
 function createReplacement(
-  { stream, componentCount }: CompressibleImage,
+  { stream, componentCount, rgbColorSpace, palette }: CompressibleImage,
   jpeg: EncodedImage,
 ): PDFRawStream {
   const dict = stream.dict.clone();
@@ -106,11 +110,13 @@ function createReplacement(
   dict.set(PDFName.of('BitsPerComponent'), PDFNumber.of(8));
   dict.set(PDFName.of('Filter'), PDFName.of('DCTDecode'));
   dict.delete(PDFName.of('DecodeParms'));
-  if (componentCount === 1) {
-    // A canvas encodes gray as three equal components.
-    dict.set(PDFName.of('ColorSpace'), PDFName.of('DeviceRGB'));
+  dict.set(PDFName.of('ColorSpace'), rgbColorSpace);
+  if (palette) {
+    // It applied to the palette indexes.
+    dict.delete(DECODE);
+  } else if (componentCount === 1) {
     const range = getArray(dict, 'Decode')?.asArray().slice(0, 2);
-    if (range) dict.set(PDFName.of('Decode'), dict.context.obj([...range, ...range, ...range]));
+    if (range) dict.set(DECODE, dict.context.obj([...range, ...range, ...range]));
   }
   return PDFRawStream.of(dict, jpeg.bytes);
 }
