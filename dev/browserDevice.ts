@@ -47,6 +47,8 @@ export const browserDevice: Device = {
   createId: () => crypto.randomUUID(),
   getLocaleTags: () => [...navigator.languages],
   interceptBackAction,
+  focusForScreenReader: () => {},
+  SystemAppearance: () => null,
   PdfView: BrowserPdfView,
   EditorHost: IframeHost,
   RendererHost: IframeHost,

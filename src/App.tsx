@@ -25,10 +25,11 @@ interface AppProps {
 
 function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
   const { theme, language } = useSettings();
-  const deviceTags = useDevice().getLocaleTags();
+  const { getLocaleTags, SystemAppearance } = useDevice();
   return (
     <PaletteProvider theme={theme}>
-      <LocaleProvider language={language} deviceTags={deviceTags}>
+      <SystemAppearance theme={theme} />
+      <LocaleProvider language={language} deviceTags={getLocaleTags()}>
         {children}
       </LocaleProvider>
     </PaletteProvider>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '../theme/palette';
@@ -6,6 +6,7 @@ import { usePalette } from '../theme/PaletteProvider';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorRole;
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 interface DialogProps {
   title: string;
@@ -17,9 +18,7 @@ export function Dialog({ title, message, buttons, onClose, children }: DialogPro
   return (
     <ModalLayer label={title} position="center" onClose={onClose} panelStyle={styles.panel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <AppText variant="header" role="heading">
-          {title}
-        </AppText>
+        <ModalTitle variant="header">{title}</ModalTitle>
         {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
         {children}
         <View style={styles.buttons}>{buttons}</View>

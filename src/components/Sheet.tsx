@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteProvider';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 interface SheetProps {
   title: string;
@@ -37,9 +37,9 @@ export function Sheet({ title, onClose, hasOwnScroll = false, children }: SheetP
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: palette.border }]} />
           <View style={styles.header}>
-            <AppText variant="cardTitle" role="heading" numberOfLines={2} style={styles.title}>
+            <ModalTitle variant="cardTitle" numberOfLines={2} style={styles.title}>
               {title}
-            </AppText>
+            </ModalTitle>
             <IconButton
               icon={X}
               size={20}

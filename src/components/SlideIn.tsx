@@ -7,12 +7,12 @@ interface SlideInProps extends ViewProps {
   distance: number;
 }
 
-const DURATION_MS = 180;
+export const SLIDE_DURATION_MS = 180;
 
 /** Fades and slides its content in at mount. Reanimated skips this under reduced motion. */
 export function SlideIn({ distance, style, ...viewProps }: SlideInProps): ReactNode {
   const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: DURATION_MS })), [progress]);
+  useEffect(() => progress.set(withTiming(1, { duration: SLIDE_DURATION_MS })), [progress]);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * distance }],

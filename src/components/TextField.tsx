@@ -38,7 +38,6 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.secondaryText}
-          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

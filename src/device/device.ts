@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { FileSystem } from './fileSystem';
 import type { PdfViewProps } from './pdfView';
@@ -54,6 +55,10 @@ export interface ImageConverter {
   convertToJpeg(uri: string, conversion: JpegConversion): Promise<string>;
 }
 
+export interface SystemAppearanceProps {
+  theme: 'system' | 'light' | 'dark';
+}
+
 /** Everything that the app needs from the platform, apart from `Storage`. */
 export interface Device {
   fileSystem: FileSystem;
@@ -69,6 +74,9 @@ export interface Device {
   getLocaleTags(): string[];
   /** Routes the system back action to the newest `handler` until the result is called. */
   interceptBackAction(handler: () => void): () => void;
+  focusForScreenReader(view: HostInstance): void;
+  /** Applies the theme to what the system draws: its bars, the keyboard and the pickers. */
+  SystemAppearance: ComponentType<SystemAppearanceProps>;
   PdfView: ComponentType<PdfViewProps>;
   EditorHost: ComponentType<WebViewHostProps>;
   RendererHost: ComponentType<WebViewHostProps>;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { Device } from '../device/device';
 import { PhoneEditorHost } from './PhoneEditorHost';
@@ -12,6 +12,7 @@ import { PhonePdfView } from './PhonePdfView';
 import { phonePickers } from './phonePickers';
 import { phonePrinter } from './phonePrinter';
 import { PhoneRendererHost } from './PhoneRendererHost';
+import { PhoneSystemAppearance } from './PhoneSystemAppearance';
 
 function playHaptic(): void {
   // A phone without a vibrator must not fail the action that the tap accompanies.
@@ -36,6 +37,8 @@ export const phoneDevice: Device = {
   createId: randomUUID,
   getLocaleTags: () => getLocales().map((locale) => locale.languageTag),
   interceptBackAction,
+  focusForScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  SystemAppearance: PhoneSystemAppearance,
   PdfView: PhonePdfView,
   EditorHost: PhoneEditorHost,
   RendererHost: PhoneRendererHost,

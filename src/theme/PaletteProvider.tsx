@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -16,12 +15,7 @@ export function PaletteProvider({ theme, children }: PaletteProviderProps): Reac
   const systemScheme = useColorScheme();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
 
-  return (
-    <PaletteContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
-    </PaletteContext>
-  );
+  return <PaletteContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>{children}</PaletteContext>;
 }
 
 export function usePalette(): Palette {

@@ -1,6 +1,6 @@
 import '../support/native/installNativeModules';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { launchApp, pressControl } from '../phone/phoneApp';
@@ -9,8 +9,6 @@ import { buildNoteRecord } from '../support/recordBuilders';
 
 // The preset's mock omits the code that keeps the native text in step with `value`.
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
-
-const rendererProxy = jest.requireMock('react-native/Libraries/ReactNative/RendererProxy');
 
 async function pressInNoteMenu(...names: string[]): Promise<void> {
   for (const name of ['More options', ...names]) await pressControl(name);
@@ -29,12 +27,24 @@ test.each([
 ])('a keystroke in %s does not overwrite the native text', async (label, buttonNames) => {
   await pressInNoteMenu(...buttonNames);
   const field = await screen.findByLabelText(label);
-  const dispatchCommand = jest.spyOn(rendererProxy, 'dispatchCommand');
+  const setTextAndSelection = jest.fn();
+  Object.assign(field.parent!.instance, { setTextAndSelection });
 
   fireEvent(field, 'change', { nativeEvent: { text: 'W', eventCount: 1 } });
 
-  expect(dispatchCommand.mock.calls.map(([, command]) => command)).not.toContain(
-    'setTextAndSelection',
+  expect(setTextAndSelection).not.toHaveBeenCalled();
+});
+
+test("a sheet's title takes the screen reader's focus", async () => {
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+
+  await pressInNoteMenu('Export');
+
+  await waitFor(() =>
+    expect(sendEvent.mock.lastCall).toMatchObject([
+      { props: { children: 'Export note' } },
+      'focus',
+    ]),
   );
 });
 

@@ -12,7 +12,7 @@ interface FileToPick {
 /**
  * Returns a `Device` whose functions are Jest mocks. Pickers return what `queuePick` was given, and
  * otherwise cancel. The printer and the image converter reject until a test implements them. The
- * three components render nothing; replace them by spreading.
+ * components render nothing; replace them by spreading.
  */
 export function createTestDevice(fileSystem = new MemoryFileSystem()) {
   const queuedPicks: FileToPick[][] = [];
@@ -49,6 +49,8 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
     createId: (): string => randomUUID(),
     getLocaleTags: jest.fn(() => ['en-GB']),
     interceptBackAction: () => () => {},
+    focusForScreenReader: () => {},
+    SystemAppearance: () => null,
     PdfView: () => null,
     EditorHost: () => null,
     RendererHost: () => null,

@@ -1,7 +1,7 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -27,6 +27,8 @@ interface DraftEditorProps {
 }
 
 const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
+// In a shorter window, such as a phone in landscape, the title and keyboard leave the body no room.
+const MIN_FULL_LAYOUT_HEIGHT = 500;
 
 // Keeps the editor page out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
@@ -41,6 +43,8 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
   // null while the find sheet is closed.
   const [query, setQuery] = useState<SearchQuery | null>(null);
   const titleRef = useRef<TextInput>(null);
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isTitleVisible = !query && !(isWindowShort && status?.isFocused);
 
   // While the page can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
   const canPageEdit = status?.isFocused === true || query !== null;
@@ -93,8 +97,8 @@ export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactN
       }
     >
       <View style={styles.column}>
-        {!query && <PropertyLabels {...fields} />}
-        {!query && (
+        {isTitleVisible && <PropertyLabels {...fields} />}
+        {isTitleVisible && (
           <TitleField
             ref={titleRef}
             title={fields.title}

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,6 +12,7 @@ import { CheckboxIndicator } from '../../components/CheckboxIndicator';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackAction } from '../../hooks/useBackAction';
 import type { SearchQuery } from '../../notes/findMatches';
 import { GUTTER } from '../../theme/metrics';
@@ -43,7 +45,7 @@ export function FindSheet({
   const { t } = useTranslation();
   const [replacement, setReplacement] = useState('');
   const isDisabled = !status?.matchCount;
-  useBackAction(onClose);
+  useBackAction(onClose, useIsFocused());
 
   function getSummary(): string {
     if (!status) return t('editor.find.title');
@@ -54,7 +56,7 @@ export function FindSheet({
   }
 
   const summary = getSummary();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(summary), [summary]);
+  useAnnouncement(summary);
 
   function stepMatch(step: 1 | -1): void {
     connection.sendRequest({ type: 'stepMatch', step });

@@ -28,7 +28,6 @@ export function TitleField({ ref, title, onChange, onSubmit }: TitleFieldProps):
       aria-label={t('editor.titleLabel')}
       placeholder={t('editor.titleLabel')}
       placeholderTextColor={palette.secondaryText}
-      keyboardAppearance={palette.isDark ? 'dark' : 'light'}
       value={title}
       maxLength={MAX_TITLE_LENGTH}
       multiline
