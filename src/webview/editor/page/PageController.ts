@@ -13,6 +13,9 @@ import { insertTransferData } from './transferData';
 import { HighlightLayer } from './HighlightLayer';
 import { LineRenderer } from './LineRenderer';
 
+// Kerning is up to half the cost of shaping text, which dominates loading and Replace all.
+const MAX_KERNED_LINE_COUNT = 300;
+
 export function postEvent(event: EditorEvent): void {
   postToHost(JSON.stringify(event));
 }
@@ -45,6 +48,7 @@ export class PageController {
         this.maxBodyBytes = request.maxBodyBytes;
         this.reportedLines = request.lines;
         this.root.hidden = false;
+        this.root.classList.toggle('long', request.lines.length > MAX_KERNED_LINE_COUNT);
         return editor.loadLines(request.lines);
       case 'setAppearance':
         applyAppearance(this.root, request.appearance);

@@ -23,6 +23,9 @@ html[data-scheme="dark"] { color-scheme: dark; --match: #5c4a12; --current-match
   font-family: 'Inter Variable', system-ui, sans-serif;
   font-variant-ligatures: no-contextual;
 }
+/* A keystroke then recomputes the overflow of its own paragraph only. */
+#content > p { contain: layout; }
+#content.long { font-kerning: none; }
 #content [data-ltr] { direction: ltr; unicode-bidi: isolate; }
 #content.blank::before {
   content: attr(aria-placeholder);
