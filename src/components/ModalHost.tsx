@@ -18,12 +18,16 @@ export function ModalHost({ children }: { children: ReactNode }): ReactNode {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const requestConfirmation = useCallback(
     (request: ConfirmationRequest) =>
-      new Promise<boolean>((resolve) =>
+      new Promise<boolean>((resolve) => {
         setPending((replaced) => {
           replaced?.resolve(false);
           return { ...request, resolve };
-        }),
-      ),
+        });
+        request.signal?.addEventListener('abort', () => {
+          setPending((current) => (current?.resolve === resolve ? null : current));
+          resolve(false);
+        });
+      }),
     [],
   );
 

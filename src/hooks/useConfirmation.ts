@@ -10,6 +10,8 @@ export interface ConfirmationRequest {
   rejectLabel?: string;
   /** Draws the accept button in red and plays the haptic tap when it is pressed. */
   isDestructive?: boolean;
+  /** Aborting it withdraws the request, which resolves with false. */
+  signal?: AbortSignal;
 }
 
 type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;

@@ -1,12 +1,16 @@
 import '../support/native/installNativeModules';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
+import { phoneFileSystem } from '../../src/phone/phoneFileSystem';
 import { phonePickers } from '../../src/phone/phonePickers';
 import { DeviceError } from '../../src/utils/DeviceError';
-import { launchApp, pressControl } from '../phone/phoneApp';
+import { launchApp, openToolWithFiles, pressControl } from '../phone/phoneApp';
+import { buildPdf } from '../support/buildPdf';
 import { IS_IOS } from '../support/native/fakePhone';
 
+jest.mock('expo-keep-awake');
 jest.setTimeout(180_000);
 
 test('a denied photo picker shows a toast that says how to allow access', async () => {
@@ -18,4 +22,36 @@ test('a denied photo picker shows a toast that says how to allow access', async 
   await pressControl('Choose photos');
 
   expect(await screen.findByText(/Allow access in your phone's Settings/)).toBeOnTheScreen();
+});
+
+describe('while a job runs', () => {
+  let resumeJob: () => void;
+
+  beforeEach(async () => {
+    launchApp();
+    await openToolWithFiles('PDFs to ZIP', { 'A.pdf': await buildPdf() });
+    const resumption = new Promise<void>((resolve) => (resumeJob = resolve));
+    jest.spyOn(phoneFileSystem, 'createWriter').mockImplementationOnce(async (uri) => {
+      await resumption;
+      return phoneFileSystem.createWriter(uri);
+    });
+    await pressControl('PDFs to ZIP');
+    await screen.findByRole('progressbar', { name: 'Progress' });
+  });
+
+  afterEach(() => resumeJob());
+
+  test('the question about leaving closes when the job finishes', async () => {
+    await pressControl('Back');
+    await screen.findByText('Stop and leave');
+
+    resumeJob();
+
+    await waitFor(() => expect(screen.queryByText('Stop and leave')).not.toBeOnTheScreen());
+    expect(screen.getByRole('button', { name: 'Go to Files' })).toBeOnTheScreen();
+  });
+
+  test('the screen stays on', () => {
+    expect(useKeepAwake).toHaveBeenCalledWith(undefined, { suppressDeactivateWarnings: true });
+  });
 });

@@ -3,17 +3,26 @@ import '../../support/native/installNativeModules';
 
 import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { App } from '../../../src/App';
 import type { WebViewHostProps } from '../../../src/device/webViewHost';
+import { EditorScreen } from '../../../src/screens/editor/EditorScreen';
 import type { EditorEvent, EditorRequest } from '../../../src/webview/editor/messages';
+import { getActiveFormat } from '../../../src/webview/editor/model/formatCommands';
 import { createTestDevice } from '../../support/createTestDevice';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { buildNoteRecord } from '../../support/recordBuilders';
-import { parseLines } from '../../webview/editor/stateNotation';
+import { parseLines, parseState } from '../../webview/editor/stateNotation';
 
 const receiveRequest = jest.fn<void, [EditorRequest]>();
+
+const backHandlers = new Set<() => void>();
+
+function interceptBackAction(handler: () => void) {
+  backHandlers.add(handler);
+  return () => void backHandlers.delete(handler);
+}
 
 function ScriptedHost({ ref }: WebViewHostProps) {
   useImperativeHandle(ref, () => ({
@@ -41,8 +50,11 @@ async function enterBackground() {
   await act(async () => calls.forEach(([, listener]) => listener('background')));
 }
 
-async function pressBack() {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+async function pressButtons(...names: string[]) {
+  for (const name of names) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+  }
 }
 
 function waitForEditorToClose() {
@@ -54,7 +66,10 @@ async function openStoredNote() {
   const note = buildNoteRecord({ title: 'Plan', bodyHtml: '<p>old</p>', bodyText: 'old' });
   await storage.saveNote(note);
   await renderAsync(
-    <App storage={storage} device={{ ...createTestDevice(), EditorHost: ScriptedHost }} />,
+    <App
+      storage={storage}
+      device={{ ...createTestDevice(), interceptBackAction, EditorHost: ScriptedHost }}
+    />,
   );
   const card = await screen.findByText('Plan');
   await act(async () => fireEvent.press(card));
@@ -68,7 +83,7 @@ afterEach(() => jest.useRealTimers());
 it('leaves the note unchanged if the user goes back before the page has loaded', async () => {
   const { note, getStoredNotes } = await openStoredNote();
 
-  await pressBack();
+  await pressButtons('Back');
   await waitForEditorToClose();
 
   expect(await getStoredNotes()).toEqual([note]);
@@ -78,7 +93,7 @@ it('keeps the body when the title is edited before the page has loaded', async (
   const { getStoredNotes } = await openStoredNote();
 
   fireEvent.changeText(screen.getByLabelText('Title'), '');
-  await pressBack();
+  await pressButtons('Back');
   await waitForEditorToClose();
 
   expect(await getStoredNotes()).toMatchObject([{ title: '', bodyText: 'old' }]);
@@ -113,9 +128,38 @@ it('saves and leaves if the page crashes instead of answering', async () => {
   await postFirstLine('abc');
   const { onCrash } = getHostProps();
 
-  await pressBack();
+  await pressButtons('Back');
   act(() => onCrash());
   await waitForEditorToClose();
 
   expect(await getStoredNotes()).toMatchObject([{ bodyText: 'abc' }]);
 });
+
+it('leaves the back action to a screen that covers the find sheet', async () => {
+  await openStoredNote();
+  await pressButtons('More options', 'Find and replace');
+  expect(backHandlers.size).toBe(1);
+
+  await act(async () => screen.UNSAFE_getByType(EditorScreen).props.navigation.navigate('Folders'));
+
+  expect(backHandlers.size).toBe(0);
+});
+
+it.each([
+  [390, false],
+  [844, true],
+])(
+  'with a focused body in a window of height %i, title visibility is %s',
+  async (height, isVisible) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), height } });
+    await openStoredNote();
+    const format = getActiveFormat(parseState('old|'));
+
+    await postEvent({
+      type: 'statusChanged',
+      status: { format, isFocused: true, canUndo: false, canRedo: false, search: null },
+    });
+
+    expect(screen.queryByLabelText('Title') !== null).toBe(isVisible);
+  },
+);
