@@ -12,6 +12,7 @@ import { listCleanableAttachments } from './metadata/listCleanableAttachments';
 import { removeImageMetadata } from './metadata/removeImageMetadata';
 import { removeMetadataEntries } from './metadata/removeMetadataEntries';
 import { removePhotoMetadata } from './metadata/removePhotoMetadata';
+import { removeSourceDocument } from './metadata/removeSourceDocument';
 import { removeXfaMetadata } from './metadata/removeXfaMetadata';
 import { transformAttachment } from './metadata/transformAttachment';
 import { isUnreadablePdfError } from './PdfError';
@@ -78,6 +79,7 @@ function cleanPdf(input: PdfInput, depth: number, context: OutputContext): Promi
       if (!dict.has(EMBEDDED_FILES)) return;
       for (const stream of listCleanableAttachments(dict)) attachments.add(stream);
     });
+    await removeSourceDocument(document, slicer);
     await removeXfaMetadata(document, slicer);
   }
   return editPdf(input, context, removeDocumentMetadata, {

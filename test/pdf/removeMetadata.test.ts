@@ -11,7 +11,8 @@ import {
 } from '../support/buildLabeledPdf';
 import { buildPdf, formatStream, replaceText, toBytes, toText } from '../support/buildPdf';
 import { readEncryptedPdf } from '../support/encryptedPdfs';
-import { readAnnotations, readNamedDestinations } from '../support/pageTools';
+import { HYBRID_PDF } from '../support/hybridPdf';
+import { readAnnotations, readAttachments, readNamedDestinations } from '../support/pageTools';
 import { readAllContent, readPageTexts, readPdf } from '../support/readPdf';
 import { createPdfInput, runTool } from '../support/runTool';
 import { readFeatures, TAGGED_REPORT, TAGGED_REPORT_FEATURES } from '../support/taggedReport';
@@ -176,6 +177,12 @@ describe('an attachment', () => {
     const outerPdf = await buildPdfWithAttachment('inner.pdf', authoredPdf);
     const output = await readAttachment(await cleanAsAttachment('a.pdf', outerPdf), 'inner.pdf');
     expect(readAllContent(output)).not.toContain('SECRET');
+  });
+
+  it('is removed if it is the source of the document', async () => {
+    const output = await removeFromBytes(buildLabeledPdf(HYBRID_PDF));
+    expect(readAllContent(output)).not.toContain('SECRET');
+    expect(await readAttachments(output)).toEqual({ Terms: 'Terms of sale' });
   });
 
   it('loses its EXIF if it is a JPEG', async () => {

@@ -1,6 +1,6 @@
 import { PDFName, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 
-import { listEmbeddedFileRefs } from '../catalog/listEmbeddedFileRefs';
+import { listEmbeddedFileRefs } from '../catalog/fileSpecs';
 import { decodeTextString } from '../catalog/textStrings';
 import { getName } from '../core/pdfObjects';
 

@@ -1,6 +1,6 @@
 import type { PDFDict, PDFObject, PDFRef } from 'pdf-lib/cjs';
 
-import { listEmbeddedFileRefs } from '../catalog/listEmbeddedFileRefs';
+import { isSourceDocument, listEmbeddedFileRefs } from '../catalog/fileSpecs';
 import { getOneOrMany } from '../core/pdfObjects';
 import type { PageSelection } from './pageSelection';
 import { filterNameTree } from './pruneNames';
@@ -20,7 +20,10 @@ async function collectAttachedFiles(
   return fileRefs;
 }
 
-/** Removes the files that belong only to removed pages, which the catalog may list as well. */
+/**
+ * Removes the files that belong only to removed pages, which the catalog may list as well, and a
+ * source document, which holds every page.
+ */
 export async function pruneAttachments(selection: PageSelection): Promise<void> {
   const { catalog, context, editor } = selection;
   const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
@@ -28,12 +31,14 @@ export async function pruneAttachments(selection: PageSelection): Promise<void> 
     ...removedPages,
     ...removedAnnotations,
   ]);
-  if (candidates.size === 0) return;
   const keptFiles = await collectAttachedFiles(selection, [...keptPages, ...keptAnnotations]);
   for (const ref of candidates) if (!keptFiles.has(ref)) editor.omitObject(ref);
 
-  const isRemoved = (fileSpec: PDFObject): boolean =>
-    listEmbeddedFileRefs(context.lookup(fileSpec)).some((ref) => editor.isOmitted(ref));
+  function isRemoved(entry: PDFObject): boolean {
+    const fileSpec = context.lookup(entry);
+    const fileRefs = listEmbeddedFileRefs(fileSpec);
+    return isSourceDocument(fileSpec) || fileRefs.some((ref) => editor.isOmitted(ref));
+  }
   await filterNameTree(selection, 'EmbeddedFiles', isRemoved);
   for (const entry of getOneOrMany(catalog, 'AF').filter(isRemoved)) editor.omitObject(entry);
   editor.removeOmittedElements(catalog, 'AF');

@@ -1,10 +1,11 @@
-import { PDFName, type PDFObject } from 'pdf-lib/cjs';
+import { PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { listAppearanceStreams, type Annotation } from '../catalog/annotations';
 import type { PdfPage } from '../core/pdfDocument';
 import { getDict, getStringBytes } from '../core/pdfObjects';
 import type { PageSelection } from './pageSelection';
+import { filterNameTree } from './pruneNames';
 import {
   getPageContent,
   getResource,
@@ -96,6 +97,23 @@ export async function removeUnusedResources(
   }
 }
 
+/** Acrobat keeps the artwork of each stamp, such as a scanned signature, in a name tree too. */
+async function pruneNamedAppearances(selection: PageSelection): Promise<void> {
+  const { context, index, slicer } = selection;
+  if (!index.nameTrees.has('AP')) return;
+  async function collectArtwork(annotations: readonly Annotation[]): Promise<Set<PDFObject>> {
+    const contents = await listContents(selection, [], annotations);
+    const resources = await collectListedResources(contents, slicer);
+    return new Set([...contents.flatMap(({ streams }) => streams), ...resources]);
+  }
+  const removedArtwork = await collectArtwork(selection.removedAnnotations);
+  const keptArtwork = await collectArtwork(selection.keptAnnotations);
+  await filterNameTree(selection, 'AP', (entry) => {
+    const stream = context.lookup(entry);
+    return stream instanceof PDFStream && removedArtwork.has(stream) && !keptArtwork.has(stream);
+  });
+}
+
 /** Many producers give every page a list of all the document's images and fonts. */
 export async function pruneResources(selection: PageSelection): Promise<void> {
   const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
@@ -103,4 +121,5 @@ export async function pruneResources(selection: PageSelection): Promise<void> {
   const keptContents = await listContents(selection, keptPages, keptAnnotations);
   keptContents.push(await getFormContent(selection));
   await removeUnusedResources(selection, removedContents, keptContents);
+  await pruneNamedAppearances(selection);
 }

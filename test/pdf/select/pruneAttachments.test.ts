@@ -1,5 +1,6 @@
 import { formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
 import { formatStream } from '../../support/buildPdf';
+import { HYBRID_PDF } from '../../support/hybridPdf';
 import { readAttachments, removeSecondPage } from '../../support/pageTools';
 import { readAllContent } from '../../support/readPdf';
 
@@ -21,6 +22,12 @@ describe('a file that the catalog lists', () => {
   ])('is removed if it is %s a removed page', async (_description, entries) => {
     const output = await removeSecondPage({ ...CATALOG_SYNTAX, pages: { 2: { entries } } });
     expect(readAllContent(output)).not.toContain('Secret');
+    expect(await readAttachments(output)).toEqual({ Terms: 'Terms of sale' });
+  });
+
+  it('is removed if it is the source of the whole document', async () => {
+    const output = await removeSecondPage(HYBRID_PDF);
+    expect(readAllContent(output)).not.toContain('SECRET');
     expect(await readAttachments(output)).toEqual({ Terms: 'Terms of sale' });
   });
 

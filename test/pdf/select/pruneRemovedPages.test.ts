@@ -1,7 +1,7 @@
 import { PDFDict, PDFDocument } from 'pdf-lib/cjs';
 
 import { getArray, getDict } from '../../../src/pdf/core/pdfObjects';
-import { formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
+import { formatAnnotation, formatFormXObject, type PdfSyntax } from '../../support/buildLabeledPdf';
 import { formatStream } from '../../support/buildPdf';
 import { readAnnotations, removeSecondPage } from '../../support/pageTools';
 import { readAllContent, readPageTexts } from '../../support/readPdf';
@@ -41,6 +41,20 @@ describe('a removed page', () => {
         },
       },
     ],
+    [
+      "the catalog's copy of its stamp",
+      {
+        catalog: '/Names<</AP<</Names[(Inner)@artwork(Outer)@appearance]>>>>',
+        pages: { 2: { entries: `/Annots[${formatAnnotation('Stamp', '/AP<</N @appearance>>')}]` } },
+        objects: {
+          appearance: formatFormXObject(
+            '/FRM Do',
+            '/Name/Secret/Resources<</XObject<</FRM @artwork>>>>',
+          ),
+          artwork: formatFormXObject('(Secret)Tj'),
+        },
+      },
+    ],
   ])('does not survive through %s', async (_description, syntax) => {
     expect(readAllContent(await removeSecondPage(syntax))).not.toMatch(/Secret|Page 2/);
   });
@@ -76,6 +90,14 @@ describe('a removed page', () => {
       objects: { note: formatAnnotation('Text', '/Contents(Shared)/P @page2') },
     });
     expect(await readAnnotations(output)).toMatchObject([{ contentsObj: { str: 'Shared' } }]);
+  });
+
+  it('does not take along a named appearance that it does not use', async () => {
+    const output = await removeSecondPage({
+      catalog: '/Names<</AP<</Names[(Icon)@icon]>>>>',
+      objects: { icon: formatFormXObject('(Tick)Tj') },
+    });
+    expect(readAllContent(output)).toContain('(Tick)Tj');
   });
 
   it('does not take along a content stream that a kept page shares', async () => {
