@@ -4,6 +4,7 @@ import { findChromium } from './dev/findChromium';
 import { getPrintServerPort } from './dev/printProtocol';
 
 const appPort = Number(process.env.DECKLE_PORT ?? 8090);
+export const DEV_SERVER_PORT = getPrintServerPort(appPort) + 1;
 
 export default defineConfig({
   testDir: 'e2e/tests',
@@ -24,6 +25,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: [
+    {
+      command: `tsx scripts/runExpoOffline.ts start dev --localhost --port ${DEV_SERVER_PORT}`,
+      cwd: __dirname,
+      port: DEV_SERVER_PORT,
+    },
     {
       command: `tsx scripts/runExpoOffline.ts serve dev/dist --port ${appPort}`,
       cwd: __dirname,
