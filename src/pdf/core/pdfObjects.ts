@@ -14,29 +14,34 @@ import { decodeLatin1 } from '../../utils/latin1';
 // Real files hold values of the wrong type, on which pdf-lib's typed lookups throw. The getters
 // here resolve a reference and return undefined for any other type than the requested one.
 
+/** Like `dict.lookup`, which allocates several arrays on each call. */
+function resolveEntry(dict: PDFDict | undefined, key: string): PDFObject | undefined {
+  return dict?.context.lookup(dict.get(PDFName.of(key)));
+}
+
 export function getDict(dict: PDFDict | undefined, key: string): PDFDict | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = resolveEntry(dict, key);
   return value instanceof PDFDict ? value : undefined;
 }
 
 export function getArray(dict: PDFDict | undefined, key: string): PDFArray | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = resolveEntry(dict, key);
   return value instanceof PDFArray ? value : undefined;
 }
 
 export function getStream(dict: PDFDict | undefined, key: string): PDFStream | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = resolveEntry(dict, key);
   return value instanceof PDFStream ? value : undefined;
 }
 
 export function getNumber(dict: PDFDict | undefined, key: string): number | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = resolveEntry(dict, key);
   return value instanceof PDFNumber ? value.asNumber() : undefined;
 }
 
 /** Returns the name without its slash, in the escaped form that `PDFName.of` accepts. */
 export function getName(dict: PDFDict | undefined, key: string): string | undefined {
-  const value = dict?.lookup(PDFName.of(key));
+  const value = resolveEntry(dict, key);
   return value instanceof PDFName ? value.asString().slice(1) : undefined;
 }
 
@@ -48,7 +53,9 @@ export function getElements(array: PDFArray | undefined): PDFObject[] {
 /** Returns the unresolved values of an entry that may hold either one value or an array. */
 export function getOneOrMany(dict: PDFDict, key: string): PDFObject[] {
   const value = dict.get(PDFName.of(key));
-  return getArray(dict, key)?.asArray() ?? (value ? [value] : []);
+  if (!value) return [];
+  const object = dict.context.lookup(value);
+  return object instanceof PDFArray ? object.asArray() : [value];
 }
 
 export function getStringBytes(object: PDFObject | undefined): Uint8Array | undefined {

@@ -24,7 +24,7 @@ export async function visitDicts(
     }
     if (object instanceof PDFDict) {
       visit(object);
-      object.values().forEach((value) => stack.push(value));
+      object.forEach((value) => stack.push(value));
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     } else if (object instanceof PDFArray) {
       object.asArray().forEach((element) => stack.push(element));

@@ -73,7 +73,7 @@ export class ObjectLoader {
     const values = new Set([root]);
     for (const value of values) {
       const object = await this.loadObject(value);
-      if (object instanceof PDFDict) object.values().forEach((child) => values.add(child));
+      if (object instanceof PDFDict) object.forEach((child) => values.add(child));
       if (object instanceof PDFArray) object.asArray().forEach((child) => values.add(child));
     }
   }

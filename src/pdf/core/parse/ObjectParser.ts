@@ -12,8 +12,11 @@ import {
 
 import { PdfError } from '../../PdfError';
 import { checkNestingDepth } from '../limits';
-import { CHARACTERS, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from './byteClasses';
+import * as byteClasses from './byteClasses';
 import type { RefTable } from './RefTable';
+
+// Read once, because Metro turns each use of an imported constant into a getter call.
+const { CHARACTERS, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } = byteClasses;
 
 const SPACE = 0x20;
 const PERCENT = 0x25;

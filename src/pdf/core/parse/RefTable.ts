@@ -15,10 +15,13 @@ const GENERATION_FACTOR = 2 ** 32;
 export class RefTable {
   readonly context: PDFContext;
   private readonly refsByKey = new Map<number, PDFRef>();
-  private readonly keysByRef = new Map<PDFRef, number>();
+  /** Indexed by a reference's number minus `firstRefNumber`. A second Map would double the cost. */
+  private readonly keys: number[] = [];
+  private readonly firstRefNumber: number;
 
   constructor(context: PDFContext) {
     this.context = context;
+    this.firstRefNumber = context.largestObjectNumber + 1;
   }
 
   getRef(objectNumber: number, generation: number): PDFRef {
@@ -27,17 +30,17 @@ export class RefTable {
     if (!ref) {
       ref = this.context.nextRef();
       this.refsByKey.set(key, ref);
-      this.keysByRef.set(ref, key);
+      this.keys[ref.objectNumber - this.firstRefNumber] = key;
     }
     return ref;
   }
 
   getRefs(): PDFRef[] {
-    return [...this.keysByRef.keys()];
+    return [...this.refsByKey.values()];
   }
 
   getObjectId(ref: PDFRef): ObjectId | undefined {
-    const key = this.keysByRef.get(ref);
+    const key = this.keys[ref.objectNumber - this.firstRefNumber];
     if (key === undefined) return undefined;
     return {
       objectNumber: key % GENERATION_FACTOR,

@@ -35,15 +35,12 @@ export class ObjectSerializer {
 
   /** Leaves out `omittedKey`, and null values, which mean the same as no entry. */
   serializeEntries(dict: PDFDict, omittedKey?: PDFName): string {
-    const keys = dict.keys();
-    const values = dict.values();
     let text = '';
-    for (let index = 0; index < keys.length; index++) {
-      const key = keys[index]!;
-      if (key === omittedKey) continue;
-      const valueText = this.serializeObject(values[index]!);
+    dict.forEach((value, key) => {
+      if (key === omittedKey) return;
+      const valueText = this.serializeObject(value);
       if (valueText !== NULL_TEXT) text += key.asString() + valueText;
-    }
+    });
     return text;
   }
 }
