@@ -13,7 +13,7 @@ import {
   formatExif,
   QUADRANT_GRAYS,
 } from '../support/buildImages';
-import { toBytes, toText } from '../support/buildPdf';
+import { replaceText, toBytes, toText } from '../support/buildPdf';
 import {
   measureInkMargins,
   readQuadrantGrays,
@@ -253,6 +253,12 @@ describe('failures', () => {
     ['text', toBytes('<html>')],
     ['a truncated JPEG', JPEG.subarray(0, -20)],
     ['a truncated PNG', PNG.subarray(0, -20)],
+    [
+      'a JPEG with a false marker in its scan',
+      JPEG.with(-50, 0xff).with(-49, 0xe5).with(-48, 0).with(-47, 8),
+    ],
+    ['a JPEG without a quantization table', replaceText(JPEG, '\xff\xdb', '\xff\xfe')],
+    ['an opaque PNG with a changed byte', PNG.with(-24, PNG.at(-24)! ^ 1)],
     ['a PNG with undecodable data', RGBA_PNG.slice().fill(0xff, 41, 51)],
   ])('names %s as unreadable', async (_description, file) => {
     await expect(convertImages([JPEG, file])).rejects.toMatchObject({

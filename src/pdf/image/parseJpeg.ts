@@ -13,6 +13,7 @@ import {
 
 // Baseline, extended and progressive Huffman coding. PDF readers decode no other process.
 const SUPPORTED_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const QUANTIZATION_TABLE_MARKER = 0xdb;
 const FRAME_HEADER_BYTES = 6;
 const EXIF_SIGNATURE = 'Exif\0\0';
 const ICC_SEQUENCE_OFFSET = 12;
@@ -49,6 +50,17 @@ function readIccProfile(
   return matchesImage ? { bytes, isDeflated: false } : undefined;
 }
 
+/**
+ * JPEG has no checksum, but foreign bytes in a scan soon form a false marker, whose segment does
+ * not end where the next one begins.
+ */
+function hasFalseMarker(file: Uint8Array, segments: readonly JpegSegment[]): boolean {
+  const firstScanIndex = segments.findIndex(({ marker }) => marker === JPEG_MARKERS.startOfScan);
+  return segments
+    .slice(firstScanIndex, -1)
+    .some(({ bytes }) => file[bytes.byteOffset - file.byteOffset + bytes.length] !== 0xff);
+}
+
 export async function parseJpeg(file: Uint8Array, slicer: TimeSlicer): Promise<ImageParseResult> {
   const segments = await readJpegSegments(file, slicer);
   const hasScan = segments.some(({ marker }) => marker === JPEG_MARKERS.startOfScan);
@@ -56,7 +68,8 @@ export async function parseJpeg(file: Uint8Array, slicer: TimeSlicer): Promise<I
 
   const frame = segments.find(({ marker }) => SUPPORTED_FRAME_MARKERS.includes(marker))?.payload;
   if (!frame) return 'unsupported';
-  if (frame.length < FRAME_HEADER_BYTES) return 'damaged';
+  if (frame.length < FRAME_HEADER_BYTES || hasFalseMarker(file, segments)) return 'damaged';
+  if (!segments.some(({ marker }) => marker === QUANTIZATION_TABLE_MARKER)) return 'damaged';
   const view = new DataView(frame.buffer, frame.byteOffset, frame.length);
   const bitsPerComponent = view.getUint8(0);
   const size = { widthPixels: view.getUint16(3), heightPixels: view.getUint16(1) };

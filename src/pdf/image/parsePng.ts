@@ -1,4 +1,5 @@
 import { concatBytes } from '../../utils/byteStreams';
+import { updateCrc32 } from '../../utils/crc32';
 import { decodeLatin1 } from '../../utils/latin1';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { hasSignature } from './hasSignature';
@@ -14,8 +15,10 @@ interface PngChunk {
 
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const CHUNK_OVERHEAD_BYTES = 12;
+const CHECKSUM_STEP_BYTES = 64 * 1024;
 const HEADER_BYTES = 13;
 const MAX_PALETTE_BYTES = 256 * 3;
+const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'IDAT'];
 
 const COLOR_TYPES = { gray: 0, rgb: 2, palette: 3, grayAlpha: 4, rgbAlpha: 6 };
 const BIT_DEPTHS_BY_COLOR_TYPE = {
@@ -48,6 +51,25 @@ async function readChunks(file: Uint8Array, slicer: TimeSlicer): Promise<PngChun
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return undefined;
+}
+
+/** Data that passes through meets no decoder, so only the checksums can show damage. */
+async function hasIntactPixelChunks(
+  chunks: readonly PngChunk[],
+  slicer: TimeSlicer,
+): Promise<boolean> {
+  for (const { type, bytes } of chunks) {
+    if (!PIXEL_CHUNK_TYPES.includes(type)) continue;
+    const checkedBytes = bytes.subarray(4, -4);
+    let crc = 0;
+    for (let offset = 0; offset < checkedBytes.length; offset += CHECKSUM_STEP_BYTES) {
+      crc = updateCrc32(crc, checkedBytes.subarray(offset, offset + CHECKSUM_STEP_BYTES));
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
+    const expectedCrc = new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - 4);
+    if (crc !== expectedCrc) return false;
+  }
+  return true;
 }
 
 /** An iCCP chunk holds a name, a zero byte, a compression method and the deflated profile. */
@@ -91,6 +113,7 @@ export async function parsePng(file: Uint8Array, slicer: TimeSlicer): Promise<Im
   };
   const hasTransparency = colorType >= COLOR_TYPES.grayAlpha || findData('tRNS') !== undefined;
   if (isInterlaced || hasTransparency) return imageFile;
+  if (!(await hasIntactPixelChunks(chunks, slicer))) return 'damaged';
 
   const pdfImage: PdfImage = {
     ...size,
