@@ -1,3 +1,5 @@
+import { brotliCompressSync, constants } from 'node:zlib';
+
 import { compressPdf, type CompressOptions, type CompressResult } from '../../src/pdf/compressPdf';
 import {
   buildJpeg,
@@ -206,6 +208,13 @@ test.each([
   ['color-keyed', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/Mask[0 0 0 0 0 0]`],
   ['premultiplied', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/SMask 6 0 R`],
   ['truncated', RGB_JPEG.subarray(0, -500), `${JPEG_ENTRIES}/ColorSpace/DeviceRGB`],
+  [
+    'Brotli-compressed with a predictor',
+    brotliCompressSync(packSamples({ ...GRAY_RASTER, getPixel: (x, y) => [(x * y) % 251] }, 1), {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 0, [constants.BROTLI_PARAM_LGWIN]: 10 },
+    }),
+    `${SIZE_ENTRIES}/ColorSpace/DeviceGray/Filter/BrotliDecode/DecodeParms<</Predictor 15/Columns 960>>`,
+  ],
   ['undecodable', RGB_JPEG, `${SIZE_ENTRIES}/Filter/JPXDecode/ColorSpace/DeviceRGB`],
 ])('leaves the data of an image that is %s unchanged', async (_description, data, entries) => {
   const { output } = await runCompress(

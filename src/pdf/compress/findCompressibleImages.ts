@@ -22,6 +22,20 @@ export interface CompressibleImage extends PixelSize, ImageColors {
 const MIN_IMAGE_BYTES = 8 * 1024;
 const MAX_SCREEN_DOTS_PER_INCH = 100;
 const MAX_OFFICE_PAPER_EDGE_POINTS = 1224;
+// pdf.js garbles some other data without a warning, such as Brotli with a predictor.
+const SUPPORTED_FILTERS = [
+  'ASCII85Decode',
+  'ASCIIHexDecode',
+  'DCTDecode',
+  'FlateDecode',
+  'JPXDecode',
+  'LZWDecode',
+  'RunLengthDecode',
+];
+
+function hasSupportedFilters(imageDict: PDFDict): boolean {
+  return getStreamFilters(imageDict).every(({ name }) => SUPPORTED_FILTERS.includes(name));
+}
 
 /** A color key needs exact sample values, and a premultiplied mask needs the same dimensions. */
 function hasDependentMask(imageDict: PDFDict): boolean {
@@ -61,7 +75,7 @@ async function describeImage(
   };
   const byteCount = getNumber(dict, 'Length') ?? 0;
   if (size.widthPixels < 1 || size.heightPixels < 1 || isTooLargeToDecode(size)) return undefined;
-  if (byteCount < MIN_IMAGE_BYTES) return undefined;
+  if (byteCount < MIN_IMAGE_BYTES || !hasSupportedFilters(dict)) return undefined;
   if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
   const colors = await colorSpaceReader.readImageColors(dict);
   if (!colors) return undefined;
