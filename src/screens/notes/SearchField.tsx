@@ -31,7 +31,6 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         aria-label={t('notes.search')}
         placeholder={t('notes.search')}
         placeholderTextColor={palette.secondaryText}
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
