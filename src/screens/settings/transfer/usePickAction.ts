@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { PickedFile } from '../../../device/device';
 import { useDevice } from '../../../hooks/services';
 import { useShowError } from '../../../hooks/toasts';
+import { useGuardedMutate } from '../../../hooks/useGuardedMutate';
 import { attemptCleanup } from '../../../storage/attemptCleanup';
 
 // Providers label Markdown, JSON and ZIP files inconsistently, so any filter would hide valid ones.
@@ -20,7 +21,7 @@ export function usePickAction(
   handleFiles: (files: [PickedFile, ...PickedFile[]]) => Promise<void>,
 ): PickAction {
   const { pickers, fileSystem } = useDevice();
-  const { isPending, mutate } = useMutation({
+  const pick = useMutation({
     mutationFn: async () => {
       const files = await pickers.pickDocuments({ mimeTypes: ALL_MIME_TYPES, multiple });
       const [firstFile, ...otherFiles] = files;
@@ -32,5 +33,6 @@ export function usePickAction(
     },
     onError: useShowError(),
   });
-  return { isPending, start: () => mutate() };
+  const startPick = useGuardedMutate(pick);
+  return { isPending: pick.isPending, start: () => startPick() };
 }

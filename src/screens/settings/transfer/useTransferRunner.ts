@@ -7,6 +7,7 @@ import { useDevice, useStorage } from '../../../hooks/services';
 import { useShowToast } from '../../../hooks/toasts';
 import { describeError } from '../../../i18n/describeError';
 import type { TransferContext } from '../../../transfer/transferContext';
+import { createReentryGuard } from '../../../utils/createReentryGuard';
 import { throttleProgress } from '../../../utils/throttleProgress';
 import { CancelledError, TimeSlicer } from '../../../utils/TimeSlicer';
 
@@ -36,7 +37,7 @@ export interface TransferRunner {
   progress: TransferProgress | null;
   notice: TransferNotice | null;
   setNotice(notice: TransferNotice | null): void;
-  /** Resolves with undefined after it has told the user of a failure or cancellation. */
+  /** Resolves with undefined if a task is running, or after reporting a failure or cancellation. */
   runTask<Result>(name: TaskName, task: TransferTask<Result>): Promise<Result | undefined>;
 }
 
@@ -50,6 +51,7 @@ export function useTransferRunner(): TransferRunner {
   const [activeTask, setActiveTask] = useState<Omit<TransferProgress, 'fraction'> | null>(null);
   const [fraction, setFraction] = useState(0);
   const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [runGuarded] = useState(createReentryGuard);
 
   async function refreshCaches(name: TaskName): Promise<void> {
     for (const queryKey of CHANGED_QUERY_KEYS[name]) {
@@ -91,5 +93,10 @@ export function useTransferRunner(): TransferRunner {
   }
 
   const progress = activeTask && { ...activeTask, fraction };
-  return { progress, notice, setNotice, runTask };
+  return {
+    progress,
+    notice,
+    setNotice,
+    runTask: (name, task) => runGuarded(() => runTask(name, task)),
+  };
 }
