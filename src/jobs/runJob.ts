@@ -1,6 +1,7 @@
 import type { OutputFile, ToolId } from '../storage/records';
 import type { Storage } from '../storage/storage';
 import { requireValue } from '../utils/requireValue';
+import { throttleProgress } from '../utils/throttleProgress';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
 import { findInputError } from './inputRules';
 import type { InputServices, JobInput } from './jobInput';
@@ -16,7 +17,7 @@ export interface JobRequest<Id extends ToolId> {
   options: ToolOptions[Id];
   getOutputName(outputIndex: number): string;
   signal?: AbortSignal;
-  /** `fraction` rises from 0 to 1, in steps of at least one percent. */
+  /** `fraction` rises from 0 to 1. */
   onProgress?(fraction: number): void;
 }
 
@@ -34,16 +35,6 @@ function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobR
   if (inputError) throw inputError;
   const [invalidOption] = listOptionErrors(toolId, options, requireValue(inputs[0], 'inputs[0]'));
   if (invalidOption) throw invalidOption.error;
-}
-
-function throttleProgress(onProgress?: (fraction: number) => void): (fraction: number) => void {
-  let reportedPercent = 0;
-  return (fraction) => {
-    const percent = Math.floor(fraction * 100);
-    if (percent <= reportedPercent) return;
-    reportedPercent = percent;
-    onProgress?.(percent / 100);
-  };
 }
 
 /**
@@ -66,7 +57,7 @@ export async function runJob<Id extends ToolId>(
       const summary = await tool.run(inputs as [OpenedInput, ...OpenedInput[]], options, {
         slicer: new TimeSlicer(signal),
         renderer: services.renderer,
-        reportProgress: throttleProgress(request.onProgress),
+        reportProgress: throttleProgress((fraction) => request.onProgress?.(fraction)),
         createOutput: () => {
           const name = request.getOutputName(outputCount++);
           return createFile({ name, kind: tool.outputKind, source: toolId });
