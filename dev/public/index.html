@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Deckle</title>
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,

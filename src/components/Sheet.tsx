@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   panel: { maxWidth: 560, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
   handle: { width: 40, height: 5, marginTop: 8, borderRadius: 3, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
-  title: { flex: 1, minWidth: 0, paddingVertical: 8 },
+  title: { flex: 1, minWidth: 0, marginVertical: 8 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });
