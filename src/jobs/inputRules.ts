@@ -1,12 +1,11 @@
 import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../storage/records';
+import { BYTES_PER_GIGABYTE } from '../utils/byteUnits';
 import { JobError } from './JobError';
 import type { JobInput } from './jobInput';
 import { TOOLS } from './tools';
 
-// Decimal units, as in the sizes that the screens show.
-const GIGABYTE = 1_000_000_000;
-const MAX_TOTAL_BYTES = GIGABYTE;
+const MAX_TOTAL_BYTES = BYTES_PER_GIGABYTE;
 export const LARGE_FILE_BYTES = 50_000_000;
 export const LARGE_TOTAL_BYTES = 200_000_000;
 
@@ -28,7 +27,7 @@ export function findLimitError(
   const { maxCount } = TOOLS[toolId].inputs;
   if (files.length > maxCount) return new JobError('tooManyInputs', { count: maxCount });
   if (sumInputBytes(files) <= MAX_TOTAL_BYTES) return undefined;
-  return new JobError('inputsTooLarge', { maxGigabytes: MAX_TOTAL_BYTES / GIGABYTE });
+  return new JobError('inputsTooLarge', { maxGigabytes: MAX_TOTAL_BYTES / BYTES_PER_GIGABYTE });
 }
 
 export function findInputError(

@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../utils/byteUnits';
 import { JobError } from './JobError';
 import { listPageIndexes, parsePageRanges } from './pageRanges';
 import { parseDecimal, parseInteger, parseLine, type ParseResult } from './typedValues';
@@ -6,7 +7,6 @@ const MAX_WATERMARK_LENGTH = 50;
 const MAX_HEADER_FOOTER_LENGTH = 100;
 export const OPACITY_PERCENT_RANGE = { min: 5, max: 100 };
 export const START_NUMBER_RANGE = { min: 0, max: 999_999 };
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 export interface NumberRange {
   min: number;

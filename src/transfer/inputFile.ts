@@ -1,6 +1,5 @@
+import { BYTES_PER_MEGABYTE } from '../utils/byteUnits';
 import { TransferError } from './TransferError';
-
-export const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** A picked file or a ZIP entry. Its size is known before any of it is read. */
 export interface InputFile {

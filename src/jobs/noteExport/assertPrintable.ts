@@ -1,6 +1,6 @@
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import type { Note } from '../../storage/records';
-import { BYTES_PER_MEGABYTE } from '../../transfer/inputFile';
+import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { countUtf8Bytes } from '../../utils/countUtf8Bytes';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { JobError } from '../JobError';

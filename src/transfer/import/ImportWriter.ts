@@ -9,7 +9,7 @@ import {
   type Note,
 } from '../../storage/records';
 import { foldName } from '../../utils/fileNames';
-import { BYTES_PER_MEGABYTE } from '../inputFile';
+import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { NoteMatcher } from '../NoteMatcher';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
