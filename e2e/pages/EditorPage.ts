@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { parseNoteHtml } from '../../src/notes/parseNote';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
 import type { Note } from '../../src/storage/records';
+import { buildTree, flattenTree } from '../../src/webview/editor/model/lines';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { AppPage } from './AppPage';
 import { NotesPage } from './NotesPage';
@@ -46,7 +47,8 @@ export class EditorPage extends AppPage {
   /** Waits until the only note is stored as `bodyHtml`, and checks that the page shows the same. */
   async expectBodyHtml(bodyHtml: string) {
     await expect.poll(() => this.getStoredNotes()).toMatchObject([{ bodyHtml }]);
-    const displayedTree = parseNoteHtml(await this.body.innerHTML());
+    // Rebuilding the tree joins the parts of a list that spans several of the page's sections.
+    const displayedTree = buildTree(flattenTree(parseNoteHtml(await this.body.innerHTML())));
     expect(serializeNoteBody(displayedTree).bodyHtml).toBe(bodyHtml);
   }
 

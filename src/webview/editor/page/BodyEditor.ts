@@ -85,6 +85,7 @@ export class BodyEditor {
     }
     if (areRangesEqual(selection, this.state.selection)) return;
     this.state = { ...this.state, selection, pendingMarks: null };
+    this.renderer.sections.layOutRange(selection);
     if (this.composition === 'none') this.lastTypingTime = null;
     this.onUpdate();
   }
@@ -181,6 +182,7 @@ export class BodyEditor {
       this.composition = 'none';
       this.renderer.renderLines(state.lines);
       this.renderer.repairMarkup();
+      this.renderer.sections.layOutRange(state.selection);
       this.restoreSelection();
       if (isCollapsed(state.selection)) this.revealRange(state.selection);
     }

@@ -2,6 +2,7 @@ import type { TextMatch } from '../../../notes/findMatches';
 import { createLineRange } from '../model/editorState';
 import type { MatchCursor } from '../model/MatchCursor';
 import { getClientRectangles } from './domPositions';
+import { getOverscanBounds } from './getOverscanBounds';
 import type { LineRenderer } from './LineRenderer';
 
 /**
@@ -36,8 +37,7 @@ export class HighlightLayer {
   }
 
   /** Binary search for the first match that ends below the client coordinate `y`. */
-  private findMatchIndexBelow(y: number): number {
-    const matches = this.cursor.getMatches();
+  private findMatchIndexBelow(matches: readonly TextMatch[], y: number): number {
     let low = 0;
     let high = matches.length;
     while (low < high) {
@@ -64,13 +64,25 @@ export class HighlightLayer {
       });
   }
 
+  private listMatchesNearViewport(): readonly TextMatch[] {
+    if (!this.cursor.isActive()) return [];
+    // Measuring a match in any other section would force that section's layout.
+    const { startIndex, endIndex } = this.renderer.sections.findLinesNearViewport();
+    const matches = this.cursor
+      .getMatches()
+      .filter(({ lineIndex }) => lineIndex >= startIndex && lineIndex < endIndex);
+    const { top, bottom } = getOverscanBounds();
+    return matches.slice(
+      this.findMatchIndexBelow(matches, top),
+      this.findMatchIndexBelow(matches, bottom),
+    );
+  }
+
   private drawMatches(): void {
     const currentMatch = this.cursor.getCurrentMatch();
-    // One extra viewport on each side covers scrolling until the next frame.
-    const boxes = this.cursor
-      .getMatches()
-      .slice(this.findMatchIndexBelow(-innerHeight), this.findMatchIndexBelow(2 * innerHeight))
-      .flatMap((match) => this.createBoxes(match, match === currentMatch));
+    const boxes = this.listMatchesNearViewport().flatMap((match) =>
+      this.createBoxes(match, match === currentMatch),
+    );
     this.layer.replaceChildren(...boxes);
   }
 }

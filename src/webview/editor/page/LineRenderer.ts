@@ -1,8 +1,8 @@
 import { getParagraphText } from '../../../notes/noteTree';
 import { parseNoteHtml } from '../../../notes/parseNote';
 import { serializeDisplayHtml } from '../../../notes/serializeNote';
-import { buildTree, createBlock, diffLines, getLine, type Line } from '../model/lines';
-import { arrangeElements } from './arrangeElements';
+import { createBlock, diffLines, getLine, type Line } from '../model/lines';
+import { SectionList } from './SectionList';
 
 const RIGHT_TO_LEFT_CHARACTER =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
@@ -24,6 +24,7 @@ function createLineElements(lines: readonly Line[]): Element[] {
 /** Keeps one `p` or `hr` under `root` for each line, and reports what the engine did to them. */
 export class LineRenderer {
   readonly root: HTMLElement;
+  readonly sections: SectionList;
   private readonly observer = new MutationObserver((records) => this.addMutations(records));
   private readonly mutatedNodes = new Set<Node>();
   /** Paragraphs that the engine has edited, whose markup may differ from their line. */
@@ -33,6 +34,7 @@ export class LineRenderer {
 
   constructor(root: HTMLElement) {
     this.root = root;
+    this.sections = new SectionList(root);
     this.observeRoot();
   }
 
@@ -66,7 +68,7 @@ export class LineRenderer {
       this.elements = this.elements
         .slice(0, startIndex)
         .concat(insertedElements, this.elements.slice(startIndex + deleteCount));
-      arrangeElements(this.root, buildTree(lines), this.elements);
+      this.sections.arrangeLines(lines, this.elements, patch);
     });
     this.lines = lines;
   }

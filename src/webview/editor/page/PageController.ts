@@ -13,9 +13,6 @@ import { insertTransferData } from './transferData';
 import { HighlightLayer } from './HighlightLayer';
 import { LineRenderer } from './LineRenderer';
 
-// Kerning is up to half the cost of shaping text, which dominates loading and Replace all.
-const MAX_KERNED_LINE_COUNT = 300;
-
 export function postEvent(event: EditorEvent): void {
   postToHost(JSON.stringify(event));
 }
@@ -27,7 +24,7 @@ function measureBodyBytes({ lines }: EditorState): number {
 /** Executes the host's requests, and reports every change to it at once. */
 export class PageController {
   readonly editor: BodyEditor;
-  readonly highlights: HighlightLayer;
+  private readonly highlights: HighlightLayer;
   private readonly root: HTMLElement;
   private readonly cursor = new MatchCursor();
   private maxBodyBytes = 0;
@@ -48,7 +45,6 @@ export class PageController {
         this.maxBodyBytes = request.maxBodyBytes;
         this.reportedLines = request.lines;
         this.root.hidden = false;
-        this.root.classList.toggle('long', request.lines.length > MAX_KERNED_LINE_COUNT);
         return editor.loadLines(request.lines);
       case 'setAppearance':
         applyAppearance(this.root, request.appearance);
@@ -80,6 +76,14 @@ export class PageController {
     const { end } = this.editor.getState().selection;
     if (this.editor.hasFocus()) this.editor.revealRange({ start: end, end });
     else this.revealCurrentMatch();
+    this.highlights.scheduleDraw();
+  }
+
+  handleScroll(): void {
+    const { sections } = this.editor.renderer;
+    sections.layOutViewport();
+    // Not on a tap: skipped text is hidden from the input method, whose offsets would then shift.
+    sections.skipDistantSections(this.editor.getState().selection);
     this.highlights.scheduleDraw();
   }
 

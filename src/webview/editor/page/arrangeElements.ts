@@ -1,7 +1,7 @@
 import type { Block, NoteTree } from '../../../notes/noteTree';
 
 /** Moves only the nodes that are out of order: a moved node loses its layout and the caret. */
-function setChildren(parent: Element, children: Element[]): void {
+export function setChildren(parent: Element, children: Element[]): void {
   const keptNodes = new Set<Node>(children);
   for (const node of [...parent.childNodes]) {
     if (!keptNodes.has(node)) node.remove();

@@ -87,7 +87,7 @@ captureEvent('paste', handlePaste);
 captureEvent('drop', handleDrop);
 // A drop inserts a copy, so dragging the note's own text would duplicate it.
 captureEvent('dragstart', (event) => event.preventDefault());
-scroller.addEventListener('scroll', () => controller.highlights.scheduleDraw());
+scroller.addEventListener('scroll', () => controller.handleScroll());
 window.addEventListener('resize', () => controller.handleResize());
 
 listenToHost((message) => controller.handleRequest(JSON.parse(message) as EditorRequest));

@@ -23,9 +23,12 @@ html[data-scheme="dark"] { color-scheme: dark; --match: #5c4a12; --current-match
   font-family: 'Inter Variable', system-ui, sans-serif;
   font-variant-ligatures: no-contextual;
 }
-/* A keystroke then recomputes the overflow of its own paragraph only. */
-#content > p { contain: layout; }
-#content.long { font-kerning: none; }
+#content > div { contain: layout; contain-intrinsic-height: auto calc(var(--row-count) * 1.5rem); }
+/* Without scroll anchoring, the text would jump when a section above it gets its real height. */
+@supports (overflow-anchor: auto) {
+  /* Select all needs both ends of the note laid out. */
+  #content.long > .skippable:not(:first-child, :last-child) { content-visibility: auto; }
+}
 #content [data-ltr] { direction: ltr; unicode-bidi: isolate; }
 #content.blank::before {
   content: attr(aria-placeholder);

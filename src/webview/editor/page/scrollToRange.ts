@@ -4,8 +4,7 @@ import type { LineRenderer } from './LineRenderer';
 
 const MARGIN_PIXELS = 16;
 
-/** Scrolls `scroller` by the least distance that shows the end of `range`. */
-export function scrollToRange(scroller: Element, renderer: LineRenderer, range: TextRange): void {
+function scrollByCurrentLayout(scroller: Element, renderer: LineRenderer, range: TextRange): void {
   // A caret in a blank line has no rectangle of its own.
   const { top, bottom } =
     getClientRectangles(renderer, range).at(-1) ??
@@ -13,4 +12,12 @@ export function scrollToRange(scroller: Element, renderer: LineRenderer, range: 
   const maxBottom = scroller.clientHeight - MARGIN_PIXELS;
   if (bottom > maxBottom) scroller.scrollTop += bottom - maxBottom;
   else if (top < 0) scroller.scrollTop += top - MARGIN_PIXELS;
+}
+
+/** Scrolls `scroller` by the least distance that shows the end of `range`. */
+export function scrollToRange(scroller: Element, renderer: LineRenderer, range: TextRange): void {
+  renderer.sections.layOutRange(range);
+  do {
+    scrollByCurrentLayout(scroller, renderer, range);
+  } while (renderer.sections.layOutViewport());
 }
