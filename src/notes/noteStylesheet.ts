@@ -11,6 +11,9 @@ export const TEXT_SIZE_SCALES: Record<TextSize, number> = {
   heading: 1.5,
 };
 
+/** A multiple of the font size. */
+export const LINE_HEIGHT = 1.5;
+
 export function getSizeClass(size: TextSize): string {
   return `size-${size}`;
 }
@@ -26,7 +29,7 @@ const SIZE_RULES = TEXT_SIZES.map(
 export const NOTE_STYLESHEET = `
 .${NOTE_BODY_CLASS} {
   font-size: 1rem;
-  line-height: 1.5;
+  line-height: ${LINE_HEIGHT};
   white-space: pre-wrap;
   overflow-wrap: break-word;
   tab-size: 4;

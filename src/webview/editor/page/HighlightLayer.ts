@@ -1,9 +1,9 @@
 import type { TextMatch } from '../../../notes/findMatches';
 import { createLineRange } from '../model/editorState';
 import type { MatchCursor } from '../model/MatchCursor';
-import { getClientRectangles } from './domPositions';
-import { getOverscanBounds } from './getOverscanBounds';
+import { getDomRange } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
+import { sliceNearViewport } from './sliceNearViewport';
 
 /**
  * Draws the matches near the viewport as boxes behind the text. The editable DOM stays untouched,
@@ -32,26 +32,13 @@ export class HighlightLayer {
     });
   }
 
-  private measureMatch({ lineIndex, start, end }: TextMatch): DOMRect[] {
-    return getClientRectangles(this.renderer, createLineRange(lineIndex, start, end));
-  }
-
-  /** Binary search for the first match that ends below the client coordinate `y`. */
-  private findMatchIndexBelow(matches: readonly TextMatch[], y: number): number {
-    let low = 0;
-    let high = matches.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      const match = matches[middle];
-      if (match && this.measureMatch(match).every(({ bottom }) => bottom < y)) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+  private getMatchRange({ lineIndex, start, end }: TextMatch): Range {
+    return getDomRange(this.renderer, createLineRange(lineIndex, start, end));
   }
 
   private createBoxes(match: TextMatch, isCurrent: boolean): HTMLElement[] {
     const origin = this.layer.getBoundingClientRect();
-    return this.measureMatch(match)
+    return [...this.getMatchRange(match).getClientRects()]
       .filter(({ width }) => width > 0)
       .map(({ left, top, width, height }) => {
         const box = document.createElement('mark');
@@ -71,11 +58,7 @@ export class HighlightLayer {
     const matches = this.cursor
       .getMatches()
       .filter(({ lineIndex }) => lineIndex >= startIndex && lineIndex < endIndex);
-    const { top, bottom } = getOverscanBounds();
-    return matches.slice(
-      this.findMatchIndexBelow(matches, top),
-      this.findMatchIndexBelow(matches, bottom),
-    );
+    return sliceNearViewport(matches, (match) => this.getMatchRange(match).getBoundingClientRect());
   }
 
   private drawMatches(): void {

@@ -80,10 +80,8 @@ export class PageController {
   }
 
   handleScroll(): void {
-    const { sections } = this.editor.renderer;
-    sections.layOutViewport();
     // Not on a tap: skipped text is hidden from the input method, whose offsets would then shift.
-    sections.skipDistantSections(this.editor.getState().selection);
+    this.editor.renderer.sections.skipDistantSections(this.editor.getState().selection);
     this.highlights.scheduleDraw();
   }
 

@@ -1,8 +1,9 @@
+import { LINE_HEIGHT } from '../../../notes/noteStylesheet';
 import type { TextRange } from '../model/editorState';
 import { buildTree, type Line, type LinePatch } from '../model/lines';
-import { estimateRowCount, splitIntoSections } from '../model/splitIntoSections';
+import { estimateRowCount, mapSectionStart, splitIntoSections } from '../model/sections';
 import { arrangeElements, setChildren } from './arrangeElements';
-import { getOverscanBounds } from './getOverscanBounds';
+import { sliceNearViewport } from './sliceNearViewport';
 
 /** The lines from `startIndex` up to, but not including, `endIndex`. */
 interface LineSpan {
@@ -17,15 +18,9 @@ interface Section extends LineSpan {
 /** The stylesheet lets the engine skip the style, layout and paint of a section with this class. */
 const SKIPPABLE_CLASS = 'skippable';
 // About 5,000 words. A shorter note is fast enough when laid out whole.
-const MIN_SECTION_COUNT_TO_SKIP = 12;
+const MIN_SECTION_COUNT_TO_SKIP = 20;
 // The engine moves the caret and deletes across skipped text as if it were not there.
 const SELECTION_MARGIN_LINE_COUNT = 2;
-
-function isNearViewport({ element }: Section): boolean {
-  const { top, bottom } = element.getBoundingClientRect();
-  const bounds = getOverscanBounds();
-  return bottom > bounds.top && top < bounds.bottom;
-}
 
 function isNearRangeEnds({ startIndex, endIndex }: Section, { start, end }: TextRange): boolean {
   return [start, end].some(
@@ -33,6 +28,19 @@ function isNearRangeEnds({ startIndex, endIndex }: Section, { start, end }: Text
       lineIndex >= startIndex - SELECTION_MARGIN_LINE_COUNT &&
       lineIndex < endIndex + SELECTION_MARGIN_LINE_COUNT,
   );
+}
+
+function createSectionElement(): HTMLElement {
+  const element = document.createElement('div');
+  element.className = SKIPPABLE_CLASS;
+  return element;
+}
+
+function fillSection(element: HTMLElement, lines: readonly Line[], lineElements: Element[]): void {
+  // With `auto`, the estimate holds only until the section has been laid out once.
+  element.style.containIntrinsicHeight = `auto ${estimateRowCount(lines) * LINE_HEIGHT}rem`;
+  element.firstElementChild?.removeAttribute('start');
+  arrangeElements(element, buildTree(lines), lineElements);
 }
 
 /** Numbers an ordered list at the start of a section on from the one that ends the previous. */
@@ -51,7 +59,7 @@ function continueNumbering({ element }: Section): void {
  */
 export class SectionList {
   private readonly root: HTMLElement;
-  private sections: Section[] = [];
+  private sections: Section[] = [{ element: createSectionElement(), startIndex: 0, endIndex: 0 }];
 
   constructor(root: HTMLElement) {
     this.root = root;
@@ -59,31 +67,18 @@ export class SectionList {
 
   /** `lines` and `lineElements` already include `patch`. */
   arrangeLines(lines: readonly Line[], lineElements: readonly Element[], patch: LinePatch): void {
-    const indexShift = patch.insertedLines.length - patch.deleteCount;
-    // A section that only touches the patch is rearranged too, as a list item may now span both.
-    const before = this.sections.filter(({ endIndex }) => endIndex < patch.startIndex);
-    const after = this.sections
-      .filter(({ startIndex }) => startIndex > patch.startIndex + patch.deleteCount)
-      .map(({ element, startIndex, endIndex }) => ({
-        element,
-        startIndex: startIndex + indexShift,
-        endIndex: endIndex + indexShift,
-      }));
-    const outdated = this.sections.slice(before.length, this.sections.length - after.length);
-
-    let endIndex = before.at(-1)?.endIndex ?? 0;
-    const changedLines = lines.slice(endIndex, after[0]?.startIndex);
-    const rearranged = splitIntoSections(changedLines).map((sectionLines, index) => {
-      const startIndex = endIndex;
-      endIndex += sectionLines.length;
-      const element = outdated[index]?.element ?? this.createSectionElement();
-      element.style.setProperty('--row-count', String(estimateRowCount(sectionLines)));
-      element.firstElementChild?.removeAttribute('start');
-      arrangeElements(element, buildTree(sectionLines), lineElements.slice(startIndex, endIndex));
-      return { element, startIndex, endIndex };
+    const patchEndIndex = patch.startIndex + patch.insertedLines.length;
+    this.sections = this.mapSections(lines, patch).flatMap((section) => {
+      if (section.endIndex < patch.startIndex || section.startIndex > patchEndIndex) return section;
+      let endIndex = section.startIndex;
+      return splitIntoSections(lines.slice(endIndex, section.endIndex)).map((partLines, index) => {
+        const startIndex = endIndex;
+        endIndex += partLines.length;
+        const element = index === 0 ? section.element : createSectionElement();
+        fillSection(element, partLines, lineElements.slice(startIndex, endIndex));
+        return { element, startIndex, endIndex };
+      });
     });
-
-    this.sections = [...before, ...rearranged, ...after];
     setChildren(
       this.root,
       this.sections.map(({ element }) => element),
@@ -101,29 +96,42 @@ export class SectionList {
 
   /** Returns true if a section may have changed from its estimated height to its real one. */
   layOutViewport(): boolean {
-    const skippable = this.sections.filter(
-      (section) => section.element.classList.contains(SKIPPABLE_CLASS) && isNearViewport(section),
+    const skippable = this.listNearViewport().filter(({ element }) =>
+      element.classList.contains(SKIPPABLE_CLASS),
     );
     for (const { element } of skippable) element.classList.remove(SKIPPABLE_CLASS);
     return skippable.length > 0;
   }
 
-  /** Lets the engine skip the sections that are near neither the viewport nor `selection`. */
+  /** Lets the engine skip just the sections that are near neither the viewport nor `selection`. */
   skipDistantSections(selection: TextRange): void {
-    const distant = this.sections.filter(
-      (section) => !isNearRangeEnds(section, selection) && !isNearViewport(section),
-    );
-    for (const { element } of distant) element.classList.add(SKIPPABLE_CLASS);
+    const nearViewport = this.listNearViewport();
+    for (const section of this.sections) {
+      const isInUse = nearViewport.includes(section) || isNearRangeEnds(section, selection);
+      section.element.classList.toggle(SKIPPABLE_CLASS, !isInUse);
+    }
   }
 
   findLinesNearViewport(): LineSpan {
-    const sections = this.sections.filter(isNearViewport);
+    const sections = this.listNearViewport();
     return { startIndex: sections[0]?.startIndex ?? 0, endIndex: sections.at(-1)?.endIndex ?? 0 };
   }
 
-  private createSectionElement(): HTMLElement {
-    const element = document.createElement('div');
-    element.className = SKIPPABLE_CLASS;
-    return element;
+  private listNearViewport(): Section[] {
+    return sliceNearViewport(this.sections, ({ element }) => element.getBoundingClientRect());
+  }
+
+  /** Returns the sections that remain after `patch`, each extended up to the next. */
+  private mapSections(lines: readonly Line[], patch: LinePatch): Section[] {
+    const remaining = this.sections.flatMap(({ element, startIndex: oldIndex }) => {
+      const startIndex = mapSectionStart(oldIndex, lines, patch);
+      return startIndex === null ? [] : { element, startIndex };
+    });
+    return remaining
+      .map((section, index) => ({
+        ...section,
+        endIndex: remaining[index + 1]?.startIndex ?? lines.length,
+      }))
+      .filter(({ startIndex, endIndex }) => startIndex < endIndex);
   }
 }

@@ -49,10 +49,11 @@ function findDomPoint(renderer: LineRenderer, position: TextPosition): [Node, nu
   return [element, 0];
 }
 
-export function getClientRectangles(renderer: LineRenderer, { start, end }: TextRange): DOMRect[] {
+/** The result is valid until the next call to this module. */
+export function getDomRange(renderer: LineRenderer, { start, end }: TextRange): Range {
   scratchRange.setStart(...findDomPoint(renderer, start));
   scratchRange.setEnd(...findDomPoint(renderer, end));
-  return [...scratchRange.getClientRects()];
+  return scratchRange;
 }
 
 export function writeSelection(renderer: LineRenderer, { start, end }: TextRange): void {

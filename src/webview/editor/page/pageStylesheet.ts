@@ -23,7 +23,12 @@ html[data-scheme="dark"] { color-scheme: dark; --match: #5c4a12; --current-match
   font-family: 'Inter Variable', system-ui, sans-serif;
   font-variant-ligatures: no-contextual;
 }
-#content > div { contain: layout; contain-intrinsic-height: auto calc(var(--row-count) * 1.5rem); }
+/* A keystroke then lays out and paints its own section only. */
+#content > div { contain: layout; }
+@supports (overflow-clip-margin: 16px) {
+  /* The margin keeps a wide list number and stacked accents from being clipped. */
+  #content > div { contain: layout paint; overflow-clip-margin: 16px; }
+}
 /* Without scroll anchoring, the text would jump when a section above it gets its real height. */
 @supports (overflow-anchor: auto) {
   /* Select all needs both ends of the note laid out. */

@@ -1,5 +1,5 @@
 import type { TextRange } from '../model/editorState';
-import { getClientRectangles } from './domPositions';
+import { getDomRange } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
 
 const MARGIN_PIXELS = 16;
@@ -7,7 +7,7 @@ const MARGIN_PIXELS = 16;
 function scrollByCurrentLayout(scroller: Element, renderer: LineRenderer, range: TextRange): void {
   // A caret in a blank line has no rectangle of its own.
   const { top, bottom } =
-    getClientRectangles(renderer, range).at(-1) ??
+    [...getDomRange(renderer, range).getClientRects()].at(-1) ??
     renderer.getElement(range.end.lineIndex).getBoundingClientRect();
   const maxBottom = scroller.clientHeight - MARGIN_PIXELS;
   if (bottom > maxBottom) scroller.scrollTop += bottom - maxBottom;
