@@ -11,7 +11,7 @@ import type { Device } from './device/device';
 import { createQueryClient } from './hooks/queryCache';
 import { RendererProvider } from './hooks/RendererProvider';
 import { DeviceContext, StorageContext, useDevice } from './hooks/services';
-import { useSettings } from './hooks/settingsData';
+import { useSetting } from './hooks/settingsData';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { StackNavigator } from './navigation/StackNavigator';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -24,7 +24,8 @@ interface AppProps {
 }
 
 function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
-  const { theme, language } = useSettings();
+  const theme = useSetting('theme');
+  const language = useSetting('language');
   const { getLocaleTags, SystemAppearance } = useDevice();
   return (
     <PaletteProvider theme={theme}>

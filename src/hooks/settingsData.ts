@@ -26,15 +26,16 @@ export function useLaunch(): UseQueryResult<LaunchReport> {
   });
 }
 
-/** Reads the cache that `useLaunch` fills, and returns the defaults until then. */
-export function useSettings(): Settings {
+/** Reads the cache that `useLaunch` fills, and returns the default until then. */
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   const storage = useStorage();
   const { data } = useQuery({
     queryKey: CACHE_KEYS.settings,
     queryFn: () => storage.getSettings(),
     enabled: false,
+    select: (settings) => settings[name],
   });
-  return data ?? DEFAULT_SETTINGS;
+  return data ?? DEFAULT_SETTINGS[name];
 }
 
 export function useUpdateSettings(): UseMutationResult<Settings, unknown, Partial<Settings>> {

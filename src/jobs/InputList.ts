@@ -3,6 +3,7 @@ import { PdfError } from '../pdf/PdfError';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import type { FileReference } from '../storage/createFileReference';
 import { MIME_TYPES, type ToolId } from '../storage/records';
+import { ObservableState } from '../utils/ObservableState';
 import { throwIfCancelled } from '../utils/TimeSlicer';
 import { InputImages } from './InputImages';
 import { findLimitError, needsPasswordPrompt } from './inputRules';
@@ -43,22 +44,20 @@ type ListServices = InputServices & Pick<Device, 'pickers' | 'createId'>;
 export class InputList {
   private readonly toolId: ToolId;
   private readonly services: ListServices;
-  private readonly listeners = new Set<() => void>();
   private readonly ownedUris = new Set<string>();
   private batchController: AbortController | undefined;
-  private state: InputListState = { inputs: [], isLoading: false, rejections: [] };
+  private readonly store = new ObservableState<InputListState>({
+    inputs: [],
+    isLoading: false,
+    rejections: [],
+  });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
 
   constructor(toolId: ToolId, services: ListServices) {
     this.toolId = toolId;
     this.services = services;
   }
-
-  readonly getState = (): InputListState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Rejects only if the picker fails. */
   pickFiles(): Promise<void> {
@@ -66,7 +65,7 @@ export class InputList {
     const { pickers } = this.services;
     return this.loadBatch(async () => {
       const files = await (kind === 'image'
-        ? pickers.pickPhotos(maxCount - this.state.inputs.length)
+        ? pickers.pickPhotos(maxCount - this.getState().inputs.length)
         : pickers.pickDocuments({ mimeTypes: [MIME_TYPES.pdf], multiple: maxCount > 1 }));
       for (const { uri } of files) this.ownedUris.add(uri);
       return files;
@@ -79,14 +78,14 @@ export class InputList {
   }
 
   moveInput(fromIndex: number, toIndex: number): void {
-    const inputs = [...this.state.inputs];
+    const inputs = [...this.getState().inputs];
     inputs.splice(toIndex, 0, ...inputs.splice(fromIndex, 1));
-    this.setState({ inputs });
+    this.store.updateState({ inputs });
   }
 
   async removeInput(input: ListedInput): Promise<void> {
-    this.setState({
-      inputs: this.state.inputs.filter(({ id }) => id !== input.id),
+    this.store.updateState({
+      inputs: this.getState().inputs.filter(({ id }) => id !== input.id),
       rejections: [],
     });
     input.images.close();
@@ -95,30 +94,25 @@ export class InputList {
 
   /** Cancels the batch that is loading, and removes every input. */
   async clear(): Promise<void> {
-    const { inputs, passwordRequest } = this.state;
+    const { inputs, passwordRequest } = this.getState();
     this.batchController?.abort();
     passwordRequest?.skipFile();
-    this.setState({ inputs: [], isLoading: false, rejections: [] });
+    this.store.updateState({ inputs: [], isLoading: false, rejections: [] });
     for (const { images } of inputs) images.close();
     await this.deleteUnlistedCopies(inputs);
   }
 
-  private setState(changes: Partial<InputListState>): void {
-    this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
-  }
-
   private async loadBatch(getFiles: () => Promise<readonly FileReference[]>): Promise<void> {
-    if (this.state.isLoading) return;
+    if (this.getState().isLoading) return;
     this.batchController = new AbortController();
     const { signal } = this.batchController;
-    this.setState({ isLoading: true });
+    this.store.updateState({ isLoading: true });
     try {
       const files = await getFiles();
       if (files.length > 0) await this.inspectBatch(files, signal);
       await this.deleteUnlistedCopies(files);
     } finally {
-      if (!signal.aborted) this.setState({ isLoading: false });
+      if (!signal.aborted) this.store.updateState({ isLoading: false });
     }
   }
 
@@ -129,7 +123,7 @@ export class InputList {
     for (const file of files) {
       try {
         const limitError = findLimitError(this.toolId, [
-          ...this.state.inputs,
+          ...this.getState().inputs,
           ...addedInputs,
           file,
         ]);
@@ -144,7 +138,7 @@ export class InputList {
       }
       if (signal.aborted) return;
     }
-    this.setState({ inputs: [...this.state.inputs, ...addedInputs], rejections });
+    this.store.updateState({ inputs: [...this.getState().inputs, ...addedInputs], rejections });
   }
 
   /** Resolves with undefined if the user declines to enter the file's password. */
@@ -164,14 +158,16 @@ export class InputList {
         resolve(await inspectInput(toolId, { ...file, password }, services, signal));
       }
       const skipFile = (): void => resolve(undefined);
-      this.setState({ passwordRequest: { fileName: file.name, submitPassword, skipFile } });
+      this.store.updateState({
+        passwordRequest: { fileName: file.name, submitPassword, skipFile },
+      });
     });
-    this.setState({ passwordRequest: undefined });
+    this.store.updateState({ passwordRequest: undefined });
     return unlockedInput;
   }
 
   private async deleteUnlistedCopies(files: readonly FileReference[]): Promise<void> {
-    const listedUris = new Set(this.state.inputs.map(({ uri }) => uri));
+    const listedUris = new Set(this.getState().inputs.map(({ uri }) => uri));
     for (const { uri } of files) {
       if (listedUris.has(uri) || !this.ownedUris.delete(uri)) continue;
       await attemptCleanup(this.services.fileSystem.deleteEntry(uri));

@@ -1,6 +1,7 @@
 import { parseNoteHtml } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import type { Note } from '../../storage/records';
+import { ObservableState } from '../../utils/ObservableState';
 import {
   applyLinePatch,
   buildTree,
@@ -31,15 +32,14 @@ export interface DraftSnapshot {
 export class NoteDraft {
   readonly autosaver = new Autosaver(
     () => this.writeNote(),
-    (saveStatus) => this.updateSnapshot({ saveStatus }),
+    (saveStatus) => this.store.updateState({ saveStatus }),
   );
   private readonly writer: NoteWriter;
   private readonly initialNote: Note;
   private readonly initialLines: readonly Line[];
-  private readonly listeners = new Set<() => void>();
+  private readonly store: ObservableState<DraftSnapshot>;
   private hasRecord: boolean;
   private updatedAt: string;
-  private snapshot: DraftSnapshot;
 
   constructor(note: Note, isStored: boolean, writer: NoteWriter) {
     this.writer = writer;
@@ -47,31 +47,32 @@ export class NoteDraft {
     this.initialLines = normalizeLines(flattenTree(parseNoteHtml(note.bodyHtml)));
     this.hasRecord = isStored;
     this.updatedAt = note.updatedAt;
-    this.snapshot = { fields: note, lines: this.initialLines, saveStatus: { state: 'saved' } };
+    this.store = new ObservableState<DraftSnapshot>({
+      fields: note,
+      lines: this.initialLines,
+      saveStatus: { state: 'saved' },
+    });
   }
 
   getSnapshot(): DraftSnapshot {
-    return this.snapshot;
+    return this.store.getState();
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = (listener: () => void): (() => void) => this.store.subscribe(listener);
 
   isStored(): boolean {
     return this.hasRecord;
   }
 
   buildNote(): Note {
-    const { fields, lines } = this.snapshot;
+    const { fields, lines } = this.getSnapshot();
     const { bodyHtml, bodyText } =
       lines === this.initialLines ? this.initialNote : serializeNoteBody(buildTree(lines));
     return { ...fields, bodyHtml, bodyText, updatedAt: this.updatedAt };
   }
 
   isEmpty(): boolean {
-    const { fields, lines } = this.snapshot;
+    const { fields, lines } = this.getSnapshot();
     return (
       fields.title.trim() === '' &&
       lines.every((line) => line.type === 'paragraph' && getLineText(line).trim() === '')
@@ -79,16 +80,16 @@ export class NoteDraft {
   }
 
   setTitle(title: string): void {
-    this.editContent({ fields: { ...this.snapshot.fields, title } });
+    this.editContent({ fields: { ...this.getSnapshot().fields, title } });
   }
 
   patchLines(patch: LinePatch): void {
-    this.editContent({ lines: applyLinePatch(this.snapshot.lines, patch) });
+    this.editContent({ lines: applyLinePatch(this.getSnapshot().lines, patch) });
   }
 
   /** Organising a note does not change `updatedAt`. */
   setProperties(properties: Partial<Pick<Note, 'colorIndex' | 'folderId' | 'pinned'>>): void {
-    this.updateSnapshot({ fields: { ...this.snapshot.fields, ...properties } });
+    this.store.updateState({ fields: { ...this.getSnapshot().fields, ...properties } });
     this.autosaver.markChanged();
   }
 
@@ -102,13 +103,8 @@ export class NoteDraft {
 
   private editContent(changes: Partial<DraftSnapshot>): void {
     this.updatedAt = new Date().toISOString();
-    this.updateSnapshot(changes);
+    this.store.updateState(changes);
     this.autosaver.markChanged();
-  }
-
-  private updateSnapshot(changes: Partial<DraftSnapshot>): void {
-    this.snapshot = { ...this.snapshot, ...changes };
-    this.listeners.forEach((listener) => listener());
   }
 
   /** An empty note is never stored, so none remains if the app is killed. */

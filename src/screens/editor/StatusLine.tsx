@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useSettings } from '../../hooks/settingsData';
+import { useSetting } from '../../hooks/settingsData';
 import { GUTTER } from '../../theme/metrics';
 import { computeTextCounts } from '../../webview/editor/model/computeTextCounts';
 import type { NoteDraft } from './NoteDraft';
@@ -48,7 +48,7 @@ function CountsText({ draft }: { draft: NoteDraft }): ReactNode {
 
 export function StatusLine({ draft, children }: StatusLineProps): ReactNode {
   const { t } = useTranslation();
-  const { showCounts } = useSettings();
+  const showCounts = useSetting('showCounts');
   const saveStatus = useDraftValue(draft, 'saveStatus');
   return (
     <View style={styles.line}>

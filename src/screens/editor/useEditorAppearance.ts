@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useSettings } from '../../hooks/settingsData';
+import { useSetting } from '../../hooks/settingsData';
 import { usePalette } from '../../theme/PaletteProvider';
 import type { EditorAppearance } from '../../webview/editor/messages';
 
 export function useEditorAppearance(): EditorAppearance {
   const palette = usePalette();
-  const { editorFontSize } = useSettings();
+  const editorFontSize = useSetting('editorFontSize');
   const { fontScale } = useWindowDimensions();
   const { t, i18n } = useTranslation();
   return useMemo(

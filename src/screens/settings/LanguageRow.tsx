@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../components/MenuSheet';
-import { useSettings, useUpdateSettings } from '../../hooks/settingsData';
+import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import { LANGUAGE_CODES, type LanguageCode, type Settings } from '../../storage/records';
 import { SettingsRow } from './SettingsRow';
 
@@ -22,7 +22,7 @@ const LANGUAGE_SETTINGS = ['system', ...LANGUAGE_CODES] as const;
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
-  const settings = useSettings();
+  const currentLanguage = useSetting('language');
   const updateMutation = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -35,7 +35,7 @@ export function LanguageRow(): ReactNode {
       <SettingsRow
         icon={Languages}
         label={t('settings.language')}
-        help={getLanguageName(settings.language)}
+        help={getLanguageName(currentLanguage)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -43,7 +43,7 @@ export function LanguageRow(): ReactNode {
           title={t('settings.language')}
           items={LANGUAGE_SETTINGS.map((language) => ({
             label: getLanguageName(language),
-            isSelected: language === settings.language,
+            isSelected: language === currentLanguage,
             onPress: () => updateMutation.mutate({ language }),
           }))}
           onClose={() => setIsSheetOpen(false)}

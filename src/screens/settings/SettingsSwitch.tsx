@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { useSettings, useUpdateSettings } from '../../hooks/settingsData';
+import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import { usePalette } from '../../theme/PaletteProvider';
 import { SettingsRow } from './SettingsRow';
 
@@ -15,11 +15,11 @@ interface SettingsSwitchProps {
 
 export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchProps): ReactNode {
   const palette = usePalette();
-  const settings = useSettings();
+  const storedValue = useSetting(setting);
   const updateMutation = useUpdateSettings();
   // The native switch springs back unless `value` follows it before the write has finished.
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
-  const value = pendingValue ?? settings[setting];
+  const value = pendingValue ?? storedValue;
   const switchColors = {
     trackColor: { false: palette.secondaryText, true: palette.accent },
     thumbColor: palette.onFill,

@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { useSettings, useUpdateSettings } from '../../hooks/settingsData';
+import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import {
   DELETED_NOTE_RETENTION_DAYS,
   EDITOR_FONT_SIZES,
@@ -27,7 +27,8 @@ import { TransferSection } from './transfer/TransferSection';
 export function SettingsTabScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const settings = useSettings();
+  const editorFontSize = useSetting('editorFontSize');
+  const theme = useSetting('theme');
   const updateMutation = useUpdateSettings();
 
   return (
@@ -37,8 +38,8 @@ export function SettingsTabScreen(): ReactNode {
           <ChoiceGroup
             label={t('settings.fontSize')}
             options={EDITOR_FONT_SIZES.map((value) => ({ value, label: String(value) }))}
-            value={settings.editorFontSize}
-            onChange={(editorFontSize) => updateMutation.mutate({ editorFontSize })}
+            value={editorFontSize}
+            onChange={(value) => updateMutation.mutate({ editorFontSize: value })}
           />
           <SettingsSwitch
             setting="showCounts"
@@ -68,8 +69,8 @@ export function SettingsTabScreen(): ReactNode {
               value,
               label: t(`settings.themes.${value}`),
             }))}
-            value={settings.theme}
-            onChange={(theme) => updateMutation.mutate({ theme })}
+            value={theme}
+            onChange={(value) => updateMutation.mutate({ theme: value })}
           />
           <LanguageRow />
           <SettingsSwitch

@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ProgressBar } from '../../../components/ProgressBar';
-import type { TransferRunner } from './useTransferRunner';
+import type { TransferProgress, TransferRunner } from './useTransferRunner';
+
+function TransferProgressBar({ title, store }: TransferProgress): ReactNode {
+  const { fraction } = useSyncExternalStore(store.subscribe, store.getState);
+  return <ProgressBar label={title} fraction={fraction} />;
+}
 
 export function TransferDialogs({ runner }: { runner: TransferRunner }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +26,7 @@ export function TransferDialogs({ runner }: { runner: TransferRunner }): ReactNo
           <Button variant="secondary" label={t('common.cancel')} onPress={progress.cancel} />
         }
       >
-        <ProgressBar label={progress.title} fraction={progress.fraction} />
+        <TransferProgressBar {...progress} />
       </Dialog>
     );
   }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { useSettings } from '../../../hooks/settingsData';
+import { useSetting } from '../../../hooks/settingsData';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { SettingsCard } from '../SettingsCard';
@@ -21,7 +21,7 @@ export function TransferSection(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDateTime } = useFormatters();
-  const { lastBackupAt } = useSettings();
+  const lastBackupAt = useSetting('lastBackupAt');
   const runner = useTransferRunner();
   const startBackup = useBackupAction(runner);
   const restoreAction = useRestoreAction(runner);

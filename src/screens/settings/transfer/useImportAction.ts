@@ -33,15 +33,15 @@ export function useImportAction({ runTask, setNotice }: TransferRunner): PickAct
   const showToast = useShowToast();
   const playHaptic = useHaptic();
 
-  return usePickAction({ multiple: true }, async (files) => {
-    const report = await runTask('import', async (context) => {
-      const { importNotes } = await import('../../../transfer/import/importNotes');
-      return importNotes(files, context);
-    });
-    if (!report) return;
-    playHaptic();
-    const notice = describeReport(report, t);
-    if (notice.lines.length === 0) showToast({ tone: 'success', message: notice.title });
-    else setNotice(notice);
-  });
+  return usePickAction(
+    { multiple: true, loadModule: () => import('../../../transfer/import/importNotes') },
+    async (files, { importNotes }) => {
+      const report = await runTask('import', (context) => importNotes(files, context));
+      if (!report) return;
+      playHaptic();
+      const notice = describeReport(report, t);
+      if (notice.lines.length === 0) showToast({ tone: 'success', message: notice.title });
+      else setNotice(notice);
+    },
+  );
 }

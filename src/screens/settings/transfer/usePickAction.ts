@@ -15,18 +15,27 @@ export interface PickAction {
   start(): void;
 }
 
+interface PickOptions<Module> {
+  multiple: boolean;
+  /** Imports the code that reads the files, while the system's picker covers the screen. */
+  loadModule(): Promise<Module>;
+}
+
 /** Returns an action that picks files, passes them to `handleFiles` and then deletes the copies. */
-export function usePickAction(
-  { multiple }: { multiple: boolean },
-  handleFiles: (files: [PickedFile, ...PickedFile[]]) => Promise<void>,
+export function usePickAction<Module>(
+  { multiple, loadModule }: PickOptions<Module>,
+  handleFiles: (files: [PickedFile, ...PickedFile[]], loadedModule: Module) => Promise<void>,
 ): PickAction {
   const { pickers, fileSystem } = useDevice();
   const pick = useMutation({
     mutationFn: async () => {
-      const files = await pickers.pickDocuments({ mimeTypes: ALL_MIME_TYPES, multiple });
+      const [files, loadedModule] = await Promise.all([
+        pickers.pickDocuments({ mimeTypes: ALL_MIME_TYPES, multiple }),
+        loadModule(),
+      ]);
       const [firstFile, ...otherFiles] = files;
       try {
-        if (firstFile) await handleFiles([firstFile, ...otherFiles]);
+        if (firstFile) await handleFiles([firstFile, ...otherFiles], loadedModule);
       } finally {
         for (const { uri } of files) await attemptCleanup(fileSystem.deleteEntry(uri));
       }

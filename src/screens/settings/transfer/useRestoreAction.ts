@@ -28,36 +28,36 @@ export function useRestoreAction({ runTask, setNotice }: TransferRunner): PickAc
   const showToast = useShowToast();
   const playHaptic = useHaptic();
 
-  return usePickAction({ multiple: false }, async ([file]) => {
-    const plan = await runTask('check', async (context) => {
-      const { planRestore } = await import('../../../transfer/backup/planRestore');
-      return planRestore(file, context);
-    });
-    if (!plan) return;
+  return usePickAction(
+    { multiple: false, loadModule: () => import('../../../transfer/backup/planRestore') },
+    async ([file], { planRestore }) => {
+      const plan = await runTask('check', (context) => planRestore(file, context));
+      if (!plan) return;
 
-    const changes = describeChanges(plan, t);
-    if (changes.length === 0) {
-      const lines = [t('transfer.restore.allPresent')];
-      setNotice({ title: t('transfer.restore.nothingToAdd'), lines, errorLines: [] });
-      return;
-    }
-    const isAccepted = await requestConfirmation({
-      title: t('transfer.restore.question'),
-      message: [
-        t('transfer.restore.madeAt', { date: formatDateTime(plan.backupCreatedAt) }),
-        changes.map((sentence) => `• ${sentence}`).join('\n'),
-        t('transfer.restore.deletesNothing'),
-      ].join('\n\n'),
-      acceptLabel: t('transfer.restore.accept'),
-    });
-    if (!isAccepted) return;
+      const changes = describeChanges(plan, t);
+      if (changes.length === 0) {
+        const lines = [t('transfer.restore.allPresent')];
+        setNotice({ title: t('transfer.restore.nothingToAdd'), lines, errorLines: [] });
+        return;
+      }
+      const isAccepted = await requestConfirmation({
+        title: t('transfer.restore.question'),
+        message: [
+          t('transfer.restore.madeAt', { date: formatDateTime(plan.backupCreatedAt) }),
+          changes.map((sentence) => `• ${sentence}`).join('\n'),
+          t('transfer.restore.deletesNothing'),
+        ].join('\n\n'),
+        acceptLabel: t('transfer.restore.accept'),
+      });
+      if (!isAccepted) return;
 
-    const isRestored = await runTask('restore', async (context) => {
-      await applyRestore(plan, context);
-      return true;
-    });
-    if (!isRestored) return;
-    playHaptic();
-    showToast({ tone: 'success', message: t('transfer.restore.done') });
-  });
+      const isRestored = await runTask('restore', async (context) => {
+        await applyRestore(plan, context);
+        return true;
+      });
+      if (!isRestored) return;
+      playHaptic();
+      showToast({ tone: 'success', message: t('transfer.restore.done') });
+    },
+  );
 }

@@ -8,6 +8,7 @@ import { useShowToast } from '../../../hooks/toasts';
 import { describeError } from '../../../i18n/describeError';
 import type { TransferContext } from '../../../transfer/transferContext';
 import { createReentryGuard } from '../../../utils/createReentryGuard';
+import { ObservableState } from '../../../utils/ObservableState';
 import { throttleProgress } from '../../../utils/throttleProgress';
 import { CancelledError, TimeSlicer } from '../../../utils/TimeSlicer';
 
@@ -21,9 +22,13 @@ const CHANGED_QUERY_KEYS = {
 type TaskName = keyof typeof CHANGED_QUERY_KEYS;
 type TransferTask<Result> = (context: TransferContext) => Promise<Result>;
 
-interface TransferProgress {
+// A shorter task ends without a progress dialog, which would only flash.
+const PROGRESS_DELAY_MS = 300;
+
+export interface TransferProgress {
   title: string;
-  fraction: number;
+  /** Outside React state, so that a change renders the progress bar alone. */
+  store: ObservableState<{ fraction: number }>;
   cancel(): void;
 }
 
@@ -48,8 +53,7 @@ export function useTransferRunner(): TransferRunner {
   const device = useDevice();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const [activeTask, setActiveTask] = useState<Omit<TransferProgress, 'fraction'> | null>(null);
-  const [fraction, setFraction] = useState(0);
+  const [progress, setProgress] = useState<TransferProgress | null>(null);
   const [notice, setNotice] = useState<TransferNotice | null>(null);
   const [runGuarded] = useState(createReentryGuard);
 
@@ -65,17 +69,18 @@ export function useTransferRunner(): TransferRunner {
     task: TransferTask<Result>,
   ): Promise<Result | undefined> {
     const abortController = new AbortController();
+    const store = new ObservableState({ fraction: 0 });
     const context: TransferContext = {
       storage,
       device,
       slicer: new TimeSlicer(abortController.signal),
-      reportProgress: throttleProgress(setFraction),
+      reportProgress: throttleProgress((fraction) => store.updateState({ fraction })),
     };
-    setFraction(0);
-    setActiveTask({
-      title: t(`transfer.tasks.${name}.running`),
-      cancel: () => abortController.abort(),
-    });
+    const title = t(`transfer.tasks.${name}.running`);
+    const progressTimer = setTimeout(
+      () => setProgress({ title, store, cancel: () => abortController.abort() }),
+      PROGRESS_DELAY_MS,
+    );
     try {
       return await task(context).finally(() => refreshCaches(name));
     } catch (error) {
@@ -88,11 +93,11 @@ export function useTransferRunner(): TransferRunner {
       }
       return undefined;
     } finally {
-      setActiveTask(null);
+      clearTimeout(progressTimer);
+      setProgress(null);
     }
   }
 
-  const progress = activeTask && { ...activeTask, fraction };
   return {
     progress,
     notice,
