@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -27,6 +27,11 @@ interface ModalLayerProps {
 
 const SLIDE_DISTANCES = { bottom: 48, center: 12 };
 const TOP_MARGIN = 16;
+
+/** Mounts `children` in a later render, which React splits into time slices. */
+function DeferredMount({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
 
 /** What sheets and dialogs share: the scrim, dismissal and keyboard avoidance. */
 export function ModalLayer({
@@ -68,20 +73,23 @@ export function ModalLayer({
           style={[styles.scrim, { backgroundColor: palette.scrim }]}
         />
       </SlideIn>
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={[styles.layer, styles[position], safeAreaStyle]}>
-          <SlideIn
-            distance={SLIDE_DISTANCES[position]}
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, { backgroundColor: palette.surface }, panelStyle]}
-          >
-            {children}
-          </SlideIn>
-        </View>
-      </KeyboardAvoidingView>
+      {/* The scrim alone answers the tap and blocks the next one. */}
+      <DeferredMount>
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <View style={[styles.layer, styles[position], safeAreaStyle]}>
+            <SlideIn
+              distance={SLIDE_DISTANCES[position]}
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              onAccessibilityEscape={onClose}
+              style={[styles.panel, { backgroundColor: palette.surface }, panelStyle]}
+            >
+              {children}
+            </SlideIn>
+          </View>
+        </KeyboardAvoidingView>
+      </DeferredMount>
     </OverlayPortal>
   );
 }

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 interface SlideInProps extends ViewProps {
   /** How far below its position the view starts. */
@@ -9,14 +9,23 @@ interface SlideInProps extends ViewProps {
 
 export const SLIDE_DURATION_MS = 180;
 
-/** Fades and slides its content in at mount. Reanimated skips this under reduced motion. */
+/** Fades and slides its content in at mount, unless the system asks for reduced motion. */
 export function SlideIn({ distance, style, ...viewProps }: SlideInProps): ReactNode {
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: SLIDE_DURATION_MS })), [progress]);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * distance }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const translateY = useMemo(
+    () => opacity.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] }),
+    [opacity, distance],
+  );
 
-  return <Animated.View {...viewProps} style={[style, animatedStyle]} />;
+  useEffect(() => {
+    if (isMotionReduced) return;
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: SLIDE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [opacity, isMotionReduced]);
+
+  return <Animated.View {...viewProps} style={[style, { opacity, transform: [{ translateY }] }]} />;
 }
