@@ -21,11 +21,17 @@ interface FilterBarProps {
   filters: Filters;
   folders: Folder[];
   onChange(changes: Partial<Filters>): void;
+  onSearchFocusChange(isFocused: boolean): void;
 }
 
 export const NO_FILTERS: Filters = { query: '' };
 
-export function FilterBar({ filters, folders, onChange }: FilterBarProps): ReactNode {
+export function FilterBar({
+  filters,
+  folders,
+  onChange,
+  onSearchFocusChange,
+}: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const [isColorSheetOpen, setIsColorSheetOpen] = useState(false);
   const color = filters.colorIndex === undefined ? undefined : STRIPE_COLORS[filters.colorIndex];
@@ -36,7 +42,11 @@ export function FilterBar({ filters, folders, onChange }: FilterBarProps): React
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
-        <SearchField query={filters.query} onChange={(query) => onChange({ query })} />
+        <SearchField
+          query={filters.query}
+          onChange={(query) => onChange({ query })}
+          onFocusChange={onSearchFocusChange}
+        />
         <Touchable
           aria-label={colorLabel}
           onPress={() => setIsColorSheetOpen(true)}

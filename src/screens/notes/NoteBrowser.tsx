@@ -47,6 +47,7 @@ export const NoteBrowser = memo(function NoteBrowser({
   const listRef = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const { query, folderId, colorIndex } = filters;
   const wasFolderDeleted = folderId && !folders.some((folder) => folder.id === folderId);
   if (wasFolderDeleted) setFilters({ ...filters, folderId: undefined });
@@ -106,7 +107,12 @@ export const NoteBrowser = memo(function NoteBrowser({
       selectionActions={selectionActions}
       onSelectAll={() => selectIds(searchNotes(filteredNotes, terms).map((note) => note.id))}
     >
-      <FilterBar filters={filters} folders={folders} onChange={changeFilters} />
+      <FilterBar
+        filters={filters}
+        folders={folders}
+        onChange={changeFilters}
+        onSearchFocusChange={setIsSearchFocused}
+      />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
       {matchingNotes.length > 0 ? (
         <NoteList
@@ -114,6 +120,7 @@ export const NoteBrowser = memo(function NoteBrowser({
           notes={matchingNotes}
           folders={folders}
           terms={terms}
+          isSearchFocused={isSearchFocused}
           selectedIds={isSelecting ? selection.ids : undefined}
           onPress={isSelecting ? selection.toggleId : openNote}
           onOpenMenu={openMenu}

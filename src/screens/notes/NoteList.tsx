@@ -16,6 +16,7 @@ interface NoteListProps {
   notes: Note[];
   folders: Folder[];
   terms: string[];
+  isSearchFocused: boolean;
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
   onPress(noteId: string): void;
@@ -25,12 +26,17 @@ interface NoteListProps {
 
 // In screen heights. Entering selection mode renders every mounted card again.
 const WINDOW_SIZE = 7;
+// Each keystroke does too. Dragging the list takes the focus from the search field.
+const TYPING_WINDOW_SIZE = 1;
+// Fills a phone's screen. These cards are never unmounted.
+const INITIAL_CARD_COUNT = 7;
 
 export function NoteList({
   listRef,
   notes,
   folders,
   terms,
+  isSearchFocused,
   selectedIds,
   onPress,
   onOpenMenu,
@@ -79,7 +85,8 @@ export function NoteList({
       keyExtractor={(_note, index) => String(index)}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && onScrollDown()}
       renderItem={renderNote}
-      windowSize={WINDOW_SIZE}
+      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
+      initialNumToRender={INITIAL_CARD_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

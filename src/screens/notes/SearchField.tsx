@@ -13,13 +13,19 @@ import { TEXT_STYLES } from '../../theme/typography';
 interface SearchFieldProps {
   query: string;
   onChange(query: string): void;
+  onFocusChange(isFocused: boolean): void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ query, onChange, onFocusChange }: SearchFieldProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? palette.accent : palette.border;
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange(hasFocus);
+  }
 
   return (
     <View style={styles.field}>
@@ -36,8 +42,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         autoCorrect={false}
         value={query}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[styles.input, { color: palette.text }]}
       />
       {query !== '' && (
