@@ -20,8 +20,12 @@ const BRIDGE_SCRIPT = `<script>
   });
 </script>`;
 
+interface IframeHostProps extends WebViewHostProps {
+  sandbox?: string;
+}
+
 /** Stands in for a WebView. */
-export function IframeHost({ ref, html, title, onMessage }: WebViewHostProps): ReactNode {
+export function IframeHost({ ref, html, title, sandbox, onMessage }: IframeHostProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [source] = useState(() => html.replace('<head>', `<head>${BRIDGE_SCRIPT}`));
 
@@ -42,7 +46,21 @@ export function IframeHost({ ref, html, title, onMessage }: WebViewHostProps): R
     return () => window.removeEventListener('message', handleMessage);
   }, []);
 
-  return <iframe ref={frameRef} title={title} srcDoc={source} style={FRAME_STYLE} />;
+  return (
+    <iframe
+      ref={frameRef}
+      name={title}
+      title={title}
+      sandbox={sandbox}
+      srcDoc={source}
+      style={FRAME_STYLE}
+    />
+  );
+}
+
+/** Chromium runs a sandboxed frame in a process of its own, as a phone runs a WebView. */
+export function IsolatedIframeHost(props: WebViewHostProps): ReactNode {
+  return <IframeHost {...props} sandbox="allow-scripts" />;
 }
 
 const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 };

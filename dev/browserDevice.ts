@@ -4,7 +4,7 @@ import { browserFileSystem, readBlob } from './browserFileSystem';
 import { browserImageConverter } from './browserImageConverter';
 import { browserPickers } from './browserPickers';
 import { browserPrinter } from './browserPrinter';
-import { IframeHost } from './IframeHost';
+import { IframeHost, IsolatedIframeHost } from './IframeHost';
 import { BrowserPdfView } from './pdfView/BrowserPdfView';
 
 const backHandlers: (() => void)[] = [];
@@ -51,5 +51,5 @@ export const browserDevice: Device = {
   SystemAppearance: () => null,
   PdfView: BrowserPdfView,
   EditorHost: IframeHost,
-  RendererHost: IframeHost,
+  RendererHost: IsolatedIframeHost,
 };
