@@ -130,12 +130,19 @@ test.describe('in a long note that is taller than estimated', () => {
     await editorPage.startSearch('Line 1201.');
   });
 
-  test('a distant match scrolls into view', async ({ editorPage }) => {
-    await expect(editorPage.currentHighlight).toHaveCount(1);
-    await waitForFrames(editorPage.body);
+  test('each distant match scrolls into view under its highlight', async ({ editorPage }) => {
+    for (let lineNumber = 1201; lineNumber > 0; lineNumber -= 165) {
+      const text = `Line ${lineNumber}.`;
+      const match = editorPage.body.getByText(text);
+      await editorPage.findSheet.getByRole('textbox', { name: 'Find' }).fill(text);
+      await expect(match).toBeInViewport();
+      await waitForFrames(editorPage.body);
 
-    await expect(editorPage.currentHighlight).toBeInViewport({ ratio: 1 });
-    await expect(editorPage.body.getByText('Line 1201.')).toBeInViewport();
+      await expect(match).toBeInViewport();
+      await expect
+        .poll(() => editorPage.currentHighlight.boundingBox())
+        .toEqual(await match.boundingBox());
+    }
   });
 
   test('scrolling up from a match moves the text by the distance scrolled', async ({

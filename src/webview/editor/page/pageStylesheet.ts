@@ -41,7 +41,8 @@ html[data-scheme="dark"] { color-scheme: dark; --match: #5c4a12; --current-match
   color: var(--placeholder);
   pointer-events: none;
 }
-#highlights { position: relative; }
+/* A box does not move with the text, so scroll anchoring must not follow it. */
+#highlights { position: relative; overflow-anchor: none; }
 #highlights mark { position: absolute; border-radius: 2px; background: var(--match); }
 #highlights .current { background: var(--current-match); box-shadow: 0 0 0 2px var(--current-match); }
 `;
