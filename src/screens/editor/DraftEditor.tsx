@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { SearchQuery } from '../../notes/findMatches';
-import type { Note } from '../../storage/records';
 import { CONTENT_COLUMN } from '../../theme/metrics';
 import type { EditorStatus } from '../../webview/editor/messages';
 import { EditorConnection } from '../../webview/editor/EditorConnection';
@@ -15,16 +14,12 @@ import { FindSheet } from './FindSheet';
 import { FormatToolbar } from './FormatToolbar';
 import { HistoryButtons } from './HistoryButtons';
 import { IndentButtons } from './IndentButtons';
+import type { DraftSource } from './NoteDraft';
 import { PropertyLabels } from './PropertyLabels';
 import { StatusLine } from './StatusLine';
 import { TitleField } from './TitleField';
 import { useDraftValue, useNoteDraft } from './useNoteDraft';
 import { useSaveOnLeave } from './useSaveOnLeave';
-
-interface DraftEditorProps {
-  initialNote: Note;
-  isStored: boolean;
-}
 
 const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
 // In a shorter window, such as a phone in landscape, the title and keyboard leave the body no room.
@@ -33,9 +28,9 @@ const MIN_FULL_LAYOUT_HEIGHT = 500;
 // Keeps the editor page out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
-export function DraftEditor({ initialNote, isStored }: DraftEditorProps): ReactNode {
+export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
   const { t } = useTranslation();
-  const draft = useNoteDraft(initialNote, isStored);
+  const draft = useNoteDraft(source);
   const fields = useDraftValue(draft, 'fields');
   const saveStatus = useDraftValue(draft, 'saveStatus');
   const [connection] = useState(() => new EditorConnection());

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
@@ -6,8 +6,14 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SkeletonCards } from '../../components/SkeletonCards';
 import { useNoteListing } from '../../hooks/noteData';
 import type { RouteProps } from '../../navigation/routes';
+import { parseHtmlInSlices } from '../../notes/parseNote';
 import type { Note } from '../../storage/records';
+import { TimeSlicer } from '../../utils/TimeSlicer';
 import { DraftEditor } from './DraftEditor';
+import type { DraftSource } from './NoteDraft';
+
+// A shorter note is parsed so soon that a placeholder would only flash.
+const MIN_PLACEHOLDER_HTML_LENGTH = 100_000;
 
 function createEmptyNote(id: string, folderId: string | null): Note {
   const createdAt = new Date().toISOString();
@@ -30,19 +36,28 @@ export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
   const { t } = useTranslation();
   const { data: listing, error, refetch } = useNoteListing();
   // Read once: the draft owns the note from then on, and must outlive a reset of the cache.
-  const [source, setSource] = useState<{ note: Note; isStored: boolean } | null>(null);
-  if (listing && !source) {
+  const [record, setRecord] = useState<Omit<DraftSource, 'tree'> | null>(null);
+  const [source, setSource] = useState<DraftSource | null>(null);
+  if (listing && !record) {
     const storedNote = listing.notes.find(({ id }) => id === noteId);
-    setSource({ note: storedNote ?? createEmptyNote(noteId, folderId), isStored: !!storedNote });
+    setRecord({ note: storedNote ?? createEmptyNote(noteId, folderId), isStored: !!storedNote });
   }
 
-  if (source) return <DraftEditor initialNote={source.note} isStored={source.isStored} />;
+  useEffect(() => {
+    if (!record) return;
+    void parseHtmlInSlices(record.note.bodyHtml, 'note', new TimeSlicer()).then(({ tree }) =>
+      setSource({ ...record, tree }),
+    );
+  }, [record]);
+
+  if (source) return <DraftEditor source={source} />;
+  const hasPlaceholder = !record || record.note.bodyHtml.length >= MIN_PLACEHOLDER_HTML_LENGTH;
   return (
     <ScreenLayout kind="stack">
       {error ? (
         <ErrorState title={t('editor.loadFailed')} error={error} onRetry={refetch} />
       ) : (
-        <SkeletonCards />
+        hasPlaceholder && <SkeletonCards />
       )}
     </ScreenLayout>
   );

@@ -1,4 +1,4 @@
-import { parseNoteHtml } from '../../notes/parseNote';
+import type { NoteTree } from '../../notes/noteTree';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import type { Note } from '../../storage/records';
 import { ObservableState } from '../../utils/ObservableState';
@@ -16,6 +16,13 @@ import { Autosaver, type SaveStatus } from './Autosaver';
 interface NoteWriter {
   saveNote(note: Note): Promise<void>;
   deleteNote(id: string): Promise<void>;
+}
+
+export interface DraftSource {
+  note: Note;
+  /** The parsed `bodyHtml` of `note`. */
+  tree: NoteTree;
+  isStored: boolean;
 }
 
 export interface DraftSnapshot {
@@ -41,10 +48,10 @@ export class NoteDraft {
   private hasRecord: boolean;
   private updatedAt: string;
 
-  constructor(note: Note, isStored: boolean, writer: NoteWriter) {
+  constructor({ note, tree, isStored }: DraftSource, writer: NoteWriter) {
     this.writer = writer;
     this.initialNote = note;
-    this.initialLines = normalizeLines(flattenTree(parseNoteHtml(note.bodyHtml)));
+    this.initialLines = normalizeLines(flattenTree(tree));
     this.hasRecord = isStored;
     this.updatedAt = note.updatedAt;
     this.store = new ObservableState<DraftSnapshot>({

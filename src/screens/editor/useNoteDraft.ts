@@ -5,9 +5,8 @@ import { AppState } from 'react-native';
 import { useEraseNotes, useSaveNotes } from '../../hooks/noteData';
 import { useShowToast } from '../../hooks/toasts';
 import { describeError } from '../../i18n/describeError';
-import type { Note } from '../../storage/records';
 import { CodedError } from '../../utils/CodedError';
-import { NoteDraft, type DraftSnapshot } from './NoteDraft';
+import { NoteDraft, type DraftSnapshot, type DraftSource } from './NoteDraft';
 
 /** Subscribes to one part of the draft, so that a keystroke does not render the whole screen. */
 export function useDraftValue<Key extends keyof DraftSnapshot>(
@@ -18,14 +17,14 @@ export function useDraftValue<Key extends keyof DraftSnapshot>(
 }
 
 /** Creates the draft and connects it to storage, the app's life cycle and the toasts. */
-export function useNoteDraft(initialNote: Note, isStored: boolean): NoteDraft {
+export function useNoteDraft(source: DraftSource): NoteDraft {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { mutateAsync: saveNotes } = useSaveNotes();
   const { mutateAsync: eraseNotes } = useEraseNotes();
   const [draft] = useState(
     () =>
-      new NoteDraft(initialNote, isStored, {
+      new NoteDraft(source, {
         saveNote: (note) => saveNotes([note]),
         deleteNote: (id) => eraseNotes([id]),
       }),

@@ -1,3 +1,4 @@
+import { parseNoteHtml } from '../../../src/notes/parseNote';
 import { NoteDraft } from '../../../src/screens/editor/NoteDraft';
 import type { Note } from '../../../src/storage/records';
 import { MemoryStorage } from '../../support/MemoryStorage';
@@ -9,7 +10,8 @@ async function openDraft(fields: Partial<Note> = {}) {
   const note = buildNoteRecord(fields);
   await storage.saveNote(note);
   const getStoredNotes = async () => (await storage.getNotes()).notes;
-  return { draft: new NoteDraft(note, true, storage), note, getStoredNotes };
+  const source = { note, tree: parseNoteHtml(note.bodyHtml), isStored: true };
+  return { draft: new NoteDraft(source, storage), note, getStoredNotes };
 }
 
 function replaceBody(draft: NoteDraft, html: string) {
