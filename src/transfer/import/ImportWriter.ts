@@ -1,7 +1,7 @@
 import { parsePlainText } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import { getNextSortOrder } from '../../storage/getNextSortOrder';
-import { assertNoteSize, MAX_NOTE_BYTES } from '../../storage/noteRules';
+import { assertNoteSize } from '../../storage/noteRules';
 import {
   MAX_FOLDER_NAME_LENGTH,
   MAX_TITLE_LENGTH,
@@ -9,11 +9,10 @@ import {
   type Note,
 } from '../../storage/records';
 import { foldName } from '../../utils/fileNames';
-import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { NoteMatcher } from '../NoteMatcher';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
-import { collapseWhitespace, type ImportedNote } from './importedNote';
+import { collapseWhitespace, createTooLongError, type ImportedNote } from './importedNote';
 
 /** Cuts to `maxLength` UTF-16 code units, never inside a surrogate pair. */
 function truncateText(text: string, maxLength: number): string {
@@ -44,8 +43,7 @@ export class ImportWriter {
     try {
       assertNoteSize(note);
     } catch (cause) {
-      const megabytes = MAX_NOTE_BYTES / BYTES_PER_MEGABYTE;
-      throw new TransferError('textTooLong', { name: fileName, megabytes }, { cause });
+      throw createTooLongError(fileName, cause);
     }
     const createdAt = imported.createdAt ?? imported.updatedAt;
     if (this.existingNotes.takeMatch({ ...note, createdAt })) return false;

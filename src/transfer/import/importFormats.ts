@@ -6,7 +6,7 @@ import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { readText, type InputFile } from '../inputFile';
 import { TransferError } from '../TransferError';
-import { separateTitle, type ImportedNote } from './importedNote';
+import { createTooLongError, separateTitle, type ImportedNote } from './importedNote';
 import { parseKeepNote } from './parseKeepNote';
 import { renderMarkdown } from './renderMarkdown';
 import { splitFrontMatter } from './splitFrontMatter';
@@ -42,8 +42,11 @@ function resolveTitle(note: ImportedNote, fileName: string): ImportedNote {
 }
 
 async function parseTextFile(text: string, fileName: string): Promise<ImportedNote> {
-  const tree = parsePlainText(text.replace(LEADING_BLANK_LINES, '').trimEnd());
-  return resolveTitle({ title: '', tree }, fileName);
+  const body = text.replace(LEADING_BLANK_LINES, '').trimEnd();
+  // Checked before parsing, which cannot yield. A record holds the text twice, once inside tags.
+  const minStoredBytes = 2 * body.length + '</p>'.length * body.split('\n').length;
+  if (minStoredBytes > MAX_NOTE_BYTES) throw createTooLongError(fileName);
+  return resolveTitle({ title: '', tree: parsePlainText(body) }, fileName);
 }
 
 async function parseMarkdownFile(

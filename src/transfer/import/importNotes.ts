@@ -71,6 +71,7 @@ export async function importNotes(
 
   async function importNoteFile(file: InputFile): Promise<void> {
     const note = await readNoteFile(file, slicer);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (note.isTrashed) {
       report.trashedCount += 1;
     } else if (await writer.saveNote(note, file.name)) {

@@ -4,6 +4,9 @@ import {
   type NoteDocument,
   type NoteTree,
 } from '../../notes/noteTree';
+import { MAX_NOTE_BYTES } from '../../storage/noteRules';
+import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
+import { TransferError } from '../TransferError';
 
 /** A note as read from a file. An optional field is absent if the source does not have it. */
 export interface ImportedNote extends NoteDocument {
@@ -29,6 +32,11 @@ const COLOR_NAMES = [
   ['brown'],
   ['grey', 'gray'],
 ];
+
+export function createTooLongError(name: string, cause?: unknown): TransferError {
+  const megabytes = MAX_NOTE_BYTES / BYTES_PER_MEGABYTE;
+  return new TransferError('textTooLong', { name, megabytes }, { cause });
+}
 
 export function findColorIndex(colorName: string): number | undefined {
   const index = COLOR_NAMES.findIndex((names) => names.includes(colorName.toLowerCase()));

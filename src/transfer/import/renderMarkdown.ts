@@ -4,6 +4,7 @@ import { escapeHtmlText } from '../../notes/html/escapeHtmlText';
 import { isContentTag } from '../../notes/html/htmlTags';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { formatCheckbox } from './importedNote';
+import { lexMarkdownInSlices } from './lexMarkdownInSlices';
 
 const BLANK_LINE_HTML = '<p><br></p>';
 // A blank line after these tokens is Markdown's syntax, not the author's spacing.
@@ -60,7 +61,7 @@ export async function renderMarkdown(markdown: string, slicer: TimeSlicer): Prom
   const parts: string[] = [];
   let previousToken: Token | undefined;
   let followsBlankLine = false;
-  for (const token of markdownProcessor.lexer(markdown)) {
+  for (const token of await lexMarkdownInSlices(markdown, markdownProcessor.defaults, slicer)) {
     if (token.type === 'space') followsBlankLine = true;
     if (token.type === 'space' || token.type === 'def') continue;
     const isSpacing = previousToken && !SELF_SPACED_TOKEN_TYPES.has(previousToken.type);

@@ -153,6 +153,39 @@ describe('Markdown', () => {
   });
 });
 
+describe('Markdown that is long enough to be lexed in parts', () => {
+  const COUNT = 3000;
+
+  test.each([
+    ['lines', '*a* b  \n'.repeat(COUNT).trimEnd(), '<p><i>a</i> b</p>'.repeat(COUNT)],
+    ['paragraphs', `${'a b\n\n'.repeat(COUNT)}c`, `${'<p>a b</p><p></p>'.repeat(COUNT)}<p>c</p>`],
+    [
+      'a numbered list',
+      `1. a\n${'2. a\n\n'.repeat(COUNT)}`,
+      `<ol>${'<li>a</li>'.repeat(COUNT + 1)}</ol>`,
+    ],
+    [
+      'a nested list',
+      '- a\n  - b\n'.repeat(COUNT),
+      `<ul>${'<li>a<ul><li>b</li></ul></li>'.repeat(COUNT)}</ul>`,
+    ],
+    [
+      'a code block',
+      `~~~\n${'*a*\n\n'.repeat(COUNT)}b\n~~~`,
+      `${'<p>*a*</p><p></p>'.repeat(COUNT)}<p>b</p>`,
+    ],
+    ['a comment', `<!--\n${'a b\n\n'.repeat(COUNT)}-->\nc`, '<p>c</p>'],
+  ])('reads %s across the parts', async (_name, markdown, bodyHtml) => {
+    expect(await readNote('x.md', markdown)).toMatchObject({ bodyHtml });
+  });
+
+  test('resolves a link that a later part defines', async () => {
+    const { bodyText } = await readNote('x.md', `[a][1]\n\n${'b c\n\n'.repeat(COUNT)}[1]: d.html`);
+
+    expect(bodyText.split('\n')[0]).toBe('a (d.html)');
+  });
+});
+
 describe('Google Keep', () => {
   test.each([
     ['plain text as text', { textContent: '*a* <b>' }, '<p>*a* &lt;b&gt;</p>'],
