@@ -98,6 +98,18 @@ test('the current match scrolls into view above the sheet', async ({ editorPage 
   expect(matchBox.y + matchBox.height).toBeLessThan(sheetBox.y);
 });
 
+test('the current match fits in what a keyboard leaves in landscape', async ({
+  editorPage,
+  page,
+}) => {
+  await editorPage.openSeededNote({ bodyHtml: `${'<p>filler</p>'.repeat(20)}<p>cat</p>` });
+  await editorPage.startSearch('cat');
+  await page.setViewportSize({ width: 750, height: 190 });
+
+  await expect(editorPage.getButton('Replace all')).toBeInViewport({ ratio: 1 });
+  await expect(editorPage.currentHighlight).toBeInViewport({ ratio: 1 });
+});
+
 test('closing the sheet removes the highlights and changes nothing', async ({ editorPage }) => {
   const note = await editorPage.openSeededNote({ bodyHtml: '<p>cat</p>' });
   await editorPage.startSearch('cat');

@@ -83,6 +83,7 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
             connection={connection}
             query={query}
             status={status?.search ?? null}
+            isCompact={isWindowShort}
             onQueryChange={changeQuery}
             onClose={() => changeQuery(null)}
           />
@@ -111,11 +112,13 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
             />
           </Suspense>
         </View>
-        <StatusLine draft={draft}>
-          {!query && status?.format.canOutdent && (
-            <IndentButtons connection={connection} canIndent={status.format.canIndent} />
-          )}
-        </StatusLine>
+        {!(isWindowShort && query) && (
+          <StatusLine draft={draft}>
+            {!query && status?.format.canOutdent && (
+              <IndentButtons connection={connection} canIndent={status.format.canIndent} />
+            )}
+          </StatusLine>
+        )}
       </View>
     </ScreenLayout>
   );

@@ -24,6 +24,8 @@ interface FindSheetProps {
   query: SearchQuery;
   /** null while the page has no text to search for. */
   status: SearchStatus | null;
+  /** Takes two rows instead of three, to leave room for the note in a short window. */
+  isCompact: boolean;
   onQueryChange(query: SearchQuery): void;
   onClose(): void;
 }
@@ -39,6 +41,7 @@ export function FindSheet({
   connection,
   query,
   status,
+  isCompact,
   onQueryChange,
   onClose,
 }: FindSheetProps): ReactNode {
@@ -68,54 +71,56 @@ export function FindSheet({
 
   return (
     <View role="dialog" aria-label={t('editor.find.title')} style={styles.sheet}>
-      <View style={styles.header}>
-        <AppText variant="cardTitle" role="status" style={styles.fill}>
-          {summary}
-        </AppText>
-        <IconButton
-          icon={ChevronUp}
-          label={t('editor.find.previous')}
-          disabled={isDisabled}
-          onPress={() => stepMatch(-1)}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={t('editor.find.next')}
-          disabled={isDisabled}
-          onPress={() => stepMatch(1)}
-        />
-        <IconButton
-          icon={X}
-          size={20}
-          color="secondaryText"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      </View>
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <TextField
-            {...LITERAL_INPUT_PROPS}
-            autoFocus
-            isLabelHidden
-            label={t('editor.find.findLabel')}
-            placeholder={t('editor.find.findLabel')}
-            enterKeyHint="search"
-            value={query.text}
-            onChangeText={(text) => onQueryChange({ ...query, text })}
-            onSubmitEditing={() => stepMatch(1)}
+      <View style={isCompact ? styles.sideBySide : styles.stacked}>
+        <View style={[styles.header, isCompact && styles.fill]}>
+          <AppText variant="cardTitle" role="status" style={styles.fill}>
+            {summary}
+          </AppText>
+          <IconButton
+            icon={ChevronUp}
+            label={t('editor.find.previous')}
+            disabled={isDisabled}
+            onPress={() => stepMatch(-1)}
+          />
+          <IconButton
+            icon={ChevronDown}
+            label={t('editor.find.next')}
+            disabled={isDisabled}
+            onPress={() => stepMatch(1)}
+          />
+          <IconButton
+            icon={X}
+            size={20}
+            color="secondaryText"
+            label={t('common.close')}
+            onPress={onClose}
           />
         </View>
-        <View style={styles.fill}>
-          <TextField
-            {...LITERAL_INPUT_PROPS}
-            isLabelHidden
-            label={t('editor.find.replacementLabel')}
-            placeholder={t('editor.find.replacementLabel')}
-            value={replacement}
-            onChangeText={setReplacement}
-            onSubmitEditing={() => replaceMatches('current')}
-          />
+        <View style={[styles.row, isCompact && styles.fill]}>
+          <View style={styles.fill}>
+            <TextField
+              {...LITERAL_INPUT_PROPS}
+              autoFocus
+              isLabelHidden
+              label={t('editor.find.findLabel')}
+              placeholder={t('editor.find.findLabel')}
+              enterKeyHint="search"
+              value={query.text}
+              onChangeText={(text) => onQueryChange({ ...query, text })}
+              onSubmitEditing={() => stepMatch(1)}
+            />
+          </View>
+          <View style={styles.fill}>
+            <TextField
+              {...LITERAL_INPUT_PROPS}
+              isLabelHidden
+              label={t('editor.find.replacementLabel')}
+              placeholder={t('editor.find.replacementLabel')}
+              value={replacement}
+              onChangeText={setReplacement}
+              onSubmitEditing={() => replaceMatches('current')}
+            />
+          </View>
         </View>
       </View>
       <View style={[styles.row, styles.actions]}>
@@ -151,6 +156,8 @@ export function FindSheet({
 
 const styles = StyleSheet.create({
   sheet: { gap: 4, paddingVertical: 4 },
+  stacked: { gap: 4 },
+  sideBySide: { flexDirection: 'row-reverse' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
   row: { flexDirection: 'row', columnGap: 8, paddingHorizontal: GUTTER },
   actions: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingRight: 8 },

@@ -9,9 +9,10 @@ function scrollByCurrentLayout(scroller: Element, renderer: LineRenderer, range:
   const { top, bottom } =
     [...getDomRange(renderer, range).getClientRects()].at(-1) ??
     renderer.getElement(range.end.lineIndex).getBoundingClientRect();
-  const maxBottom = scroller.clientHeight - MARGIN_PIXELS;
+  const margin = Math.min(MARGIN_PIXELS, (scroller.clientHeight - (bottom - top)) / 2);
+  const maxBottom = scroller.clientHeight - margin;
   if (bottom > maxBottom) scroller.scrollTop += bottom - maxBottom;
-  else if (top < 0) scroller.scrollTop += top - MARGIN_PIXELS;
+  else if (top < 0) scroller.scrollTop += top - margin;
 }
 
 /** Scrolls `scroller` by the least distance that shows the end of `range`. */
