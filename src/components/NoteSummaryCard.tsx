@@ -1,7 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { getNoteTitle } from '../notes/getNoteTitle';
 import { getNotePreview } from '../notes/search/getNotePreview';
@@ -30,6 +30,9 @@ interface NoteSummaryCardProps {
   onOpenMenu(noteId: string): void;
 }
 
+// Text beyond the one visible line would still be searched and laid out.
+const NARROW_CHARACTER_WIDTH = 5;
+
 export const NoteSummaryCard = memo(function NoteSummaryCard({
   note,
   caption,
@@ -41,7 +44,8 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
   const palette = usePalette();
   const { t } = useTranslation();
   const title = getNoteTitle(note);
-  const preview = getNotePreview(note, terms);
+  const { width } = useWindowDimensions();
+  const preview = getNotePreview(note, terms, Math.ceil(width / NARROW_CHARACTER_WIDTH));
   const isSelectable = isSelected !== undefined;
   const stripeColor = note.colorIndex === null ? undefined : STRIPE_COLORS[note.colorIndex];
   const matchStyle = [

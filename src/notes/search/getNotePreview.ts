@@ -1,10 +1,9 @@
+import { truncateText } from '../../utils/truncateText';
 import { findSourceIndex, foldText } from './foldText';
 import { getFoldedNote, type NoteText } from './searchNotes';
 
 // The words of a first line that fit in a card's title on a small phone.
 const VISIBLE_TITLE = /^\s*\S.{0,29}(?:\s|$)/;
-// More than one line on a tablet holds.
-const PREVIEW_TEXT = /\S[\s\S]{0,159}/u;
 const MAX_CONTEXT_LENGTH = 16;
 
 /** Returns the index in `bodyText` of the earliest of `terms` at or after `fromIndex`. */
@@ -31,14 +30,14 @@ function findContextStart(text: string, matchIndex: number): number {
  * Returns one line of the note's text: from just before the first of the search `terms`, or else
  * from the start. An untitled note's preview continues after the words that serve as its title.
  */
-export function getNotePreview(note: NoteText, terms: string[]): string {
+export function getNotePreview(note: NoteText, terms: string[], maxLength: number): string {
   const { title, bodyText } = note;
   const titleEnd = title.trim() === '' ? (VISIBLE_TITLE.exec(bodyText)?.[0].length ?? 0) : 0;
   const matchIndex = findFirstMatch(note, terms, titleEnd);
   const start = matchIndex === undefined ? titleEnd : findContextStart(bodyText, matchIndex);
-  const text = PREVIEW_TEXT.exec(bodyText.slice(start))?.[0];
-  if (text === undefined) return '';
+  const text = truncateText(bodyText.slice(start).trimStart(), maxLength);
+  if (text === '') return '';
   const isLineStart = start === 0 || bodyText[start - 1] === '\n';
-  const line = text.trimEnd().replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
+  const line = text.replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '));
   return isLineStart ? line : `…${line}`;
 }

@@ -12,25 +12,22 @@ import { STRIPE_COLORS } from '../../theme/palette';
 import { FolderChips } from './FolderChips';
 import type { NoteFilter } from './noteSelectors';
 import { SearchField } from './SearchField';
-
-export interface Filters extends NoteFilter {
-  query: string;
-}
+import type { SearchStore } from './useNoteSearch';
 
 interface FilterBarProps {
-  filters: Filters;
+  search: SearchStore;
+  filters: NoteFilter;
   folders: Folder[];
-  onChange(changes: Partial<Filters>): void;
-  onSearchFocusChange(isFocused: boolean): void;
+  onChange(changes: NoteFilter): void;
+  onQueryChange(query: string): void;
 }
 
-export const NO_FILTERS: Filters = { query: '' };
-
 export function FilterBar({
+  search,
   filters,
   folders,
   onChange,
-  onSearchFocusChange,
+  onQueryChange,
 }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const [isColorSheetOpen, setIsColorSheetOpen] = useState(false);
@@ -42,11 +39,7 @@ export function FilterBar({
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
-        <SearchField
-          query={filters.query}
-          onChange={(query) => onChange({ query })}
-          onFocusChange={onSearchFocusChange}
-        />
+        <SearchField search={search} onChange={onQueryChange} />
         <Touchable
           aria-label={colorLabel}
           onPress={() => setIsColorSheetOpen(true)}

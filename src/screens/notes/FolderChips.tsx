@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '../../components/ChipRow';
@@ -12,12 +12,7 @@ interface FolderChipsProps extends FolderFilter {
   onChange(filter: FolderFilter): void;
 }
 
-/** Memoised, so that a keystroke in the search field costs the same with any number of folders. */
-export const FolderChips = memo(function FolderChips({
-  folders,
-  folderId,
-  onChange,
-}: FolderChipsProps): ReactNode {
+export function FolderChips({ folders, folderId, onChange }: FolderChipsProps): ReactNode {
   const { t } = useTranslation();
   const chips = [
     { value: 'all', label: t('notes.allFolders'), folderId: undefined },
@@ -37,4 +32,4 @@ export const FolderChips = memo(function FolderChips({
       onChange={selectChip}
     />
   );
-});
+}

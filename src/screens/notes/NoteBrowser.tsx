@@ -16,17 +16,17 @@ import {
 import { useDevice } from '../../hooks/services';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
-import { searchNotes } from '../../notes/search/searchNotes';
+import { parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
 import type { Folder, Note } from '../../storage/records';
 import type { NoteListing } from '../../storage/storage';
+import { ObservableState } from '../../utils/ObservableState';
 import { EmptyNoteList } from './EmptyNoteList';
-import { FilterBar, NO_FILTERS, type Filters } from './FilterBar';
+import { FilterBar } from './FilterBar';
 import { NewNoteButton } from './NewNoteButton';
 import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
 import { NoteList } from './NoteList';
-import { filterNotes, findNotesByIds, sortActiveNotes } from './noteSelectors';
+import { filterNotes, findNotesByIds, sortActiveNotes, type NoteFilter } from './noteSelectors';
 import { UnreadableNotesWarning } from './UnreadableNotesWarning';
-import { useNoteSearch } from './useNoteSearch';
 
 interface NoteBrowserProps {
   listing: NoteListing;
@@ -46,9 +46,9 @@ export const NoteBrowser = memo(function NoteBrowser({
   const { deleteNotes } = useNoteActions();
   const listRef = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const { query, folderId, colorIndex } = filters;
+  const [filters, setFilters] = useState<NoteFilter>({});
+  const [search] = useState(() => new ObservableState({ query: '', isFocused: false }));
+  const { folderId, colorIndex } = filters;
   const wasFolderDeleted = folderId && !folders.some((folder) => folder.id === folderId);
   if (wasFolderDeleted) setFilters({ ...filters, folderId: undefined });
 
@@ -57,7 +57,6 @@ export const NoteBrowser = memo(function NoteBrowser({
     () => filterNotes(activeNotes, { folderId, colorIndex }),
     [activeNotes, folderId, colorIndex],
   );
-  const { terms, matchingNotes, loadAllMatches } = useNoteSearch(filteredNotes, query);
 
   const openNote = useCallback(
     (noteId: string) => navigation.navigate('Editor', { noteId }),
@@ -65,19 +64,36 @@ export const NoteBrowser = memo(function NoteBrowser({
   );
   const openMenu = useCallback((noteId: string) => setSheet({ kind: 'menu', ids: [noteId] }), []);
 
-  const changeFilters = useCallback(
-    (changes: Partial<Filters>) => {
-      setFilters((current) => ({ ...current, ...changes }));
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-      // An action must not apply to notes that are out of view.
-      if (isSelecting) selectIds([]);
-    },
-    [isSelecting, selectIds],
-  );
+  function resetListView(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // An action must not apply to notes that are out of view.
+    if (isSelecting) selectIds([]);
+  }
+
+  function changeQuery(query: string): void {
+    search.updateState({ query });
+    resetListView();
+  }
+
+  function changeFilters(changes: NoteFilter): void {
+    setFilters((current) => ({ ...current, ...changes }));
+    resetListView();
+  }
+
+  function clearFilters(): void {
+    changeQuery('');
+    setFilters({});
+  }
+
+  function selectAllMatches(): void {
+    const terms = parseSearchTerms(search.getState().query);
+    selectIds(searchNotes(filteredNotes, terms).map((note) => note.id));
+  }
 
   function startNote(): void {
     // The search and the colour filter would hide the new note.
-    changeFilters({ query: '', colorIndex: undefined });
+    changeQuery('');
+    changeFilters({ colorIndex: undefined });
     navigation.navigate('Editor', { noteId: device.createId(), folderId: folderId ?? undefined });
   }
 
@@ -95,7 +111,7 @@ export const NoteBrowser = memo(function NoteBrowser({
     { label: t('notes.export'), icon: FileOutput, onPress: () => openSelectionSheet('export') },
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
   ];
-  const selectButton = matchingNotes.length > 0 && (
+  const selectButton = filteredNotes.length > 0 && (
     <IconButton icon={SquareCheck} label={t('common.select')} onPress={() => selectIds([])} />
   );
 
@@ -105,35 +121,33 @@ export const NoteBrowser = memo(function NoteBrowser({
       actions={selectButton}
       selection={selection}
       selectionActions={selectionActions}
-      onSelectAll={() => selectIds(searchNotes(filteredNotes, terms).map((note) => note.id))}
+      onSelectAll={selectAllMatches}
     >
       <FilterBar
+        search={search}
         filters={filters}
         folders={folders}
         onChange={changeFilters}
-        onSearchFocusChange={setIsSearchFocused}
+        onQueryChange={changeQuery}
       />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
-      {matchingNotes.length > 0 ? (
-        <NoteList
-          listRef={listRef}
-          notes={matchingNotes}
-          folders={folders}
-          terms={terms}
-          isSearchFocused={isSearchFocused}
-          selectedIds={isSelecting ? selection.ids : undefined}
-          onPress={isSelecting ? selection.toggleId : openNote}
-          onOpenMenu={openMenu}
-          onScrollDown={loadAllMatches}
-        />
-      ) : (
-        <EmptyNoteList
-          hasNotes={activeNotes.length > 0}
-          isSearching={terms.length > 0 || colorIndex !== undefined}
-          onCreate={startNote}
-          onClearFilters={() => setFilters(NO_FILTERS)}
-        />
-      )}
+      <NoteList
+        listRef={listRef}
+        notes={filteredNotes}
+        folders={folders}
+        search={search}
+        selectedIds={isSelecting ? selection.ids : undefined}
+        onPress={isSelecting ? selection.toggleId : openNote}
+        onOpenMenu={openMenu}
+        renderEmpty={(hasTerms) => (
+          <EmptyNoteList
+            hasNotes={activeNotes.length > 0}
+            isSearching={hasTerms || colorIndex !== undefined}
+            onCreate={startNote}
+            onClearFilters={clearFilters}
+          />
+        )}
+      />
       <NewNoteButton isHidden={isSelecting} onPress={startNote} />
       {sheet && (
         <NoteActionSheet

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useSyncExternalStore, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
@@ -9,19 +9,19 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import type { Folder, Note } from '../../storage/records';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { NEW_NOTE_BUTTON_CLEARANCE } from './NewNoteButton';
+import { useNoteSearch, type SearchStore } from './useNoteSearch';
 
 interface NoteListProps {
   listRef: RefObject<FlatList<Note> | null>;
   /** Pinned notes come first. */
   notes: Note[];
   folders: Folder[];
-  terms: string[];
-  isSearchFocused: boolean;
+  search: SearchStore;
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
   onPress(noteId: string): void;
   onOpenMenu(noteId: string): void;
-  onScrollDown(): void;
+  renderEmpty(hasTerms: boolean): ReactNode;
 }
 
 // In screen heights. Entering selection mode renders every mounted card again.
@@ -31,19 +31,24 @@ const TYPING_WINDOW_SIZE = 1;
 // Fills a phone's screen. These cards are never unmounted.
 const INITIAL_CARD_COUNT = 7;
 
+/** Lists those of `notes` that match the search. */
 export function NoteList({
   listRef,
   notes,
   folders,
-  terms,
-  isSearchFocused,
+  search,
   selectedIds,
   onPress,
   onOpenMenu,
-  onScrollDown,
+  renderEmpty,
 }: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { query, isFocused: isSearchFocused } = useSyncExternalStore(
+    search.subscribe,
+    search.getState,
+  );
+  const { terms, matchingNotes, loadAllMatches } = useNoteSearch(notes, query);
   useScrollToTop(listRef);
 
   function formatCaption({ updatedAt, folderId }: Note): string {
@@ -52,7 +57,7 @@ export function NoteList({
   }
 
   function renderNote({ item: note, index }: ListRenderItemInfo<Note>): ReactElement {
-    const startsSection = note.pinned !== (notes[index - 1]?.pinned ?? false);
+    const startsSection = note.pinned !== (matchingNotes[index - 1]?.pinned ?? false);
     return (
       <View style={styles.row}>
         {startsSection && (
@@ -77,13 +82,14 @@ export function NoteList({
     );
   }
 
+  if (matchingNotes.length === 0) return renderEmpty(terms.length > 0);
   return (
     <FlatList
       ref={listRef}
-      data={notes}
+      data={matchingNotes}
       // Cards hold no state, so new results update the mounted ones instead of replacing them.
       keyExtractor={(_note, index) => String(index)}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && onScrollDown()}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && loadAllMatches()}
       renderItem={renderNote}
       windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
       initialNumToRender={INITIAL_CARD_COUNT}

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -9,23 +9,18 @@ import { IconButton } from '../../components/IconButton';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { TEXT_STYLES } from '../../theme/typography';
+import type { SearchStore } from './useNoteSearch';
 
 interface SearchFieldProps {
-  query: string;
+  search: SearchStore;
   onChange(query: string): void;
-  onFocusChange(isFocused: boolean): void;
 }
 
-export function SearchField({ query, onChange, onFocusChange }: SearchFieldProps): ReactNode {
+export function SearchField({ search, onChange }: SearchFieldProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
-  const [isFocused, setIsFocused] = useState(false);
+  const { query, isFocused } = useSyncExternalStore(search.subscribe, search.getState);
   const borderColor = isFocused ? palette.accent : palette.border;
-
-  function changeFocus(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    onFocusChange(hasFocus);
-  }
 
   return (
     <View style={styles.field}>
@@ -42,8 +37,8 @@ export function SearchField({ query, onChange, onFocusChange }: SearchFieldProps
         autoCorrect={false}
         value={query}
         onChangeText={onChange}
-        onFocus={() => changeFocus(true)}
-        onBlur={() => changeFocus(false)}
+        onFocus={() => search.updateState({ isFocused: true })}
+        onBlur={() => search.updateState({ isFocused: false })}
         style={[styles.input, { color: palette.text }]}
       />
       {query !== '' && (

@@ -3,6 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { indexNotes, parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
 import type { Note } from '../../storage/records';
+import type { ObservableState } from '../../utils/ObservableState';
+
+/** Outside React state, so that a keystroke renders only the field and the results. */
+export type SearchStore = ObservableState<{ query: string; isFocused: boolean }>;
 
 interface NoteSearch {
   terms: string[];

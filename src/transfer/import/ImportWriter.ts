@@ -9,18 +9,11 @@ import {
   type Note,
 } from '../../storage/records';
 import { foldName } from '../../utils/fileNames';
+import { truncateText } from '../../utils/truncateText';
 import { NoteMatcher } from '../NoteMatcher';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
 import { collapseWhitespace, createTooLongError, type ImportedNote } from './importedNote';
-
-/** Cuts to `maxLength` UTF-16 code units, never inside a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
-}
 
 /** Saves imported notes, and creates the folders that they name. */
 export class ImportWriter {

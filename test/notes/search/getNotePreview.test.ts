@@ -16,13 +16,13 @@ describe('without a search', () => {
       '…about the boiler',
     ],
   ])('the preview %s', (_description, title, bodyText, expected) => {
-    expect(getNotePreview({ title, bodyText }, [])).toBe(expected);
+    expect(getNotePreview({ title, bodyText }, [], 80)).toBe(expected);
   });
 
   test('a long preview is cut between code points', () => {
     const bodyText = `a${'😀'.repeat(500)}`;
 
-    expect(getNotePreview({ title: 'Title', bodyText }, [])).toBe(`a${'😀'.repeat(159)}`);
+    expect(getNotePreview({ title: 'Title', bodyText }, [], 6)).toBe('a😀😀');
   });
 });
 
@@ -33,12 +33,14 @@ describe('with a search', () => {
     ['at a match inside a long word', `${'字'.repeat(100)}Café`, '…Café'],
     ['at the start if only the title matches', 'First\nSecond', 'First · Second'],
   ])('the preview starts %s', (_description, bodyText, expected) => {
-    expect(getNotePreview({ title: 'Cafe', bodyText }, parseSearchTerms('cafe'))).toBe(expected);
+    expect(getNotePreview({ title: 'Cafe', bodyText }, parseSearchTerms('cafe'), 80)).toBe(
+      expected,
+    );
   });
 
   test('the preview starts at the earliest of several terms', () => {
     const note = { title: 'Title', bodyText: 'one\ntwo\nthree' };
 
-    expect(getNotePreview(note, parseSearchTerms('three two'))).toBe('two · three');
+    expect(getNotePreview(note, parseSearchTerms('three two'), 80)).toBe('two · three');
   });
 });
