@@ -1,18 +1,45 @@
 const REVERSED_POLYNOMIAL = 0xedb88320;
+const WORD_LENGTH = Int32Array.BYTES_PER_ELEMENT;
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit += 1)
-    crc = crc & 1 ? REVERSED_POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
+/** Returns the CRC of each byte value followed by `zeroCount` zero bytes. */
+function createTable(zeroCount: number): Int32Array {
+  return Int32Array.from({ length: 256 }, (_, byte) => {
+    let crc = byte;
+    for (let bit = 0; bit < 8 * (1 + zeroCount); bit += 1)
+      crc = crc & 1 ? REVERSED_POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
+    return crc;
+  });
+}
+
+const TABLES = [createTable(0), createTable(1), createTable(2), createTable(3)] as const;
+
+function addBytes(initialState: number, bytes: Uint8Array): number {
+  const [table] = TABLES;
+  return bytes.reduce((state, byte) => table[(state ^ byte) & 0xff]! ^ (state >>> 8), initialState);
+}
+
+/** Slicing-by-4, twice as fast as `addBytes` without a JIT. Every supported CPU is little-endian. */
+function addWords(initialState: number, words: Int32Array): number {
+  const [table0, table1, table2, table3] = TABLES;
+  let state = initialState;
+  for (let index = 0, { length } = words; index < length; index += 1) {
+    state ^= words[index]!;
+    state =
+      table3[state & 0xff]! ^
+      table2[(state >> 8) & 0xff]! ^
+      table1[(state >> 16) & 0xff]! ^
+      table0[state >>> 24]!;
+  }
+  return state;
+}
 
 /** Continues the CRC-32 of ZIP and PNG over `bytes`. Pass 0 as `crc` for the first chunk. */
 export function updateCrc32(crc: number, bytes: Uint8Array): number {
-  const { length } = bytes;
-  let state = ~crc;
-  for (let index = 0; index < length; index += 1) {
-    state = CRC_TABLE[(state ^ bytes[index]!) & 0xff]! ^ (state >>> 8);
-  }
-  return ~state >>> 0;
+  // An Int32Array has to start at a multiple of its element size.
+  const wordsStart = (WORD_LENGTH - (bytes.byteOffset % WORD_LENGTH)) % WORD_LENGTH;
+  const wordCount = Math.floor((bytes.length - wordsStart) / WORD_LENGTH);
+  if (wordCount <= 0) return ~addBytes(~crc, bytes) >>> 0;
+  let state = addBytes(~crc, bytes.subarray(0, wordsStart));
+  state = addWords(state, new Int32Array(bytes.buffer, bytes.byteOffset + wordsStart, wordCount));
+  return ~addBytes(state, bytes.subarray(wordsStart + wordCount * WORD_LENGTH)) >>> 0;
 }
