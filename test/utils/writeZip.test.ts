@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import { createMemorySink } from '../../src/utils/byteStreams';
 import { CancelledError, TimeSlicer } from '../../src/utils/TimeSlicer';
 import { writeZip, type ZipEntry } from '../../src/utils/writeZip';
+import { createExpiredSlicer } from '../support/createExpiredSlicer';
 
 const LARGE_BYTES = Uint8Array.from({ length: 200_000 }, (_, index) => index % 251);
 const LARGE_ENTRY = { path: 'large.bin', readBytes: () => LARGE_BYTES };
@@ -15,10 +16,6 @@ async function writeArchive(
   const sink = createMemorySink();
   await writeZip(entries, sink, { slicer, reportProgress });
   return sink.getBytes();
-}
-
-function createExpiredSlicer(signal?: AbortSignal) {
-  return Object.assign(new TimeSlicer(signal), { isSliceExpired: () => true });
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -27,7 +27,7 @@ export class PdfWriter {
   private readonly context: ProgressContext;
   private readonly options: WriteOptions;
   private readonly file: FileWriter;
-  private readonly serializer = new ObjectSerializer((ref) => this.getObjectNumber(ref));
+  private readonly serializer: ObjectSerializer;
   private readonly objectNumbers = new Map<PDFRef, number>();
   private readonly requiredObjects = new Map<PDFRef, PDFObject>();
   /** Those that the last serialized object was the first to reference. */
@@ -43,6 +43,7 @@ export class PdfWriter {
     this.context = context;
     this.options = options;
     this.file = new FileWriter(document, sink, context.slicer);
+    this.serializer = new ObjectSerializer((ref) => this.getObjectNumber(ref), context.slicer);
   }
 
   /**
@@ -61,9 +62,9 @@ export class PdfWriter {
     this.requiredObjects.set(catalogRef, catalog);
     for (const { ref, dict } of pages) this.requiredObjects.set(ref, dict);
 
-    let trailerEntries = `/Root${this.serializer.serializeObject(catalogRef)}`;
+    let trailerEntries = `/Root${await this.serializer.serializeObject(catalogRef)}`;
     if (info) trailerEntries += `/Info ${this.addPendingObject(info)} 0 R`;
-    if (fileId) trailerEntries += `/ID${this.serializer.serializeObject(fileId)}`;
+    if (fileId) trailerEntries += `/ID${await this.serializer.serializeObject(fileId)}`;
     await this.writePendingObjects({ expectedCount: context.largestObjectNumber });
     await this.file.finish(trailerEntries);
     this.context.reportProgress(1);
@@ -102,8 +103,13 @@ export class PdfWriter {
     for (let writtenCount = 1; pendingObjects.length + stack.length > 0; writtenCount++) {
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
       const { objectNumber, object, ref } = stack.pop()!;
-      if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
-      else file.addObject(objectNumber, serializer.serializeObject(object));
+      if (object instanceof PDFStream) {
+        await this.writeStream(objectNumber, object);
+      } else {
+        const text =
+          serializer.serializeSmallObject(object) ?? (await serializer.serializeObject(object));
+        file.addObject(objectNumber, text);
+      }
       if (deletesObjects && ref) this.document.context.delete(ref);
       if (file.needsFlush()) await file.flush();
       if (slicer.isSliceExpired()) {
@@ -118,7 +124,10 @@ export class PdfWriter {
     const { transformStream } = this.options;
     const stream = transformStream ? await transformStream(original) : original;
     const bytes = await readStreamBytes(stream, this.context.slicer);
-    const entries = this.serializer.serializeEntries(stream.dict, PDFName.Length);
-    this.file.addStream(objectNumber, entries, bytes);
+    const { serializer } = this;
+    const dictText =
+      serializer.serializeSmallObject(stream.dict, PDFName.Length) ??
+      (await serializer.serializeObject(stream.dict, PDFName.Length));
+    this.file.addStream(objectNumber, dictText.slice('<<'.length, -'>>'.length), bytes);
   }
 }

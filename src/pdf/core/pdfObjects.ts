@@ -58,10 +58,12 @@ export function getOneOrMany(dict: PDFDict, key: string): PDFObject[] {
   return object instanceof PDFArray ? object.asArray() : [value];
 }
 
+export function isString(object: PDFObject | undefined): object is PDFString | PDFHexString {
+  return object instanceof PDFString || object instanceof PDFHexString;
+}
+
 export function getStringBytes(object: PDFObject | undefined): Uint8Array | undefined {
-  return object instanceof PDFString || object instanceof PDFHexString
-    ? object.asBytes()
-    : undefined;
+  return isString(object) ? object.asBytes() : undefined;
 }
 
 /** `PDFString.of` does not escape its argument. A raw carriage return is read as a line feed. */

@@ -1,15 +1,11 @@
-import { PDFDict, PDFHexString, PDFName, PDFStream, PDFString, type PDFObject } from 'pdf-lib/cjs';
+import { PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
-import { getName } from '../core/pdfObjects';
+import { getName, isString } from '../core/pdfObjects';
 
 type IsMetadata = (value: PDFObject | undefined, owner: PDFDict) => boolean;
 
 function hasAnyKey(dict: PDFDict, keys: readonly string[]): boolean {
   return keys.some((key) => dict.has(PDFName.of(key)));
-}
-
-function isString(value: PDFObject | undefined): boolean {
-  return value instanceof PDFString || value instanceof PDFHexString;
 }
 
 function isAnnotation(dict: PDFDict): boolean {

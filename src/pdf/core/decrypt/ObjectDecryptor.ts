@@ -1,19 +1,24 @@
 import { md5 } from '@noble/hashes/legacy.js';
-import { PDFArray, PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFStream,
+  type PDFHexString,
+  type PDFObject,
+  type PDFString,
+} from 'pdf-lib/cjs';
 
 import { concatBytes } from '../../../utils/byteStreams';
 import { decodeLatin1, encodeLatin1 } from '../../../utils/latin1';
+import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { InputStream, readStreamBytes } from '../InputStream';
 import type { ObjectId } from '../parse/RefTable';
-import { createByteString, getName, getOneOrMany, getStringBytes } from '../pdfObjects';
-import {
-  decryptAes,
-  decryptRc4,
-  runDecryption,
-  runDecryptionInSlices,
-  type Decryption,
-} from './ciphers';
+import { createByteString, getName, getOneOrMany, isString } from '../pdfObjects';
+import { decryptAes, decryptRc4, runDecryptionInSlices, type Decryption } from './ciphers';
 import type { CipherName, Encryption } from './readEncryption';
+
+type ReplaceString = (string: PDFString | PDFHexString) => Promise<PDFObject>;
 
 const AES_KEY_SALT = encodeLatin1('sAlT');
 const BYTE_RANGE = PDFName.of('ByteRange');
@@ -30,7 +35,33 @@ function takeCryptFilter(dict: PDFDict): PDFObject | undefined {
   return cryptParameters ?? dict.context.obj({});
 }
 
-/** Decrypts the strings of an indirect object at once, and its stream data when that is read. */
+/** Replaces the strings among the direct objects inside `root`, except a signature's contents. */
+async function replaceStrings(
+  root: PDFObject,
+  replaceString: ReplaceString,
+  slicer: TimeSlicer,
+): Promise<void> {
+  const stack = [root];
+  for (let object = stack.pop(); object; object = stack.pop()) {
+    if (object instanceof PDFDict) {
+      for (const key of object.keys()) {
+        const value = object.get(key);
+        if (!value || (key === PDFName.Contents && object.has(BYTE_RANGE))) continue;
+        if (isString(value)) object.set(key, await replaceString(value));
+        else stack.push(value);
+      }
+    } else if (object instanceof PDFArray) {
+      for (let index = 0; index < object.size(); index++) {
+        const element = object.get(index);
+        if (isString(element)) object.set(index, await replaceString(element));
+        else stack.push(element);
+      }
+    }
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
+}
+
+/** Decrypts the strings of an indirect object on loading, and its stream data when that is read. */
 export class ObjectDecryptor {
   private readonly encryption: Encryption;
   private readonly fileKey: Uint8Array;
@@ -41,32 +72,24 @@ export class ObjectDecryptor {
   }
 
   /** Modifies arrays and dictionaries in place. */
-  decryptObject(object: PDFObject, id: ObjectId): PDFObject {
-    if (object instanceof PDFStream) return this.decryptStream(object, id);
-    if (object instanceof PDFDict) {
-      for (const [key, value] of object.entries()) {
-        const isSignature = key === PDFName.Contents && object.has(BYTE_RANGE);
-        if (!isSignature) object.set(key, this.decryptObject(value, id));
-      }
-      return object;
-    }
-    if (object instanceof PDFArray) {
-      for (let index = 0; index < object.size(); index++) {
-        object.set(index, this.decryptObject(object.get(index), id));
-      }
-      return object;
-    }
-    const bytes = getStringBytes(object);
+  async decryptObject(object: PDFObject, id: ObjectId, slicer: TimeSlicer): Promise<PDFObject> {
+    const isStream = object instanceof PDFStream;
+    if (isStream && getName(object.dict, 'Type') === 'XRef') return object;
     const { stringCipher } = this.encryption;
-    if (!bytes || stringCipher === 'None') return object;
-    return createByteString(runDecryption(this.startDecryption(stringCipher, bytes, id)));
+    if (stringCipher !== 'None') {
+      const decryptString: ReplaceString = async (string) => {
+        const decryption = this.startDecryption(stringCipher, string.asBytes(), id);
+        return createByteString(await runDecryptionInSlices(decryption, slicer));
+      };
+      if (isString(object)) return decryptString(object);
+      await replaceStrings(isStream ? object.dict : object, decryptString, slicer);
+    }
+    return isStream ? this.decryptStream(object, id) : object;
   }
 
   private decryptStream(stream: PDFStream, id: ObjectId): PDFStream {
     const { dict } = stream;
     const type = getName(dict, 'Type');
-    if (type === 'XRef') return stream;
-    this.decryptObject(dict, id);
     const cryptParameters = takeCryptFilter(dict);
     return new InputStream(dict, async (slicer) => {
       const bytes = await readStreamBytes(stream, slicer);

@@ -6,12 +6,20 @@ import { InputStream, type ReadBytes } from '../InputStream';
 import { BufferedSource } from './BufferedSource';
 import { ObjectParser } from './ObjectParser';
 import type { ObjectId, RefTable } from './RefTable';
+import { TokenParser } from './TokenParser';
 
 interface IndirectObject extends ObjectId {
   /** Undefined if the body is malformed. */
   object: PDFObject | undefined;
   /** The offset after the object's body, or after its stream data. */
   end: number;
+}
+
+/** An indirect object whose body is in `parser`, which reads the window `bytes`. */
+interface StartedObject extends ObjectId {
+  isEmpty: boolean;
+  parser: ObjectParser;
+  bytes: Uint8Array;
 }
 
 interface ReadOptions {
@@ -48,6 +56,17 @@ function skipEndOfLine(bytes: Uint8Array, start: number): number {
   return bytes[offset] === LINE_FEED ? offset + 1 : start;
 }
 
+function startIndirectObject(parser: ObjectParser, bytes: Uint8Array): StartedObject | undefined {
+  const objectNumber = parser.readUnsignedInteger();
+  const generation = parser.readUnsignedInteger();
+  if (objectNumber === undefined || generation === undefined || !parser.readKeyword('obj')) {
+    return undefined;
+  }
+  const isEmpty = parser.readKeyword('endobj');
+  if (!isEmpty) parser.advanceObject();
+  return { objectNumber, generation, isEmpty, parser, bytes };
+}
+
 /** Parses at given offsets of a file, reading only the bytes that it needs. */
 export class FileParser {
   readonly file: BufferedSource;
@@ -62,7 +81,7 @@ export class FileParser {
 
   /**
    * Runs `parse` on a window that starts at `offset`, and again on a longer one for as long as it
-   * reaches the window's end before `limit`.
+   * reaches the window's end before `limit`. An object that `parse` leaves unfinished is completed.
    */
   async parseAt<Result>(
     offset: number,
@@ -77,6 +96,7 @@ export class FileParser {
       const isComplete = bytes.length === maxLength || bytes.length < minLength;
       const parser = new ObjectParser(bytes, this.refs);
       const result = parse(parser, bytes);
+      if (parser.hasUnfinishedObject()) await parser.finishObject(this.slicer);
       if (isComplete || parser.getOffset() < bytes.length - LOOKAHEAD_LENGTH) return result;
       minLength = Math.min(bytes.length * WINDOW_GROWTH_FACTOR, maxLength);
       if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
@@ -85,10 +105,11 @@ export class FileParser {
 
   /** Resolves with undefined unless the `trailer` keyword and a dictionary are at `offset`. */
   async readTrailer(offset: number, limit: number): Promise<PDFDict | undefined> {
-    const trailer = await this.parseAt(offset, limit, (parser) =>
-      parser.readKeyword('trailer') ? parser.readObject() : undefined,
-    );
-    return trailer instanceof PDFDict ? trailer : undefined;
+    const { object } = await this.parseAt(offset, limit, (parser) => {
+      if (parser.readKeyword('trailer')) parser.advanceObject();
+      return parser;
+    });
+    return object instanceof PDFDict ? object : undefined;
   }
 
   /** Resolves with undefined if there is no object header at `offset`. */
@@ -96,21 +117,16 @@ export class FileParser {
     offset: number,
     { limit, streamLimit = limit, resolveLength }: ReadOptions,
   ): Promise<IndirectObject | undefined> {
-    const parsed = await this.parseAt(offset, limit, (parser, bytes) => {
-      const objectNumber = parser.readUnsignedInteger();
-      const generation = parser.readUnsignedInteger();
-      if (objectNumber === undefined || generation === undefined || !parser.readKeyword('obj')) {
-        return undefined;
-      }
-      const object = parser.readKeyword('endobj') ? PDFNull : parser.readObject();
-      const hasStream = parser.readKeyword('stream');
-      const length = hasStream ? skipEndOfLine(bytes, parser.getOffset()) : parser.getOffset();
-      return { objectNumber, generation, object, end: offset + length, hasStream };
-    });
-    if (!parsed?.hasStream || !(parsed.object instanceof PDFDict)) return parsed;
+    const parsed = await this.parseAt(offset, limit, startIndirectObject);
+    if (!parsed) return undefined;
+    const { objectNumber, generation, isEmpty, parser, bytes } = parsed;
+    const object = isEmpty ? PDFNull : parser.object;
+    if (!parser.readKeyword('stream') || !(object instanceof PDFDict)) {
+      return { objectNumber, generation, object, end: offset + parser.getOffset() };
+    }
 
-    const { objectNumber, generation, object: dict, end: start } = parsed;
-    let declaredLength = dict.get(PDFName.Length);
+    const start = offset + skipEndOfLine(bytes, parser.getOffset());
+    let declaredLength = object.get(PDFName.Length);
     if (declaredLength instanceof PDFRef) declaredLength = await resolveLength?.(declaredLength);
     const length =
       (await this.verifyStreamLength(start, streamLimit, declaredLength)) ??
@@ -125,7 +141,7 @@ export class FileParser {
     return {
       objectNumber,
       generation,
-      object: new InputStream(dict, readBytes),
+      object: new InputStream(object, readBytes),
       end: start + length,
     };
   }
@@ -141,7 +157,7 @@ export class FileParser {
     if (length < 0 || end > limit || !Number.isInteger(length)) return undefined;
     const view =
       this.file.peek(end, LOOKAHEAD_LENGTH) ?? (await this.file.read(end, LOOKAHEAD_LENGTH));
-    const parser = new ObjectParser(view, this.refs);
+    const parser = new TokenParser(view, this.refs);
     return parser.readKeyword('endstream') || parser.readKeyword('endobj') ? length : undefined;
   }
 

@@ -101,7 +101,10 @@ export class ObjectLoader {
         const isCurrent = entry?.type === 'compressed' && entry.objectStreamNumber === streamNumber;
         const ref = refs.getRef(objectNumber, 0);
         if (isCurrent && !this.context.lookup(ref)) {
-          this.storeObject(ref, objectStream?.readObject(objectNumber));
+          const object = objectStream?.isSmallObject(objectNumber)
+            ? objectStream.readSmallObject(objectNumber)
+            : await objectStream?.readObject(objectNumber, slicer);
+          this.storeObject(ref, object);
         }
         loadedCount++;
         if (slicer.isSliceExpired()) await finishSlice();
@@ -118,7 +121,7 @@ export class ObjectLoader {
         await this.loadUncompressed(ref, entry, followsLength);
       } else if (entry?.type === 'compressed' && id.generation === 0) {
         const objectStream = await this.openObjectStream(entry.objectStreamNumber);
-        this.storeObject(ref, objectStream?.readObject(id.objectNumber));
+        this.storeObject(ref, await objectStream?.readObject(id.objectNumber, this.parser.slicer));
       }
     }
     return this.context.lookup(ref);
@@ -141,7 +144,11 @@ export class ObjectLoader {
       throw new PdfError('unreadable', { reason });
     }
     const { object } = parsed;
-    this.storeObject(ref, object && (this.decryptor?.decryptObject(object, entry) ?? object));
+    const { decryptor, parser } = this;
+    this.storeObject(
+      ref,
+      object && decryptor ? await decryptor.decryptObject(object, entry, parser.slicer) : object,
+    );
   }
 
   private storeObject(ref: PDFRef, object: PDFObject | undefined): void {

@@ -4,13 +4,17 @@ import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { isMalformedPdfError } from '../../PdfError';
 import { decodeStream } from '../decodeStream';
 import { getNumber } from '../pdfObjects';
-import { ObjectParser } from './ObjectParser';
+import { ObjectParser, TOKENS_PER_STEP } from './ObjectParser';
 import type { RefTable } from './RefTable';
 
 interface ByteRange {
   start: number;
   end: number;
 }
+
+const EMPTY_RANGE: ByteRange = { start: 0, end: 0 };
+// A token has at least one byte, so this is well within one step of the parser.
+const MAX_SMALL_OBJECT_LENGTH = TOKENS_PER_STEP / 2;
 
 /** A decoded object stream. It was decrypted as a whole, so the strings in it are plaintext. */
 export class ObjectStream {
@@ -43,11 +47,26 @@ export class ObjectStream {
     return this.rangesByNumber.keys();
   }
 
-  /** Returns undefined if the object is missing or malformed. */
-  readObject(objectNumber: number): PDFObject | undefined {
-    const range = this.rangesByNumber.get(objectNumber);
-    if (!range) return undefined;
-    return new ObjectParser(this.bytes.subarray(range.start, range.end), this.refs).readObject();
+  isSmallObject(objectNumber: number): boolean {
+    const { start, end } = this.rangesByNumber.get(objectNumber) ?? EMPTY_RANGE;
+    return end - start <= MAX_SMALL_OBJECT_LENGTH;
+  }
+
+  /** Resolves with undefined if the object is missing or malformed. */
+  readObject(objectNumber: number, slicer: TimeSlicer): Promise<PDFObject | undefined> {
+    return this.createParser(objectNumber).finishObject(slicer);
+  }
+
+  /** Like `readObject`, if `isSmallObject` holds. */
+  readSmallObject(objectNumber: number): PDFObject | undefined {
+    const parser = this.createParser(objectNumber);
+    parser.advanceObject();
+    return parser.object;
+  }
+
+  private createParser(objectNumber: number): ObjectParser {
+    const { start, end } = this.rangesByNumber.get(objectNumber) ?? EMPTY_RANGE;
+    return new ObjectParser(this.bytes.subarray(start, end), this.refs);
   }
 
   private async readHeader({ dict }: PDFStream, slicer: TimeSlicer): Promise<void> {

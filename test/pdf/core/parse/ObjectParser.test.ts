@@ -3,10 +3,18 @@ import { PDFContext, type PDFObject } from 'pdf-lib/cjs';
 import { ObjectParser } from '../../../../src/pdf/core/parse/ObjectParser';
 import { RefTable } from '../../../../src/pdf/core/parse/RefTable';
 import { getStringBytes } from '../../../../src/pdf/core/pdfObjects';
+import { CancelledError } from '../../../../src/utils/TimeSlicer';
 import { toBytes, toText } from '../../../support/buildPdf';
+import { createExpiredSlicer } from '../../../support/createExpiredSlicer';
+
+function createParser(text: string): ObjectParser {
+  return new ObjectParser(toBytes(text), new RefTable(PDFContext.create()));
+}
 
 function parseText(text: string): PDFObject | undefined {
-  return new ObjectParser(toBytes(text), new RefTable(PDFContext.create())).readObject();
+  const parser = createParser(text);
+  parser.advanceObject();
+  return parser.object;
 }
 
 function reformatText(text: string): string | undefined {
@@ -49,7 +57,7 @@ describe('ObjectParser', () => {
     expect(reformatText(text)).toBe(expected);
   });
 
-  it.each(['', '[1 2', '<</A 1', '<</A 1 endobj', '(open', '<41', ')'])(
+  it.each(['', '[1 2', '<</A 1', '<</A 1 endobj', '[1>>', '<</A]', '(open', '(open\\', '<41', ')'])(
     'returns undefined for %j',
     (text) => {
       expect(parseText(text)).toBeUndefined();
@@ -62,5 +70,26 @@ describe('ObjectParser', () => {
     ['escapes', '(\\101\\n\\\\\\()', 'A\n\\('],
   ])('decodes %s', (_, text, expected) => {
     expect(toText(getStringBytes(parseText(text))!)).toBe(expected);
+  });
+});
+
+describe('ObjectParser with a large object', () => {
+  const text = `<< /Names [ ${'(name) [ 1 << /Key /Value >> ] '.repeat(1000)}] /Last true >>`;
+
+  it('continues at the same position after each yield', async () => {
+    const object = await createParser(text).finishObject(createExpiredSlicer());
+    expect(object?.toString().replaceAll('\n', ' ')).toBe(text);
+  });
+
+  it('can be cancelled between its steps', async () => {
+    const controller = new AbortController();
+    const result = createParser(text).finishObject(createExpiredSlicer(controller.signal));
+    setTimeout(() => controller.abort());
+    await expect(result).rejects.toThrow(CancelledError);
+  });
+
+  it('resolves with undefined for a syntax error in a later step', async () => {
+    const parser = createParser(text.replace('true', ')'));
+    expect(await parser.finishObject(createExpiredSlicer())).toBeUndefined();
   });
 });

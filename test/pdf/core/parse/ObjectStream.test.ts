@@ -13,7 +13,11 @@ describe('ObjectStream', () => {
   ])('reads objects %s', async (_, header, bodies, expected) => {
     const context = PDFContext.create();
     const stream = context.stream(header + bodies, { N: 2, First: header.length });
-    const objectStream = await ObjectStream.decode(stream, new RefTable(context), new TimeSlicer());
-    expect([1, 2].map((number) => objectStream?.readObject(number)?.toString())).toEqual(expected);
+    const slicer = new TimeSlicer();
+    const objectStream = await ObjectStream.decode(stream, new RefTable(context), slicer);
+    const objects = await Promise.all(
+      [1, 2].map((number) => objectStream?.readObject(number, slicer)),
+    );
+    expect(objects.map((object) => object?.toString())).toEqual(expected);
   });
 });
