@@ -1,4 +1,4 @@
-import { PDFName, PDFStream } from 'pdf-lib/cjs';
+import { PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
 import { copyXmpWithout } from '../catalog/xmpMetadata';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
@@ -19,7 +19,11 @@ const ANNOTATION_PAGE = PDFName.of('P');
 /** Some editors leave copies of a page outside the page tree, so its content is omitted too. */
 async function omitPages(selection: PageSelection): Promise<void> {
   const { context, editor, keptPages, removedPages, slicer } = selection;
-  const keptStreams = new Set(keptPages.flatMap(({ dict }) => getOneOrMany(dict, 'Contents')));
+  const keptStreams = new Set<PDFObject>();
+  for (const { dict } of keptPages) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    for (const entry of getOneOrMany(dict, 'Contents')) keptStreams.add(entry);
+  }
   for (const page of removedPages) {
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.omitObject(page.ref);
@@ -39,7 +43,10 @@ async function deleteWholeDocumentData(selection: PageSelection): Promise<void> 
   const { catalog, editor, slicer } = selection;
   editor.deleteEntries(catalog, 'DPartRoot', 'PieceInfo', 'SpiderInfo');
   editor.deleteEntries(getDict(catalog, 'Names'), 'IDS', 'URLS');
-  for (const page of selection.keptPages) editor.deleteEntries(page.dict, 'DPart', 'PieceInfo');
+  for (const page of selection.keptPages) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    editor.deleteEntries(page.dict, 'DPart', 'PieceInfo');
+  }
   const metadata = await copyXmpWithout(catalog, XMP_THUMBNAIL_PATTERN, slicer);
   if (metadata) editor.setEntry(catalog, 'Metadata', metadata);
 }
