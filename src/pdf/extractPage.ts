@@ -1,5 +1,4 @@
-import { PDFContext } from 'pdf-lib/cjs';
-
+import { LazyContext } from './core/LazyContext';
 import { readPdfFile } from './core/readPdfFile';
 import { writePdf } from './core/writePdf';
 import { loadSinglePage } from './select/loadSinglePage';
@@ -18,7 +17,7 @@ export async function extractPage(
   context: OutputContext,
 ): Promise<void> {
   const { slicer } = context;
-  const document = await readPdfFile(input, PDFContext.create(), slicer, (file) =>
+  const document = await readPdfFile(input, new LazyContext(), slicer, (file) =>
     loadSinglePage(file, pageIndex, slicer),
   );
   // In many scans, the resources of each page list the images of all pages.

@@ -1,6 +1,7 @@
-import { PDFArray, PDFContext, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../utils/TimeSlicer';
+import { LazyContext } from './core/LazyContext';
 import { loadDocument } from './core/openPdf';
 import type { ObjectLoader } from './core/parse/ObjectLoader';
 import { readPdfFile } from './core/readPdfFile';
@@ -99,7 +100,7 @@ async function hasSignature(loader: ObjectLoader): Promise<boolean> {
  */
 export async function inspectPdf(input: PdfInput, slicer: TimeSlicer): Promise<PdfInspection> {
   try {
-    return await readPdfFile(input, PDFContext.create(), slicer, async (file) => {
+    return await readPdfFile(input, new LazyContext(), slicer, async (file) => {
       const { loader, encryptionKey } = file;
       // A damaged file is checked in full, so that it is refused now and not at the end of the job.
       const pageCount =

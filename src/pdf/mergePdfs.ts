@@ -1,5 +1,6 @@
-import { PDFBool, PDFContext, PDFName } from 'pdf-lib/cjs';
+import { PDFBool, PDFName } from 'pdf-lib/cjs';
 
+import { LazyContext } from './core/LazyContext';
 import { openPdf } from './core/openPdf';
 import type { PdfDocument } from './core/pdfDocument';
 import { getDict } from './core/pdfObjects';
@@ -20,7 +21,7 @@ export async function mergePdfs(
   inputs: readonly PdfInput[],
   context: OutputContext,
 ): Promise<void> {
-  const pdfContext = PDFContext.create();
+  const pdfContext = new LazyContext();
   const documents: PdfDocument[] = [];
   const progressStep = OPEN_END_PROGRESS / inputs.length;
   for (const [index, input] of inputs.entries()) {

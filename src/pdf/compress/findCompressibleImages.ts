@@ -2,6 +2,7 @@ import { PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getStreamFilters } from '../core/decodeStream';
+import type { LazyContext } from '../core/LazyContext';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getArray, getDict, getName, getNumber, getStream } from '../core/pdfObjects';
 import { getPageFrame } from '../getPageFrame';
@@ -11,6 +12,7 @@ import type { PixelSize } from '../renderer';
 import { ColorSpaceReader, type ImageColors } from './ColorSpaceReader';
 
 export interface CompressibleImage extends PixelSize, ImageColors {
+  pdfContext: LazyContext;
   ref: PDFRef;
   stream: PDFStream;
   byteCount: number;
@@ -63,6 +65,7 @@ function getAssumedArea(image: PixelSize, pageSize: Size): Size {
 }
 
 async function describeImage(
+  pdfContext: LazyContext,
   ref: PDFRef,
   stream: PDFStream,
   pageSize: Size,
@@ -79,7 +82,15 @@ async function describeImage(
   if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
   const colors = await colorSpaceReader.readImageColors(dict);
   if (!colors) return undefined;
-  return { ...size, ...colors, ref, stream, byteCount, area: getAssumedArea(size, pageSize) };
+  return {
+    ...size,
+    ...colors,
+    pdfContext,
+    ref,
+    stream,
+    byteCount,
+    area: getAssumedArea(size, pageSize),
+  };
 }
 
 /** Largest first, so that an image on several pages is sized for the largest of them. */
@@ -127,7 +138,7 @@ export async function findCompressibleImages(
           continue;
         }
         softMasks.add(getStream(stream.dict, 'SMask'));
-        const image = await describeImage(ref, stream, page, colorSpaceReader);
+        const image = await describeImage(document.context, ref, stream, page, colorSpaceReader);
         if (image) candidates.push(image);
       }
     }

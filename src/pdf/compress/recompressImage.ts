@@ -52,12 +52,11 @@ async function resampleJpeg(
 
 /** Returns a PDF that shows the raw samples or palette entries, at one point per requested pixel. */
 async function createSamplePdf(
-  { stream, componentCount, palette }: CompressibleImage,
+  { pdfContext: context, stream, componentCount, palette }: CompressibleImage,
   request: ResampleRequest,
   { slicer }: ToolContext,
 ): Promise<Uint8Array> {
   const samples = stream.clone();
-  const { context } = samples.dict;
   const keptKeys = palette ? [...SAMPLE_KEYS, DECODE] : SAMPLE_KEYS;
   for (const key of samples.dict.keys()) {
     if (!keptKeys.includes(key)) samples.dict.delete(key);

@@ -5,6 +5,7 @@ import { throwIfCancelled } from '../../utils/TimeSlicer';
 import type { ProgressContext } from '../toolContext';
 import { readStreamBytes } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
+import { RefMap } from './RefMap';
 import { FileWriter } from './write/FileWriter';
 import { ObjectSerializer } from './write/ObjectSerializer';
 
@@ -17,7 +18,8 @@ export interface WriteOptions {
 
 interface PendingObject {
   objectNumber: number;
-  object: PDFObject;
+  /** Undefined if the context defers `ref`. It is then parsed only while it is written. */
+  object: PDFObject | undefined;
   ref?: PDFRef;
 }
 
@@ -28,7 +30,7 @@ export class PdfWriter {
   private readonly options: WriteOptions;
   private readonly file: FileWriter;
   private readonly serializer: ObjectSerializer;
-  private readonly objectNumbers = new Map<PDFRef, number>();
+  private readonly objectNumbers = new RefMap<number>();
   private readonly requiredObjects = new Map<PDFRef, PDFObject>();
   /** Those that the last serialized object was the first to reference. */
   private readonly pendingObjects: PendingObject[] = [];
@@ -74,18 +76,20 @@ export class PdfWriter {
   private getObjectNumber(ref: PDFRef): number | undefined {
     let objectNumber = this.objectNumbers.get(ref);
     if (objectNumber === undefined) {
+      const { context } = this.document;
+      const isDeferred = context.isDeferred(ref);
       const object =
         this.requiredObjects.get(ref) ??
         this.options.replacements?.get(ref) ??
-        this.document.context.lookup(ref);
-      if (!object || object === PDFNull) return undefined;
+        (isDeferred ? undefined : context.lookup(ref));
+      if (object === PDFNull || (!object && !isDeferred)) return undefined;
       objectNumber = this.addPendingObject(object, ref);
       this.objectNumbers.set(ref, objectNumber);
     }
     return objectNumber;
   }
 
-  private addPendingObject(object: PDFObject, ref?: PDFRef): number {
+  private addPendingObject(object: PDFObject | undefined, ref?: PDFRef): number {
     const objectNumber = this.file.allocateObjectNumber();
     this.pendingObjects.push({ objectNumber, object, ref });
     return objectNumber;
@@ -102,7 +106,8 @@ export class PdfWriter {
     const stack: PendingObject[] = [];
     for (let writtenCount = 1; pendingObjects.length + stack.length > 0; writtenCount++) {
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
-      const { objectNumber, object, ref } = stack.pop()!;
+      const { objectNumber, object: loadedObject, ref } = stack.pop()!;
+      const object = loadedObject ?? this.document.context.peekObject(ref!) ?? PDFNull;
       if (object instanceof PDFStream) {
         await this.writeStream(objectNumber, object);
       } else {

@@ -1,8 +1,9 @@
-import { PDFContext, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
+import { PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import type { PdfInput, ProgressContext } from '../toolContext';
+import { LazyContext } from './LazyContext';
 import { readPageTree } from './pageTree';
 import type { ObjectLoader } from './parse/ObjectLoader';
 import type { PdfDocument, PdfPage } from './pdfDocument';
@@ -15,11 +16,12 @@ async function checkPageContents(
   { loader, isXrefRebuilt }: PdfFile,
   slicer: TimeSlicer,
 ): Promise<void> {
-  if (!isXrefRebuilt && loader.malformedRefs.size === 0) return;
+  // An object in an object stream is not known to be malformed until it is looked up.
+  if (!isXrefRebuilt && loader.malformedRefs.size === 0 && !loader.hasObjectStreams()) return;
   // In an intact file, a reference to an object that does not exist is a valid null.
   function isLost(value: PDFObject | undefined): boolean {
-    if (!(value instanceof PDFRef)) return false;
-    return isXrefRebuilt ? !loader.context.lookup(value) : loader.malformedRefs.has(value);
+    if (!(value instanceof PDFRef) || loader.context.lookup(value)) return false;
+    return isXrefRebuilt || loader.malformedRefs.has(value);
   }
 
   const checkedResources = new Set<PDFDict | undefined>();
@@ -36,12 +38,14 @@ async function checkPageContents(
 }
 
 /** Points a trailer whose /Root is wrong at the file's catalog, if it has only one. */
-function repairRoot(loader: ObjectLoader): void {
+async function repairRoot(loader: ObjectLoader, slicer: TimeSlicer): Promise<void> {
   if (getDict(getDict(loader.trailer, 'Root'), 'Pages')) return;
-  const catalogRefs = loader.getRefs().filter((ref) => {
-    const object = loader.context.lookup(ref);
-    return object instanceof PDFDict && getName(object, 'Type') === 'Catalog';
-  });
+  const catalogRefs: PDFRef[] = [];
+  for (const ref of loader.getRefs()) {
+    const object = loader.context.peekObject(ref);
+    if (object instanceof PDFDict && getName(object, 'Type') === 'Catalog') catalogRefs.push(ref);
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  }
   if (catalogRefs.length === 1) loader.trailer.set(PDFName.of('Root'), catalogRefs[0]!);
 }
 
@@ -52,7 +56,7 @@ export async function loadDocument(
   const { loader, version } = file;
   const { context, trailer } = loader;
   await loader.loadAllObjects(reportProgress);
-  if (file.isXrefRebuilt) repairRoot(loader);
+  if (file.isXrefRebuilt) await repairRoot(loader, slicer);
   const catalogRef = trailer.get(PDFName.of('Root'));
   const catalog = context.lookup(catalogRef);
   if (!(catalogRef instanceof PDFRef) || !(catalog instanceof PDFDict)) {
@@ -80,7 +84,7 @@ export async function loadDocument(
 export async function openPdf(
   input: PdfInput,
   context: ProgressContext,
-  pdfContext = PDFContext.create(),
+  pdfContext = new LazyContext(),
 ): Promise<PdfDocument> {
   const { slicer } = context;
   // A damaged file is loaded twice, and the progress must not fall back.

@@ -1,4 +1,6 @@
-import { PDFContext, type PDFArray, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
+import type { PDFArray, PDFDict, PDFRef } from 'pdf-lib/cjs';
+
+import { LazyContext } from './LazyContext';
 
 export interface PdfPage {
   ref: PDFRef;
@@ -8,7 +10,7 @@ export interface PdfPage {
 
 export interface PdfDocument {
   /** Several documents may share one context. A reference without an object in it means null. */
-  context: PDFContext;
+  context: LazyContext;
   catalogRef: PDFRef;
   catalog: PDFDict;
   info?: PDFDict;
@@ -22,7 +24,7 @@ export interface PdfDocument {
 }
 
 /** Returns a document with no pages. `setPages` gives it its page tree. */
-export function createPdfDocument(context = PDFContext.create()): PdfDocument {
+export function createPdfDocument(context = new LazyContext()): PdfDocument {
   const catalog = context.obj({ Type: 'Catalog' });
   const catalogRef = context.register(catalog);
   return {

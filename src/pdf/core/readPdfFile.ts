@@ -1,4 +1,4 @@
-import { PDFName, type PDFContext } from 'pdf-lib/cjs';
+import { PDFName } from 'pdf-lib/cjs';
 
 import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
 import { isMalformedPdfError, PdfError } from '../PdfError';
@@ -6,6 +6,7 @@ import type { PdfInput } from '../toolContext';
 import { deriveKey } from './decrypt/deriveKey';
 import { ObjectDecryptor } from './decrypt/ObjectDecryptor';
 import { readEncryption } from './decrypt/readEncryption';
+import type { LazyContext } from './LazyContext';
 import { FileParser } from './parse/FileParser';
 import { getFileLayout } from './parse/getFileLayout';
 import { ObjectLoader } from './parse/ObjectLoader';
@@ -38,7 +39,7 @@ async function readHeader({ file }: FileParser): Promise<{ offset: number; versi
  */
 export async function readPdfFile<Result>(
   input: PdfInput,
-  context: PDFContext,
+  context: LazyContext,
   slicer: TimeSlicer,
   read: (file: PdfFile) => Promise<Result>,
 ): Promise<Result> {

@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
 
 import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { RefMap } from './RefMap';
 
 /**
  * Calls `visit` for every dictionary reachable from `roots`, those of streams included. Entries
@@ -12,13 +13,13 @@ export async function visitDicts(
   slicer: TimeSlicer,
   visit: (dict: PDFDict) => void,
 ): Promise<void> {
-  const visitedRefs = new Set<PDFRef>();
+  const visitedRefs = new RefMap<boolean>();
   const stack = [...roots];
   while (stack.length > 0) {
     let object = stack.pop();
     if (object instanceof PDFRef) {
-      if (visitedRefs.has(object)) continue;
-      visitedRefs.add(object);
+      if (visitedRefs.get(object)) continue;
+      visitedRefs.set(object, true);
       object = context.lookup(object);
       if (object instanceof PDFStream) object = object.dict;
     }
@@ -28,6 +29,7 @@ export async function visitDicts(
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     } else if (object instanceof PDFArray) {
       object.asArray().forEach((element) => stack.push(element));
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   }
 }

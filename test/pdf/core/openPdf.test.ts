@@ -1,4 +1,7 @@
+import { PDFName, type PDFRef } from 'pdf-lib/cjs';
+
 import { openPdf } from '../../../src/pdf/core/openPdf';
+import { writePdf } from '../../../src/pdf/core/writePdf';
 import { appendRevision } from '../../support/appendRevision';
 import { buildRawPdf, formatStream, replaceText, toBytes, toText } from '../../support/buildPdf';
 import { readAllContent, readInfo, readPages, readPageTexts } from '../../support/readPdf';
@@ -150,6 +153,35 @@ describe('openPdf with a malformed file structure', () => {
     const readError = new Error('read failed');
     const input = { name: 'a.pdf', source: { size: 9, read: () => Promise.reject(readError) } };
     await expect(runTool((context) => openPdf(input, context))).rejects.toBe(readError);
+  });
+});
+
+describe('openPdf with object streams', () => {
+  function buildCompressedFile(compressedObjects: Record<number, string>): Uint8Array {
+    return appendRevision(buildFile(), { compressedObjects, xrefType: 'stream' });
+  }
+
+  it('keeps no parsed copy of an object that is only written', async () => {
+    const document = await openDocument(buildCompressedFile({ [EXTRA]: '<</S/Tag>>' }));
+    await runTool((context) => writePdf(document, context));
+    const ref = document.catalog.get(PDFName.of('Extra')) as PDFRef;
+    expect(document.context.isDeferred(ref)).toBe(true);
+  });
+
+  it('reads a compressed object that takes several steps to parse', async () => {
+    const array = `[${' 123'.repeat(5000)} ]`;
+    const { catalog } = await openDocument(buildCompressedFile({ [EXTRA]: array }));
+    expect(catalog.lookup(PDFName.of('Extra'))?.toString()).toBe(array);
+  });
+
+  it('writes a malformed compressed object as null', async () => {
+    const output = await rewritePdf(buildCompressedFile({ [EXTRA]: '<</A(open' }));
+    expect((await openDocument(output)).catalog.lookup(PDFName.of('Extra'))).toBeUndefined();
+  });
+
+  it('refuses a file whose compressed font is malformed', async () => {
+    const input = buildCompressedFile({ [FONT]: '<</Type/Font/Name(open' });
+    await expect(openDocument(input)).rejects.toMatchObject({ code: 'damagedPages' });
   });
 });
 

@@ -1,25 +1,32 @@
-import {
-  PDFArray,
-  PDFDict,
-  PDFName,
-  PDFRef,
-  PDFStream,
-  type PDFContext,
-  type PDFObject,
-} from 'pdf-lib/cjs';
+import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
 import { PdfError } from '../../PdfError';
 import type { ObjectDecryptor } from '../decrypt/ObjectDecryptor';
+import type { LazyContext, ReadObject } from '../LazyContext';
 import type { FileParser } from './FileParser';
 import type { FileLayout } from './getFileLayout';
 import { ObjectStream } from './ObjectStream';
 import type { UncompressedEntry, Xref, XrefEntry } from './readXref';
+import type { RefTable } from './RefTable';
 
 const OBJECT_STREAM_KEYS = ['N', 'First', 'Filter', 'DecodeParms'].map((key) => PDFName.of(key));
 
+/** Not a method, because the reader would then keep the loader's tables in memory. */
+function createObjectReader(
+  objectStream: ObjectStream | undefined,
+  refs: RefTable,
+  malformedRefs: Set<PDFRef>,
+): ReadObject {
+  return (ref) => {
+    const object = objectStream?.readSmallObject(refs.getObjectId(ref)!.objectNumber);
+    if (!object) malformedRefs.add(ref);
+    return object;
+  };
+}
+
 /** Parses a file's indirect objects into its context, on demand or all at once. */
 export class ObjectLoader {
-  readonly context: PDFContext;
+  readonly context: LazyContext;
   readonly trailer: PDFDict;
   /** The objects that the file lists but that could not be parsed. */
   readonly malformedRefs = new Set<PDFRef>();
@@ -78,7 +85,7 @@ export class ObjectLoader {
     }
   }
 
-  /** Loads in file order, so that the reads are sequential. */
+  /** Loads in file order, so that the reads are sequential. Small compressed objects are deferred. */
   async loadAllObjects(reportProgress: (fraction: number) => void): Promise<void> {
     const { refs, slicer } = this.parser;
     let loadedCount = 0;
@@ -96,15 +103,14 @@ export class ObjectLoader {
     }
     for (const [streamNumber, members] of this.layout.membersByStream) {
       const objectStream = await this.openObjectStream(streamNumber);
+      const readObject = createObjectReader(objectStream, refs, this.malformedRefs);
       for (const objectNumber of members) {
         const entry = this.entries.get(objectNumber);
         const isCurrent = entry?.type === 'compressed' && entry.objectStreamNumber === streamNumber;
         const ref = refs.getRef(objectNumber, 0);
         if (isCurrent && !this.context.lookup(ref)) {
-          const object = objectStream?.isSmallObject(objectNumber)
-            ? objectStream.readSmallObject(objectNumber)
-            : await objectStream?.readObject(objectNumber, slicer);
-          this.storeObject(ref, object);
+          if (objectStream?.isSmallObject(objectNumber)) this.context.deferObject(ref, readObject);
+          else this.storeObject(ref, await objectStream?.readObject(objectNumber, slicer));
         }
         loadedCount++;
         if (slicer.isSliceExpired()) await finishSlice();

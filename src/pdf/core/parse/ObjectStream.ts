@@ -7,12 +7,6 @@ import { getNumber } from '../pdfObjects';
 import { ObjectParser, TOKENS_PER_STEP } from './ObjectParser';
 import type { RefTable } from './RefTable';
 
-interface ByteRange {
-  start: number;
-  end: number;
-}
-
-const EMPTY_RANGE: ByteRange = { start: 0, end: 0 };
 // A token has at least one byte, so this is well within one step of the parser.
 const MAX_SMALL_OBJECT_LENGTH = TOKENS_PER_STEP / 2;
 
@@ -20,7 +14,10 @@ const MAX_SMALL_OBJECT_LENGTH = TOKENS_PER_STEP / 2;
 export class ObjectStream {
   private readonly bytes: Uint8Array;
   private readonly refs: RefTable;
-  private readonly rangesByNumber = new Map<number, ByteRange>();
+  private readonly indexesByNumber = new Map<number, number>();
+  /** The byte range of each object, by its index. */
+  private readonly starts: number[] = [];
+  private readonly ends: number[] = [];
 
   private constructor(bytes: Uint8Array, refs: RefTable) {
     this.bytes = bytes;
@@ -44,45 +41,49 @@ export class ObjectStream {
   }
 
   getObjectNumbers(): Iterable<number> {
-    return this.rangesByNumber.keys();
+    return this.indexesByNumber.keys();
   }
 
   isSmallObject(objectNumber: number): boolean {
-    const { start, end } = this.rangesByNumber.get(objectNumber) ?? EMPTY_RANGE;
-    return end - start <= MAX_SMALL_OBJECT_LENGTH;
+    const index = this.indexesByNumber.get(objectNumber);
+    return (
+      index !== undefined && this.ends[index]! - this.starts[index]! <= MAX_SMALL_OBJECT_LENGTH
+    );
   }
 
   /** Resolves with undefined if the object is missing or malformed. */
-  readObject(objectNumber: number, slicer: TimeSlicer): Promise<PDFObject | undefined> {
-    return this.createParser(objectNumber).finishObject(slicer);
+  async readObject(objectNumber: number, slicer: TimeSlicer): Promise<PDFObject | undefined> {
+    return this.createParser(objectNumber)?.finishObject(slicer);
   }
 
   /** Like `readObject`, if `isSmallObject` holds. */
   readSmallObject(objectNumber: number): PDFObject | undefined {
     const parser = this.createParser(objectNumber);
-    parser.advanceObject();
-    return parser.object;
+    parser?.advanceObject();
+    return parser?.object;
   }
 
-  private createParser(objectNumber: number): ObjectParser {
-    const { start, end } = this.rangesByNumber.get(objectNumber) ?? EMPTY_RANGE;
-    return new ObjectParser(this.bytes.subarray(start, end), this.refs);
+  private createParser(objectNumber: number): ObjectParser | undefined {
+    const index = this.indexesByNumber.get(objectNumber);
+    if (index === undefined) return undefined;
+    return new ObjectParser(this.bytes.subarray(this.starts[index], this.ends[index]), this.refs);
   }
 
   private async readHeader({ dict }: PDFStream, slicer: TimeSlicer): Promise<void> {
     const parser = new ObjectParser(this.bytes, this.refs);
     const firstOffset = getNumber(dict, 'First') ?? 0;
     const objectCount = getNumber(dict, 'N') ?? 0;
-    let previousRange: ByteRange | undefined;
+    const { starts, ends } = this;
     for (let index = 0; index < objectCount; index++) {
       const objectNumber = parser.readUnsignedInteger();
       const offset = parser.readUnsignedInteger();
       if (objectNumber === undefined || offset === undefined) return;
-      const range = { start: firstOffset + offset, end: this.bytes.length };
+      const start = firstOffset + offset;
       // No whitespace is required between two objects, so only the offsets separate them.
-      if (previousRange && previousRange.start <= range.start) previousRange.end = range.start;
-      this.rangesByNumber.set(objectNumber, range);
-      previousRange = range;
+      if (index > 0 && starts[index - 1]! <= start) ends[index - 1] = start;
+      starts.push(start);
+      ends.push(this.bytes.length);
+      this.indexesByNumber.set(objectNumber, index);
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   }

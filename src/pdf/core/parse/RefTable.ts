@@ -1,4 +1,6 @@
-import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
+import type { PDFRef } from 'pdf-lib/cjs';
+
+import type { LazyContext } from '../LazyContext';
 
 /** Identifies an indirect object within one file. */
 export interface ObjectId {
@@ -13,13 +15,13 @@ const GENERATION_FACTOR = 2 ** 32;
  * parsed into one context, and merged without copying.
  */
 export class RefTable {
-  readonly context: PDFContext;
+  readonly context: LazyContext;
   private readonly refsByKey = new Map<number, PDFRef>();
   /** Indexed by a reference's number minus `firstRefNumber`. A second Map would double the cost. */
   private readonly keys: number[] = [];
   private readonly firstRefNumber: number;
 
-  constructor(context: PDFContext) {
+  constructor(context: LazyContext) {
     this.context = context;
     this.firstRefNumber = context.largestObjectNumber + 1;
   }

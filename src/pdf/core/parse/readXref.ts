@@ -12,8 +12,12 @@ export interface UncompressedEntry extends ObjectId {
   offset: number;
 }
 
-export type XrefEntry =
-  UncompressedEntry | { type: 'compressed'; objectStreamNumber: number } | { type: 'free' };
+interface CompressedEntry {
+  type: 'compressed';
+  objectStreamNumber: number;
+}
+
+export type XrefEntry = UncompressedEntry | CompressedEntry | { type: 'free' };
 
 /** The current revision's objects, by object number, and its trailer. */
 export interface Xref {
@@ -139,6 +143,8 @@ class XrefReader {
     if (bytes.length / (typeWidth + secondWidth + thirdWidth) > this.fileSize) {
       throw createXrefError('more cross-reference entries than bytes');
     }
+    // Shared by consecutive objects of one object stream, which saves memory in a tagged file.
+    let compressedEntry: CompressedEntry | undefined;
     let offset = 0;
     function readField(width: number): number {
       const end = offset + width;
@@ -156,7 +162,10 @@ class XrefReader {
         const second = readField(secondWidth);
         const third = readField(thirdWidth);
         if (type === StreamEntryType.Compressed) {
-          this.addEntry(objectNumber, { type: 'compressed', objectStreamNumber: second });
+          if (compressedEntry?.objectStreamNumber !== second) {
+            compressedEntry = { type: 'compressed', objectStreamNumber: second };
+          }
+          this.addEntry(objectNumber, compressedEntry);
         } else if (type === StreamEntryType.Uncompressed) {
           this.addUncompressedEntry(objectNumber, second, third);
         } else {

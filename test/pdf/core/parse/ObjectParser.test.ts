@@ -1,5 +1,6 @@
-import { PDFContext, type PDFObject } from 'pdf-lib/cjs';
+import type { PDFObject } from 'pdf-lib/cjs';
 
+import { LazyContext } from '../../../../src/pdf/core/LazyContext';
 import { ObjectParser } from '../../../../src/pdf/core/parse/ObjectParser';
 import { RefTable } from '../../../../src/pdf/core/parse/RefTable';
 import { getStringBytes } from '../../../../src/pdf/core/pdfObjects';
@@ -8,7 +9,7 @@ import { toBytes, toText } from '../../../support/buildPdf';
 import { createExpiredSlicer } from '../../../support/createExpiredSlicer';
 
 function createParser(text: string): ObjectParser {
-  return new ObjectParser(toBytes(text), new RefTable(PDFContext.create()));
+  return new ObjectParser(toBytes(text), new RefTable(new LazyContext()));
 }
 
 function parseText(text: string): PDFObject | undefined {

@@ -1,5 +1,4 @@
-import { PDFContext } from 'pdf-lib/cjs';
-
+import { LazyContext } from '../../../../src/pdf/core/LazyContext';
 import { ObjectStream } from '../../../../src/pdf/core/parse/ObjectStream';
 import { RefTable } from '../../../../src/pdf/core/parse/RefTable';
 import { TimeSlicer } from '../../../../src/utils/TimeSlicer';
@@ -11,7 +10,7 @@ describe('ObjectStream', () => {
     ['after an unterminated string', '1 0 2 2 ', '(a(b))', [undefined, '(b)']],
     ['of a header that is too short', '1 0 ', '(a)', ['(a)', undefined]],
   ])('reads objects %s', async (_, header, bodies, expected) => {
-    const context = PDFContext.create();
+    const context = new LazyContext();
     const stream = context.stream(header + bodies, { N: 2, First: header.length });
     const slicer = new TimeSlicer();
     const objectStream = await ObjectStream.decode(stream, new RefTable(context), slicer);
