@@ -48,14 +48,17 @@ export async function runJob<Id extends ToolId>(
   assertValidRequest(request);
   const { toolId, options, signal } = request;
   const tool = TOOLS[toolId];
+  const slicer = new TimeSlicer(signal);
   let compression: CompressionSummary | undefined;
   let outputCount = 0;
 
   try {
+    // Otherwise the first slice would add to the caller's, and delay the display of the progress.
+    await slicer.yieldToEventLoop();
     const inputs = await Promise.all(request.inputs.map((input) => openInput(input, services)));
     const files = await services.storage.addFiles(async (createFile) => {
       const summary = await tool.run(inputs as [OpenedInput, ...OpenedInput[]], options, {
-        slicer: new TimeSlicer(signal),
+        slicer,
         renderer: services.renderer,
         reportProgress: throttleProgress((fraction) => request.onProgress?.(fraction)),
         createOutput: () => {

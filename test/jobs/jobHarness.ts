@@ -5,6 +5,7 @@ import type { JobInput } from '../../src/jobs/jobInput';
 import type { Renderer } from '../../src/pdf/renderer';
 import { createStorage } from '../../src/storage/createStorage';
 import type { ToolId } from '../../src/storage/records';
+import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { createTestDevice } from '../support/createTestDevice';
 import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
 
@@ -37,7 +38,7 @@ export function createJobHarness(renderer: Partial<Renderer> = {}) {
   }
 
   function loadInput(toolId: ToolId, bytes: Uint8Array, password?: string) {
-    return inspectInput(toolId, { ...putFile(bytes), password }, services);
+    return inspectInput(toolId, { ...putFile(bytes), password }, services, new TimeSlicer());
   }
 
   return { ...services, putFile, loadInput };
