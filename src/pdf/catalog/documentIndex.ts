@@ -87,7 +87,8 @@ export async function indexDocument(
   const pageLabels = await readPageLabels(document, slicer);
   const nameTrees = await readNameTrees(catalog, slicer);
 
-  const owners = [{ dict: catalog }, ...pages, ...annotations, ...fields, ...outline];
+  // `concat` is native, whereas a spread runs an iterator step for each element.
+  const owners = [{ dict: catalog }].concat(pages, annotations, fields, outline);
   const targetEntries = await listTargetEntries(owners, slicer);
   const firstActions = [
     ...targetEntries.actionEntries.flatMap(({ owner, key }) => owner.get(key) ?? []),

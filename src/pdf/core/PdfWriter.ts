@@ -60,9 +60,13 @@ export class PdfWriter {
   /** Writes the remaining objects and the trailer. */
   async finish(): Promise<void> {
     const { context, catalogRef, catalog, info, fileId, pages } = this.document;
+    const { slicer } = this.context;
     // In a damaged file, what a tool left out as an annotation can really be a page or the catalog.
     this.requiredObjects.set(catalogRef, catalog);
-    for (const { ref, dict } of pages) this.requiredObjects.set(ref, dict);
+    for (const { ref, dict } of pages) {
+      this.requiredObjects.set(ref, dict);
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
 
     let trailerEntries = `/Root${await this.serializer.serializeObject(catalogRef)}`;
     if (info) trailerEntries += `/Info ${this.addPendingObject(info)} 0 R`;

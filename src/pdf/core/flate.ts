@@ -6,9 +6,10 @@ import { PdfError } from '../PdfError';
 import { checkDecodedLength } from './limits';
 
 const ZLIB_HEADER_LENGTH = 2;
-// Deflate expands by up to 1,032 times, so one step produces at most about 1 MB.
-const INFLATE_STEP_LENGTH = 1024;
-const DEFLATE_STEP_LENGTH = 16 * 1024;
+// Deflate expands by up to 1,032 times, so one step produces at most about 256 KB.
+const INFLATE_STEP_LENGTH = 256;
+// About 5 ms without a JIT.
+const DEFLATE_STEP_LENGTH = 4 * 1024;
 // The default level takes twice as long for a seventh less output. A low `memLevel` shrinks the
 // hash table that is cleared for each stream.
 const DEFLATE_OPTIONS = { level: 2, memLevel: 5 } as const;
