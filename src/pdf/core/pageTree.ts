@@ -14,7 +14,7 @@ const COUNT = PDFName.of('Count');
 type InheritedValues = ReadonlyMap<PDFName, PDFObject>;
 
 function hasValue(dict: PDFDict, key: PDFName): boolean {
-  return (dict.lookup(key) ?? PDFNull) !== PDFNull;
+  return (dict.context.lookup(dict.get(key)) ?? PDFNull) !== PDFNull;
 }
 
 function isPage(dict: PDFDict): boolean {

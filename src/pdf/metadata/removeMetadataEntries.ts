@@ -79,7 +79,7 @@ function isInformationDict(dict: PDFDict): boolean {
 /** Deletes the entries of `dict` that say who made the document, when or with what. */
 export function removeMetadataEntries(dict: PDFDict): void {
   const removesAll = isInformationDict(dict);
-  dict.keys().forEach((key) => {
+  dict.forEach((_value, key) => {
     if (removesAll || RULES_BY_KEY.get(key)?.(dict.lookup(key), dict)) dict.delete(key);
   });
 }

@@ -16,14 +16,15 @@ export class BufferedSource {
 
   /**
    * Returns a view from `offset` to the end of the buffer, if that has at least `minLength` bytes
-   * or reaches the end of the file.
+   * or reaches the end of the file. The view has at most `maxLength` bytes.
    */
-  peek(offset: number, minLength: number): Uint8Array | undefined {
+  peek(offset: number, minLength: number, maxLength = this.buffer.length): Uint8Array | undefined {
     const bufferEnd = this.bufferOffset + this.buffer.length;
     const isBuffered =
       offset >= this.bufferOffset &&
       (offset + minLength <= bufferEnd || bufferEnd >= this.source.size);
-    return isBuffered ? this.buffer.subarray(offset - this.bufferOffset) : undefined;
+    const start = offset - this.bufferOffset;
+    return isBuffered ? this.buffer.subarray(start, start + maxLength) : undefined;
   }
 
   /** Like `peek`, but fills the buffer when it has to. */

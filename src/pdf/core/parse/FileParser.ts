@@ -91,8 +91,9 @@ export class FileParser {
     const maxLength = Math.max(0, limit - offset);
     let minLength = Math.min(MIN_WINDOW_LENGTH, maxLength);
     for (;;) {
-      const view = this.file.peek(offset, minLength) ?? (await this.file.read(offset, minLength));
-      const bytes = view.subarray(0, maxLength);
+      const bytes =
+        this.file.peek(offset, minLength, maxLength) ??
+        (await this.file.read(offset, minLength)).subarray(0, maxLength);
       const isComplete = bytes.length === maxLength || bytes.length < minLength;
       const parser = new ObjectParser(bytes, this.refs);
       const result = parse(parser, bytes);
