@@ -10,6 +10,9 @@ const BLANK_LINE_HTML = '<p><br></p>';
 // A blank line after these tokens is Markdown's syntax, not the author's spacing.
 const SELF_SPACED_TOKEN_TYPES = new Set(['heading', 'hr', 'html']);
 
+// On a Mac, still holding Option from `#` types a no-break space, which CommonMark takes as text.
+const MARKER_WITH_NO_BREAK_SPACE = /^( *(?:#+|[-+*]|\d+[.)]))\u00a0/gm;
+
 // A note cannot represent these constructs, so what they mean is kept as text.
 const RENDERER: RendererObject = {
   checkbox: ({ checked }) => formatCheckbox(checked),
@@ -58,10 +61,11 @@ function renderBlock(token: Token): string {
 
 /** Returns unsanitised HTML in which the blank lines between blocks are explicit. */
 export async function renderMarkdown(markdown: string, slicer: TimeSlicer): Promise<string> {
+  const source = markdown.replace(MARKER_WITH_NO_BREAK_SPACE, '$1 ');
   const parts: string[] = [];
   let previousToken: Token | undefined;
   let followsBlankLine = false;
-  for (const token of await lexMarkdownInSlices(markdown, markdownProcessor.defaults, slicer)) {
+  for (const token of await lexMarkdownInSlices(source, markdownProcessor.defaults, slicer)) {
     if (token.type === 'space') followsBlankLine = true;
     if (token.type === 'space' || token.type === 'def') continue;
     const isSpacing = previousToken && !SELF_SPACED_TOKEN_TYPES.has(previousToken.type);

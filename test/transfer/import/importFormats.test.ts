@@ -134,6 +134,15 @@ describe('Markdown', () => {
     expect(await readNote('x.md', markdown)).toMatchObject({ bodyText });
   });
 
+  test.each(['## a', '- a', '1. a'])(
+    'reads "%s" the same with a no-break space',
+    async (markdown) => {
+      const expected = await readNote('x.md', markdown);
+
+      expect(await readNote('x.md', markdown.replace(' ', '\u00a0'))).toEqual(expected);
+    },
+  );
+
   test('rejects nesting that overflows the parser', async () => {
     await expect(readNote('x.md', '>'.repeat(20_000))).rejects.toMatchObject({
       code: 'nestingTooDeep',
