@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SkeletonCards } from '../../components/SkeletonCards';
 import { useNoteListing } from '../../hooks/noteData';
 import type { RouteProps } from '../../navigation/routes';
+import type { NoteTree } from '../../notes/noteTree';
 import { parseHtmlInSlices } from '../../notes/parseNote';
 import type { Note } from '../../storage/records';
 import { TimeSlicer } from '../../utils/TimeSlicer';
@@ -37,7 +38,7 @@ export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
   const { data: listing, error, refetch } = useNoteListing();
   // Read once: the draft owns the note from then on, and must outlive a reset of the cache.
   const [record, setRecord] = useState<Omit<DraftSource, 'tree'> | null>(null);
-  const [source, setSource] = useState<DraftSource | null>(null);
+  const [tree, setTree] = useState<NoteTree | null>(null);
   if (listing && !record) {
     const storedNote = listing.notes.find(({ id }) => id === noteId);
     setRecord({ note: storedNote ?? createEmptyNote(noteId, folderId), isStored: !!storedNote });
@@ -45,12 +46,12 @@ export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
 
   useEffect(() => {
     if (!record) return;
-    void parseHtmlInSlices(record.note.bodyHtml, 'note', new TimeSlicer()).then(({ tree }) =>
-      setSource({ ...record, tree }),
+    void parseHtmlInSlices(record.note.bodyHtml, 'note', new TimeSlicer()).then((parsed) =>
+      setTree(parsed.tree),
     );
   }, [record]);
 
-  if (source) return <DraftEditor source={source} />;
+  if (record && tree) return <DraftEditor source={{ ...record, tree }} />;
   const hasPlaceholder = !record || record.note.bodyHtml.length >= MIN_PLACEHOLDER_HTML_LENGTH;
   return (
     <ScreenLayout kind="stack">
