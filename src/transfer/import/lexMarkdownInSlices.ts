@@ -91,6 +91,8 @@ export async function lexMarkdownInSlices(
   options: MarkedOptions,
   slicer: TimeSlicer,
 ): Promise<Token[]> {
+  const isOnePart = findPartEnd(markdown, 0, MIN_PART_LENGTH) === markdown.length;
+  if (isOnePart) return Lexer.lex(markdown, options);
   const { parts, links } = await splitMarkdown(markdown, options, slicer);
   const tokens: Token[] = [];
   for (const part of parts) {
