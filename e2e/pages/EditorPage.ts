@@ -3,10 +3,11 @@ import { expect } from '@playwright/test';
 import { parseNoteHtml } from '../../src/notes/parseNote';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
 import type { Note } from '../../src/storage/records';
-import { buildTree, flattenTree } from '../../src/webview/editor/model/lines';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { AppPage } from './AppPage';
 import { NotesPage } from './NotesPage';
+
+const SECTION_BREAK_IN_LIST = /<\/(ol|ul)><\/div><div[^>]*><\1[^>]*>/g;
 
 export class EditorPage extends AppPage {
   readonly frame = this.page.getByTitle('Text editor');
@@ -47,8 +48,8 @@ export class EditorPage extends AppPage {
   /** Waits until the only note is stored as `bodyHtml`, and checks that the page shows the same. */
   async expectBodyHtml(bodyHtml: string) {
     await expect.poll(() => this.getStoredNotes()).toMatchObject([{ bodyHtml }]);
-    // Rebuilding the tree joins the parts of a list that spans several of the page's sections.
-    const displayedTree = buildTree(flattenTree(parseNoteHtml(await this.body.innerHTML())));
+    const displayedHtml = await this.body.innerHTML();
+    const displayedTree = parseNoteHtml(displayedHtml.replace(SECTION_BREAK_IN_LIST, ''));
     expect(serializeNoteBody(displayedTree).bodyHtml).toBe(bodyHtml);
   }
 
