@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { LANGUAGE_CODES, type LanguageCode } from './src/storage/records';
+import { LANGUAGE_CODES, type LanguageCode } from './src/records/records';
 
 const APPLICATION_ID = 'app.deckle.mobile';
 const BRAND_COLOR = '#2563eb';

@@ -18,11 +18,14 @@ const LAYERS = [
   ['pdf'],
   ['notes'],
   ['device'],
+  ['records'],
   ['utils'],
 ];
-const FRAMEWORK_FREE_FILES = ['src/{jobs,transfer,storage,webview,pdf,notes,device,utils}/**'];
+const FRAMEWORK_FREE_FILES = [
+  'src/{jobs,transfer,storage,webview,pdf,notes,device,records,utils}/**',
+];
 // These run in a WebView, not on Hermes.
-const WEBVIEW_PAGE_FILES = ['src/webview/*/page/**'];
+const WEBVIEW_SCRIPT_FILES = ['src/webview/*/script/**'];
 
 const layerZones = LAYERS.flatMap((layer, layerIndex) =>
   LAYERS.slice(0, layerIndex)
@@ -80,7 +83,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**'],
-    ignores: WEBVIEW_PAGE_FILES,
+    ignores: WEBVIEW_SCRIPT_FILES,
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-console': 'error',

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PAGE_STYLESHEET } from '../src/webview/editor/page/pageStylesheet';
+import { PAGE_STYLESHEET } from '../src/webview/editor/script/pageStylesheet';
 import { bundleScriptModule, writeValueModule } from './generatedModules';
 
 type PellModule = typeof import('react-native-pell-rich-editor');
@@ -51,7 +51,7 @@ export async function buildEditorPage(shouldWatch: boolean): Promise<void> {
     writeValueModule(path.join(OUTPUT_DIRECTORY, 'pellHtml.ts'), 'string', createPellHtml()),
     bundleScriptModule(
       path.join(OUTPUT_DIRECTORY, 'pageScript.ts'),
-      { entryPoints: [path.join(EDITOR_DIRECTORY, 'page/main.ts')] },
+      { entryPoints: [path.join(EDITOR_DIRECTORY, 'script/main.ts')] },
       shouldWatch,
     ),
   ]);

@@ -46,7 +46,7 @@ export async function buildRendererPage(shouldWatch: boolean): Promise<void> {
     bundleScriptModule(
       path.join(OUTPUT_DIRECTORY, 'pageScript.ts'),
       {
-        entryPoints: [path.join(RENDERER_DIRECTORY, 'page/main.ts')],
+        entryPoints: [path.join(RENDERER_DIRECTORY, 'script/main.ts')],
         // pdf.js reads `import.meta.url` only to locate files, which the host supplies instead.
         define: { 'import.meta.url': '"about:blank"' },
       },

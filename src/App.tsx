@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { LaunchGate } from './components/LaunchGate';
-import { ModalHost } from './components/ModalHost';
-import { RecoveryBoundary } from './components/RecoveryBoundary';
-import { ToastHost } from './components/ToastHost';
+import { LaunchGate } from './components/layout/LaunchGate';
+import { ModalHost } from './components/overlays/ModalHost';
+import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
+import { ToastHost } from './components/overlays/ToastHost';
 import type { Device } from './device/device';
 import { createQueryClient } from './hooks/queryCache';
 import { RendererProvider } from './hooks/RendererProvider';

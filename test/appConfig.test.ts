@@ -16,7 +16,7 @@ const PREBUILD_INPUTS = [
   'tsconfig.json',
   'assets',
   'plugins',
-  'src/storage',
+  'src/records',
 ];
 const INTERNET = 'android.permission.INTERNET';
 

@@ -1,6 +1,6 @@
 import { parseNoteHtml } from '../../src/notes/parseNote';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
-import type { Folder, Note } from '../../src/storage/records';
+import type { Folder, Note } from '../../src/records/records';
 import type { Storage } from '../../src/storage/storage';
 import { STRIPE_COLORS } from '../../src/theme/palette';
 import { SAMPLE_FOLDER_NAMES, SAMPLE_NOTES, type SampleNote } from './sampleNotes';

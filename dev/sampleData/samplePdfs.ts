@@ -1,6 +1,6 @@
 import { PageSizes, PDFDocument, rgb, StandardFonts } from 'pdf-lib/cjs';
 
-import type { FileSource } from '../../src/storage/records';
+import type { FileSource } from '../../src/records/records';
 
 interface SamplePdf {
   name: string;

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { FileKind, FileSource, Folder, Note } from '../../src/storage/records';
+import type { FileKind, FileSource, Folder, Note } from '../../src/records/records';
 
 export interface UploadFile {
   name: string;

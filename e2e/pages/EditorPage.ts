@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { parseNoteHtml } from '../../src/notes/parseNote';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
-import type { Note } from '../../src/storage/records';
+import type { Note } from '../../src/records/records';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { AppPage } from './AppPage';
 import { NotesPage } from './NotesPage';

@@ -1,4 +1,4 @@
-import type { Folder, Note } from '../../src/storage/records';
+import type { Folder, Note } from '../../src/records/records';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { AppPage } from './AppPage';
 

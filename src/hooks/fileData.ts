@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { OutputFile } from '../storage/records';
+import type { OutputFile } from '../records/records';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';
 

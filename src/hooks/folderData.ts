@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { getNextSortOrder } from '../storage/getNextSortOrder';
-import type { Folder } from '../storage/records';
+import type { Folder } from '../records/records';
 import type { NoteListing } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useDevice, useStorage } from './services';

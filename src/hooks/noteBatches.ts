@@ -1,6 +1,6 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
-import type { Note } from '../storage/records';
+import type { Note } from '../records/records';
 import type { NoteListing } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useShowError } from './toasts';

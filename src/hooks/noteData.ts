@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Note } from '../storage/records';
+import type { Note } from '../records/records';
 import type { NoteListing } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { DEFAULT_SETTINGS, type Settings } from '../storage/records';
+import { DEFAULT_SETTINGS, type Settings } from '../records/records';
 import type { LaunchReport } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { createFileReference } from '../storage/createFileReference';
-import type { OutputFile } from '../storage/records';
+import type { OutputFile } from '../records/records';
 import { useDevice, useStorage } from './services';
 import { useShowError } from './toasts';
 

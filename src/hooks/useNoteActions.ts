@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DELETED_NOTE_RETENTION_DAYS, type Note } from '../storage/records';
+import { DELETED_NOTE_RETENTION_DAYS, type Note } from '../records/records';
 import { useNoteBatch } from './noteBatches';
 import { useEraseNotes, useSaveNotes } from './noteData';
 import { useShowToast } from './toasts';

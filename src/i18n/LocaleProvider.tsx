@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import type { Settings } from '../storage/records';
+import type { Settings } from '../records/records';
 import { requireValue } from '../utils/requireValue';
 import { createFormatters, type Formatters } from './createFormatters';
 import { createTranslator } from './createTranslator';

@@ -10,7 +10,7 @@ import '@formatjs/intl-pluralrules/locale-data/pl.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
 import { createInstance, type i18n } from 'i18next';
 
-import type { LanguageCode } from '../storage/records';
+import type { LanguageCode } from '../records/records';
 import de from './locales/de.json';
 import en from './locales/en.json';
 import es from './locales/es.json';

@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES, type Settings } from '../storage/records';
+import { LANGUAGE_CODES, type Settings } from '../records/records';
 
 function getLanguageCode(localeTag: string): string | undefined {
   return localeTag.split('-')[0];

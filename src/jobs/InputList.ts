@@ -2,7 +2,7 @@ import type { Device } from '../device/device';
 import { PdfError } from '../pdf/PdfError';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import type { FileReference } from '../storage/createFileReference';
-import { MIME_TYPES, type ToolId } from '../storage/records';
+import { MIME_TYPES, type ToolId } from '../records/records';
 import { ObservableState } from '../utils/ObservableState';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
 import { InputImages } from './InputImages';

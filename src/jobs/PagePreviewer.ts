@@ -1,6 +1,6 @@
 import type { PageThumbnail } from '../pdf/renderer';
 import type { ToolContext } from '../pdf/toolContext';
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 import { createMemorySink, createMemorySource, type ByteSource } from '../utils/byteStreams';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
 import { renderFirstPage } from './InputImages';

@@ -1,5 +1,5 @@
 import type { FileReference } from '../storage/createFileReference';
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 import { BYTES_PER_GIGABYTE } from '../utils/byteUnits';
 import { JobError } from './JobError';
 import type { JobInput } from './jobInput';

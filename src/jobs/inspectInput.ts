@@ -1,5 +1,5 @@
 import type { FileReference } from '../storage/createFileReference';
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 import type { TimeSlicer } from '../utils/TimeSlicer';
 import { JobError } from './JobError';
 import type { InputServices, JobInput } from './jobInput';

@@ -1,4 +1,4 @@
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 import type { JobInput } from './jobInput';
 import type { OptionErrors, ToolOptions } from './toolDefinition';
 import { TOOLS } from './tools';

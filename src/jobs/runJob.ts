@@ -1,4 +1,4 @@
-import type { OutputFile, ToolId } from '../storage/records';
+import type { OutputFile, ToolId } from '../records/records';
 import type { Storage } from '../storage/storage';
 import { requireValue } from '../utils/requireValue';
 import { throttleProgress } from '../utils/throttleProgress';

@@ -1,7 +1,7 @@
 // Each `run` imports its tool lazily, so that launch does not evaluate the PDF engine.
 
 import { PdfError } from '../pdf/PdfError';
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 import {
   inspectForArchiving,
   inspectForEditing,
@@ -34,7 +34,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     outputKind: 'pdf',
     defaults: {},
     async run(inputs, _options, context) {
-      const { mergePdfs } = await import('../pdf/mergePdfs');
+      const { mergePdfs } = await import('../pdf/tools/mergePdfs');
       await mergePdfs(inputs, context);
     },
   },
@@ -45,7 +45,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     defaults: { page: '1' },
     validate: ({ page }, { pageCount }) => ({ page: parseSplitPage(page, pageCount).error }),
     async run([input], { page }, context) {
-      const { splitPdf } = await import('../pdf/splitPdf');
+      const { splitPdf } = await import('../pdf/tools/splitPdf');
       const firstPartPageCount = parseSplitPage(page, input.pageCount).value;
       await splitPdf(input, { firstPartPageCount }, context);
     },
@@ -57,7 +57,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     defaults: { pages: '', angle: 90 },
     validate: ({ pages }, { pageCount }) => ({ pages: parseRotatedPages(pages, pageCount).error }),
     async run([input], { pages, angle }, context) {
-      const { rotatePages } = await import('../pdf/rotatePages');
+      const { rotatePages } = await import('../pdf/tools/rotatePages');
       const pageIndexes = parseRotatedPages(pages, input.pageCount).value;
       await rotatePages(input, { pageIndexes, angle }, context);
     },
@@ -70,7 +70,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     getInputDefaults: () => ({ pages: '' }),
     validate: ({ pages }, { pageCount }) => ({ pages: parseRemovedPages(pages, pageCount).error }),
     async run([input], { pages }, context) {
-      const { removePages } = await import('../pdf/removePages');
+      const { removePages } = await import('../pdf/tools/removePages');
       const pageIndexes = parseRemovedPages(pages, input.pageCount).value;
       await removePages(input, { pageIndexes }, context);
     },
@@ -85,7 +85,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
       opacity: parseOpacityPercent(opacity).error,
     }),
     async run([input], options, context) {
-      const { addWatermark } = await import('../pdf/addWatermark');
+      const { addWatermark } = await import('../pdf/tools/addWatermark');
       const text = parseWatermarkText(options.text).value;
       const opacity = parseOpacityPercent(options.opacity).value / 100;
       await addWatermark(input, { text, opacity, size: options.size }, context);
@@ -98,7 +98,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     defaults: { format: 'n', start: '1' },
     validate: ({ start }) => ({ start: parseStartNumber(start).error }),
     async run([input], { format, start }, context) {
-      const { addPageNumbers } = await import('../pdf/addPageNumbers');
+      const { addPageNumbers } = await import('../pdf/tools/addPageNumbers');
       const startNumber = parseStartNumber(start).value;
       // In a preview, `input.source` has one page and `input.pageCount` is that of the whole file.
       const lastNumber = startNumber + input.pageCount - 1;
@@ -115,7 +115,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
       footer: parseHeaderFooterText(footer).error,
     }),
     async run([input], options, context) {
-      const { addHeaderFooter } = await import('../pdf/addHeaderFooter');
+      const { addHeaderFooter } = await import('../pdf/tools/addHeaderFooter');
       const header = parseHeaderFooterText(options.header).value;
       const footer = parseHeaderFooterText(options.footer).value;
       await addHeaderFooter(input, { header, footer }, context);
@@ -127,7 +127,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     outputKind: 'pdf',
     defaults: { pageSize: 'a4', quality: 'original' },
     async run(inputs, options, context) {
-      const { convertImagesToPdf } = await import('../pdf/convertImagesToPdf');
+      const { convertImagesToPdf } = await import('../pdf/tools/convertImagesToPdf');
       await convertImagesToPdf(inputs, options, context);
     },
   },
@@ -142,7 +142,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     outputKind: 'zip',
     defaults: {},
     async run(inputs, _options, context) {
-      const { zipPdfs } = await import('../pdf/zipPdfs');
+      const { zipPdfs } = await import('../pdf/tools/zipPdfs');
       await zipPdfs(inputs, context);
     },
   },
@@ -152,7 +152,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     outputKind: 'pdf',
     defaults: {},
     async run([input], _options, context) {
-      const { removeMetadata } = await import('../pdf/removeMetadata');
+      const { removeMetadata } = await import('../pdf/tools/removeMetadata');
       await removeMetadata(input, context);
     },
   },
@@ -170,8 +170,8 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     async run([input], { method, password }, context) {
       const unlock =
         method === 'text'
-          ? (await import('../pdf/unlockPdf')).unlockPdf
-          : (await import('../pdf/unlockAsImages')).unlockAsImages;
+          ? (await import('../pdf/tools/unlockPdf')).unlockPdf
+          : (await import('../pdf/tools/unlockAsImages')).unlockAsImages;
       await unlock(input.lock === 'needsPassword' ? { ...input, password } : input, context);
     },
   },
@@ -183,7 +183,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     validate: ({ goal, targetMegabytes }) =>
       goal === 'size' ? { targetMegabytes: parseTargetSize(targetMegabytes).error } : {},
     async run([input], { goal, quality, targetMegabytes }, context) {
-      const { compressPdf } = await import('../pdf/compressPdf');
+      const { compressPdf } = await import('../pdf/tools/compressPdf');
       if (goal === 'quality') return compressPdf(input, { quality }, context);
       return compressPdf(input, { targetBytes: parseTargetSize(targetMegabytes).value }, context);
     },
@@ -198,7 +198,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
       pageIndexes: findPageOrderError(pageIndexes, pageCount),
     }),
     async run([input], options, context) {
-      const { reorderPages } = await import('../pdf/reorderPages');
+      const { reorderPages } = await import('../pdf/tools/reorderPages');
       await reorderPages(input, options, context);
     },
   },

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/Icon';
+import { Icon } from '../components/display/Icon';
 import { FilesScreen } from '../screens/files/FilesScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
 import { SettingsTabScreen } from '../screens/settings/SettingsTabScreen';

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FileReference } from '../storage/createFileReference';
-import type { ToolId } from '../storage/records';
+import type { ToolId } from '../records/records';
 
 export type TabRoutes = {
   Notes: undefined;

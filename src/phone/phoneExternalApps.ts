@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { ExternalApps } from '../device/device';
-import { MIME_TYPES } from '../storage/records';
+import { MIME_TYPES } from '../records/records';
 import { createReentryGuard } from '../utils/createReentryGuard';
 import { DeviceError } from '../utils/DeviceError';
 import { getExistingFile } from './phoneFileSystem';

@@ -10,7 +10,7 @@ import {
   EXPORTS_DIRECTORY,
   type WrittenOutput,
 } from './outputFiles';
-import type { OutputFile } from './records';
+import type { OutputFile } from '../records/records';
 import { fileRecordSchema, journalSchema, type FileRecord, type Journal } from './recordSchemas';
 import { RecordTable } from './RecordTable';
 import type { StagingArea } from './StagingArea';

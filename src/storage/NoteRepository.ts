@@ -2,7 +2,7 @@ import type { KeyValueStore } from '../device/keyValueStore';
 import { attemptCleanup } from './attemptCleanup';
 import { findFolderNameError } from './findFolderNameError';
 import { assertNoteSize, clearDanglingFolderId, isPastRetention } from './noteRules';
-import type { Folder, Note } from './records';
+import type { Folder, Note } from '../records/records';
 import { folderSchema, noteSchema } from './recordSchemas';
 import { RecordTable } from './RecordTable';
 import type { NoteListing } from './storage';

@@ -1,4 +1,4 @@
-import type { OutputFile } from './records';
+import type { OutputFile } from '../records/records';
 import type { Storage } from './storage';
 
 /** A local file that a screen reads but does not own. */

@@ -3,7 +3,7 @@ import { SerialQueue } from '../utils/SerialQueue';
 import { attemptCleanup } from './attemptCleanup';
 import { FileRepository } from './FileRepository';
 import { NoteRepository } from './NoteRepository';
-import type { OutputFile } from './records';
+import type { OutputFile } from '../records/records';
 import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
 import { StorageError } from './StorageError';

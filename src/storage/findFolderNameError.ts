@@ -1,5 +1,5 @@
 import { foldName } from '../utils/fileNames';
-import { MAX_FOLDER_NAME_LENGTH, type Folder } from './records';
+import { MAX_FOLDER_NAME_LENGTH, type Folder } from '../records/records';
 import { StorageError } from './StorageError';
 
 /**

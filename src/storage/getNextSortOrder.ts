@@ -1,4 +1,4 @@
-import type { Folder } from './records';
+import type { Folder } from '../records/records';
 
 /** Returns the `sortOrder` that puts a new folder after all of `folders`. */
 export function getNextSortOrder(folders: readonly Folder[]): number {

@@ -1,5 +1,5 @@
 import { countUtf8Bytes } from '../utils/countUtf8Bytes';
-import { DELETED_NOTE_RETENTION_DAYS, type Note } from './records';
+import { DELETED_NOTE_RETENTION_DAYS, type Note } from '../records/records';
 import { StorageError } from './StorageError';
 
 // Android writes a row of any size, but cannot read one over about 2 MB.

@@ -1,5 +1,5 @@
 import { createUniqueFileName } from '../utils/fileNames';
-import { MIME_TYPES, type OutputFile } from './records';
+import { MIME_TYPES, type OutputFile } from '../records/records';
 import type { OutputDraft } from './storage';
 
 export const EXPORTS_DIRECTORY = 'exports';

@@ -8,7 +8,7 @@ import {
   LANGUAGE_CODES,
   NOTE_COLOR_COUNT,
   THEME_SETTINGS,
-} from './records';
+} from '../records/records';
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 const timestampSchema = v.pipe(

@@ -1,7 +1,7 @@
 import type { FileSystem } from '../device/fileSystem';
 import type { KeyValueStore } from '../device/keyValueStore';
 import type { ByteSink } from '../utils/byteStreams';
-import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from './records';
+import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
 
 export interface StorageFileSystem extends FileSystem {
   /** Deletes every temporary file that the app or its libraries have created. */

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../device/keyValueStore';
-import { DEFAULT_SETTINGS, type Settings } from './records';
+import { DEFAULT_SETTINGS, type Settings } from '../records/records';
 import { parseRecord, settingsSchema } from './recordSchemas';
 import { SETTINGS_RECORD_KEY } from './storageKeys';
 

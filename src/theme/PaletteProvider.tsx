@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import type { Settings } from '../storage/records';
+import type { Settings } from '../records/records';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
 interface PaletteProviderProps {

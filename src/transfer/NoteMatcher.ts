@@ -1,4 +1,4 @@
-import type { Note } from '../storage/records';
+import type { Note } from '../records/records';
 
 interface IncomingNote extends Pick<Note, 'title' | 'bodyHtml'> {
   /** undefined if the source has no dates. It then matches any creation time. */

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { createTranslator } from '../../src/i18n/createTranslator';
-import { LANGUAGE_CODES, type LanguageCode } from '../../src/storage/records';
+import { LANGUAGE_CODES, type LanguageCode } from '../../src/records/records';
 
 interface MessageGroup {
   [name: string]: string | MessageGroup;

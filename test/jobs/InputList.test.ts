@@ -1,5 +1,5 @@
 import { InputList } from '../../src/jobs/InputList';
-import type { ToolId } from '../../src/storage/records';
+import type { ToolId } from '../../src/records/records';
 import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { buildLabeledPdf } from '../support/buildLabeledPdf';
 import { readEncryptedPdf, USER_PASSWORD } from '../support/encryptedPdfs';

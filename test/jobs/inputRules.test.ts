@@ -1,6 +1,6 @@
 import { findInputError, listInputWarnings } from '../../src/jobs/inputRules';
 import type { JobInput } from '../../src/jobs/jobInput';
-import type { ToolId } from '../../src/storage/records';
+import type { ToolId } from '../../src/records/records';
 import { buildJobInput, getMessage } from './jobHarness';
 
 function buildInputs(count: number, fields: Partial<JobInput> = {}) {

@@ -4,7 +4,7 @@ import { inspectInput } from '../../src/jobs/inspectInput';
 import type { JobInput } from '../../src/jobs/jobInput';
 import type { Renderer } from '../../src/pdf/renderer';
 import { createStorage } from '../../src/storage/createStorage';
-import type { ToolId } from '../../src/storage/records';
+import type { ToolId } from '../../src/records/records';
 import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { createTestDevice } from '../support/createTestDevice';
 import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';

@@ -1,6 +1,6 @@
 import { listOptionErrors } from '../../src/jobs/listOptionErrors';
 import { TOOLS } from '../../src/jobs/tools';
-import type { ToolId } from '../../src/storage/records';
+import type { ToolId } from '../../src/records/records';
 import { buildJobInput, getMessage } from './jobHarness';
 
 function listMessages(toolId: ToolId, changes: object, input = buildJobInput({ pageCount: 4 })) {

@@ -1,5 +1,5 @@
 import { inspectPdf, type PdfInspection } from '../../src/pdf/inspectPdf';
-import { unlockPdf } from '../../src/pdf/unlockPdf';
+import { unlockPdf } from '../../src/pdf/tools/unlockPdf';
 import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { buildLabeledPdf, formatAnnotation, generateObjects } from '../support/buildLabeledPdf';
 import { buildPdf, formatStream, replaceText, toBytes } from '../support/buildPdf';

@@ -3,10 +3,10 @@
 import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
 
-import { convertImagesToPdf } from '../../src/pdf/convertImagesToPdf';
+import { convertImagesToPdf } from '../../src/pdf/tools/convertImagesToPdf';
 import { inspectPdf } from '../../src/pdf/inspectPdf';
 import type { ToolContext } from '../../src/pdf/toolContext';
-import { unlockAsImages } from '../../src/pdf/unlockAsImages';
+import { unlockAsImages } from '../../src/pdf/tools/unlockAsImages';
 import { CodedError } from '../../src/utils/CodedError';
 import { DeviceError } from '../../src/utils/DeviceError';
 import { appendRevision } from '../support/appendRevision';

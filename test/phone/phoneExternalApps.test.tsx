@@ -2,7 +2,7 @@ import '../support/native/installNativeModules';
 
 import { createPhoneStorage } from '../../src/phone/createPhoneStorage';
 import { phoneExternalApps } from '../../src/phone/phoneExternalApps';
-import type { FileKind } from '../../src/storage/records';
+import type { FileKind } from '../../src/records/records';
 import { receiveFile } from '../support/native/externalAppModules';
 import { IS_IOS } from '../support/native/fakePhone';
 import { addOutputFile } from '../support/recordBuilders';

@@ -1,5 +1,5 @@
 import type { FileSystem } from '../../src/device/fileSystem';
-import type { OutputFile } from '../../src/storage/records';
+import type { OutputFile } from '../../src/records/records';
 import type { OutputDraft, Storage } from '../../src/storage/storage';
 import { addOutputFile, buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DEFAULT_SETTINGS, type Folder, type Note, type Settings } from '../../src/storage/records';
+import { DEFAULT_SETTINGS, type Folder, type Note, type Settings } from '../../src/records/records';
 import type { Storage } from '../../src/storage/storage';
 import { buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
 

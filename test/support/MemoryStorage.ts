@@ -17,7 +17,7 @@ import {
   type Note,
   type OutputFile,
   type Settings,
-} from '../../src/storage/records';
+} from '../../src/records/records';
 import { StagingArea } from '../../src/storage/StagingArea';
 import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
 import { DeviceError } from '../../src/utils/DeviceError';

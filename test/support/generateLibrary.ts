@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { serializeNoteBody } from '../../src/notes/serializeNote';
-import { NOTE_COLOR_COUNT, type Folder, type Note } from '../../src/storage/records';
+import { NOTE_COLOR_COUNT, type Folder, type Note } from '../../src/records/records';
 import { noteTextArbitrary, noteTreeArbitrary } from './noteArbitraries';
 import { buildFolderRecord } from './recordBuilders';
 

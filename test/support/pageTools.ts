@@ -1,7 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
-import { mergePdfs } from '../../src/pdf/mergePdfs';
-import { removePages } from '../../src/pdf/removePages';
+import { mergePdfs } from '../../src/pdf/tools/mergePdfs';
+import { removePages } from '../../src/pdf/tools/removePages';
 import { buildLabeledPdf, type PdfSyntax } from './buildLabeledPdf';
 import { readPages, readPdf } from './readPdf';
 import { createPdfInput, runTool } from './runTool';

@@ -1,16 +1,16 @@
-import { addHeaderFooter } from '../../src/pdf/addHeaderFooter';
-import { addPageNumbers } from '../../src/pdf/addPageNumbers';
-import { addWatermark } from '../../src/pdf/addWatermark';
-import { compressPdf } from '../../src/pdf/compressPdf';
+import { addHeaderFooter } from '../../src/pdf/tools/addHeaderFooter';
+import { addPageNumbers } from '../../src/pdf/tools/addPageNumbers';
+import { addWatermark } from '../../src/pdf/tools/addWatermark';
+import { compressPdf } from '../../src/pdf/tools/compressPdf';
 import { extractPage } from '../../src/pdf/extractPage';
-import { mergePdfs } from '../../src/pdf/mergePdfs';
-import { removeMetadata } from '../../src/pdf/removeMetadata';
-import { removePages } from '../../src/pdf/removePages';
-import { reorderPages } from '../../src/pdf/reorderPages';
-import { rotatePages } from '../../src/pdf/rotatePages';
-import { splitPdf } from '../../src/pdf/splitPdf';
+import { mergePdfs } from '../../src/pdf/tools/mergePdfs';
+import { removeMetadata } from '../../src/pdf/tools/removeMetadata';
+import { removePages } from '../../src/pdf/tools/removePages';
+import { reorderPages } from '../../src/pdf/tools/reorderPages';
+import { rotatePages } from '../../src/pdf/tools/rotatePages';
+import { splitPdf } from '../../src/pdf/tools/splitPdf';
 import type { PdfInput, ToolContext } from '../../src/pdf/toolContext';
-import { unlockPdf } from '../../src/pdf/unlockPdf';
+import { unlockPdf } from '../../src/pdf/tools/unlockPdf';
 
 export interface PdfTool {
   name: string;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Folder, Note, OutputFile } from '../../src/storage/records';
+import type { Folder, Note, OutputFile } from '../../src/records/records';
 import type { OutputDraft, Storage } from '../../src/storage/storage';
 
 const TIMESTAMP = '2026-01-15T09:30:00.000Z';

@@ -1,5 +1,5 @@
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { countUtf8Bytes } from '../../utils/countUtf8Bytes';
 import type { TimeSlicer } from '../../utils/TimeSlicer';

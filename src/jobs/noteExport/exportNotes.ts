@@ -6,7 +6,7 @@ import { loadNoteDocument } from '../../notes/export/loadNoteDocument';
 import { getNoteTitle } from '../../notes/getNoteTitle';
 import type { NoteDocument } from '../../notes/noteTree';
 import { attemptCleanup } from '../../storage/attemptCleanup';
-import type { FileKind, Note, OutputFile } from '../../storage/records';
+import type { FileKind, Note, OutputFile } from '../../records/records';
 import type { Storage } from '../../storage/storage';
 import type { ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
@@ -63,7 +63,7 @@ async function printWithoutMetadata(
   sink: ByteSink,
   { device, slicer }: NoteExportContext,
 ): Promise<void> {
-  const { removeMetadata } = await import('../../pdf/removeMetadata');
+  const { removeMetadata } = await import('../../pdf/tools/removeMetadata');
   const uri = await device.printer.printToPdf(html, PAGE_MARGIN_POINTS);
   try {
     const source = await device.fileSystem.openSource(uri);

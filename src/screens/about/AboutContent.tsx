@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Image, StyleSheet, View } from 'react-native';
 
 import { version } from '../../../package.json';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/display/AppText';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import licenseNotices from './generated/licenseNotices';
 import { LicenseRow } from './LicenseRow';

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Touchable } from '../../components/controls/Touchable';
 import { usePalette } from '../../theme/PaletteProvider';
 import type { LicenseNotice } from './licenseNotice';
 

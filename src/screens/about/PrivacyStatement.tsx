@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { AppText } from '../../components/display/AppText';
+import { Card } from '../../components/layout/Card';
+import { IconTile } from '../../components/display/IconTile';
 
 const TOPICS = [
   { key: 'offline', icon: WifiOff },

@@ -3,8 +3,8 @@ import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { IconButton } from '../../components/controls/IconButton';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import type { SearchQuery } from '../../notes/findMatches';
 import { CONTENT_COLUMN } from '../../theme/metrics';
 import type { EditorStatus } from '../../webview/editor/messages';

@@ -10,12 +10,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorSheet } from '../../components/ColorSheet';
-import { ExportSheet } from '../../components/ExportSheet';
-import { FolderSheet } from '../../components/FolderSheet';
-import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/MenuRow';
-import { MenuSheet } from '../../components/MenuSheet';
+import { ColorSheet } from '../../components/notes/ColorSheet';
+import { ExportSheet } from '../../components/notes/ExportSheet';
+import { FolderSheet } from '../../components/notes/FolderSheet';
+import { IconButton } from '../../components/controls/IconButton';
+import type { MenuItem } from '../../components/controls/MenuRow';
+import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useHaptic } from '../../hooks/useHaptic';
 import { useNoteActions } from '../../hooks/useNoteActions';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';

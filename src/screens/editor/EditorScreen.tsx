@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../components/ErrorState';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SkeletonCards } from '../../components/SkeletonCards';
+import { ErrorState } from '../../components/display/ErrorState';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { SkeletonCards } from '../../components/display/SkeletonCards';
 import { useNoteListing } from '../../hooks/noteData';
 import type { RouteProps } from '../../navigation/routes';
 import type { NoteTree } from '../../notes/noteTree';
 import { parseHtmlInSlices } from '../../notes/parseNote';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import { DraftEditor } from './DraftEditor';
 import type { DraftSource } from './NoteDraft';

@@ -6,12 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { CheckboxIndicator } from '../../components/CheckboxIndicator';
-import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Button } from '../../components/controls/Button';
+import { CheckboxIndicator } from '../../components/controls/CheckboxIndicator';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextField } from '../../components/controls/TextField';
+import { Touchable } from '../../components/controls/Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackAction } from '../../hooks/useBackAction';
 import type { SearchQuery } from '../../notes/findMatches';

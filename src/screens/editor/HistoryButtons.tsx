@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import type { EditorStatus } from '../../webview/editor/messages';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';
 

@@ -3,7 +3,7 @@ import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';
 
 interface IndentButtonsProps {

@@ -1,6 +1,6 @@
 import type { NoteTree } from '../../notes/noteTree';
 import { serializeNoteBody } from '../../notes/serializeNote';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { ObservableState } from '../../utils/ObservableState';
 import {
   applyLinePatch,

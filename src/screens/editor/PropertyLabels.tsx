@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
 import { useFolders } from '../../hooks/folderData';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { GUTTER } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
 

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/display/AppText';
 import { useSetting } from '../../hooks/settingsData';
 import { GUTTER } from '../../theme/metrics';
 import { computeTextCounts } from '../../webview/editor/model/computeTextCounts';

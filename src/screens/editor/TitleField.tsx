@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { MAX_TITLE_LENGTH } from '../../storage/records';
+import { MAX_TITLE_LENGTH } from '../../records/records';
 import { GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { TEXT_STYLES } from '../../theme/typography';

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { Touchable, type TouchableProps } from '../../components/controls/Touchable';
 import { usePalette } from '../../theme/PaletteProvider';
 
 interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {

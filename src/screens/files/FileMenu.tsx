@@ -7,10 +7,10 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuItem } from '../../components/MenuRow';
-import { MenuSheet } from '../../components/MenuSheet';
+import type { MenuItem } from '../../components/controls/MenuRow';
+import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useFileOpener } from '../../hooks/useFileOpener';
-import type { OutputFile } from '../../storage/records';
+import type { OutputFile } from '../../records/records';
 
 interface FileMenuProps {
   file: OutputFile;

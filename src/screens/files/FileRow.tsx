@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { CheckboxIndicator } from '../../components/CheckboxIndicator';
-import { FileSummary } from '../../components/FileSummary';
-import { RowMenuButton } from '../../components/RowMenuButton';
-import { Touchable } from '../../components/Touchable';
+import { Card } from '../../components/layout/Card';
+import { CheckboxIndicator } from '../../components/controls/CheckboxIndicator';
+import { FileSummary } from '../../components/files/FileSummary';
+import { RowMenuButton } from '../../components/controls/RowMenuButton';
+import { Touchable } from '../../components/controls/Touchable';
 import { useFileOpener } from '../../hooks/useFileOpener';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
-import type { OutputFile } from '../../storage/records';
+import type { OutputFile } from '../../records/records';
 import { usePalette } from '../../theme/PaletteProvider';
 import { SwipeActions } from './SwipeActions';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PromptDialog } from '../../components/PromptDialog';
+import { PromptDialog } from '../../components/overlays/PromptDialog';
 import { useFileMutation } from '../../hooks/fileData';
 import { useStorage } from '../../hooks/services';
-import type { OutputFile } from '../../storage/records';
+import type { OutputFile } from '../../records/records';
 import { removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 
 interface RenameFileDialogProps {

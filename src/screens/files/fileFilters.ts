@@ -1,4 +1,4 @@
-import type { FileKind, OutputFile } from '../../storage/records';
+import type { FileKind, OutputFile } from '../../records/records';
 
 export const FILE_FILTERS = ['all', 'pdf', 'zip', 'text'] as const;
 

@@ -4,7 +4,7 @@ import { useFileMutation } from '../../hooks/fileData';
 import { useStorage } from '../../hooks/services';
 import { useShowError } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import type { OutputFile } from '../../storage/records';
+import type { OutputFile } from '../../records/records';
 
 interface FileDeletion {
   /** Resolves with whether the user confirmed. */

@@ -3,12 +3,12 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import type { SelectionAction } from '../../components/SelectableScreenLayout';
+import type { SelectionAction } from '../../components/layout/SelectableScreenLayout';
 import { useStorage } from '../../hooks/services';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useToolOpener } from '../../hooks/useToolOpener';
 import { createFileReference } from '../../storage/createFileReference';
-import type { OutputFile } from '../../storage/records';
+import type { OutputFile } from '../../records/records';
 import { useFileDeletion } from './useFileDeletion';
 
 export function useFileSelectionActions(

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { RowMenuButton } from '../../components/RowMenuButton';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Card } from '../../components/layout/Card';
+import { IconTile } from '../../components/display/IconTile';
+import { RowMenuButton } from '../../components/controls/RowMenuButton';
+import { Touchable } from '../../components/controls/Touchable';
 import { CARD_GAP } from '../../theme/metrics';
 
 interface FolderRowProps {

@@ -6,18 +6,18 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { FolderNameDialog } from '../../components/FolderNameDialog';
-import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/MenuRow';
-import { MenuSheet } from '../../components/MenuSheet';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SkeletonCards } from '../../components/SkeletonCards';
+import { EmptyState } from '../../components/display/EmptyState';
+import { ErrorState } from '../../components/display/ErrorState';
+import { FolderNameDialog } from '../../components/notes/FolderNameDialog';
+import { IconButton } from '../../components/controls/IconButton';
+import type { MenuItem } from '../../components/controls/MenuRow';
+import { MenuSheet } from '../../components/overlays/MenuSheet';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { SkeletonCards } from '../../components/display/SkeletonCards';
 import { useDeleteFolder, useFolders } from '../../hooks/folderData';
 import { useNoteListing } from '../../hooks/noteData';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import type { Folder, Note } from '../../storage/records';
+import type { Folder, Note } from '../../records/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { FolderRow } from './FolderRow';
 

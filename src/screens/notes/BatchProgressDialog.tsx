@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusyDialog } from '../../components/BusyDialog';
+import { BusyDialog } from '../../components/overlays/BusyDialog';
 import { usePendingBatchSize } from '../../hooks/noteBatches';
 
 // A smaller batch is written before the user could open and change one of its notes.

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/display/EmptyState';
 
 interface EmptyNoteListProps {
   /** Whether there are notes that the filters hide. */

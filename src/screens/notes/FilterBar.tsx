@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorSheet } from '../../components/ColorSheet';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import type { Folder } from '../../storage/records';
+import { ColorSheet } from '../../components/notes/ColorSheet';
+import { Icon } from '../../components/display/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import type { Folder } from '../../records/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
 import { FolderChips } from './FolderChips';

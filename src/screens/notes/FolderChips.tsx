@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow } from '../../components/ChipRow';
-import type { Folder } from '../../storage/records';
+import { ChipRow } from '../../components/controls/ChipRow';
+import type { Folder } from '../../records/records';
 import type { NoteFilter } from './noteSelectors';
 
 type FolderFilter = Pick<NoteFilter, 'folderId'>;

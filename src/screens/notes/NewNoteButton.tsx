@@ -4,7 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { useToastController } from '../../hooks/toasts';
 import { SHADOWS } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';

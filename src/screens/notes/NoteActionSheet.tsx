@@ -8,15 +8,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorSheet } from '../../components/ColorSheet';
-import { ExportSheet } from '../../components/ExportSheet';
-import { FolderSheet } from '../../components/FolderSheet';
-import type { MenuItem } from '../../components/MenuRow';
-import { MenuSheet } from '../../components/MenuSheet';
+import { ColorSheet } from '../../components/notes/ColorSheet';
+import { ExportSheet } from '../../components/notes/ExportSheet';
+import { FolderSheet } from '../../components/notes/FolderSheet';
+import type { MenuItem } from '../../components/controls/MenuRow';
+import { MenuSheet } from '../../components/overlays/MenuSheet';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
 import { getNoteTitle } from '../../notes/getNoteTitle';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { getCommonValue } from './noteSelectors';
 
 export interface NoteSheetRequest {

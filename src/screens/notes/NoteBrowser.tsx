@@ -8,16 +8,16 @@ import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import {
   SelectableScreenLayout,
   type SelectionAction,
-} from '../../components/SelectableScreenLayout';
+} from '../../components/layout/SelectableScreenLayout';
 import { useDevice } from '../../hooks/services';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
 import { parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
-import type { Folder, Note } from '../../storage/records';
+import type { Folder, Note } from '../../records/records';
 import type { NoteListing } from '../../storage/storage';
 import { ObservableState } from '../../utils/ObservableState';
 import { EmptyNoteList } from './EmptyNoteList';

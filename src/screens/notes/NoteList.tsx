@@ -3,10 +3,10 @@ import { useSyncExternalStore, type ReactElement, type ReactNode, type RefObject
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { NoteSummaryCard } from '../../components/NoteSummaryCard';
+import { AppText } from '../../components/display/AppText';
+import { NoteSummaryCard } from '../../components/notes/NoteSummaryCard';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import type { Folder, Note } from '../../storage/records';
+import type { Folder, Note } from '../../records/records';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { NEW_NOTE_BUTTON_CLEARANCE } from './NewNoteButton';
 import { useNoteSearch, type SearchStore } from './useNoteSearch';

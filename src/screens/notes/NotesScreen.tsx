@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../components/ErrorState';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SkeletonCards } from '../../components/SkeletonCards';
+import { ErrorState } from '../../components/display/ErrorState';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { SkeletonCards } from '../../components/display/SkeletonCards';
 import { useFolders } from '../../hooks/folderData';
 import { useNoteListing } from '../../hooks/noteData';
 import { BatchProgressDialog } from './BatchProgressDialog';

@@ -4,8 +4,8 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/display/Icon';
+import { IconButton } from '../../components/controls/IconButton';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { TEXT_STYLES } from '../../theme/typography';

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { IconButton } from '../../components/controls/IconButton';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 

@@ -1,4 +1,4 @@
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 
 /** A field that is undefined matches every note. */
 export interface NoteFilter {

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { indexNotes, parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import type { ObservableState } from '../../utils/ObservableState';
 
 /** Outside React state, so that a keystroke renders only the field and the results. */

@@ -1,4 +1,4 @@
-import { DELETED_NOTE_RETENTION_DAYS, type Note } from '../../storage/records';
+import { DELETED_NOTE_RETENTION_DAYS, type Note } from '../../records/records';
 
 interface DeletedNote {
   note: Note;

@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusyDialog } from '../../components/BusyDialog';
+import { BusyDialog } from '../../components/overlays/BusyDialog';
 import { useClearAllData } from '../../hooks/settingsData';
 import { useShowToast } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';

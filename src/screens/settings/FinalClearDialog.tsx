@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/overlays/Dialog';
 
 interface FinalClearDialogProps {
   onAccept(): void;

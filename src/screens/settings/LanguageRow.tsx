@@ -2,9 +2,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet } from '../../components/MenuSheet';
+import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
-import { LANGUAGE_CODES, type LanguageCode, type Settings } from '../../storage/records';
+import { LANGUAGE_CODES, type LanguageCode, type Settings } from '../../records/records';
 import { SettingsRow } from './SettingsRow';
 
 // Never translated, so that users find their own language whichever one is active.

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/display/AppText';
+import { Card } from '../../components/layout/Card';
 
 interface SettingsCardProps {
   title: string;

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { Touchable, type TouchableProps } from '../../components/controls/Touchable';
 
 interface SettingsRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon: LucideIcon;

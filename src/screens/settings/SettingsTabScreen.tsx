@@ -8,14 +8,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChoiceGroup } from '../../components/ChoiceGroup';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ChoiceGroup } from '../../components/controls/ChoiceGroup';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import {
   DELETED_NOTE_RETENTION_DAYS,
   EDITOR_FONT_SIZES,
   THEME_SETTINGS,
-} from '../../storage/records';
+} from '../../records/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { ClearAllDataRow } from './ClearAllDataRow';
 import { LanguageRow } from './LanguageRow';

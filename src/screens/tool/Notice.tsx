@@ -4,9 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../../components/display/AppText';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/display/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../theme/PaletteProvider';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileNameField } from '../../components/FileNameField';
+import { FileNameField } from '../../components/files/FileNameField';
 import { FormSection } from './FormSection';
 
 interface OutputNameSectionProps {

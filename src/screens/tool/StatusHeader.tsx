@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
 import { usePalette } from '../../theme/PaletteProvider';
 import { toolStyles } from './toolStyles';
 

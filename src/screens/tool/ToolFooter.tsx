@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/display/AppText';
+import { Button } from '../../components/controls/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme/metrics';
 import { toolStyles } from './toolStyles';

@@ -6,7 +6,7 @@ import { describeError } from '../../i18n/describeError';
 import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
-import type { ToolId } from '../../storage/records';
+import type { ToolId } from '../../records/records';
 import { InputSection } from './inputs/InputSection';
 import { OrderedInputList } from './inputs/OrderedInputList';
 import type { InputListProps } from './inputs/useInputList';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { TOOL_ICONS } from '../../components/toolIcons';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { TOOL_ICONS } from '../../components/files/toolIcons';
 import { InputNotices } from './inputs/InputNotices';
 import { InputSourceButtons } from './inputs/InputSourceButtons';
 import type { InputListProps } from './inputs/useInputList';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PasswordDialog } from '../../components/PasswordDialog';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { PasswordDialog } from '../../components/overlays/PasswordDialog';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import type { RouteProps } from '../../navigation/routes';
 import { useInputList } from './inputs/useInputList';
 import { JobProgress } from './job/JobProgress';

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import { hasPdfErrorCode } from '../../jobs/inspectors';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { isUnreadablePdfError } from '../../pdf/PdfError';
-import type { ToolId } from '../../storage/records';
+import type { ToolId } from '../../records/records';
 import { CompressFields } from './options/CompressFields';
 import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';

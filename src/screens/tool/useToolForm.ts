@@ -7,7 +7,7 @@ import { findInputError } from '../../jobs/inputRules';
 import { listOptionErrors } from '../../jobs/listOptionErrors';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
-import type { ToolId } from '../../storage/records';
+import type { ToolId } from '../../records/records';
 import { removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 import type { Job } from './job/useJob';
 import type { FieldMessages } from './options/optionsProps';

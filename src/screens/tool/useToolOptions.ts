@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
-import type { ToolId } from '../../storage/records';
+import type { ToolId } from '../../records/records';
 
 /** Holds a tool's options, and resets those that depend on `firstInput` when it changes. */
 export function useToolOptions<Id extends ToolId>(

@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TOOL_ICONS } from '../../components/toolIcons';
+import { AppText } from '../../components/display/AppText';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { TOOL_ICONS } from '../../components/files/toolIcons';
 import { useDevice } from '../../hooks/services';
 import { useShowError } from '../../hooks/toasts';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { useGuardedMutate } from '../../hooks/useGuardedMutate';
 import { useToolOpener } from '../../hooks/useToolOpener';
 import { TOOL_IDS } from '../../jobs/tools';
-import { MIME_TYPES, type ToolId } from '../../storage/records';
+import { MIME_TYPES, type ToolId } from '../../records/records';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { ToolTile } from './ToolTile';
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Touchable } from '../../components/Touchable';
-import type { ToolId } from '../../storage/records';
+import { AppText } from '../../components/display/AppText';
+import { Card } from '../../components/layout/Card';
+import { IconTile } from '../../components/display/IconTile';
+import { Touchable } from '../../components/controls/Touchable';
+import type { ToolId } from '../../records/records';
 
 interface ToolTileProps {
   id: ToolId | 'view';

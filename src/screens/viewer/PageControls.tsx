@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { AppText } from '../../components/display/AppText';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextField } from '../../components/controls/TextField';
 import { parseIntegerInRange } from '../../jobs/optionRules';
 
 interface PageControlsProps {

@@ -5,18 +5,18 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { PasswordDialog } from '../../components/PasswordDialog';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { Spinner } from '../../components/Spinner';
-import { ToolPickerSheet } from '../../components/ToolPickerSheet';
+import { EmptyState } from '../../components/display/EmptyState';
+import { IconButton } from '../../components/controls/IconButton';
+import { PasswordDialog } from '../../components/overlays/PasswordDialog';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { Spinner } from '../../components/display/Spinner';
+import { ToolPickerSheet } from '../../components/files/ToolPickerSheet';
 import type { PdfViewHandle } from '../../device/pdfView';
 import { useDevice } from '../../hooks/services';
 import { useShowError } from '../../hooks/toasts';
 import type { RouteProps } from '../../navigation/routes';
 import { attemptCleanup } from '../../storage/attemptCleanup';
-import { MIME_TYPES } from '../../storage/records';
+import { MIME_TYPES } from '../../records/records';
 import { PageControls } from './PageControls';
 import { useViewerDocument } from './useViewerDocument';
 

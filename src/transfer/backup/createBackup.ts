@@ -1,5 +1,5 @@
 import { BufferedSink } from '../../pdf/core/write/BufferedSink';
-import type { Note, OutputFile } from '../../storage/records';
+import type { Note, OutputFile } from '../../records/records';
 import type { ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { writeZip, type ZipEntry } from '../../utils/writeZip';

@@ -1,7 +1,7 @@
 import { exportHtml } from '../../notes/export/exportHtml';
 import { loadNoteDocument } from '../../notes/export/loadNoteDocument';
 import { getNoteTitle } from '../../notes/getNoteTitle';
-import type { Folder, Note } from '../../storage/records';
+import type { Folder, Note } from '../../records/records';
 import { createFileNamer, foldName, sanitizeBaseName } from '../../utils/fileNames';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { ZipEntry } from '../../utils/writeZip';

@@ -1,5 +1,5 @@
 import { getNextSortOrder } from '../../storage/getNextSortOrder';
-import type { Folder } from '../../storage/records';
+import type { Folder } from '../../records/records';
 import { foldName } from '../../utils/fileNames';
 
 interface FolderPlan {

@@ -3,7 +3,7 @@ import { parseHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import { scaleProgress } from '../../pdf/toolContext';
 import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
-import type { Folder, Note, Settings } from '../../storage/records';
+import type { Folder, Note, Settings } from '../../records/records';
 import { NoteMatcher } from '../NoteMatcher';
 import { advanceProgress, type TransferContext } from '../transferContext';
 import { planFolders } from './planFolders';

@@ -2,7 +2,7 @@ import type { GenericSchema } from 'valibot';
 
 import type { PickedFile } from '../../device/device';
 import { findFolderNameError } from '../../storage/findFolderNameError';
-import type { Note } from '../../storage/records';
+import type { Note } from '../../records/records';
 import { parseRecord } from '../../storage/recordSchemas';
 import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
 import { assertSizeWithin, readText, type InputFile } from '../inputFile';

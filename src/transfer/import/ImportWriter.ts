@@ -7,7 +7,7 @@ import {
   MAX_TITLE_LENGTH,
   type Folder,
   type Note,
-} from '../../storage/records';
+} from '../../records/records';
 import { foldName } from '../../utils/fileNames';
 import { truncateText } from '../../utils/truncateText';
 import { NoteMatcher } from '../NoteMatcher';

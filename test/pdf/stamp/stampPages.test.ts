@@ -1,5 +1,5 @@
-import { addHeaderFooter } from '../../../src/pdf/addHeaderFooter';
-import { addPageNumbers } from '../../../src/pdf/addPageNumbers';
+import { addHeaderFooter } from '../../../src/pdf/tools/addHeaderFooter';
+import { addPageNumbers } from '../../../src/pdf/tools/addPageNumbers';
 import { buildRawPdf, formatStream, toText } from '../../support/buildPdf';
 import { buildSinglePagePdf } from '../../support/buildSinglePagePdf';
 import { measureInkMargins, renderPixels, setUpRenderer } from '../../support/pagePixels';

@@ -1,6 +1,6 @@
 import { parseNoteHtml } from '../../../src/notes/parseNote';
 import { NoteDraft } from '../../../src/screens/editor/NoteDraft';
-import type { Note } from '../../../src/storage/records';
+import type { Note } from '../../../src/records/records';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { buildNoteRecord } from '../../support/recordBuilders';
 import { parseLines } from '../../webview/editor/stateNotation';

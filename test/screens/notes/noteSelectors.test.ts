@@ -4,7 +4,7 @@ import {
   getCommonValue,
   sortActiveNotes,
 } from '../../../src/screens/notes/noteSelectors';
-import type { Note } from '../../../src/storage/records';
+import type { Note } from '../../../src/records/records';
 import { buildNoteRecord } from '../../support/recordBuilders';
 
 const NOTES = [

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import JSZip from 'jszip';
 
-import type { Folder, Note } from '../../../src/storage/records';
+import type { Folder, Note } from '../../../src/records/records';
 import { applyRestore } from '../../../src/transfer/backup/applyRestore';
 import { createBackup } from '../../../src/transfer/backup/createBackup';
 import { planRestore } from '../../../src/transfer/backup/planRestore';

@@ -1,10 +1,10 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { AppText } from '../../../components/display/AppText';
+import { Button } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { ProgressBar } from '../../../components/display/ProgressBar';
 import type { TransferProgress, TransferRunner } from './useTransferRunner';
 
 function TransferProgressBar({ title, store }: TransferProgress): ReactNode {

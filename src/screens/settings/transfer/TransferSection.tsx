@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/display/AppText';
 import { useSetting } from '../../../hooks/settingsData';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';

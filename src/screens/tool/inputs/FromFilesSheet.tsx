@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { CheckboxIndicator } from '../../../components/CheckboxIndicator';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { FileSummary } from '../../../components/FileSummary';
-import { Sheet } from '../../../components/Sheet';
-import { Spinner } from '../../../components/Spinner';
-import { Touchable } from '../../../components/Touchable';
+import { Button } from '../../../components/controls/Button';
+import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
+import { EmptyState } from '../../../components/display/EmptyState';
+import { ErrorState } from '../../../components/display/ErrorState';
+import { FileSummary } from '../../../components/files/FileSummary';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Spinner } from '../../../components/display/Spinner';
+import { Touchable } from '../../../components/controls/Touchable';
 import { useOutputFiles } from '../../../hooks/fileData';
 import { useStorage } from '../../../hooks/services';
 import { createFileReference, type FileReference } from '../../../storage/createFileReference';
-import type { OutputFile } from '../../../storage/records';
+import type { OutputFile } from '../../../records/records';
 import { GUTTER } from '../../../theme/metrics';
 import { toggleMember } from '../../../utils/toggleMember';
 

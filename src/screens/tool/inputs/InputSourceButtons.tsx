@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { useShowError } from '../../../hooks/toasts';
 import { TOOLS } from '../../../jobs/tools';
 import { toolStyles } from '../toolStyles';

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/display/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
 import type { InputRules } from '../../../jobs/toolDefinition';
 import { SHADOWS } from '../../../theme/palette';

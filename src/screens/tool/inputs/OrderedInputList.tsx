@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/display/AppText';
 import type { ListedInput } from '../../../jobs/InputList';
 import { TOOLS } from '../../../jobs/tools';
 import { toolStyles } from '../toolStyles';

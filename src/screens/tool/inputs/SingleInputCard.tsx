@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
+import { Card } from '../../../components/layout/Card';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
 import { InputDetails, InputName, InputThumbnail, RemoveInputButton } from './inputCardParts';
 

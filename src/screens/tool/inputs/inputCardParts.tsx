@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { AppText } from '../../../components/display/AppText';
+import { Icon } from '../../../components/display/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
 import type { InputRules } from '../../../jobs/toolDefinition';

@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { InputList, type InputListState } from '../../../jobs/InputList';
 import type { FileReference } from '../../../storage/createFileReference';
-import type { ToolId } from '../../../storage/records';
+import type { ToolId } from '../../../records/records';
 import { useJobServices } from '../useJobServices';
 
 export interface InputListProps {

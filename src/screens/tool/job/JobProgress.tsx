@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { TOOL_ICONS } from '../../../components/toolIcons';
-import type { ToolId } from '../../../storage/records';
+import { AppText } from '../../../components/display/AppText';
+import { Button } from '../../../components/controls/Button';
+import { ProgressBar } from '../../../components/display/ProgressBar';
+import { TOOL_ICONS } from '../../../components/files/toolIcons';
+import type { ToolId } from '../../../records/records';
 import { StatusHeader } from '../StatusHeader';
 import { toolStyles } from '../toolStyles';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { JobResult } from '../../../jobs/runJob';
 import { StatusHeader } from '../StatusHeader';

@@ -5,14 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FileSummary } from '../../../components/FileSummary';
-import { ToolPickerSheet } from '../../../components/ToolPickerSheet';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { FileSummary } from '../../../components/files/FileSummary';
+import { ToolPickerSheet } from '../../../components/files/ToolPickerSheet';
 import { useStorage } from '../../../hooks/services';
 import { useFileOpener } from '../../../hooks/useFileOpener';
 import { createFileReference } from '../../../storage/createFileReference';
-import type { OutputFile } from '../../../storage/records';
+import type { OutputFile } from '../../../records/records';
 import { toolStyles } from '../toolStyles';
 
 export function ResultFileCard({ file }: { file: OutputFile }): ReactNode {

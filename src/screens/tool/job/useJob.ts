@@ -7,7 +7,7 @@ import { useShowToast } from '../../../hooks/toasts';
 import { useHaptic } from '../../../hooks/useHaptic';
 import type { JobInput } from '../../../jobs/jobInput';
 import { runJob, type JobRequest, type JobResult } from '../../../jobs/runJob';
-import type { ToolId } from '../../../storage/records';
+import type { ToolId } from '../../../records/records';
 import { CancelledError } from '../../../utils/TimeSlicer';
 import type { InputListProps } from '../inputs/useInputList';
 import { TOOL_VIEWS } from '../toolViews';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
-import { TextField } from '../../../components/TextField';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
+import { TextField } from '../../../components/controls/TextField';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/controls/TextField';
 import { LivePreview } from '../pages/LivePreview';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { QualityChoice } from './QualityChoice';

@@ -7,9 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { PromptDialog } from '../../../components/PromptDialog';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PromptDialog } from '../../../components/overlays/PromptDialog';
 import { parseIntegerInRange } from '../../../jobs/optionRules';
 import { movePagesEarlier, movePagesLater, movePagesTo } from '../../../jobs/pageOrder';
 

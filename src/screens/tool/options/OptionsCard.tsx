@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/Card';
+import { Card } from '../../../components/layout/Card';
 import { FormSection } from '../FormSection';
 import { toolStyles } from '../toolStyles';
 

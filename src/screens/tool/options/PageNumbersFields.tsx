@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import { parseStartNumber, START_NUMBER_RANGE } from '../../../jobs/optionRules';
 import { LivePreview } from '../pages/LivePreview';
 import { OptionsCard } from './OptionsCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import type { ImageQuality } from '../../../pdf/image/imageQuality';
 
 interface QualityChoiceProps<Quality> {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/display/Icon';
 import { FormSection } from '../FormSection';
 import { toolStyles } from '../toolStyles';
 

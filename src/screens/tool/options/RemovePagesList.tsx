@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { AppText } from '../../../components/display/AppText';
+import { Button } from '../../../components/controls/Button';
 import { formatPageRanges, listPageIndexes, parsePageRanges } from '../../../jobs/pageRanges';
 import { toggleMember } from '../../../utils/toggleMember';
 import { FormSection } from '../FormSection';

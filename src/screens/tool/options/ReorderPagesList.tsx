@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { listPageIndexes } from '../../../jobs/pageRanges';
 import { toggleMember } from '../../../utils/toggleMember';
 import { FormSection } from '../FormSection';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/display/AppText';
+import { Icon } from '../../../components/display/Icon';
 import { clampToRange, getSplitPageRange, parseSplitPage } from '../../../jobs/optionRules';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { InputPage } from '../pages/InputPage';

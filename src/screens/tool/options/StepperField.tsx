@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
-import { TextField } from '../../../components/TextField';
+import { IconButton } from '../../../components/controls/IconButton';
+import { TextField } from '../../../components/controls/TextField';
 import { clampToRange, type NumberRange } from '../../../jobs/optionRules';
 
 interface StepperFieldProps {

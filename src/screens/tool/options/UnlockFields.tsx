@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
-import { TextField } from '../../../components/TextField';
-import { usePasswordField } from '../../../components/usePasswordField';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
+import { TextField } from '../../../components/controls/TextField';
+import { usePasswordField } from '../../../components/controls/usePasswordField';
 import { Notice } from '../Notice';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../../../components/ChoiceGroup';
-import { TextField } from '../../../components/TextField';
+import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
+import { TextField } from '../../../components/controls/TextField';
 import { OPACITY_PERCENT_RANGE, parseOpacityPercent } from '../../../jobs/optionRules';
 import { LivePreview } from '../pages/LivePreview';
 import { OptionsCard } from './OptionsCard';

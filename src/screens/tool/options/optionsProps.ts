@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ListedInput } from '../../../jobs/InputList';
 import type { ToolOptions } from '../../../jobs/toolDefinition';
-import type { ToolId } from '../../../storage/records';
+import type { ToolId } from '../../../records/records';
 
 export type FieldMessages<Options> = { [Field in keyof Options]?: string };
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import type { ToolId } from '../../../storage/records';
+import { AppText } from '../../../components/display/AppText';
+import type { ToolId } from '../../../records/records';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { PagePicture } from './PagePicture';
 import { usePreviewImage, type PreviewRequest } from './usePreviewImage';

@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { CheckboxIndicator } from '../../../components/CheckboxIndicator';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/layout/Card';
+import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
+import { Touchable } from '../../../components/controls/Touchable';
 import type { ListedInput } from '../../../jobs/InputList';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { InputPage } from './InputPage';

@@ -5,7 +5,7 @@ import type { ListedInput } from '../../../jobs/InputList';
 import { PagePreviewer } from '../../../jobs/PagePreviewer';
 import type { ToolOptions } from '../../../jobs/toolDefinition';
 import type { PageThumbnail } from '../../../pdf/renderer';
-import type { ToolId } from '../../../storage/records';
+import type { ToolId } from '../../../records/records';
 import { throwIfCancelled } from '../../../utils/TimeSlicer';
 import { useJobServices } from '../useJobServices';
 import { useRenderedImage } from './useRenderedImage';

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import Hash from 'lucide-react-native/icons/hash';
+import Images from 'lucide-react-native/icons/images';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Merge from 'lucide-react-native/icons/merge';
+import PanelTopBottomDashed from 'lucide-react-native/icons/panel-top-bottom-dashed';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Shrink from 'lucide-react-native/icons/shrink';
+import Stamp from 'lucide-react-native/icons/stamp';
+
+import type { ToolId } from '../../records/records';
+
+export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
+  merge: Merge,
+  split: Scissors,
+  rotate: RotateCw,
+  removePages: FileMinus,
+  watermark: Stamp,
+  pageNumbers: Hash,
+  headerFooter: PanelTopBottomDashed,
+  imagesToPdf: Images,
+  zip: FileArchive,
+  removeMetadata: Eraser,
+  unlock: LockOpen,
+  compress: Shrink,
+  reorder: ArrowDownUp,
+};

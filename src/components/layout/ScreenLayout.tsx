@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_COLUMN } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteProvider';
+import { AppText } from '../display/AppText';
+import { IconButton } from '../controls/IconButton';
+
+interface ScreenLayoutProps {
+  /** A stack screen has a Back button. Below a tab screen, the tab bar covers the bottom inset. */
+  kind: 'tab' | 'stack';
+  title?: string;
+  /** Replaces the Back button. */
+  leadingAction?: ReactNode;
+  actions?: ReactNode;
+  /** A bar that stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+// The header shares one row with its buttons, so its text grows less than the content does.
+const MAX_TITLE_SCALE = 1.4;
+
+/** The frame of every screen: safe area, header, footer and keyboard avoidance. */
+export function ScreenLayout({
+  kind,
+  title,
+  leadingAction,
+  actions,
+  footer,
+  children,
+}: ScreenLayoutProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const backButton = kind === 'stack' && (
+    <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+  const leadingButton = leadingAction || backButton;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: palette.page },
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {/* Android is edge-to-edge, so it needs the padding behaviour just as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.header}>
+          {leadingButton}
+          <View style={[styles.title, !leadingButton && styles.titleAtGutter]}>
+            {title !== undefined && (
+              <AppText
+                variant="header"
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              >
+                {title}
+              </AppText>
+            )}
+          </View>
+          {actions}
+        </View>
+        <View style={styles.fill}>{children}</View>
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              { backgroundColor: palette.surface, borderColor: palette.border },
+            ]}
+          >
+            <View style={CONTENT_COLUMN}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+      {kind === 'stack' && (
+        <View
+          style={{
+            height: insets.bottom,
+            backgroundColor: footer ? palette.surface : palette.page,
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1, paddingHorizontal: 4 },
+  titleAtGutter: { paddingLeft: 12 },
+  footer: { borderTopWidth: 1 },
+});

@@ -1,0 +1,127 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFileMutation } from '../../hooks/fileData';
+import { useDevice, useStorage } from '../../hooks/services';
+import { useShowToast } from '../../hooks/toasts';
+import { useFileOpener } from '../../hooks/useFileOpener';
+import { useGuardedMutate } from '../../hooks/useGuardedMutate';
+import { useHaptic } from '../../hooks/useHaptic';
+import { describeError } from '../../i18n/describeError';
+import type { NoteFileKind } from '../../jobs/noteExport/exportNotes';
+import { getNoteTitle } from '../../notes/getNoteTitle';
+import type { Note, OutputFile } from '../../records/records';
+import { createUniqueFileName, removeExtension, sanitizeBaseName } from '../../utils/fileNames';
+import { TimeSlicer } from '../../utils/TimeSlicer';
+import { AppText } from '../display/AppText';
+import { Button } from '../controls/Button';
+import { ChoiceGroup } from '../controls/ChoiceGroup';
+import { ErrorText } from '../display/ErrorText';
+import { FileNameField } from '../files/FileNameField';
+import { Sheet } from '../overlays/Sheet';
+
+interface ExportSheetProps {
+  /** Several notes are exported as one PDF, in this order. */
+  notes: Note[];
+  onClose(): void;
+}
+
+const NOTE_FILE_KINDS: NoteFileKind[] = ['pdf', 'txt', 'html', 'md'];
+
+/** Returns the note's title within the rules for file names, or an empty string. */
+function suggestBaseName(note: Note): string {
+  // The longest extension leaves the least room.
+  const baseName = sanitizeBaseName(getNoteTitle(note), 'html');
+  return baseName && removeExtension(createUniqueFileName(baseName, 'html', []));
+}
+
+export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const storage = useStorage();
+  const device = useDevice();
+  const showToast = useShowToast();
+  const playHaptic = useHaptic();
+  const { openFile, shareFile } = useFileOpener();
+  const singleNote = notes.length === 1 ? notes[0] : undefined;
+  const defaultName = singleNote
+    ? suggestBaseName(singleNote) || t('noteExport.defaultName')
+    : t('noteExport.defaultNameForSeveral');
+  const [kind, setKind] = useState<NoteFileKind>('pdf');
+  const [typedName, setTypedName] = useState(defaultName);
+  const [abortController] = useState(() => new AbortController());
+
+  const noteExport = useFileMutation(async (signal: AbortSignal) => {
+    const { exportNotes } = await import('../../jobs/noteExport/exportNotes');
+    const name = sanitizeBaseName(typedName, kind) === '' ? defaultName : typedName;
+    return exportNotes({ notes, kind, name }, { storage, device, slicer: new TimeSlicer(signal) });
+  });
+  const runExport = useGuardedMutate(noteExport);
+
+  function announceFile(file: OutputFile): void {
+    playHaptic();
+    onClose();
+    showToast({
+      tone: 'success',
+      message: t('noteExport.saved', { name: file.name }),
+      actions: [
+        { label: t('common.open'), onPress: () => openFile(file) },
+        { label: t('common.share'), onPress: () => shareFile(file) },
+      ],
+    });
+  }
+
+  function startExport(): void {
+    runExport(abortController.signal, { onSuccess: announceFile });
+  }
+
+  function cancelAndClose(): void {
+    abortController.abort();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={
+        singleNote
+          ? t('noteExport.title')
+          : t('noteExport.titleForSeveral', { count: notes.length })
+      }
+      onClose={cancelAndClose}
+    >
+      <View style={styles.form}>
+        {singleNote ? (
+          <ChoiceGroup<NoteFileKind>
+            label={t('noteExport.format')}
+            options={NOTE_FILE_KINDS.map((value) => ({
+              value,
+              label: t(`noteExport.kinds.${value}.label`),
+            }))}
+            value={kind}
+            onChange={setKind}
+            help={t(`noteExport.kinds.${kind}.help`)}
+          />
+        ) : (
+          <AppText color="secondaryText">{t('noteExport.helpForSeveral')}</AppText>
+        )}
+        <FileNameField
+          extension={kind}
+          defaultValue={defaultName}
+          placeholder={defaultName}
+          onChangeText={setTypedName}
+          onSubmitEditing={startExport}
+        />
+        {noteExport.isError && <ErrorText message={describeError(noteExport.error, t)} />}
+        <Button
+          label={t('noteExport.submit')}
+          isBusy={noteExport.isPending}
+          onPress={startExport}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 16 },
+});

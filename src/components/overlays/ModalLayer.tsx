@@ -1,0 +1,103 @@
+import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastController } from '../../hooks/toasts';
+import { useBackAction } from '../../hooks/useBackAction';
+import { usePalette } from '../../theme/PaletteProvider';
+import { OverlayPortal } from './OverlayHost';
+import { SlideIn } from './SlideIn';
+
+interface ModalLayerProps {
+  /** The accessible name. */
+  label: string;
+  position: 'bottom' | 'center';
+  panelStyle: StyleProp<ViewStyle>;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const SLIDE_DISTANCES = { bottom: 48, center: 12 };
+const TOP_MARGIN = 16;
+
+/** Mounts `children` in a later render, which React splits into time slices. */
+function DeferredMount({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
+/** What sheets and dialogs share: the scrim, dismissal and keyboard avoidance. */
+export function ModalLayer({
+  label,
+  position,
+  panelStyle,
+  onClose,
+  children,
+}: ModalLayerProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { dismissToast } = useToastController();
+  const safeAreaStyle = {
+    paddingTop: insets.top + TOP_MARGIN,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    // A sheet extends behind the system's bottom bar, and pads its own content.
+    marginBottom: position === 'center' ? insets.bottom : 0,
+  };
+
+  useBackAction(onClose);
+  // Runs before the portal mounts `children`, so an autofocused field keeps its keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  // A toast would cover the panel, and its action could open a screen behind the panel.
+  useLayoutEffect(() => dismissToast(), [dismissToast]);
+
+  function handleScrimPress(): void {
+    // A tap that is meant to close the keyboard must not discard the typed text.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
+  return (
+    <OverlayPortal>
+      <SlideIn distance={0} aria-hidden style={StyleSheet.absoluteFill}>
+        <Pressable
+          tabIndex={-1}
+          onPress={handleScrimPress}
+          style={[styles.scrim, { backgroundColor: palette.scrim }]}
+        />
+      </SlideIn>
+      {/* The scrim alone answers the tap and blocks the next one. */}
+      <DeferredMount>
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <View style={[styles.layer, styles[position], safeAreaStyle]}>
+            <SlideIn
+              distance={SLIDE_DISTANCES[position]}
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              onAccessibilityEscape={onClose}
+              style={[styles.panel, { backgroundColor: palette.surface }, panelStyle]}
+            >
+              {children}
+            </SlideIn>
+          </View>
+        </KeyboardAvoidingView>
+      </DeferredMount>
+    </OverlayPortal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  layer: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', padding: 24 },
+  panel: { flexShrink: 1, width: '100%', alignSelf: 'center' },
+});

@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteProvider';
+import { IconButton } from '../controls/IconButton';
+import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Set when `children` is a virtualised list, which scrolls and pads itself. */
+  hasOwnScroll?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, hasOwnScroll = false, children }: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const closeGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+
+  return (
+    <ModalLayer
+      label={title}
+      position="bottom"
+      onClose={onClose}
+      panelStyle={[styles.panel, { paddingBottom: insets.bottom }]}
+    >
+      <GestureDetector gesture={closeGesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, { backgroundColor: palette.border }]} />
+          <View style={styles.header}>
+            <ModalTitle variant="cardTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </ModalTitle>
+            <IconButton
+              icon={X}
+              size={20}
+              color="secondaryText"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+      {hasOwnScroll ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxWidth: 560, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  handle: { width: 40, height: 5, marginTop: 8, borderRadius: 3, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+  title: { flex: 1, minWidth: 0, marginVertical: 8 },
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+});

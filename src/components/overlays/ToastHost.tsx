@@ -1,0 +1,64 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  ToastControllerContext,
+  type ToastController,
+  type ToastRequest,
+} from '../../hooks/toasts';
+import { GUTTER } from '../../theme/metrics';
+import { SlideIn } from './SlideIn';
+import { ToastCard } from './ToastCard';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTIONS_MS = 7000;
+// Clears the tab bar, the editor's toolbar and a screen's footer.
+const BOTTOM_BAR_CLEARANCE = 84;
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastRequest | null>(null);
+  const [clearance, setClearance] = useState(0);
+  const controller = useMemo<ToastController>(
+    () => ({
+      showToast: setToast,
+      dismissToast: () => setToast((current) => (current?.tone === 'error' ? current : null)),
+      setToastClearance: setClearance,
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastControllerContext value={controller}>
+      {children}
+      {/* Always mounted, so that it knows of a keyboard that opened before the toast. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        {toast && (
+          <SlideIn
+            distance={16}
+            style={[
+              styles.toast,
+              { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE + clearance },
+            ]}
+          >
+            <ToastCard toast={toast} onDismiss={() => setToast(null)} />
+          </SlideIn>
+        )}
+      </KeyboardAvoidingView>
+    </ToastControllerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'flex-end', paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  toast: { width: '100%', maxWidth: 528, alignSelf: 'center' },
+});

@@ -1,0 +1,45 @@
+import { editPdf } from '../core/editPdf';
+import { addSharedText } from '../stamp/addSharedText';
+import type { TextLine } from '../stamp/helvetica';
+import {
+  drawMarginLine,
+  MARGIN_FONT_SIZE,
+  MARGIN_OUTLINE_WIDTH_EM,
+  type MarginKind,
+} from '../stamp/stampLayout';
+import { stampPages } from '../stamp/stampPages';
+import type { PdfInput, ToolContext } from '../toolContext';
+
+/** A blank text is left out. */
+export interface HeaderFooterOptions {
+  header: string;
+  footer: string;
+}
+
+const TEXT_STYLE = {
+  opacity: 1,
+  outlineWidthEm: MARGIN_OUTLINE_WIDTH_EM,
+  nominalFontSize: MARGIN_FONT_SIZE,
+};
+
+export function addHeaderFooter(
+  input: PdfInput,
+  { header, footer }: HeaderFooterOptions,
+  context: ToolContext,
+): Promise<void> {
+  return editPdf(input, context, async (document, editContext) => {
+    const lines: { kind: MarginKind; line: TextLine }[] = [];
+    async function addLine(kind: MarginKind, text: string): Promise<void> {
+      if (text.trim() === '') return;
+      lines.push({ kind, line: await addSharedText(document, text, TEXT_STYLE, editContext) });
+    }
+    await addLine('Header', header);
+    await addLine('Footer', footer);
+
+    await stampPages(
+      document,
+      (target) => lines.map(({ kind, line }) => drawMarginLine(line, kind, target)).join(' '),
+      editContext,
+    );
+  });
+}

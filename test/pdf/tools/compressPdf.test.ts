@@ -1,0 +1,229 @@
+import { brotliCompressSync, constants } from 'node:zlib';
+
+import {
+  compressPdf,
+  type CompressOptions,
+  type CompressResult,
+} from '../../../src/pdf/tools/compressPdf';
+import {
+  buildJpeg,
+  createJpegSegment,
+  createQuadrants,
+  formatExif,
+  packSamples,
+  QUADRANT_GRAYS,
+} from '../../support/buildImages';
+import { buildPdf, formatStream, toText } from '../../support/buildPdf';
+import { buildImagePdf } from '../../support/buildSinglePagePdf';
+import { readEncryptedPdf } from '../../support/encryptedPdfs';
+import { GRAY_PROFILE } from '../../support/grayProfile';
+import { readQuadrantGrays, renderPixels, setUpRenderer } from '../../support/pagePixels';
+import { readPageTexts } from '../../support/readPdf';
+import { readImageSizes } from '../../support/readPdfSizes';
+import { createPdfInput, runTool } from '../../support/runTool';
+
+const renderer = setUpRenderer();
+const SIZE_ENTRIES = '/Width 960/Height 640/BitsPerComponent 8';
+const JPEG_ENTRIES = `${SIZE_ENTRIES}/Filter/DCTDecode`;
+const RGB_RASTER = createQuadrants(undefined, 960, 640);
+const GRAY_RASTER = createQuadrants((gray) => [gray], 960, 640);
+const INDEX_RASTER = createQuadrants((gray) => [QUADRANT_GRAYS.indexOf(gray)], 960, 640);
+const RGB_JPEG = buildJpeg(RGB_RASTER);
+const GRAY_JPEG = buildJpeg(GRAY_RASTER);
+const DETAILED_JPEG = buildJpeg({
+  width: 2480,
+  height: 3504,
+  getPixel: (x, y) => [(x * 3) % 256, (y * 5) % 256, (x + y) % 256],
+});
+
+function formatSoftMask(entries = ''): string {
+  return formatStream(
+    '\0\0\xff\xff',
+    `/Subtype/Image/Width 4/Height 1/BitsPerComponent 8/ColorSpace/DeviceGray${entries}`,
+  );
+}
+
+async function runCompress(pdf: Uint8Array, options: CompressOptions = { quality: 'low' }) {
+  let result: CompressResult | undefined;
+  const { output, progress } = await runTool(
+    async (context) => {
+      result = await compressPdf(createPdfInput(pdf), options, context);
+    },
+    { renderer },
+  );
+  return { output, progress, ...result! };
+}
+
+function buildScan(pageSize: [number, number] = [595, 842]): Promise<Uint8Array> {
+  return buildPdf({
+    edit: async (document) => {
+      const page = document.getPage(0);
+      page.setSize(...pageSize);
+      page.drawImage(await document.embedJpg(DETAILED_JPEG), page.getSize());
+    },
+  });
+}
+
+describe('with a quality', () => {
+  test('resamples a scan to 150 dpi at medium', async () => {
+    const { output } = await runCompress(await buildScan(), { quality: 'medium' });
+
+    expect(await readImageSizes(output)).toEqual([[1242, 1755]]);
+  });
+
+  test('treats a page that was sized from its pixels as A4', async () => {
+    const { output } = await runCompress(await buildScan([2480, 3504]), { quality: 'medium' });
+
+    expect(await readImageSizes(output)).toEqual([[1242, 1754]]);
+  });
+
+  test('resamples an image inside a form', async () => {
+    const scan = await buildScan();
+    const pdf = await buildPdf({
+      edit: async (document) => document.getPage(0).drawPage((await document.embedPdf(scan))[0]!),
+    });
+
+    expect(await readImageSizes((await runCompress(pdf)).output)).toEqual([[828, 1170]]);
+  });
+
+  test('leaves text as text', async () => {
+    expect(await readPageTexts((await runCompress(await buildScan())).output)).toEqual(['Page 1']);
+  });
+
+  test('reports the sizes before and after', async () => {
+    const pdf = await buildScan();
+
+    const { output, originalBytes, compressedBytes } = await runCompress(pdf);
+
+    expect([originalBytes, compressedBytes]).toEqual([pdf.length, output.length]);
+  });
+
+  test('removes the encryption of a locked file', async () => {
+    const { output } = await runCompress(readEncryptedPdf('owner-password-only'));
+
+    expect(toText(output)).not.toContain('/Encrypt');
+  });
+
+  test('copies a file that cannot be made smaller', async () => {
+    const { output: pdf } = await runCompress(await buildPdf());
+
+    expect(await runCompress(pdf)).toMatchObject({ output: pdf, compressedBytes: pdf.length });
+  });
+});
+
+describe('with a target', () => {
+  test.each([600_000, 250_000])(
+    'comes near a target of %i bytes from below',
+    async (targetBytes) => {
+      const { output, isTargetReached } = await runCompress(await buildScan(), { targetBytes });
+
+      expect(isTargetReached).toBe(true);
+      expect(output.length).toBeLessThanOrEqual(targetBytes);
+      expect(output.length).toBeGreaterThan(targetBytes * 0.6);
+    },
+  );
+
+  test('gives the smallest result if the target is out of reach', async () => {
+    const { output, isTargetReached } = await runCompress(await buildScan(), { targetBytes: 1000 });
+
+    expect(isTargetReached).toBe(false);
+    expect(await readImageSizes(output)).toEqual([[596, 843]]);
+  });
+
+  test('leaves the images of a file that is within the target', async () => {
+    const pdf = buildImagePdf(RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB`);
+
+    const { output } = await runCompress(pdf, { targetBytes: pdf.length });
+
+    expect(toText(output).includes(toText(RGB_JPEG))).toBe(true);
+  });
+
+  test('reports progress that rises to 1', async () => {
+    const { progress } = await runCompress(await buildScan(), { targetBytes: 250_000 });
+
+    expect(progress).toEqual([...progress].sort((first, second) => first - second));
+    expect(progress.at(-1)).toBe(1);
+  });
+});
+
+test.each([
+  ['a gray JPEG', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceGray`],
+  ['an inverted gray JPEG', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceGray/Decode[1 0]`],
+  ['an inverted RGB JPEG', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/Decode[1 0 1 0 1 0]`],
+  ['a JPEG with a soft mask', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/SMask 6 0 R`],
+  [
+    'a calibrated JPEG',
+    RGB_JPEG,
+    `${JPEG_ENTRIES}/ColorSpace[/CalRGB<</WhitePoint[0.95 1 1.09]>>]`,
+  ],
+  [
+    'a JPEG with an EXIF orientation',
+    buildJpeg(RGB_RASTER, [createJpegSegment(0xe1, `Exif\0\0${formatExif(3)}`)]),
+    `${JPEG_ENTRIES}/ColorSpace/DeviceRGB`,
+  ],
+  [
+    'raw RGB samples with a soft mask',
+    packSamples(RGB_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace/DeviceRGB/SMask 6 0 R`,
+  ],
+  [
+    'raw inverted gray samples',
+    packSamples(GRAY_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace/DeviceGray/Decode[1 0]`,
+  ],
+  ['a JPEG with a gray profile', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace[/ICCBased 7 0 R]`],
+  [
+    'indexes into an RGB palette',
+    packSamples(INDEX_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace[/Indexed/DeviceRGB 3<ffffff 005500 aaaaaa 000000>]`,
+  ],
+  [
+    'indexes into a gray palette',
+    packSamples(INDEX_RASTER),
+    `${SIZE_ENTRIES}/ColorSpace[/Indexed/DeviceGray 3<ff 55 aa 00>]`,
+  ],
+  [
+    'indexes that /Decode reverses',
+    packSamples(GRAY_RASTER),
+    `${SIZE_ENTRIES}/Decode[255 0]/ColorSpace[/Indexed/DeviceGray 255<${'55'.repeat(255)}ff>]`,
+  ],
+])('resamples %s without changing its appearance', async (_description, data, entries) => {
+  const pdf = buildImagePdf(data, entries, [
+    formatSoftMask(),
+    formatStream(toText(GRAY_PROFILE), '/N 1'),
+  ]);
+  const expectedGrays = readQuadrantGrays(await renderPixels(renderer, pdf));
+
+  const { output } = await runCompress(pdf);
+
+  expect(await readImageSizes(output)).toEqual([[417, 278]]);
+  expect(readQuadrantGrays(await renderPixels(renderer, output))).toEqual(
+    expectedGrays.map((gray) => expect.closeTo(gray, -1)),
+  );
+});
+
+test.each([
+  [
+    'CMYK',
+    buildJpeg(createQuadrants((gray) => [0, 0, 0, gray], 960, 640)),
+    `${JPEG_ENTRIES}/ColorSpace/DeviceCMYK`,
+  ],
+  ['described by a malformed profile', GRAY_JPEG, `${JPEG_ENTRIES}/ColorSpace[/ICCBased 7 0 R]`],
+  ['color-keyed', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/Mask[0 0 0 0 0 0]`],
+  ['premultiplied', RGB_JPEG, `${JPEG_ENTRIES}/ColorSpace/DeviceRGB/SMask 6 0 R`],
+  ['truncated', RGB_JPEG.subarray(0, -500), `${JPEG_ENTRIES}/ColorSpace/DeviceRGB`],
+  [
+    'Brotli-compressed with a predictor',
+    brotliCompressSync(packSamples({ ...GRAY_RASTER, getPixel: (x, y) => [(x * y) % 251] }, 1), {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 0, [constants.BROTLI_PARAM_LGWIN]: 10 },
+    }),
+    `${SIZE_ENTRIES}/ColorSpace/DeviceGray/Filter/BrotliDecode/DecodeParms<</Predictor 15/Columns 960>>`,
+  ],
+  ['undecodable', RGB_JPEG, `${SIZE_ENTRIES}/Filter/JPXDecode/ColorSpace/DeviceRGB`],
+])('leaves the data of an image that is %s unchanged', async (_description, data, entries) => {
+  const { output } = await runCompress(
+    buildImagePdf(data, entries, [formatSoftMask('/Matte[0 0 0]'), formatStream('', '/N 1')]),
+  );
+
+  expect(toText(output).includes(toText(data))).toBe(true);
+});

@@ -1,0 +1,181 @@
+import { mergePdfs } from '../../../src/pdf/tools/mergePdfs';
+import {
+  buildLabeledPdf,
+  formatAnnotation,
+  formatFormXObject,
+} from '../../support/buildLabeledPdf';
+import { formatStream, toBytes } from '../../support/buildPdf';
+import {
+  mergeDocuments,
+  readAttachments,
+  readBookmarks,
+  readFieldValues,
+  readLayers,
+  readLinkTargets,
+  readNamedDestinations,
+  readPageLabels,
+} from '../../support/pageTools';
+import { readAllContent, readPageTexts, readPdf } from '../../support/readPdf';
+import { createPdfInput, runTool } from '../../support/runTool';
+import { SAMPLE_REPORT } from '../../support/sampleReport';
+
+function createLinkPages(destination: string) {
+  return { 1: { entries: `/Annots[${formatAnnotation('Link', `/Dest${destination}`)}]` } };
+}
+
+describe('mergePdfs of one file twice', () => {
+  let output: Uint8Array;
+
+  beforeAll(async () => {
+    const input = createPdfInput(buildLabeledPdf(SAMPLE_REPORT));
+    ({ output } = await runTool((context) => mergePdfs([input, input], context)));
+  });
+
+  it('keeps the bookmarks of each copy on its pages', async () => {
+    expect(await readBookmarks(output)).toEqual(['Start: 1', 'End: 3', 'Start: 4', 'End: 6']);
+  });
+
+  it('keeps the links of each copy within it', async () => {
+    expect(await readLinkTargets(output)).toEqual([3, 1, 6, 4]);
+  });
+
+  it('renames the destinations of the second copy', async () => {
+    expect(await readNamedDestinations(output)).toEqual({ start: 1, end: 3, start_2: 4, end_2: 6 });
+  });
+
+  it('renames the fields of the second copy', async () => {
+    expect(Object.keys(await readFieldValues(output))).toEqual([
+      'name',
+      'date',
+      'name_2',
+      'date_2',
+    ]);
+  });
+
+  it('keeps both attachments', async () => {
+    expect(Object.values(await readAttachments(output))).toEqual([
+      'attached text',
+      'attached text',
+    ]);
+  });
+
+  it('keeps the page labels', async () => {
+    expect(await readPageLabels(output)).toEqual(['i', 'A-7', 'A-8', 'i', 'A-7', 'A-8']);
+  });
+});
+
+describe('mergePdfs', () => {
+  it('writes the pages of the inputs in order', async () => {
+    const output = await mergeDocuments({ pageCount: 2, pageText: 'B' }, { pageText: 'A' });
+    expect(await readPageTexts(output)).toEqual(['B 1', 'B 2', 'A 1', 'A 2', 'A 3']);
+  });
+
+  it("keeps the first input's title and producer", async () => {
+    const output = await mergeDocuments(SAMPLE_REPORT, { info: '/Title(Other)' });
+    const { info } = await readPdf(output, (document) => document.getMetadata());
+    expect(info).toMatchObject({ Title: 'Report', Producer: 'Typesetter' });
+  });
+
+  it('has the highest version of its inputs', async () => {
+    const output = await mergeDocuments({}, { catalog: '/Version/2.0' });
+    const { info } = await readPdf(output, (document) => document.getMetadata());
+    expect(info).toMatchObject({ PDFFormatVersion: '2.0' });
+  });
+
+  it('labels the pages of an input without labels by their position', async () => {
+    const output = await mergeDocuments({ pageCount: 1 }, SAMPLE_REPORT, { pageCount: 2 });
+    expect(await readPageLabels(output)).toEqual(['1', 'i', 'A-7', 'A-8', '5', '6']);
+  });
+
+  it('keeps a name in the Dests dictionary apart from the same name in a name tree', async () => {
+    const output = await mergeDocuments(SAMPLE_REPORT, {
+      catalog: '/Dests<</end[@page2/Fit]>>',
+      pages: createLinkPages('/end'),
+    });
+    expect(await readLinkTargets(output)).toEqual([3, 1, 5]);
+  });
+
+  it('keeps UTF-16 destination names apart', async () => {
+    const syntax = {
+      catalog: '/Names<</Dests<</Names[<FEFF7AE0>[@page2/Fit]]>>>>',
+      pages: createLinkPages('<FEFF7AE0>'),
+    };
+    expect(await readLinkTargets(await mergeDocuments(syntax, syntax))).toEqual([2, 5]);
+  });
+
+  it("does not resolve an undefined name to another input's destination", async () => {
+    const output = await mergeDocuments({ pages: createLinkPages('(end)') }, SAMPLE_REPORT);
+    expect(await readLinkTargets(output)).toEqual([undefined, 6, 4]);
+  });
+
+  it('keeps the target of a link that gives a page index', async () => {
+    const output = await mergeDocuments({}, { pages: createLinkPages('[1/Fit]') });
+    expect(await readLinkTargets(output)).toEqual([5]);
+  });
+
+  it('keeps the bookmarks that follow an outline with a cycle', async () => {
+    const cyclicOutline = {
+      catalog: '/Outlines<</First @item>>',
+      objects: { item: '<</Title(Loop)/Dest[@page2/Fit]/Next @item/First @item>>' },
+    };
+    const output = await mergeDocuments(cyclicOutline, SAMPLE_REPORT);
+    expect(await readBookmarks(output)).toEqual(['Loop: 2', 'Start: 4', 'End: 6']);
+  });
+
+  it('keeps the state of layers when the inputs have different base states', async () => {
+    const output = await mergeDocuments(SAMPLE_REPORT, {
+      catalog: '/OCProperties<</OCGs[@grid @map]/D<</BaseState/OFF/ON[@map]>>>>',
+      objects: { grid: '<</Type/OCG/Name(Grid)>>', map: '<</Type/OCG/Name(Map)>>' },
+    });
+    expect(await readLayers(output)).toEqual([
+      ['Draft', false],
+      ['Grid', false],
+      ['Map', true],
+    ]);
+  });
+
+  it('drops tags and every entry that points to them', async () => {
+    const tagged = {
+      catalog: '/StructTreeRoot @root/MarkInfo<</Marked true>>/Outlines<</First @item>>',
+      resources: '/XObject<</X @form>>',
+      pages: { 1: { entries: '/StructParents 0/Annots[@link]' } },
+      objects: {
+        root: '<</Type/StructTreeRoot/K @element>>',
+        element: '<</Type/StructElem/S/P/P @root/Pg @page2/K 0>>',
+        item: '<</Title(Tagged)/Dest[@element/Fit]/SE @element>>',
+        link: formatAnnotation(
+          'Link',
+          '/StructParent 1/A<</S/GoTo/D[@page2/Fit]/SD[@element/Fit]>>',
+        ),
+        form: formatFormXObject('', '/StructParents 2'),
+      },
+    };
+    const output = await mergeDocuments(tagged, tagged);
+    expect(readAllContent(output)).not.toMatch(/Struct|MarkInfo|\/S[DE]\b/);
+    expect(await readBookmarks(output)).toEqual(['Tagged: 2', 'Tagged: 5']);
+  });
+
+  it("drops the first input's conformance claims and keeps the rest of its XMP", async () => {
+    const xml = '<rdf:Description pdfaid:part="1"><pdfuaid:part>1</pdfuaid:part><dc:title>Report';
+    const output = await mergeDocuments(
+      { catalog: '/Metadata @xmp', objects: { xmp: formatStream(xml) } },
+      {},
+    );
+    expect(readAllContent(output)).toContain('<rdf:Description><dc:title>Report');
+  });
+
+  it('rejects a dynamic XFA form by name', async () => {
+    const dynamicForm = { catalog: '/NeedsRendering true/AcroForm<</Fields[]/XFA[]>>' };
+    await expect(mergeDocuments({}, dynamicForm)).rejects.toMatchObject({
+      code: 'dynamicForm',
+      params: { name: 'input.pdf' },
+    });
+  });
+
+  it('rejects an input that is not a PDF', async () => {
+    const inputs = [buildLabeledPdf(), toBytes('<html>')].map((bytes) => createPdfInput(bytes));
+    await expect(runTool((context) => mergePdfs(inputs, context))).rejects.toMatchObject({
+      code: 'unreadable',
+    });
+  });
+});
