@@ -10,7 +10,9 @@ export default defineConfig({
   testDir: 'e2e/tests',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The retry only tells a flaky test from a broken one in the report. Both fail the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -26,11 +28,6 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: [
-    {
-      command: `tsx scripts/runExpoOffline.ts start dev --localhost --port ${DEV_SERVER_PORT}`,
-      cwd: __dirname,
-      port: DEV_SERVER_PORT,
-    },
     {
       command: `tsx scripts/runExpoOffline.ts serve dev/dist --port ${appPort}`,
       cwd: __dirname,
