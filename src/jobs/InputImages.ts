@@ -1,6 +1,7 @@
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
+import type { Rect } from '../utils/geometry';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
 import { encodeBase64 } from '../webview/renderer/base64';
@@ -62,13 +63,14 @@ export class InputImages {
     pageIndex: number,
     maxEdgePixels: number,
     signal: AbortSignal,
+    region?: Rect,
   ): Promise<PageThumbnail> {
     this.pendingDocument ??= this.openDocument().catch((error: unknown) => {
       // The renderer restarts after a crash, so a later request may succeed.
       this.pendingDocument = undefined;
       throw error;
     });
-    return (await this.pendingDocument).renderThumbnail(pageIndex, maxEdgePixels, signal);
+    return (await this.pendingDocument).renderThumbnail(pageIndex, maxEdgePixels, signal, region);
   }
 
   close(): void {

@@ -1,4 +1,5 @@
 import type { ByteSource } from '../utils/byteStreams';
+import type { Rect } from '../utils/geometry';
 
 export interface PixelSize {
   widthPixels: number;
@@ -53,11 +54,12 @@ export interface DocumentSummary {
 }
 
 export interface RendererDocument extends DocumentSummary {
-  /** Draws whatever can be decoded of the page. */
+  /** Draws whatever can be decoded of the page, or only of `region`. */
   renderThumbnail(
     pageIndex: number,
     maxEdgePixels: number,
     signal?: AbortSignal,
+    region?: Rect,
   ): Promise<PageThumbnail>;
   /** Rejects with `RenderError('pageUndecodable')` if any content would be missing. */
   renderPageImage(request: PageImageRequest, signal?: AbortSignal): Promise<PageImage>;

@@ -49,10 +49,10 @@ export class RendererClient implements Renderer {
 
     return {
       ...summary,
-      renderThumbnail: (pageIndex, maxEdgePixels, signal) =>
+      renderThumbnail: (pageIndex, maxEdgePixels, signal, region) =>
         this.runOperation(signal, async (connection) => {
           await reopenAfterCrash(connection);
-          const params = { sourceId, pageIndex, maxEdgePixels };
+          const params = { sourceId, pageIndex, maxEdgePixels, region };
           const { result } = await connection.callMethod('renderThumbnail', params);
           if (!result) throw new RenderError('pageUndecodable', { page: pageIndex + 1 });
           return result;

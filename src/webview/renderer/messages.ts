@@ -10,6 +10,7 @@ import type {
   TextMask,
   TextMaskRequest,
 } from '../../pdf/renderer';
+import type { Rect } from '../../utils/geometry';
 
 export type AssetKind = 'cMap' | 'font' | 'wasm';
 
@@ -28,6 +29,7 @@ export type PageMethods = {
     sourceId: number;
     pageIndex: number;
     maxEdgePixels: number;
+    region?: Rect;
   }): Promise<PageThumbnail | null>;
   renderPageImage(
     params: PageImageRequest & { sourceId: number },

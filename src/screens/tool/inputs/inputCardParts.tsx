@@ -13,7 +13,7 @@ import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
 import type { InputRules } from '../../../jobs/toolDefinition';
 import { usePalette } from '../../../theme/PaletteProvider';
-import { useRenderedImage, type RenderImage } from '../pages/useRenderedImage';
+import { useRenderedImage, type RenderImage } from '../../../hooks/useRenderedImage';
 
 interface InputPartProps {
   input: ListedInput;

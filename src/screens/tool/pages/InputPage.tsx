@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import type { ListedInput } from '../../../jobs/InputList';
 import { PagePicture } from './PagePicture';
-import { useRenderedImage } from './useRenderedImage';
+import { useRenderedImage } from '../../../hooks/useRenderedImage';
 
 interface InputPageProps {
   input: ListedInput;

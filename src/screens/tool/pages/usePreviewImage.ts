@@ -8,7 +8,7 @@ import type { PageThumbnail } from '../../../pdf/renderer';
 import type { ToolId } from '../../../records/records';
 import { throwIfCancelled } from '../../../utils/TimeSlicer';
 import { useJobServices } from '../useJobServices';
-import { useRenderedImage } from './useRenderedImage';
+import { useRenderedImage } from '../../../hooks/useRenderedImage';
 
 export interface PreviewRequest<Id extends ToolId> {
   toolId: Id;

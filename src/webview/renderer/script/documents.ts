@@ -2,6 +2,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf
 
 import { POINTS_PER_INCH } from '../../../pdf/pageSizes';
 import type { PageImage, PageImageRequest, PageThumbnail } from '../../../pdf/renderer';
+import { UNIT_RECT, type Rect } from '../../../utils/geometry';
 import type { OpenResult, SourceHandle } from '../messages';
 import { encodeJpegUri, fitCanvasSize, runWithCanvas, sendJpegOutput } from './canvas';
 import { loadPdf, type LoadingPdf } from './loadPdf';
@@ -64,11 +65,16 @@ async function runWithPage<Result>(
   }
 }
 
-/** Stretches the page over the whole canvas, whose size was rounded to whole pixels. */
-function paintPage(page: PDFPageProxy, canvas: HTMLCanvasElement): Promise<void> {
-  const scale = canvas.width / page.getViewport({ scale: 1 }).width;
-  const viewport = page.getViewport({ scale });
-  const transform = [1, 0, 0, canvas.height / viewport.height, 0, 0];
+/** Stretches `region` over the whole canvas, whose size was rounded to whole pixels. */
+function paintPage(
+  page: PDFPageProxy,
+  canvas: HTMLCanvasElement,
+  region = UNIT_RECT,
+): Promise<void> {
+  const width = canvas.width / region.width;
+  const height = canvas.height / region.height;
+  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
+  const transform = [1, 0, 0, height / viewport.height, -region.x * width, -region.y * height];
   return page.render({ canvas, viewport, transform }).promise;
 }
 
@@ -76,13 +82,17 @@ export function renderThumbnail(params: {
   sourceId: number;
   pageIndex: number;
   maxEdgePixels: number;
+  region?: Rect;
 }): Promise<PageThumbnail | null> {
+  const { region = UNIT_RECT } = params;
   return runWithPage(params.sourceId, params.pageIndex, (page) => {
-    const { width, height } = page.getViewport({ scale: 1 });
+    const viewport = page.getViewport({ scale: 1 });
+    const width = viewport.width * region.width;
+    const height = viewport.height * region.height;
     const scale = params.maxEdgePixels / Math.max(width, height);
     const size = fitCanvasSize(width * scale, height * scale);
     return runWithCanvas(size, async ({ canvas }) => {
-      await paintPage(page, canvas);
+      await paintPage(page, canvas, region);
       return { ...size, uri: encodeJpegUri(canvas, THUMBNAIL_JPEG_QUALITY) };
     });
   });

@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { PixelRatio } from 'react-native';
 
-import { CACHE_KEYS } from '../../../hooks/queryCache';
+import { CACHE_KEYS } from './queryCache';
 
 export type RenderImage<Image> = (maxEdgePixels: number, signal: AbortSignal) => Promise<Image>;
 
