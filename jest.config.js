@@ -43,8 +43,12 @@ function createPlatformProject(platform) {
   };
 }
 
+// The npm scripts select tests by file name, not by project: Jest keeps one transform cache for each
+// project, and would compile React Native again for every further one.
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',
