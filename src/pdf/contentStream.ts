@@ -7,7 +7,7 @@ export type Matrix = readonly [a: number, b: number, c: number, d: number, e: nu
 // Five decimals keep JavaScript from printing an exponent, which PDF syntax does not allow.
 const ROUNDING_FACTOR = 1e5;
 
-function formatNumber(value: number): string {
+export function formatNumber(value: number): string {
   return String(Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR);
 }
 

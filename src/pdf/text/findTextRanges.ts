@@ -12,12 +12,11 @@ const NUMBER_GAP = '[\\s\\p{Pd}\\p{Cf}./()]';
 const GAPS = new RegExp(`${GAP}+`, 'gu');
 const NUMBER_GAPS = new RegExp(`${NUMBER_GAP}+`, 'gu');
 const LONG_NUMBER = /^\+?\d{7,}$/;
-const DIGIT = /\d/;
 // Only scripts with capitals: the others do not mark the edges of a word with spaces.
 const WORD_CHARACTER = /[\p{Ll}\d]/u;
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|/]/;
 // Text as long as this is not found across neighbouring words by chance.
-const MIN_DISTINCTIVE_LENGTH = 8;
+const MIN_DISTINCTIVE_LENGTH = 7;
 
 /** Returns the folded parts of `query` between its gaps, and the pattern of such a gap. */
 function splitQuery(query: string): { parts: string[]; gapPattern: string } {
@@ -54,7 +53,7 @@ export function createTextFinder(query: string): (text: string) => TextRange[] {
   if (characters.length === 0) return () => [];
   const escaped = characters.map((character) => character.replace(REGEXP_SYNTAX, '\\$&'));
   const pattern = new RegExp(escaped.join(`${gapPattern}*`), 'gu');
-  const isDistinctive = characters.length >= MIN_DISTINCTIVE_LENGTH || DIGIT.test(query);
+  const isDistinctive = characters.length >= MIN_DISTINCTIVE_LENGTH;
 
   return (text) => {
     const foldedText = foldText(text);
