@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PressGuard } from './components/controls/PressGuard';
 import { LaunchGate } from './components/layout/LaunchGate';
 import { ModalHost } from './components/overlays/ModalHost';
 import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
@@ -41,17 +42,19 @@ function AppShell(): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ToastHost>
-          <LaunchGate>
-            <RecoveryBoundary>
-              <ThemedNavigationContainer>
-                <ModalHost>
-                  <StackNavigator />
-                </ModalHost>
-              </ThemedNavigationContainer>
-            </RecoveryBoundary>
-          </LaunchGate>
-        </ToastHost>
+        <PressGuard>
+          <ToastHost>
+            <LaunchGate>
+              <RecoveryBoundary>
+                <ThemedNavigationContainer>
+                  <ModalHost>
+                    <StackNavigator />
+                  </ModalHost>
+                </ThemedNavigationContainer>
+              </RecoveryBoundary>
+            </LaunchGate>
+          </ToastHost>
+        </PressGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -4,8 +4,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 export function useToolOpener(): (params: ReactNavigation.RootParamList['Tool']) => void {
   const navigation = useNavigation();
   return (params) => {
-    // A second tap can arrive before the new screen covers this one.
-    if (!navigation.isFocused()) return;
     // On a tool's result, `navigate` would reuse that screen and its state.
     navigation.dispatch(StackActions.push('Tool', params));
   };

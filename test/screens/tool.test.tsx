@@ -1,7 +1,7 @@
 import '../support/native/installNativeModules';
 
 import { screen, waitFor } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { phoneFileSystem } from '../../src/phone/phoneFileSystem';
 import { phonePickers } from '../../src/phone/phonePickers';
@@ -10,7 +10,11 @@ import { launchApp, openToolWithFiles, pressControl } from '../phone/phoneApp';
 import { buildPdf } from '../support/buildPdf';
 import { IS_IOS } from '../support/native/fakePhone';
 
-jest.mock('expo-keep-awake');
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.setTimeout(180_000);
 
 test('a denied photo picker shows a toast that says how to allow access', async () => {
@@ -51,7 +55,12 @@ describe('while a job runs', () => {
     expect(screen.getByRole('button', { name: 'Go to Files' })).toBeOnTheScreen();
   });
 
-  test('the screen stays on', () => {
-    expect(useKeepAwake).toHaveBeenCalledWith(undefined, { suppressDeactivateWarnings: true });
+  test('the screen stays on until it finishes', async () => {
+    const [tag] = jest.mocked(activateKeepAwakeAsync).mock.lastCall!;
+    expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
+
+    resumeJob();
+
+    await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith(tag));
   });
 });

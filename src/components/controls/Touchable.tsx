@@ -2,23 +2,35 @@ import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { useGuardedPress } from './PressGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Every tap counts, as on a stepper. The control must stay in place. True for a checkbox. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: the minimum target size, and pressed and disabled feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+/** The base of every control: the minimum target size, feedback, and the second-tap guard. */
+export function Touchable({
+  style,
+  role = 'button',
+  isRepeatable = role === 'checkbox',
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const handleGuardedPress = useGuardedPress((event: GestureResponderEvent) => onPress?.(event));
   return (
     <Pressable
-      role="button"
       {...pressableProps}
+      role={role}
+      onPress={onPress && !isRepeatable ? handleGuardedPress : onPress}
       style={({ pressed }) => [
         styles.target,
         style,

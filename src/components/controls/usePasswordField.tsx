@@ -22,6 +22,7 @@ export function usePasswordField(): TextFieldProps {
       <IconButton
         icon={isVisible ? EyeOff : Eye}
         size={20}
+        isRepeatable
         color="secondaryText"
         label={t(isVisible ? 'password.hide' : 'password.show')}
         onPress={() => setIsVisible(!isVisible)}

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,14 +14,12 @@ interface ProgressBarProps {
 
 const ANNOUNCEMENT_STEP_PERCENT = 25;
 
-/** Keeps the screen on while it is mounted, because auto-lock would suspend the work. */
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const percent = Math.round(fraction * 100);
   const announcedPercent = percent - (percent % ANNOUNCEMENT_STEP_PERCENT);
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(
     announcedPercent > 0 ? t('common.percent', { percent: announcedPercent }) : undefined,
   );

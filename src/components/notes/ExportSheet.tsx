@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFileMutation } from '../../hooks/fileData';
+import { CACHE_KEYS } from '../../hooks/queryCache';
 import { useDevice, useStorage } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
 import { useFileOpener } from '../../hooks/useFileOpener';
-import { useGuardedMutate } from '../../hooks/useGuardedMutate';
 import { useHaptic } from '../../hooks/useHaptic';
+import { useTaskRunner } from '../../hooks/useTaskRunner';
 import { describeError } from '../../i18n/describeError';
 import type { NoteFileKind } from '../../jobs/noteExport/exportNotes';
 import { getNoteTitle } from '../../notes/getNoteTitle';
@@ -20,6 +20,7 @@ import { ChoiceGroup } from '../controls/ChoiceGroup';
 import { ErrorText } from '../display/ErrorText';
 import { FileNameField } from '../files/FileNameField';
 import { Sheet } from '../overlays/Sheet';
+import { TaskDialog } from '../overlays/TaskDialog';
 
 interface ExportSheetProps {
   /** Several notes are exported as one PDF, in this order. */
@@ -49,14 +50,14 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
     : t('noteExport.defaultNameForSeveral');
   const [kind, setKind] = useState<NoteFileKind>('pdf');
   const [typedName, setTypedName] = useState(defaultName);
-  const [abortController] = useState(() => new AbortController());
+  const [failure, setFailure] = useState<unknown>();
+  const { task, runTask } = useTaskRunner();
 
-  const noteExport = useFileMutation(async (signal: AbortSignal) => {
+  async function writeFile(signal: AbortSignal): Promise<OutputFile> {
     const { exportNotes } = await import('../../jobs/noteExport/exportNotes');
     const name = sanitizeBaseName(typedName, kind) === '' ? defaultName : typedName;
     return exportNotes({ notes, kind, name }, { storage, device, slicer: new TimeSlicer(signal) });
-  });
-  const runExport = useGuardedMutate(noteExport);
+  }
 
   function announceFile(file: OutputFile): void {
     playHaptic();
@@ -71,13 +72,18 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
     });
   }
 
-  function startExport(): void {
-    runExport(abortController.signal, { onSuccess: announceFile });
+  async function startExport(): Promise<void> {
+    setFailure(undefined);
+    const outcome = await runTask({
+      run: ({ signal }) => writeFile(signal),
+      changedKeys: [CACHE_KEYS.files],
+    });
+    if (outcome.status === 'done') announceFile(outcome.result);
+    if (outcome.status === 'failed') setFailure(outcome.error);
   }
 
-  function cancelAndClose(): void {
-    abortController.abort();
-    onClose();
+  function closeUnlessExporting(): void {
+    if (!task) onClose();
   }
 
   return (
@@ -87,7 +93,8 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
           ? t('noteExport.title')
           : t('noteExport.titleForSeveral', { count: notes.length })
       }
-      onClose={cancelAndClose}
+      onClose={closeUnlessExporting}
+      hasUserInput={typedName !== defaultName}
     >
       <View style={styles.form}>
         {singleNote ? (
@@ -111,13 +118,10 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
           onChangeText={setTypedName}
           onSubmitEditing={startExport}
         />
-        {noteExport.isError && <ErrorText message={describeError(noteExport.error, t)} />}
-        <Button
-          label={t('noteExport.submit')}
-          isBusy={noteExport.isPending}
-          onPress={startExport}
-        />
+        {failure !== undefined && <ErrorText message={describeError(failure, t)} />}
+        <Button label={t('noteExport.submit')} isBusy={task !== undefined} onPress={startExport} />
       </View>
+      {task && <TaskDialog title={t('noteExport.running')} task={task} isIndeterminate />}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { Spinner } from '../display/Spinner';
 /** Blocks input during a write that cannot be cancelled. */
 export function BusyDialog({ title }: { title: string }): ReactNode {
   return (
-    <Dialog title={title} buttons={null} onClose={() => {}}>
+    <Dialog title={title} buttons={null}>
       <Spinner label={title} />
     </Dialog>
   );

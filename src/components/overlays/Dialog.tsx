@@ -2,21 +2,26 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../display/AppText';
-import { ModalLayer } from './ModalLayer';
+import { ModalLayer, type DismissalProps } from './ModalLayer';
 import { ModalTitle } from './ModalTitle';
 
-interface DialogProps {
+interface DialogProps extends DismissalProps {
   title: string;
   message?: string;
   buttons: ReactNode;
-  onClose(): void;
   children?: ReactNode;
 }
 
 /** A modal dialog. It is open for as long as it is mounted. */
-export function Dialog({ title, message, buttons, onClose, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  message,
+  buttons,
+  children,
+  ...dismissalProps
+}: DialogProps): ReactNode {
   return (
-    <ModalLayer label={title} position="center" onClose={onClose} panelStyle={styles.panel}>
+    <ModalLayer label={title} position="center" {...dismissalProps} panelStyle={styles.panel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <ModalTitle variant="header">{title}</ModalTitle>
         {message !== undefined && <AppText color="secondaryText">{message}</AppText>}

@@ -13,15 +13,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastController } from '../../hooks/toasts';
 import { useBackAction } from '../../hooks/useBackAction';
 import { usePalette } from '../../theme/PaletteProvider';
+import { useGuardedPress } from '../controls/PressGuard';
 import { OverlayPortal } from './OverlayHost';
 import { SlideIn } from './SlideIn';
 
-interface ModalLayerProps {
+export interface DismissalProps {
+  /** Without it, neither a tap outside nor the back action does anything. */
+  onClose?(): void;
+  /** A tap outside does nothing, because it would discard what the user has entered. */
+  hasUserInput?: boolean;
+}
+
+interface ModalLayerProps extends DismissalProps {
   /** The accessible name. */
   label: string;
   position: 'bottom' | 'center';
   panelStyle: StyleProp<ViewStyle>;
-  onClose(): void;
   children: ReactNode;
 }
 
@@ -39,6 +46,7 @@ export function ModalLayer({
   position,
   panelStyle,
   onClose,
+  hasUserInput = false,
   children,
 }: ModalLayerProps): ReactNode {
   const palette = usePalette();
@@ -52,17 +60,16 @@ export function ModalLayer({
     marginBottom: position === 'center' ? insets.bottom : 0,
   };
 
-  useBackAction(onClose);
+  useBackAction(() => onClose?.());
   // Runs before the portal mounts `children`, so an autofocused field keeps its keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   // A toast would cover the panel, and its action could open a screen behind the panel.
   useLayoutEffect(() => dismissToast(), [dismissToast]);
 
-  function handleScrimPress(): void {
-    // A tap that is meant to close the keyboard must not discard the typed text.
+  const handleScrimPress = useGuardedPress(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else onClose();
-  }
+    else if (!hasUserInput) onClose?.();
+  });
 
   return (
     <OverlayPortal>

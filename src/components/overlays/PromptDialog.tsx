@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGuardedMutate } from '../../hooks/useGuardedMutate';
 import { describeError } from '../../i18n/describeError';
 import { Button } from '../controls/Button';
+import { useGuardedPress } from '../controls/PressGuard';
 import { Dialog } from './Dialog';
 import { TextField, type TextFieldProps } from '../controls/TextField';
 
@@ -32,11 +32,8 @@ export function PromptDialog({
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
   const submission = useMutation({ mutationFn: (text: string) => onSubmit(text) });
-  const startSubmission = useGuardedMutate(submission);
-
-  function submitValue(): void {
-    startSubmission(value);
-  }
+  // A failure is shown through the mutation's state.
+  const submitValue = useGuardedPress(() => submission.mutateAsync(value).catch(() => undefined));
 
   function changeValue(text: string): void {
     setValue(text);
@@ -48,6 +45,7 @@ export function PromptDialog({
       title={title}
       message={message}
       onClose={onCancel}
+      hasUserInput={value !== initialValue}
       buttons={
         <>
           <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { IconButton } from '../controls/IconButton';
-import { ModalLayer } from './ModalLayer';
+import { ModalLayer, type DismissalProps } from './ModalLayer';
 import { ModalTitle } from './ModalTitle';
 
-interface SheetProps {
+interface SheetProps extends DismissalProps {
   title: string;
   onClose(): void;
   /** Set when `children` is a virtualised list, which scrolls and pads itself. */
@@ -20,7 +20,13 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, hasOwnScroll = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  hasUserInput,
+  hasOwnScroll = false,
+  children,
+}: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -31,6 +37,7 @@ export function Sheet({ title, onClose, hasOwnScroll = false, children }: SheetP
       label={title}
       position="bottom"
       onClose={onClose}
+      hasUserInput={hasUserInput}
       panelStyle={[styles.panel, { paddingBottom: insets.bottom }]}
     >
       <GestureDetector gesture={closeGesture}>

@@ -78,12 +78,14 @@ export function FindSheet({
           </AppText>
           <IconButton
             icon={ChevronUp}
+            isRepeatable
             label={t('editor.find.previous')}
             disabled={isDisabled}
             onPress={() => stepMatch(-1)}
           />
           <IconButton
             icon={ChevronDown}
+            isRepeatable
             label={t('editor.find.next')}
             disabled={isDisabled}
             onPress={() => stepMatch(1)}
@@ -137,6 +139,7 @@ export function FindSheet({
           <Button
             variant="text"
             label={t('editor.find.replace')}
+            isRepeatable
             disabled={isDisabled}
             onPress={() => replaceMatches('current')}
             style={styles.button}

@@ -18,12 +18,14 @@ export function HistoryButtons({ connection, status }: HistoryButtonsProps): Rea
     <>
       <IconButton
         icon={Undo2}
+        isRepeatable
         label={t('common.undo')}
         disabled={!status?.canUndo}
         onPress={() => connection.sendRequest({ type: 'stepHistory', direction: 'undo' })}
       />
       <IconButton
         icon={Redo2}
+        isRepeatable
         label={t('editor.redo')}
         disabled={!status?.canRedo}
         onPress={() => connection.sendRequest({ type: 'stepHistory', direction: 'redo' })}

@@ -18,12 +18,14 @@ export function IndentButtons({ connection, canIndent }: IndentButtonsProps): Re
     <>
       <IconButton
         icon={ListIndentDecrease}
+        isRepeatable
         size={20}
         label={t('editor.toolbar.outdent')}
         onPress={() => connection.applyFormat({ name: 'shiftListDepth', step: -1 })}
       />
       <IconButton
         icon={ListIndentIncrease}
+        isRepeatable
         size={20}
         label={t('editor.toolbar.indent')}
         disabled={!canIndent}

@@ -28,6 +28,7 @@ export function ToolbarButton({
   const color = isActive ? 'accent' : 'text';
   return (
     <Touchable
+      isRepeatable
       {...touchableProps}
       aria-label={label}
       style={[

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BusyDialog } from '../../components/overlays/BusyDialog';
 import { useClearAllData } from '../../hooks/settingsData';
 import { useShowToast } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useHaptic } from '../../hooks/useHaptic';
-import { FinalClearDialog } from './FinalClearDialog';
 import { SettingsRow } from './SettingsRow';
 
 export function ClearAllDataRow(): ReactNode {
@@ -17,8 +15,6 @@ export function ClearAllDataRow(): ReactNode {
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
   const clearMutation = useClearAllData();
-  const playHaptic = useHaptic();
-  const [isFinalDialogOpen, setIsFinalDialogOpen] = useState(false);
 
   function showFirstLaunchState(): void {
     // A new route mounts new screens, which discards every filter, query and scroll position.
@@ -26,19 +22,16 @@ export function ClearAllDataRow(): ReactNode {
     showToast({ tone: 'success', message: t('settings.clear.done') });
   }
 
-  async function requestFirstConfirmation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.clear.first.title'),
-      message: t('settings.clear.first.message'),
-      acceptLabel: t('settings.clear.first.accept'),
-      isDestructive: true,
-    });
-    setIsFinalDialogOpen(isConfirmed);
-  }
-
-  function clearAllData(): void {
-    playHaptic();
-    setIsFinalDialogOpen(false);
+  async function requestClearing(): Promise<void> {
+    for (const step of ['first', 'second'] as const) {
+      const isConfirmed = await requestConfirmation({
+        title: t(`settings.clear.${step}.title`),
+        message: t(`settings.clear.${step}.message`),
+        acceptLabel: t(`settings.clear.${step}.accept`),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
     clearMutation.mutate(undefined, { onSuccess: showFirstLaunchState });
   }
 
@@ -50,11 +43,8 @@ export function ClearAllDataRow(): ReactNode {
         help={t('settings.clear.help')}
         isDestructive
         accessory={null}
-        onPress={requestFirstConfirmation}
+        onPress={requestClearing}
       />
-      {isFinalDialogOpen && (
-        <FinalClearDialog onAccept={clearAllData} onCancel={() => setIsFinalDialogOpen(false)} />
-      )}
       {clearMutation.isPending && <BusyDialog title={t('settings.clear.progress')} />}
     </>
   );

@@ -55,7 +55,7 @@ export function ToolForm<Id extends ToolId>({
           }
         />
       )}
-      <InputSection toolId={toolId} inputList={inputList} />
+      <InputSection toolId={toolId} inputList={inputList} hasInputEdits={form.hasInputEdits} />
     </>
   );
   const settingSections = (

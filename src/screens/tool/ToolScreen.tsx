@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PasswordDialog } from '../../components/overlays/PasswordDialog';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import type { RouteProps } from '../../navigation/routes';
 import { useInputList } from './inputs/useInputList';
 import { JobProgress } from './job/JobProgress';
 import { JobResultView } from './job/JobResultView';
 import { useJob } from './job/useJob';
+import { createDiscardQuestion, createStopQuestion } from './leaveQuestions';
 import { ToolFooter } from './ToolFooter';
 import { ToolForm } from './ToolForm';
 import { ToolIntroduction } from './ToolIntroduction';
@@ -26,6 +28,11 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     passwordRequest,
   } = inputList;
 
+  const discardQuestion = form.hasUnsavedWork
+    ? createDiscardQuestion(t('tools.unsaved.leaveMessage', { tool: title }), t)
+    : undefined;
+  useLeaveConfirmation(job.task ? createStopQuestion(t) : discardQuestion);
+
   if (job.result) {
     const footer = (
       <ToolFooter
@@ -36,15 +43,15 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     );
     return (
       <ScreenLayout kind="stack" title={title} footer={footer}>
-        <JobResultView result={job.result} onStartAgain={form.resetForm} />
+        <JobResultView result={job.result} onStartAgain={job.resetJob} />
       </ScreenLayout>
     );
   }
 
-  if (job.isRunning) {
+  if (job.task) {
     return (
       <ScreenLayout kind="stack" title={title}>
-        <JobProgress toolId={toolId} fraction={job.progress} onCancel={job.cancelJob} />
+        <JobProgress toolId={toolId} task={job.task} />
       </ScreenLayout>
     );
   }

@@ -24,12 +24,14 @@ export interface ToolFormState<Options> {
   defaultName: string;
   outputName: string;
   canSubmit: boolean;
+  /** Leaving the screen would lose a list of inputs, changed options or a typed name. */
+  hasUnsavedWork: boolean;
+  /** Removing the only input would lose changed options. */
+  hasInputEdits: boolean;
   changeOptions(changes: Partial<Options>): void;
   changeOutputName(name: string): void;
   /** Starts the job, with `changes` applied to the options. */
   submitForm(changes?: Partial<Options>): void;
-  /** Prepares for another job with the same options. */
-  resetForm(): void;
 }
 
 function hasTypedText(value: unknown): boolean {
@@ -44,11 +46,13 @@ export function useToolForm<Id extends ToolId>(
   const { t } = useTranslation();
   const view = TOOL_VIEWS[toolId];
   const [firstInput] = inputs;
-  const [options, updateOptions] = useToolOptions(toolId, firstInput);
+  const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, firstInput);
   const [typedName, setTypedName] = useState<string>();
+  if (!firstInput && typedName !== undefined) setTypedName(undefined);
   const defaultName = t(`tools.outputNames.${toolId as ToolId}`, {
     name: removeExtension(firstInput?.name ?? ''),
   });
+  const outputName = typedName ?? defaultName;
 
   const inputError = findInputError(toolId, inputs);
   const optionErrors = firstInput ? listOptionErrors(toolId, options, firstInput) : [];
@@ -74,8 +78,11 @@ export function useToolForm<Id extends ToolId>(
     hint: hintError && describeError(hintError, t),
     failure: failedField ? undefined : job.failure,
     defaultName,
-    outputName: typedName ?? defaultName,
+    outputName,
     canSubmit,
+    hasUnsavedWork:
+      inputs.length > 1 || (inputs.length === 1 && (hasEdits || outputName !== defaultName)),
+    hasInputEdits,
     changeOptions(changes) {
       updateOptions(changes);
       if (job.failure) job.resetJob();
@@ -85,10 +92,6 @@ export function useToolForm<Id extends ToolId>(
       if (!canSubmit) return;
       updateOptions(changes);
       job.startJob({ toolId, inputs, options: { ...options, ...changes }, getOutputName });
-    },
-    resetForm() {
-      setTypedName(undefined);
-      job.resetJob();
     },
   };
 }

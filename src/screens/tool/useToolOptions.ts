@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ListedInput } from '../../jobs/InputList';
@@ -5,19 +6,42 @@ import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
 import type { ToolId } from '../../records/records';
 
+interface ToolOptionsState<Options> {
+  options: Options;
+  /** An option differs from its value when the input was added. */
+  hasEdits: boolean;
+  /** So does an option that is reset with the input. */
+  hasInputEdits: boolean;
+  updateOptions(changes: Partial<Options>): void;
+}
+
+function hasChangedValue<Options>(initialValues: Partial<Options>, options: Options): boolean {
+  return replaceEqualDeep(options, { ...options, ...initialValues }) !== options;
+}
+
 /** Holds a tool's options, and resets those that depend on `firstInput` when it changes. */
 export function useToolOptions<Id extends ToolId>(
   toolId: Id,
   firstInput: ListedInput | undefined,
-): [ToolOptions[Id], (changes: Partial<ToolOptions[Id]>) => void] {
+): ToolOptionsState<ToolOptions[Id]> {
   const tool = TOOLS[toolId];
   const [options, setOptions] = useState(tool.defaults);
+  const [initialOptions, setInitialOptions] = useState(tool.defaults);
+  const [inputDefaults, setInputDefaults] = useState<Partial<ToolOptions[Id]>>({});
   const [inputId, setInputId] = useState<string>();
 
   if (firstInput && firstInput.id !== inputId) {
+    const newDefaults = tool.getInputDefaults?.(firstInput) ?? {};
     setInputId(firstInput.id);
-    setOptions({ ...options, ...tool.getInputDefaults?.(firstInput) });
+    setInputDefaults(newDefaults);
+    setInitialOptions({ ...options, ...newDefaults });
+    setOptions({ ...options, ...newDefaults });
   }
 
-  return [options, (changes) => setOptions((current) => ({ ...current, ...changes }))];
+  return {
+    options,
+    hasEdits: hasChangedValue(initialOptions, options),
+    hasInputEdits: hasChangedValue(inputDefaults, options),
+    updateOptions: (changes) => setOptions((current) => ({ ...current, ...changes })),
+  };
 }

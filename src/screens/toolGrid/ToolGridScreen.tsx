@@ -11,7 +11,6 @@ import { TOOL_ICONS } from '../../components/files/toolIcons';
 import { useDevice } from '../../hooks/services';
 import { useShowError } from '../../hooks/toasts';
 import { useGridColumns } from '../../hooks/useGridColumns';
-import { useGuardedMutate } from '../../hooks/useGuardedMutate';
 import { useToolOpener } from '../../hooks/useToolOpener';
 import { TOOL_IDS } from '../../jobs/tools';
 import { MIME_TYPES, type ToolId } from '../../records/records';
@@ -36,7 +35,6 @@ export function ToolGridScreen(): ReactNode {
     onSuccess: ([file]) => file && navigation.navigate('Viewer', { file, isTemporary: true }),
     onError: showError,
   });
-  const startViewerPick = useGuardedMutate(viewerPick);
 
   function renderTile(toolId: ToolId): ReactNode {
     return (
@@ -60,7 +58,7 @@ export function ToolGridScreen(): ReactNode {
               icon={BookOpen}
               width={cellWidth}
               disabled={viewerPick.isPending}
-              onPress={() => startViewerPick()}
+              onPress={() => viewerPick.mutate()}
             />
             {MAIN_TOOL_IDS.map(renderTile)}
             <AppText

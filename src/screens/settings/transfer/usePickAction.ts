@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { PickedFile } from '../../../device/device';
 import { useDevice } from '../../../hooks/services';
 import { useShowError } from '../../../hooks/toasts';
-import { useGuardedMutate } from '../../../hooks/useGuardedMutate';
 import { attemptCleanup } from '../../../storage/attemptCleanup';
 
 // Providers label Markdown, JSON and ZIP files inconsistently, so any filter would hide valid ones.
@@ -42,6 +41,5 @@ export function usePickAction<Module>(
     },
     onError: useShowError(),
   });
-  const startPick = useGuardedMutate(pick);
-  return { isPending: pick.isPending, start: () => startPick() };
+  return { isPending: pick.isPending, start: () => pick.mutate() };
 }

@@ -12,8 +12,12 @@ import { InputSourceButtons } from './InputSourceButtons';
 import { SingleInputCard } from './SingleInputCard';
 import type { InputListProps } from './useInputList';
 
+interface InputSectionProps extends InputListProps {
+  hasInputEdits: boolean;
+}
+
 /** The only input of a tool, or the header above the list of its several inputs. */
-export function InputSection({ toolId, inputList }: InputListProps): ReactNode {
+export function InputSection({ toolId, inputList, hasInputEdits }: InputSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const { list, inputs } = inputList;
@@ -23,7 +27,7 @@ export function InputSection({ toolId, inputList }: InputListProps): ReactNode {
     return (
       <FormSection heading={t('tools.inputs.pdf')}>
         {inputs.map((input) => (
-          <SingleInputCard key={input.id} input={input} list={list} />
+          <SingleInputCard key={input.id} input={input} list={list} hasEdits={hasInputEdits} />
         ))}
         <InputNotices toolId={toolId} inputList={inputList} />
       </FormSection>

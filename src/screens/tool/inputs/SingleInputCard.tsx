@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/layout/Card';
-import type { InputList, ListedInput } from '../../../jobs/InputList';
-import { InputDetails, InputName, InputThumbnail, RemoveInputButton } from './inputCardParts';
+import {
+  InputDetails,
+  InputName,
+  InputThumbnail,
+  RemoveInputButton,
+  type RemoveInputButtonProps,
+} from './inputCardParts';
 
-interface SingleInputCardProps {
-  input: ListedInput;
-  list: InputList;
-}
-
-export function SingleInputCard({ input, list }: SingleInputCardProps): ReactNode {
+export function SingleInputCard({ input, list, hasEdits }: RemoveInputButtonProps): ReactNode {
   return (
     <Card role="group" aria-label={input.name} style={styles.card}>
       <InputThumbnail
@@ -22,7 +22,7 @@ export function SingleInputCard({ input, list }: SingleInputCardProps): ReactNod
         <InputName input={input} />
         <InputDetails input={input} kind="pdf" />
       </View>
-      <RemoveInputButton input={input} list={list} />
+      <RemoveInputButton input={input} list={list} hasEdits={hasEdits} />
     </Card>
   );
 }

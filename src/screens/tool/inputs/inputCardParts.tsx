@@ -9,15 +9,24 @@ import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
 import type { InputRules } from '../../../jobs/toolDefinition';
 import { usePalette } from '../../../theme/PaletteProvider';
+import { createDiscardQuestion } from '../leaveQuestions';
 import { useRenderedImage, type RenderImage } from '../../../hooks/useRenderedImage';
 
 interface InputPartProps {
   input: ListedInput;
   kind: InputRules['kind'];
+}
+
+export interface RemoveInputButtonProps {
+  input: ListedInput;
+  list: InputList;
+  /** Work would be lost with the input, so the button asks first. */
+  hasEdits?: boolean;
 }
 
 // Enough for a landscape picture to cover the frame.
@@ -76,18 +85,24 @@ export function InputDetails({ input, kind }: InputPartProps): ReactNode {
 export function RemoveInputButton({
   input,
   list,
-}: {
-  input: ListedInput;
-  list: InputList;
-}): ReactNode {
+  hasEdits = false,
+}: RemoveInputButtonProps): ReactNode {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+
+  async function requestRemoval(): Promise<void> {
+    const message = t('tools.unsaved.removeMessage', { name: input.name });
+    if (hasEdits && !(await requestConfirmation(createDiscardQuestion(message, t)))) return;
+    await list.removeInput(input);
+  }
+
   return (
     <IconButton
       icon={X}
       size={20}
       color="secondaryText"
       label={t('tools.inputs.remove', { name: input.name })}
-      onPress={() => void list.removeInput(input)}
+      onPress={requestRemoval}
     />
   );
 }

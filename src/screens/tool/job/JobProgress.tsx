@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,24 +6,22 @@ import { AppText } from '../../../components/display/AppText';
 import { Button } from '../../../components/controls/Button';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { TOOL_ICONS } from '../../../components/files/toolIcons';
+import type { RunningTask } from '../../../hooks/useTaskRunner';
 import type { ToolId } from '../../../records/records';
 import { StatusHeader } from '../StatusHeader';
 import { toolStyles } from '../toolStyles';
 
 interface JobProgressProps {
   toolId: ToolId;
-  fraction: number;
-  onCancel(): void;
+  task: RunningTask;
 }
 
-export function JobProgress({ toolId, fraction, onCancel }: JobProgressProps): ReactNode {
+export function JobProgress({ toolId, task }: JobProgressProps): ReactNode {
   const { t } = useTranslation();
-  const [isCancelling, setIsCancelling] = useState(false);
-
-  function requestCancellation(): void {
-    setIsCancelling(true);
-    onCancel();
-  }
+  const { fraction, isCancelling } = useSyncExternalStore(
+    task.store.subscribe,
+    task.store.getState,
+  );
 
   return (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
@@ -42,7 +40,7 @@ export function JobProgress({ toolId, fraction, onCancel }: JobProgressProps): R
         variant="secondary"
         label={t('common.cancel')}
         isBusy={isCancelling}
-        onPress={requestCancellation}
+        onPress={task.cancel}
         style={styles.cancel}
       />
     </ScrollView>

@@ -73,6 +73,7 @@ export function MovePagesBar({
         <IconButton
           key={name}
           icon={icon}
+          isRepeatable
           label={t(`tools.reorder.${name}`)}
           onPress={() => onChangeOrder(getOrder())}
         />

@@ -47,6 +47,7 @@ export function StepperField({
         <>
           <IconButton
             icon={Minus}
+            isRepeatable
             size={20}
             color="accent"
             label={t('tools.decrease', { label })}
@@ -55,6 +56,7 @@ export function StepperField({
           />
           <IconButton
             icon={Plus}
+            isRepeatable
             size={20}
             color="accent"
             label={t('tools.increase', { label })}
