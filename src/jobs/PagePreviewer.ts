@@ -1,12 +1,11 @@
 import type { PageThumbnail } from '../pdf/renderer';
-import type { ToolContext } from '../pdf/toolContext';
 import type { ToolId } from '../records/records';
 import { createMemorySink, createMemorySource, type ByteSource } from '../utils/byteStreams';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
 import { renderFirstPage } from './InputImages';
 import type { InputServices, JobInput } from './jobInput';
 import { openInput } from './openInput';
-import type { OpenedInput, ToolOptions } from './toolDefinition';
+import type { JobContext, OpenedInput, ToolOptions } from './toolDefinition';
 import { TOOLS } from './tools';
 
 interface Extraction {
@@ -67,7 +66,7 @@ export class PagePreviewer {
 
   private async runInMemory(
     signal: AbortSignal,
-    run: (context: ToolContext) => Promise<unknown>,
+    run: (context: JobContext) => Promise<unknown>,
   ): Promise<ByteSource> {
     const sink = createMemorySink();
     await run({

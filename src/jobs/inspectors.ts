@@ -1,9 +1,10 @@
 import { isUnreadablePdfError, PdfError } from '../pdf/PdfError';
-import type { PdfInput, ToolContext } from '../pdf/toolContext';
+import type { PdfInput } from '../pdf/toolContext';
 import { throwIfCancelled } from '../utils/TimeSlicer';
 import type { InputFacts } from './jobInput';
+import type { JobContext } from './toolDefinition';
 
-type InspectionContext = Pick<ToolContext, 'slicer' | 'renderer'>;
+type InspectionContext = Pick<JobContext, 'slicer' | 'renderer'>;
 
 const LOCKED_FACTS: InputFacts = { lock: 'needsPassword', pageCount: 0 };
 
@@ -15,22 +16,16 @@ export async function inspectImage(): Promise<InputFacts> {
   return { lock: 'none', pageCount: 1 };
 }
 
-export async function inspectForEditing(
-  input: PdfInput,
-  { slicer }: InspectionContext,
-): Promise<InputFacts> {
+export async function inspectForEditing(input: PdfInput): Promise<InputFacts> {
   const { inspectPdf } = await import('../pdf/inspectPdf');
-  const inspection = await inspectPdf(input, slicer);
+  const inspection = await inspectPdf(input);
   return inspection.lock === 'needsPassword' ? LOCKED_FACTS : inspection;
 }
 
 /** An archive stores its inputs unchanged, so their encryption method is irrelevant. */
-export async function inspectForArchiving(
-  input: PdfInput,
-  context: InspectionContext,
-): Promise<InputFacts> {
+export async function inspectForArchiving(input: PdfInput): Promise<InputFacts> {
   try {
-    return await inspectForEditing(input, context);
+    return await inspectForEditing(input);
   } catch (error) {
     if (hasPdfErrorCode(error, 'unsupportedEncryption')) return LOCKED_FACTS;
     throw error;
@@ -61,7 +56,7 @@ export async function inspectForUnlocking(
   context: InspectionContext,
 ): Promise<InputFacts> {
   try {
-    const facts = await inspectForEditing(input, context);
+    const facts = await inspectForEditing(input);
     if (facts.lock === 'none') throw new PdfError('notLocked');
     return facts;
   } catch (error) {

@@ -1,5 +1,6 @@
 import type { OutputFile, ToolId } from '../records/records';
 import type { Storage } from '../storage/storage';
+import { withRangeCopy } from '../utils/byteStreams';
 import { requireValue } from '../utils/requireValue';
 import { throttleProgress } from '../utils/throttleProgress';
 import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
@@ -49,6 +50,7 @@ export async function runJob<Id extends ToolId>(
   const { toolId, options, signal } = request;
   const tool = TOOLS[toolId];
   const slicer = new TimeSlicer(signal);
+  const reportProgress = throttleProgress((fraction) => request.onProgress?.(fraction));
   let compression: CompressionSummary | undefined;
   let outputCount = 0;
 
@@ -60,13 +62,15 @@ export async function runJob<Id extends ToolId>(
       const summary = await tool.run(inputs as [OpenedInput, ...OpenedInput[]], options, {
         slicer,
         renderer: services.renderer,
-        reportProgress: throttleProgress((fraction) => request.onProgress?.(fraction)),
-        createOutput: () => {
+        reportProgress: (fraction) => {
+          throwIfCancelled(signal);
+          reportProgress(fraction);
+        },
+        createOutput: async () => {
           const name = request.getOutputName(outputCount++);
-          return createFile({ name, kind: tool.outputKind, source: toolId });
+          return withRangeCopy(await createFile({ name, kind: tool.outputKind, source: toolId }));
         },
       });
-      // A tool checks the signal only when it yields, which it may not do in its last slice.
       throwIfCancelled(signal);
       if (summary) compression = summary;
     });

@@ -1,6 +1,12 @@
 import type { ImageQuality } from '../pdf/image/imageQuality';
 import type { PdfInput, ToolContext } from '../pdf/toolContext';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 import type { InputFacts, JobInput } from './jobInput';
+
+export interface JobContext extends ToolContext {
+  /** Carries the job's AbortSignal. */
+  slicer: TimeSlicer;
+}
 
 type NoOptions = Record<never, never>;
 
@@ -30,7 +36,7 @@ export interface InputRules {
   needsSeveralPages?: boolean;
   /** A locked input is added without a password prompt. */
   acceptsLockedInput?: boolean;
-  inspect(input: PdfInput, context: Pick<ToolContext, 'slicer' | 'renderer'>): Promise<InputFacts>;
+  inspect(input: PdfInput, context: Pick<JobContext, 'slicer' | 'renderer'>): Promise<InputFacts>;
 }
 
 export interface OpenedInput extends JobInput, PdfInput {
@@ -55,6 +61,6 @@ export interface ToolDefinition<Options> {
   run(
     inputs: [OpenedInput, ...OpenedInput[]],
     options: Options,
-    context: ToolContext,
+    context: JobContext,
   ): Promise<CompressionSummary | void>;
 }

@@ -142,7 +142,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id]> } = {
     outputKind: 'zip',
     defaults: {},
     async run(inputs, _options, context) {
-      const { zipPdfs } = await import('../pdf/tools/zipPdfs');
+      const { zipPdfs } = await import('./zipPdfs');
       await zipPdfs(inputs, context);
     },
   },

@@ -16,13 +16,12 @@ export async function extractPage(
   { pageIndex }: { pageIndex: number },
   context: OutputContext,
 ): Promise<void> {
-  const { slicer } = context;
-  const document = await readPdfFile(input, new LazyContext(), slicer, (file) =>
-    loadSinglePage(file, pageIndex, slicer),
+  const document = await readPdfFile(input, new LazyContext(), (file) =>
+    loadSinglePage(file, pageIndex),
   );
   // In many scans, the resources of each page list the images of all pages.
   const contents = document.pages.map(({ dict }) => getPageContent(dict));
   const editor = new ReversibleEditor();
-  await removeUnusedResources({ context: document.context, editor, slicer }, contents, contents);
+  await removeUnusedResources({ context: document.context, editor }, contents, contents);
   await writePdf(document, context);
 }

@@ -1,6 +1,5 @@
 import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../utils/TimeSlicer';
 import { LazyContext } from './core/LazyContext';
 import { loadDocument } from './core/openPdf';
 import type { ObjectLoader } from './core/parse/ObjectLoader';
@@ -98,14 +97,14 @@ async function hasSignature(loader: ObjectLoader): Promise<boolean> {
  * Reads what a screen needs to know before a job, loading only a few objects of an intact file.
  * Rejects with `incorrectPassword` if `input.password` is given and wrong.
  */
-export async function inspectPdf(input: PdfInput, slicer: TimeSlicer): Promise<PdfInspection> {
+export async function inspectPdf(input: PdfInput): Promise<PdfInspection> {
   try {
-    return await readPdfFile(input, new LazyContext(), slicer, async (file) => {
+    return await readPdfFile(input, new LazyContext(), async (file) => {
       const { loader, encryptionKey } = file;
       // A damaged file is checked in full, so that it is refused now and not at the end of the job.
       const pageCount =
         (file.isXrefRebuilt ? undefined : await countPages(loader)) ??
-        (await loadDocument(file, { slicer, reportProgress: () => {} })).pages.length;
+        (await loadDocument(file, { reportProgress: () => {} })).pages.length;
       const encryptedLock = input.password ? 'openedWithPassword' : 'opensWithoutPassword';
       return {
         lock: encryptionKey ? encryptedLock : 'none',

@@ -1,5 +1,5 @@
-import type { ByteSink, ByteSource } from '../utils/byteStreams';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import type { ByteSource, OutputSink } from '../utils/byteStreams';
+import type { ProgressContext } from '../utils/progress';
 import type { Renderer } from './renderer';
 
 export interface PdfInput {
@@ -11,31 +11,11 @@ export interface PdfInput {
 }
 
 /** What a tool needs from the job that runs it. */
-export interface ToolContext {
-  /** Carries the job's AbortSignal. */
-  slicer: TimeSlicer;
+export interface ToolContext extends ProgressContext {
   renderer: Renderer;
-  /** `fraction` rises from 0 to 1 over the whole job. */
-  reportProgress(fraction: number): void;
   /** Opens the next output file. */
-  createOutput(): Promise<ByteSink>;
+  createOutput(): Promise<OutputSink>;
 }
 
 /** The part of `ToolContext` that work without the renderer needs. */
 export type OutputContext = Omit<ToolContext, 'renderer'>;
-
-/** The part of `ToolContext` that work without an output needs. */
-export type ProgressContext = Pick<ToolContext, 'slicer' | 'reportProgress'>;
-
-/** Returns a context for one phase, whose progress from 0 to 1 is reported as `start` to `end`. */
-export function scaleProgress<Context extends ProgressContext>(
-  context: Context,
-  start: number,
-  end: number,
-): Context {
-  return {
-    ...context,
-    reportProgress: (fraction) =>
-      context.reportProgress(Math.min(end, start + (end - start) * fraction)),
-  };
-}

@@ -1,8 +1,11 @@
 import type { Device } from '../device/device';
-import type { ProgressContext } from '../pdf/toolContext';
 import type { Storage } from '../storage/storage';
+import type { ProgressContext } from '../utils/progress';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 
 export interface TransferContext extends ProgressContext {
+  /** Carries the AbortSignal. */
+  slicer: TimeSlicer;
   storage: Storage;
   device: Pick<Device, 'createId' | 'fileSystem'>;
 }

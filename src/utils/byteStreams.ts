@@ -1,5 +1,3 @@
-import type { TimeSlicer } from './TimeSlicer';
-
 /** Random access to a file, so that a large input need not be held in memory. */
 export interface ByteSource {
   readonly size: number;
@@ -12,12 +10,23 @@ export interface ByteSink {
   write(chunk: Uint8Array): Promise<void>;
 }
 
-interface MemorySink extends ByteSink {
+/** A sink that can also take its bytes from a source, so that they never pass through the caller. */
+export interface OutputSink extends ByteSink {
+  /** Appends a range that lies inside `source`. */
+  copyRange(source: ByteSource, offset: number, length: number): Promise<void>;
+}
+
+export interface ByteRange {
+  source: ByteSource;
+  offset: number;
+  length: number;
+}
+
+interface MemorySink extends OutputSink {
   getBytes(): Uint8Array;
 }
 
-// A native read or write blocks the JavaScript thread. A typical photo fits one chunk, uncopied.
-const IO_CHUNK_LENGTH = 4 * 1024 * 1024;
+const COPY_CHUNK_LENGTH = 1024 * 1024;
 
 export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
@@ -36,40 +45,26 @@ export function createMemorySource(bytes: Uint8Array): ByteSource {
   };
 }
 
-export function createMemorySink(): MemorySink {
-  const chunks: Uint8Array[] = [];
+/** Gives `sink` a `copyRange` that reads and writes one chunk at a time. */
+export function withRangeCopy(sink: ByteSink): OutputSink {
   return {
-    write: async (chunk) => {
-      chunks.push(chunk.slice());
+    write: (chunk) => sink.write(chunk),
+    copyRange: async (source, offset, length) => {
+      for (let start = 0; start < length; start += COPY_CHUNK_LENGTH) {
+        await sink.write(
+          await source.read(offset + start, Math.min(COPY_CHUNK_LENGTH, length - start)),
+        );
+      }
     },
-    getBytes: () => concatBytes(chunks),
   };
 }
 
-/** Reads a range of any length without blocking. The range must lie inside `source`. */
-export async function readRange(
-  source: ByteSource,
-  offset: number,
-  length: number,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
-  if (length <= IO_CHUNK_LENGTH) return source.read(offset, length);
-  const bytes = new Uint8Array(length);
-  for (let start = 0; start < length; start += IO_CHUNK_LENGTH) {
-    bytes.set(await source.read(offset + start, Math.min(IO_CHUNK_LENGTH, length - start)), start);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-  }
-  return bytes;
-}
-
-/** Writes an array of any length without blocking. */
-export async function writeInChunks(
-  sink: ByteSink,
-  bytes: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<void> {
-  for (let start = 0; start < bytes.length; start += IO_CHUNK_LENGTH) {
-    await sink.write(bytes.subarray(start, start + IO_CHUNK_LENGTH));
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-  }
+export function createMemorySink(): MemorySink {
+  const chunks: Uint8Array[] = [];
+  const sink = withRangeCopy({
+    write: async (chunk) => {
+      chunks.push(chunk.slice());
+    },
+  });
+  return { ...sink, getBytes: () => concatBytes(chunks) };
 }

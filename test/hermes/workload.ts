@@ -10,8 +10,7 @@ import { parseSearchTerms, searchNotes } from '../../src/notes/search/searchNote
 import { serializeNoteBody } from '../../src/notes/serializeNote';
 import { convertImagesToPdf } from '../../src/pdf/tools/convertImagesToPdf';
 import { inspectPdf } from '../../src/pdf/inspectPdf';
-import { zipPdfs } from '../../src/pdf/tools/zipPdfs';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
+import { zipPdfs } from '../../src/jobs/zipPdfs';
 import { PDF_TOOLS } from '../support/pdfTools';
 import { createPdfInput, runTool } from '../support/runTool';
 
@@ -23,7 +22,7 @@ export async function runPdfTool(
   password?: string,
 ): Promise<Uint8Array[]> {
   const input = createPdfInput(new Uint8Array(pdf), { password });
-  const inspection = await inspectPdf(input, new TimeSlicer());
+  const inspection = await inspectPdf(input);
   const tool = PDF_TOOLS.find((candidate) => candidate.name === name)!;
   return (await runTool((context) => tool.run({ ...input, ...inspection }, context))).outputs;
 }

@@ -1,6 +1,5 @@
 import { inspectPdf, type PdfInspection } from '../../src/pdf/inspectPdf';
 import { unlockPdf } from '../../src/pdf/tools/unlockPdf';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { buildLabeledPdf, formatAnnotation, generateObjects } from '../support/buildLabeledPdf';
 import { buildPdf, formatStream, replaceText, toBytes } from '../support/buildPdf';
 import { readEncryptedPdf, USER_PASSWORD } from '../support/encryptedPdfs';
@@ -8,7 +7,7 @@ import { readPageTexts } from '../support/readPdf';
 import { createPdfInput, runTool } from '../support/runTool';
 
 function inspectBytes(bytes: Uint8Array, password?: string): Promise<PdfInspection> {
-  return inspectPdf(createPdfInput(bytes, { password }), new TimeSlicer());
+  return inspectPdf(createPdfInput(bytes, { password }));
 }
 
 function buildSignatureForm(fieldEntries: string): Uint8Array {
@@ -49,7 +48,7 @@ describe('inspectPdf', () => {
     const objects = generateObjects('content', 1001, () => formatStream(' '.repeat(20_000)));
     const input = createPdfInput(buildLabeledPdf({ pageCount: 1000, objects }));
     const read = jest.spyOn(input.source, 'read');
-    expect(await inspectPdf(input, new TimeSlicer())).toMatchObject({ pageCount: 1000 });
+    expect(await inspectPdf(input)).toMatchObject({ pageCount: 1000 });
     const readByteCount = read.mock.calls.reduce((total, [, length]) => total + length, 0);
     expect(readByteCount).toBeLessThan(input.source.size / 50);
   });

@@ -116,7 +116,7 @@ async function expectPageCounts(outputs: Uint8Array[], expectedCounts: number[])
 
 async function expectAllPagesOrMessage(tool: PdfTool, bytes: Uint8Array): Promise<void> {
   const input = createPdfInput(bytes);
-  await tryTool(({ slicer }) => inspectPdf(input, slicer));
+  await tryTool(() => inspectPdf(input));
   const outputs = await tryTool((context) => tool.run(input, context));
   if (outputs)
     await expectPageCounts(

@@ -1,11 +1,10 @@
 import { editPdf } from '../../src/pdf/core/editPdf';
 import { openPdf } from '../../src/pdf/core/openPdf';
 import type { PdfDocument } from '../../src/pdf/core/pdfDocument';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { createPdfInput, runTool } from './runTool';
 
 export function openDocument(bytes: Uint8Array, password?: string): Promise<PdfDocument> {
-  const context = { slicer: new TimeSlicer(), reportProgress: () => {} };
+  const context = { reportProgress: () => {} };
   return openPdf(createPdfInput(bytes, { password }), context);
 }
 

@@ -1,12 +1,10 @@
 import type { Renderer } from '../../src/pdf/renderer';
 import type { PdfInput, ToolContext } from '../../src/pdf/toolContext';
 import { createMemorySink, createMemorySource } from '../../src/utils/byteStreams';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
 
 interface RunOptions {
   /** Only the methods that the tool calls are needed. */
   renderer?: Partial<Renderer>;
-  signal?: AbortSignal;
 }
 
 interface ToolResult {
@@ -23,12 +21,11 @@ export function createPdfInput(bytes: Uint8Array, overrides: Partial<PdfInput> =
 /** Runs a tool with its outputs in memory. */
 export async function runTool(
   run: (context: ToolContext) => Promise<unknown>,
-  { renderer = {}, signal }: RunOptions = {},
+  { renderer = {} }: RunOptions = {},
 ): Promise<ToolResult> {
   const sinks: ReturnType<typeof createMemorySink>[] = [];
   const progress: number[] = [];
   await run({
-    slicer: new TimeSlicer(signal),
     renderer: renderer as Renderer,
     reportProgress: (fraction) => progress.push(fraction),
     createOutput: async () => {

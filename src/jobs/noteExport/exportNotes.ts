@@ -8,7 +8,7 @@ import type { NoteDocument } from '../../notes/noteTree';
 import { attemptCleanup } from '../../storage/attemptCleanup';
 import type { FileKind, Note, OutputFile } from '../../records/records';
 import type { Storage } from '../../storage/storage';
-import type { ByteSink } from '../../utils/byteStreams';
+import { withRangeCopy, type ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
 import { assertPrintable } from './assertPrintable';
@@ -61,7 +61,7 @@ async function printWithoutMetadata(
   html: string,
   name: string,
   sink: ByteSink,
-  { device, slicer }: NoteExportContext,
+  { device }: NoteExportContext,
 ): Promise<void> {
   const { removeMetadata } = await import('../../pdf/tools/removeMetadata');
   const uri = await device.printer.printToPdf(html, PAGE_MARGIN_POINTS);
@@ -69,7 +69,7 @@ async function printWithoutMetadata(
     const source = await device.fileSystem.openSource(uri);
     await removeMetadata(
       { name, source },
-      { slicer, reportProgress: () => {}, createOutput: async () => sink },
+      { reportProgress: () => {}, createOutput: async () => withRangeCopy(sink) },
     );
   } finally {
     await attemptCleanup(device.fileSystem.deleteEntry(uri));

@@ -1,6 +1,5 @@
 import { PDFDict, PDFName, PDFStream, type PDFArray, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfPage } from '../core/pdfDocument';
 import { getArray, getDict } from '../core/pdfObjects';
 
@@ -12,10 +11,7 @@ export interface Annotation {
   dict: PDFDict;
 }
 
-export async function listAnnotations(
-  pages: readonly PdfPage[],
-  slicer: TimeSlicer,
-): Promise<Annotation[]> {
+export function listAnnotations(pages: readonly PdfPage[]): Annotation[] {
   const annotations: Annotation[] = [];
   const visitedArrays = new Set<PDFArray>();
   for (const page of pages) {
@@ -23,7 +19,6 @@ export async function listAnnotations(
     if (!array || visitedArrays.has(array)) continue;
     visitedArrays.add(array);
     for (const entry of array.asArray()) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const dict = page.dict.context.lookup(entry);
       // In a damaged file, the array can list any object.
       const isAnnotation = dict instanceof PDFDict && ANNOTATION_KEYS.some((key) => dict.has(key));

@@ -8,7 +8,6 @@ import {
   type PDFObject,
 } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getArray, getDict, getOneOrMany } from '../core/pdfObjects';
 import type { DocumentIndex } from './documentIndex';
@@ -53,17 +52,17 @@ function findPageRef(document: PdfDocument, destination: PDFArray): PDFObject | 
  * Rewrites destinations that give a page index or a structure element so that they refer to the
  * page itself. They then stay valid when pages move and when tags are dropped.
  */
-export async function normalizeDestinations(
-  { document, destinationEntries, nameTrees }: DocumentIndex,
-  slicer: TimeSlicer,
-): Promise<void> {
+export function normalizeDestinations({
+  document,
+  destinationEntries,
+  nameTrees,
+}: DocumentIndex): void {
   const entries = [
     ...destinationEntries.map(({ owner, key }) => owner.get(key)),
     ...(nameTrees.get('Dests') ?? []).map(({ value }) => value),
     ...(getDict(document.catalog, 'Dests')?.values() ?? []),
   ];
   for (const entry of entries) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const destination = getExplicitDestination(document.context, entry);
     const pageRef = destination && findPageRef(document, destination);
     if (pageRef instanceof PDFRef) destination?.set(0, pageRef);

@@ -1,6 +1,5 @@
 import { PDFDict, PDFName } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getName } from '../core/pdfObjects';
 import { listAnnotations, type Annotation } from './annotations';
@@ -36,23 +35,19 @@ export interface DocumentIndex {
   destinationEntries: DictEntry[];
 }
 
-async function readNameTrees(
-  catalog: PDFDict,
-  slicer: TimeSlicer,
-): Promise<DocumentIndex['nameTrees']> {
+function readNameTrees(catalog: PDFDict): DocumentIndex['nameTrees'] {
   const names = getDict(catalog, 'Names');
   const nameTrees: DocumentIndex['nameTrees'] = new Map();
   for (const key of names?.keys().map((name) => name.decodeText()) ?? []) {
-    nameTrees.set(key, await readLookupTree(NAME_TREE, getDict(names, key), slicer));
+    nameTrees.set(key, readLookupTree(NAME_TREE, getDict(names, key)));
   }
   return nameTrees;
 }
 
 /** Entries are classified by value, because producers store either kind under either key. */
-async function listTargetEntries(
+function listTargetEntries(
   owners: readonly { dict: PDFDict }[],
-  slicer: TimeSlicer,
-): Promise<Pick<DocumentIndex, 'actionEntries' | 'destinationEntries'>> {
+): Pick<DocumentIndex, 'actionEntries' | 'destinationEntries'> {
   const actionEntries: DictEntry[] = [];
   const destinationEntries: DictEntry[] = [];
   const visited = new Set<PDFDict>();
@@ -68,7 +63,6 @@ async function listTargetEntries(
   }
 
   for (const { dict } of owners) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     addEntries(dict, TARGET_KEYS);
     const additionalActions = getDict(dict, 'AA');
     if (additionalActions) addEntries(additionalActions, additionalActions.keys());
@@ -76,27 +70,23 @@ async function listTargetEntries(
   return { actionEntries, destinationEntries };
 }
 
-export async function indexDocument(
-  document: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<DocumentIndex> {
+export function indexDocument(document: PdfDocument): DocumentIndex {
   const { catalog, context, pages } = document;
-  const annotations = await listAnnotations(pages, slicer);
-  const fields = await listFormFields(catalog, annotations, slicer);
-  const outline = await readOutline(catalog, slicer);
-  const pageLabels = await readPageLabels(document, slicer);
-  const nameTrees = await readNameTrees(catalog, slicer);
+  const annotations = listAnnotations(pages);
+  const fields = listFormFields(catalog, annotations);
+  const outline = readOutline(catalog);
+  const pageLabels = readPageLabels(document);
+  const nameTrees = readNameTrees(catalog);
 
   // `concat` is native, whereas a spread runs an iterator step for each element.
   const owners = [{ dict: catalog }].concat(pages, annotations, fields, outline);
-  const targetEntries = await listTargetEntries(owners, slicer);
+  const targetEntries = listTargetEntries(owners);
   const firstActions = [
     ...targetEntries.actionEntries.flatMap(({ owner, key }) => owner.get(key) ?? []),
     ...(nameTrees.get('JavaScript') ?? []).map(({ value }) => value),
   ];
-  const actions = await flattenTree(context, firstActions, 'Next', slicer);
+  const actions = flattenTree(context, firstActions, 'Next');
   for (const { dict } of actions) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const isGoTo = (getName(dict, 'S') ?? 'GoTo') === 'GoTo';
     if (isGoTo) targetEntries.destinationEntries.push({ owner: dict, key: DESTINATION });
   }

@@ -1,7 +1,5 @@
 import { PDFArray, PDFDict, PDFName, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
-
 export interface TreeNode {
   /** The object as its container lists it: a reference, or `dict` itself. */
   entry: PDFObject;
@@ -13,12 +11,11 @@ export interface TreeNode {
  * Lists the dictionaries below `roots` in pre-order, each once. It is iterative, so neither a cycle
  * nor the depth of the tree matters.
  */
-export async function flattenTree(
+export function flattenTree(
   context: PDFContext,
   roots: readonly PDFObject[],
   childrenKey: string,
-  slicer: TimeSlicer,
-): Promise<TreeNode[]> {
+): TreeNode[] {
   const childrenName = PDFName.of(childrenKey);
   const nodes: TreeNode[] = [];
   const visited = new Set<PDFObject>();
@@ -26,7 +23,6 @@ export async function flattenTree(
     .map((entry) => ({ entry, parent: undefined }))
     .reverse();
   for (let next = stack.pop(); next; next = stack.pop()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const { entry, parent } = next;
     const value = context.lookup(entry);
     if (value instanceof PDFDict && !visited.has(value)) {

@@ -1,6 +1,5 @@
 import { PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getArray, getDict, getElements, getName } from '../core/pdfObjects';
 import type { Annotation } from './annotations';
 import { flattenTree, type TreeNode } from './flattenTree';
@@ -18,15 +17,11 @@ function isField(object: PDFObject | undefined): object is PDFDict {
 }
 
 /** Collects the widgets among `annotations` and all their ancestors, keyed by reference. */
-export async function collectWidgetFields(
-  annotations: readonly Annotation[],
-  slicer: TimeSlicer,
-): Promise<Map<PDFObject, PDFDict>> {
+export function collectWidgetFields(annotations: readonly Annotation[]): Map<PDFObject, PDFDict> {
   const fields = new Map<PDFObject, PDFDict>();
   for (const annotation of annotations) {
     let entry = isWidget(annotation.dict) ? annotation.entry : undefined;
     while (entry && !fields.has(entry)) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const field = annotation.dict.context.lookup(entry);
       if (!isField(field)) break;
       fields.set(entry, field);
@@ -37,20 +32,16 @@ export async function collectWidgetFields(
 }
 
 /** Lists fields and widgets, also those that only a page reaches: viewers treat them as fields. */
-export async function listFormFields(
-  catalog: PDFDict,
-  annotations: readonly Annotation[],
-  slicer: TimeSlicer,
-): Promise<TreeNode[]> {
+export function listFormFields(catalog: PDFDict, annotations: readonly Annotation[]): TreeNode[] {
   const { context } = catalog;
   const entries = [
     ...getElements(getArray(getDict(catalog, 'AcroForm'), 'Fields')),
-    ...(await collectWidgetFields(annotations, slicer)).keys(),
+    ...collectWidgetFields(annotations).keys(),
   ];
   const roots = entries.filter((entry) => {
     const field = context.lookup(entry);
     return field instanceof PDFDict && !field.has(PDFName.Parent);
   });
   // A field with a parent becomes a root only if the parent's Kids does not list it.
-  return flattenTree(context, [...roots, ...entries], 'Kids', slicer);
+  return flattenTree(context, [...roots, ...entries], 'Kids');
 }

@@ -1,7 +1,6 @@
 // Name trees and number trees (ISO 32000-1, 7.9.6 and 7.9.7).
 import { PDFNumber, type PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getArray } from '../core/pdfObjects';
 import { flattenTree } from './flattenTree';
 import { getBinaryString } from './textStrings';
@@ -27,17 +26,15 @@ export const NUMBER_TREE: TreeType<number> = {
   getSortKey: (key) => (key instanceof PDFNumber ? key.asNumber() : undefined),
 };
 
-export async function readLookupTree<SortKey>(
+export function readLookupTree<SortKey>(
   type: TreeType<SortKey>,
   root: PDFDict | undefined,
-  slicer: TimeSlicer,
-): Promise<TreeEntry<SortKey>[]> {
+): TreeEntry<SortKey>[] {
   if (!root) return [];
   const entries: TreeEntry<SortKey>[] = [];
-  for (const node of await flattenTree(root.context, [root], 'Kids', slicer)) {
+  for (const node of flattenTree(root.context, [root], 'Kids')) {
     const pairs = getArray(node.dict, type.entriesKey);
     for (let index = 0; pairs && index + 1 < pairs.size(); index += 2) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const key = pairs.lookup(index);
       const sortKey = key && type.getSortKey(key);
       if (key && sortKey !== undefined) entries.push({ key, sortKey, value: pairs.get(index + 1) });
@@ -51,12 +48,11 @@ function compareEntries<SortKey>(left: TreeEntry<SortKey>, right: TreeEntry<Sort
   return left.sortKey < right.sortKey ? -1 : 1;
 }
 
-export async function buildLookupTree<SortKey>(
+export function buildLookupTree<SortKey>(
   type: TreeType<SortKey>,
   entries: readonly TreeEntry<SortKey>[],
   context: PDFContext,
-  slicer: TimeSlicer,
-): Promise<PDFRef> {
+): PDFRef {
   const sortedEntries = [...entries].sort(compareEntries);
   const getPairs = (start: number): PDFObject[] =>
     sortedEntries.slice(start, start + ENTRIES_PER_LEAF).flatMap(({ key, value }) => [key, value]);
@@ -65,7 +61,6 @@ export async function buildLookupTree<SortKey>(
   }
   const leafRefs: PDFRef[] = [];
   for (let start = 0; start < entries.length; start += ENTRIES_PER_LEAF) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const pairs = getPairs(start);
     const leaf = context.obj({ Limits: [pairs[0], pairs.at(-2)], [type.entriesKey]: pairs });
     leafRefs.push(context.register(leaf));

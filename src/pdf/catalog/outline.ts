@@ -1,6 +1,5 @@
 import { PDFName, PDFNumber, type PDFContext, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getDict, getNumber } from '../core/pdfObjects';
 import { copyEntries } from './copyEntries';
 
@@ -29,7 +28,7 @@ interface OutputNode {
 }
 
 /** Lists the bookmarks in pre-order, each once. */
-export async function readOutline(catalog: PDFDict, slicer: TimeSlicer): Promise<OutlineItem[]> {
+export function readOutline(catalog: PDFDict): OutlineItem[] {
   const root = getDict(catalog, 'Outlines');
   const items: OutlineItem[] = [];
   const visited = new Set([root]);
@@ -37,7 +36,6 @@ export async function readOutline(catalog: PDFDict, slicer: TimeSlicer): Promise
   for (let next = stack.pop(); next; next = stack.pop()) {
     const { dict, parent } = next;
     if (!dict || visited.has(dict)) continue;
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     visited.add(dict);
     const item = { dict, parent };
     items.push(item);
@@ -68,16 +66,14 @@ function appendChild(parent: OutputNode, child: OutputNode): void {
  * Links copies of `items`, given in pre-order, into a new outline. Returns its root, or undefined
  * if there are no items.
  */
-export async function buildOutline(
+export function buildOutline(
   items: readonly OutlineItem[],
   context: PDFContext,
-  slicer: TimeSlicer,
-): Promise<PDFRef | undefined> {
+): PDFRef | undefined {
   if (items.length === 0) return undefined;
   const root = createNode(context.obj({ Type: 'Outlines' }), true);
   const nodeByItem = new Map<OutlineItem | undefined, OutputNode>();
   for (const item of items) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const dict = copyEntries(item.dict, context.obj({}), ITEM_KEYS);
     const node = createNode(dict, (getNumber(item.dict, 'Count') ?? 0) > 0);
     appendChild(nodeByItem.get(item.parent) ?? root, node);

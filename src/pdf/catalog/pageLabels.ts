@@ -1,6 +1,5 @@
 import { PDFDict, PDFNumber, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getNumber } from '../core/pdfObjects';
 import { copyEntries } from './copyEntries';
@@ -13,11 +12,12 @@ export interface PageLabel {
 }
 
 /** Returns one element for each page; it is undefined where the page has no label. */
-export async function readPageLabels(
-  { catalog, context, pages }: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<(PageLabel | undefined)[]> {
-  const entries = await readLookupTree(NUMBER_TREE, getDict(catalog, 'PageLabels'), slicer);
+export function readPageLabels({
+  catalog,
+  context,
+  pages,
+}: PdfDocument): (PageLabel | undefined)[] {
+  const entries = readLookupTree(NUMBER_TREE, getDict(catalog, 'PageLabels'));
   const rangeByPageIndex = new Map(entries.map(({ sortKey, value }) => [sortKey, value]));
   let label: PageLabel | undefined;
   return pages.map((_page, pageIndex) => {
@@ -32,17 +32,15 @@ export async function readPageLabels(
  * Builds the number tree for `labels`, or returns undefined if no page has a label. A page without
  * a label is numbered by its position, as viewers do.
  */
-export async function buildPageLabels(
+export function buildPageLabels(
   labels: readonly (PageLabel | undefined)[],
   context: PDFContext,
-  slicer: TimeSlicer,
-): Promise<PDFRef | undefined> {
+): PDFRef | undefined {
   if (labels.every((label) => !label)) return undefined;
   const decimalRange = context.obj({ S: 'D' });
   const entries: TreeEntry<number>[] = [];
   let previous: PageLabel | undefined;
   for (const [pageIndex, sourceLabel] of labels.entries()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const label = sourceLabel ?? { range: decimalRange, number: pageIndex + 1 };
     if (label.range !== previous?.range || label.number !== previous.number + 1) {
       const value = copyEntries(label.range, context.obj({ St: label.number }), ['S', 'P']);
@@ -50,5 +48,5 @@ export async function buildPageLabels(
     }
     previous = label;
   }
-  return buildLookupTree(NUMBER_TREE, entries, context, slicer);
+  return buildLookupTree(NUMBER_TREE, entries, context);
 }

@@ -1,7 +1,6 @@
 import type { PDFDict, PDFRef } from 'pdf-lib/cjs';
 
 import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getStream } from '../core/pdfObjects';
 import { decodeOptionalStream } from './decodeOptionalStream';
 
@@ -21,11 +20,10 @@ function removeProperties(xml: string, namePattern: RegExp): string {
 export async function copyXmpWithout(
   catalog: PDFDict,
   namePattern: RegExp,
-  slicer: TimeSlicer,
 ): Promise<PDFRef | undefined> {
   const stream = getStream(catalog, 'Metadata');
   if (!stream) return undefined;
-  const xml = decodeLatin1(await decodeOptionalStream(stream, slicer));
+  const xml = decodeLatin1(await decodeOptionalStream(stream));
   if (!namePattern.test(xml)) return undefined;
   const { context } = catalog;
   const bytes = encodeLatin1(removeProperties(xml, namePattern));

@@ -7,7 +7,6 @@ import {
   type PDFObject,
 } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
 import { deflateBytes } from '../core/flate';
 import { getNumber } from '../core/pdfObjects';
@@ -27,12 +26,10 @@ const DEVICE_RGB = PDFName.of('DeviceRGB');
 /** Reads the color spaces of a document's images. A shared gray profile is converted once. */
 export class ColorSpaceReader {
   private readonly context: PDFContext;
-  private readonly slicer: TimeSlicer;
   private readonly colorsByGrayProfile = new Map<PDFStream, ImageColors | undefined>();
 
-  constructor(context: PDFContext, slicer: TimeSlicer) {
+  constructor(context: PDFContext) {
     this.context = context;
-    this.slicer = slicer;
   }
 
   /** Resolves with `undefined` for colors that an RGB JPEG cannot carry, such as CMYK. */
@@ -64,10 +61,10 @@ export class ColorSpaceReader {
   }
 
   private async readGrayProfile(profile: PDFStream): Promise<ImageColors | undefined> {
-    const { context, slicer } = this;
-    const rgbProfile = convertGrayProfile(await decodeOptionalStream(profile, slicer));
+    const { context } = this;
+    const rgbProfile = convertGrayProfile(await decodeOptionalStream(profile));
     if (!rgbProfile) return undefined;
-    const bytes = await deflateBytes(rgbProfile, slicer);
+    const bytes = deflateBytes(rgbProfile);
     const ref = context.register(context.stream(bytes, { N: 3, Filter: 'FlateDecode' }));
     return { componentCount: 1, rgbColorSpace: context.obj(['ICCBased', ref]) };
   }

@@ -1,6 +1,5 @@
 import { PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getStreamFilters } from '../core/decodeStream';
 import type { LazyContext } from '../core/LazyContext';
 import type { PdfDocument } from '../core/pdfDocument';
@@ -94,15 +93,11 @@ async function describeImage(
 }
 
 /** Largest first, so that an image on several pages is sized for the largest of them. */
-async function listPagesByArea(
-  { pages }: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<(Size & { dict: PDFDict })[]> {
+function listPagesByArea({ pages }: PdfDocument): (Size & { dict: PDFDict })[] {
   const sizedPages = [];
   for (const page of pages) {
     const { width, height } = getPageFrame(page);
     sizedPages.push({ width, height, dict: page.dict });
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return sizedPages.sort(
     (first, second) => second.width * second.height - first.width * first.height,
@@ -110,16 +105,13 @@ async function listPagesByArea(
 }
 
 /** Lists the images of the pages and their forms that keep their appearance as an RGB JPEG. */
-export async function findCompressibleImages(
-  document: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<CompressibleImage[]> {
+export async function findCompressibleImages(document: PdfDocument): Promise<CompressibleImage[]> {
   const candidates: CompressibleImage[] = [];
   const softMasks = new Set<PDFStream | undefined>();
-  const colorSpaceReader = new ColorSpaceReader(document.context, slicer);
+  const colorSpaceReader = new ColorSpaceReader(document.context);
   const visited = new Set<PDFDict | PDFRef>();
 
-  for (const page of await listPagesByArea(document, slicer)) {
+  for (const page of listPagesByArea(document)) {
     // The loop also visits the forms that it appends.
     const resourceOwners = [page.dict];
     for (const owner of resourceOwners) {
@@ -128,7 +120,6 @@ export async function findCompressibleImages(
       visited.add(xObjects);
 
       for (const ref of xObjects.values()) {
-        if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
         const stream = document.context.lookup(ref);
         if (!(ref instanceof PDFRef) || !(stream instanceof PDFStream) || visited.has(ref))
           continue;

@@ -38,23 +38,22 @@ function isPlainJpeg({ stream, palette }: CompressibleImage): boolean {
 async function resampleJpeg(
   image: CompressibleImage,
   request: ResampleRequest,
-  { renderer, slicer }: ToolContext,
+  { renderer }: ToolContext,
 ): Promise<EncodedImage | undefined> {
-  const parsed = await parseJpeg(await readStreamBytes(image.stream, slicer), slicer);
+  const parsed = parseJpeg(await readStreamBytes(image.stream));
   // This data has no EXIF orientation or color profile, which a browser would apply.
   const jpeg = typeof parsed === 'string' ? undefined : parsed.pdfImage;
   const matchesDictionary =
     jpeg?.componentCount === image.componentCount &&
     jpeg.widthPixels === image.widthPixels &&
     jpeg.heightPixels === image.heightPixels;
-  return matchesDictionary ? renderer.resampleImage(jpeg.bytes, request, slicer.signal) : undefined;
+  return matchesDictionary ? renderer.resampleImage(jpeg.bytes, request) : undefined;
 }
 
 /** Returns a PDF that shows the raw samples or palette entries, at one point per requested pixel. */
 async function createSamplePdf(
   { pdfContext: context, stream, componentCount, palette }: CompressibleImage,
   request: ResampleRequest,
-  { slicer }: ToolContext,
 ): Promise<Uint8Array> {
   const samples = stream.clone();
   const keptKeys = palette ? [...SAMPLE_KEYS, DECODE] : SAMPLE_KEYS;
@@ -71,7 +70,7 @@ async function createSamplePdf(
   const pageSize = { width: request.widthPixels, height: request.heightPixels };
   setPages(document, [createImagePage(context, context.register(samples), { pageSize })]);
   const sink = createMemorySink();
-  await new PdfWriter(document, sink, { slicer, reportProgress: () => {} }).finish();
+  await new PdfWriter(document, sink, { reportProgress: () => {} }).finish();
   return sink.getBytes();
 }
 
@@ -81,15 +80,15 @@ async function resampleWithPdfJs(
   request: ResampleRequest,
   context: ToolContext,
 ): Promise<EncodedImage | undefined> {
-  const { signal } = context.slicer;
-  const source = createMemorySource(await createSamplePdf(image, request, context));
-  const document = await context.renderer.openDocument(source, undefined, signal);
+  const source = createMemorySource(await createSamplePdf(image, request));
+  const document = await context.renderer.openDocument(source, undefined);
   try {
     const { jpegQuality } = request;
-    return await document.renderPageImage(
-      { pageIndex: 0, dotsPerInch: POINTS_PER_INCH, jpegQuality },
-      signal,
-    );
+    return await document.renderPageImage({
+      pageIndex: 0,
+      dotsPerInch: POINTS_PER_INCH,
+      jpegQuality,
+    });
   } catch (error) {
     if (error instanceof RenderError && error.code === 'pageUndecodable') return undefined;
     throw error;

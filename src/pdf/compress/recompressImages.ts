@@ -1,7 +1,8 @@
 import type { PDFRef, PDFStream } from 'pdf-lib/cjs';
 
+import { scaleProgress } from '../../utils/progress';
 import type { QualityLevel } from '../image/imageQuality';
-import { scaleProgress, type ToolContext } from '../toolContext';
+import type { ToolContext } from '../toolContext';
 import type { CompressibleImage } from './findCompressibleImages';
 import { recompressImage } from './recompressImage';
 

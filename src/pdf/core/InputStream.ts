@@ -1,26 +1,37 @@
 import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
+import type { ByteRange } from '../../utils/byteStreams';
 
-export type ReadBytes = (slicer: TimeSlicer) => Promise<Uint8Array>;
+/** A stream's bytes, or the range of an input file that holds them as they are. */
+export type StreamData = Uint8Array | ByteRange;
+
+type ReadBytes = () => Promise<Uint8Array>;
 
 /** A stream whose bytes stay in the input file until they are needed. */
 export class InputStream extends PDFStream {
-  readonly readBytes: ReadBytes;
+  readonly data: StreamData | ReadBytes;
 
-  constructor(dict: PDFDict, readBytes: ReadBytes) {
+  constructor(dict: PDFDict, data: StreamData | ReadBytes) {
     super(dict);
-    this.readBytes = readBytes;
+    this.data = data;
   }
 
   override clone(context?: PDFContext): InputStream {
-    return new InputStream(this.dict.clone(context), this.readBytes);
+    return new InputStream(this.dict.clone(context), this.data);
   }
 }
 
+/** Like `readStreamBytes`, but leaves bytes that need no decryption in their file. */
+export async function getStreamData(stream: PDFStream): Promise<StreamData> {
+  if (!(stream instanceof InputStream)) return stream.getContents();
+  return typeof stream.data === 'function' ? stream.data() : stream.data;
+}
+
+async function readStreamData(data: StreamData): Promise<Uint8Array> {
+  return 'source' in data ? data.source.read(data.offset, data.length) : data;
+}
+
 /** Resolves with the decrypted but still filtered bytes, which the caller must not modify. */
-export function readStreamBytes(stream: PDFStream, slicer: TimeSlicer): Promise<Uint8Array> {
-  return stream instanceof InputStream
-    ? stream.readBytes(slicer)
-    : Promise.resolve(stream.getContents());
+export async function readStreamBytes(stream: PDFStream): Promise<Uint8Array> {
+  return readStreamData(await getStreamData(stream));
 }

@@ -1,13 +1,12 @@
 import { PDFName, PDFNull, PDFStream, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 
-import type { ByteSink } from '../../utils/byteStreams';
-import { throwIfCancelled } from '../../utils/TimeSlicer';
-import type { ProgressContext } from '../toolContext';
-import { readStreamBytes } from './InputStream';
+import type { OutputSink } from '../../utils/byteStreams';
+import { createProgressCounter, type ProgressContext } from '../../utils/progress';
+import { getStreamData } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
 import { RefMap } from './RefMap';
 import { FileWriter } from './write/FileWriter';
-import { ObjectSerializer } from './write/ObjectSerializer';
+import { serializeEntries, serializeObject } from './write/serializeObject';
 
 export interface WriteOptions {
   /** Objects to write instead of those in the context. `PDFNull` leaves out any but a page or the catalog. */
@@ -29,7 +28,6 @@ export class PdfWriter {
   private readonly context: ProgressContext;
   private readonly options: WriteOptions;
   private readonly file: FileWriter;
-  private readonly serializer: ObjectSerializer;
   private readonly objectNumbers = new RefMap<number>();
   private readonly requiredObjects = new Map<PDFRef, PDFObject>();
   /** Those that the last serialized object was the first to reference. */
@@ -37,15 +35,14 @@ export class PdfWriter {
 
   constructor(
     document: PdfDocument,
-    sink: ByteSink,
+    sink: OutputSink,
     context: ProgressContext,
     options: WriteOptions = {},
   ) {
     this.document = document;
     this.context = context;
     this.options = options;
-    this.file = new FileWriter(document, sink, context.slicer);
-    this.serializer = new ObjectSerializer((ref) => this.getObjectNumber(ref), context.slicer);
+    this.file = new FileWriter(document, sink);
   }
 
   /**
@@ -54,30 +51,32 @@ export class PdfWriter {
    */
   async flushObject(ref: PDFRef): Promise<void> {
     this.getObjectNumber(ref);
-    await this.writePendingObjects({ deletesObjects: true });
+    await this.writePendingObjects((writtenRef) => {
+      if (writtenRef) this.document.context.delete(writtenRef);
+    });
   }
 
   /** Writes the remaining objects and the trailer. */
   async finish(): Promise<void> {
     const { context, catalogRef, catalog, info, fileId, pages } = this.document;
-    const { slicer } = this.context;
     // In a damaged file, what a tool left out as an annotation can really be a page or the catalog.
     this.requiredObjects.set(catalogRef, catalog);
     for (const { ref, dict } of pages) {
       this.requiredObjects.set(ref, dict);
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
 
-    let trailerEntries = `/Root${await this.serializer.serializeObject(catalogRef)}`;
+    let trailerEntries = `/Root${serializeObject(catalogRef, this.getObjectNumber)}`;
     if (info) trailerEntries += `/Info ${this.addPendingObject(info)} 0 R`;
-    if (fileId) trailerEntries += `/ID${await this.serializer.serializeObject(fileId)}`;
-    await this.writePendingObjects({ expectedCount: context.largestObjectNumber });
+    if (fileId) trailerEntries += `/ID${serializeObject(fileId, this.getObjectNumber)}`;
+    await this.writePendingObjects(
+      createProgressCounter(context.largestObjectNumber, this.context.reportProgress),
+    );
     await this.file.finish(trailerEntries);
     this.context.reportProgress(1);
   }
 
   /** Schedules the object when it is first referenced. */
-  private getObjectNumber(ref: PDFRef): number | undefined {
+  private readonly getObjectNumber = (ref: PDFRef): number | undefined => {
     let objectNumber = this.objectNumbers.get(ref);
     if (objectNumber === undefined) {
       const { context } = this.document;
@@ -91,7 +90,7 @@ export class PdfWriter {
       this.objectNumbers.set(ref, objectNumber);
     }
     return objectNumber;
-  }
+  };
 
   private addPendingObject(object: PDFObject | undefined, ref?: PDFRef): number {
     const objectNumber = this.file.allocateObjectNumber();
@@ -101,42 +100,30 @@ export class PdfWriter {
 
   /**
    * Writes depth first, so that a page is followed by its content. Progress is then even, and a
-   * viewer finds a page in one part of the file. It is reported if `expectedCount` is given.
+   * viewer finds a page in one part of the file.
    */
-  private async writePendingObjects({ deletesObjects = false, expectedCount = 0 }): Promise<void> {
-    const { file, pendingObjects, serializer } = this;
-    const { slicer } = this.context;
-    throwIfCancelled(slicer.signal);
+  private async writePendingObjects(onWritten: (ref: PDFRef | undefined) => void): Promise<void> {
+    const { file, pendingObjects } = this;
     const stack: PendingObject[] = [];
-    for (let writtenCount = 1; pendingObjects.length + stack.length > 0; writtenCount++) {
+    while (pendingObjects.length + stack.length > 0) {
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
       const { objectNumber, object: loadedObject, ref } = stack.pop()!;
       const object = loadedObject ?? this.document.context.peekObject(ref!) ?? PDFNull;
       if (object instanceof PDFStream) {
         await this.writeStream(objectNumber, object);
       } else {
-        const text =
-          serializer.serializeSmallObject(object) ?? (await serializer.serializeObject(object));
-        file.addObject(objectNumber, text);
+        file.addObject(objectNumber, serializeObject(object, this.getObjectNumber));
       }
-      if (deletesObjects && ref) this.document.context.delete(ref);
+      onWritten(ref);
       if (file.needsFlush()) await file.flush();
-      if (slicer.isSliceExpired()) {
-        if (expectedCount > 0)
-          this.context.reportProgress(Math.min(1, writtenCount / expectedCount));
-        await slicer.yieldToEventLoop();
-      }
     }
   }
 
   private async writeStream(objectNumber: number, original: PDFStream): Promise<void> {
     const { transformStream } = this.options;
     const stream = transformStream ? await transformStream(original) : original;
-    const bytes = await readStreamBytes(stream, this.context.slicer);
-    const { serializer } = this;
-    const dictText =
-      serializer.serializeSmallObject(stream.dict, PDFName.Length) ??
-      (await serializer.serializeObject(stream.dict, PDFName.Length));
-    this.file.addStream(objectNumber, dictText.slice('<<'.length, -'>>'.length), bytes);
+    const data = await getStreamData(stream);
+    const entries = serializeEntries(stream.dict, this.getObjectNumber, PDFName.Length);
+    this.file.addStream(objectNumber, entries, data);
   }
 }

@@ -1,7 +1,6 @@
 import { decodePDFRawStream, PDFContext, PDFDict, PDFName, type PDFStream } from 'pdf-lib/cjs';
 
 import { concatBytes } from '../../utils/byteStreams';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import { inflateBytes } from './flate';
 import { readStreamBytes } from './InputStream';
@@ -60,11 +59,7 @@ function callDecoder<Result>(decode: () => Result): Result {
   }
 }
 
-async function decodeWithPdfLib(
-  bytes: Uint8Array,
-  { name, parameters }: StreamFilter,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
+function decodeWithPdfLib(bytes: Uint8Array, { name, parameters }: StreamFilter): Uint8Array {
   const stream = PDFContext.create().stream(bytes, { Filter: name, DecodeParms: parameters });
   const decoder = callDecoder(() => decodePDFRawStream(stream));
   const chunks: Uint8Array[] = [];
@@ -75,24 +70,19 @@ async function decodeWithPdfLib(
     decodedLength += chunk.length;
     checkDecodedLength(decodedLength);
     chunks.push(chunk);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 }
 
 /** Applies `filters`, by default all of the stream's. Rejects with a `PdfError` if it cannot. */
 export async function decodeStream(
   stream: PDFStream,
-  slicer: TimeSlicer,
   filters: readonly StreamFilter[] = getStreamFilters(stream.dict),
 ): Promise<Uint8Array> {
-  let bytes = await readStreamBytes(stream, slicer);
+  let bytes = await readStreamBytes(stream);
   for (const filter of filters) {
     // pdf-lib inflates a whole block at once, and a block has no maximum length.
-    bytes =
-      filter.name === 'FlateDecode'
-        ? await inflateBytes(bytes, slicer)
-        : await decodeWithPdfLib(bytes, filter, slicer);
-    bytes = await reversePredictor(bytes, filter.parameters, slicer);
+    bytes = filter.name === 'FlateDecode' ? inflateBytes(bytes) : decodeWithPdfLib(bytes, filter);
+    bytes = reversePredictor(bytes, filter.parameters);
   }
   return bytes;
 }

@@ -1,4 +1,5 @@
-import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
+import { scaleProgress } from '../../utils/progress';
+import type { OutputContext, PdfInput } from '../toolContext';
 import { openPdf } from './openPdf';
 import type { PdfDocument } from './pdfDocument';
 import type { WriteOptions } from './PdfWriter';
@@ -11,7 +12,7 @@ const EDIT_END_PROGRESS = 0.5;
 export async function editPdf<Context extends OutputContext>(
   input: PdfInput,
   context: Context,
-  edit: (document: PdfDocument, editContext: Context) => Promise<void>,
+  edit: (document: PdfDocument, editContext: Context) => Promise<void> | void,
   options?: WriteOptions,
 ): Promise<void> {
   const document = await openPdf(input, scaleProgress(context, 0, OPEN_END_PROGRESS));

@@ -1,8 +1,8 @@
 import { PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
+import type { ProgressContext } from '../../utils/progress';
 import { PdfError } from '../PdfError';
-import type { PdfInput, ProgressContext } from '../toolContext';
+import type { PdfInput } from '../toolContext';
 import { LazyContext } from './LazyContext';
 import { readPageTree } from './pageTree';
 import type { ObjectLoader } from './parse/ObjectLoader';
@@ -11,11 +11,7 @@ import { getArray, getDict, getName, getOneOrMany } from './pdfObjects';
 import { readPdfFile, type PdfFile } from './readPdfFile';
 
 /** Rejects if damage has taken a page's content, images or fonts, which would leave it blank. */
-async function checkPageContents(
-  pages: readonly PdfPage[],
-  { loader, isXrefRebuilt }: PdfFile,
-  slicer: TimeSlicer,
-): Promise<void> {
+function checkPageContents(pages: readonly PdfPage[], { loader, isXrefRebuilt }: PdfFile): void {
   // An object in an object stream is not known to be malformed until it is looked up.
   if (!isXrefRebuilt && loader.malformedRefs.size === 0 && !loader.hasObjectStreams()) return;
   // In an intact file, a reference to an object that does not exist is a valid null.
@@ -33,37 +29,35 @@ async function checkPageContents(
     const values = [dict.get(PDFName.Resources), ...getOneOrMany(dict, 'Contents')];
     if (hasLostResource || values.some(isLost)) throw new PdfError('damagedPages');
     checkedResources.add(resources);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 }
 
 /** Points a trailer whose /Root is wrong at the file's catalog, if it has only one. */
-async function repairRoot(loader: ObjectLoader, slicer: TimeSlicer): Promise<void> {
+function repairRoot(loader: ObjectLoader): void {
   if (getDict(getDict(loader.trailer, 'Root'), 'Pages')) return;
   const catalogRefs: PDFRef[] = [];
   for (const ref of loader.getRefs()) {
     const object = loader.context.peekObject(ref);
     if (object instanceof PDFDict && getName(object, 'Type') === 'Catalog') catalogRefs.push(ref);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   if (catalogRefs.length === 1) loader.trailer.set(PDFName.of('Root'), catalogRefs[0]!);
 }
 
 export async function loadDocument(
   file: PdfFile,
-  { slicer, reportProgress }: ProgressContext,
+  { reportProgress }: ProgressContext,
 ): Promise<PdfDocument> {
   const { loader, version } = file;
   const { context, trailer } = loader;
   await loader.loadAllObjects(reportProgress);
-  if (file.isXrefRebuilt) await repairRoot(loader, slicer);
+  if (file.isXrefRebuilt) repairRoot(loader);
   const catalogRef = trailer.get(PDFName.of('Root'));
   const catalog = context.lookup(catalogRef);
   if (!(catalogRef instanceof PDFRef) || !(catalog instanceof PDFDict)) {
     throw new PdfError('unreadable', { reason: 'no catalog' });
   }
-  const pages = await readPageTree(catalog, slicer);
-  await checkPageContents(pages, file, slicer);
+  const pages = readPageTree(catalog);
+  checkPageContents(pages, file);
   return {
     context,
     catalogRef,
@@ -86,15 +80,14 @@ export async function openPdf(
   context: ProgressContext,
   pdfContext = new LazyContext(),
 ): Promise<PdfDocument> {
-  const { slicer } = context;
   // A damaged file is loaded twice, and the progress must not fall back.
   let progress = 0;
   function reportProgress(fraction: number): void {
     progress = Math.max(progress, fraction);
     context.reportProgress(progress);
   }
-  const document = await readPdfFile(input, pdfContext, slicer, (file) =>
-    loadDocument(file, { slicer, reportProgress }),
+  const document = await readPdfFile(input, pdfContext, (file) =>
+    loadDocument(file, { reportProgress }),
   );
   reportProgress(1);
   return document;

@@ -1,6 +1,5 @@
 import { PDFDict, PDFName, PDFNull, PDFNumber, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import { checkNestingDepth } from './limits';
 import type { PdfDocument, PdfPage } from './pdfDocument';
@@ -51,7 +50,7 @@ function takeInheritedValues(node: PDFDict, parentValues: InheritedValues): Inhe
  * Lists the pages and normalizes the tree: each page is a distinct indirect object that holds its
  * inherited attributes, and /Type, /Parent and /Count are correct. Rejects if a page is missing.
  */
-export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promise<PdfPage[]> {
+export function readPageTree(catalog: PDFDict): PdfPage[] {
   const { context } = catalog;
   const pages: PdfPage[] = [];
   const visitedDicts = new Set<PDFDict>();
@@ -70,12 +69,12 @@ export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promis
     return page;
   }
 
-  async function addNode(
+  function addNode(
     value: PDFObject,
     dict: PDFDict,
     parentValues: InheritedValues,
     depth: number,
-  ): Promise<{ ref: PDFRef; dict: PDFDict }> {
+  ): { ref: PDFRef; dict: PDFDict } {
     checkNestingDepth(depth);
     if (visitedDicts.has(dict)) throw new PdfError('damagedPages');
     visitedDicts.add(dict);
@@ -85,14 +84,13 @@ export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promis
     const kidRefs: PDFRef[] = [];
 
     for (const kidValue of getElements(getArray(dict, 'Kids'))) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const kidDict = context.lookup(kidValue);
       if (!(kidDict instanceof PDFDict) || !(isNode(kidDict) || isPage(kidDict))) {
         hasInvalidKid = true;
         continue;
       }
       const kid = isNode(kidDict)
-        ? await addNode(kidValue, kidDict, inherited, depth + 1)
+        ? addNode(kidValue, kidDict, inherited, depth + 1)
         : addPage(kidValue, kidDict, inherited);
       kid.dict.set(PDFName.Parent, ref);
       kidRefs.push(kid.ref);
@@ -108,7 +106,7 @@ export async function readPageTree(catalog: PDFDict, slicer: TimeSlicer): Promis
   const rootDict = getDict(catalog, 'Pages');
   if (!rootDict) throw new PdfError('unreadable', { reason: 'no page tree' });
   const declaredCount = getNumber(rootDict, 'Count') ?? 0;
-  const root = await addNode(catalog.get(PAGES)!, rootDict, new Map(), 1);
+  const root = addNode(catalog.get(PAGES)!, rootDict, new Map(), 1);
   root.dict.delete(PDFName.Parent);
   catalog.set(PAGES, root.ref);
 

@@ -1,6 +1,5 @@
 import { PDFName } from 'pdf-lib/cjs';
 
-import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
 import { isMalformedPdfError, PdfError } from '../PdfError';
 import type { PdfInput } from '../toolContext';
 import { deriveKey } from './decrypt/deriveKey';
@@ -40,7 +39,6 @@ async function readHeader({ file }: FileParser): Promise<{ offset: number; versi
 export async function readPdfFile<Result>(
   input: PdfInput,
   context: LazyContext,
-  slicer: TimeSlicer,
   read: (file: PdfFile) => Promise<Result>,
 ): Promise<Result> {
   let { encryptionKey } = input;
@@ -50,16 +48,16 @@ export async function readPdfFile<Result>(
     await loader.loadObjectGraph(loader.trailer.get(PDFName.of('Encrypt')));
     await loader.loadObjectGraph(loader.trailer.get(PDFName.of('ID')));
     const encryption = readEncryption(loader.trailer);
-    encryptionKey ??= await deriveKey(encryption, input.password ?? '', slicer);
+    encryptionKey ??= deriveKey(encryption, input.password ?? '');
     loader.decryptor = new ObjectDecryptor(encryption, encryptionKey);
   }
 
   async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
-    const parser = new FileParser(input.source, new RefTable(context), slicer);
+    const parser = new FileParser(input.source, new RefTable(context));
     const { offset, version } = await readHeader(parser);
     const rebuiltXref = isXrefRebuilt ? await rebuildXref(parser, offset) : undefined;
     const xref = rebuiltXref ?? (await readXref(parser, offset));
-    const loader = new ObjectLoader(parser, xref, await getFileLayout(xref, parser));
+    const loader = new ObjectLoader(parser, xref, getFileLayout(xref, parser));
     const isEncrypted = loader.trailer.has(PDFName.of('Encrypt'));
     if (isEncrypted) await enableDecryption(loader);
     for (const entry of rebuiltXref?.objectStreams ?? []) await loader.indexObjectStream(entry);
@@ -71,7 +69,6 @@ export async function readPdfFile<Result>(
     };
   }
 
-  throwIfCancelled(slicer.signal);
   try {
     return await read(await openFile(false));
   } catch (error) {

@@ -1,6 +1,5 @@
 import type { PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { PdfError } from '../PdfError';
 import { getNumber } from './pdfObjects';
 
@@ -29,11 +28,7 @@ function predictByte(filter: number, left: number, above: number, aboveLeft: num
 }
 
 /** Reverses the PNG predictor that `parameters` name. pdf-lib's decoders ignore it. */
-export async function reversePredictor(
-  bytes: Uint8Array,
-  parameters: PDFDict | undefined,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
+export function reversePredictor(bytes: Uint8Array, parameters: PDFDict | undefined): Uint8Array {
   const predictor = getNumber(parameters, 'Predictor') ?? NO_PREDICTOR;
   if (predictor <= NO_PREDICTOR) return bytes;
   const pixelBits =
@@ -62,7 +57,6 @@ export async function reversePredictor(
       }
       output[offset] = bytes[inputOffset++]! + prediction;
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return output;
 }

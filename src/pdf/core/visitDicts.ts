@@ -1,18 +1,16 @@
 import { PDFArray, PDFDict, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { RefMap } from './RefMap';
 
 /**
  * Calls `visit` for every dictionary reachable from `roots`, those of streams included. Entries
  * that `visit` deletes are not followed.
  */
-export async function visitDicts(
+export function visitDicts(
   context: PDFContext,
   roots: readonly PDFObject[],
-  slicer: TimeSlicer,
   visit: (dict: PDFDict) => void,
-): Promise<void> {
+): void {
   const visitedRefs = new RefMap<boolean>();
   const stack = [...roots];
   while (stack.length > 0) {
@@ -26,10 +24,8 @@ export async function visitDicts(
     if (object instanceof PDFDict) {
       visit(object);
       object.forEach((value) => stack.push(value));
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     } else if (object instanceof PDFArray) {
       object.asArray().forEach((element) => stack.push(element));
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   }
 }

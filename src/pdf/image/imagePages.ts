@@ -1,11 +1,12 @@
 import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
 
+import { scaleProgress } from '../../utils/progress';
 import { formatTransform, registerContent } from '../contentStream';
 import { setPages } from '../core/pageTree';
 import { createPdfDocument, type PdfPage } from '../core/pdfDocument';
 import { PdfWriter } from '../core/PdfWriter';
 import type { Size } from '../pageSizes';
-import { scaleProgress, type OutputContext } from '../toolContext';
+import type { OutputContext } from '../toolContext';
 import { getOrientationMatrix } from './orientation';
 import { registerImage, type PdfImage } from './pdfImage';
 

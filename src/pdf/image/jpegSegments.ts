@@ -1,5 +1,3 @@
-import type { TimeSlicer } from '../../utils/TimeSlicer';
-
 export interface JpegSegment {
   /** The byte after 0xFF. */
   marker: number;
@@ -45,9 +43,8 @@ function findMarkerInWindow(file: Uint8Array, start: number, end: number): numbe
 }
 
 /** Returns `file.length` if no segment begins at or after `start`. */
-async function findMarker(file: Uint8Array, start: number, slicer: TimeSlicer): Promise<number> {
+function findMarker(file: Uint8Array, start: number): number {
   for (let offset = start; offset < file.length; offset += SEARCH_WINDOW_BYTES) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const markerOffset = findMarkerInWindow(file, offset, offset + SEARCH_WINDOW_BYTES);
     if (markerOffset !== -1) return markerOffset;
   }
@@ -58,13 +55,10 @@ async function findMarker(file: Uint8Array, start: number, slicer: TimeSlicer): 
  * Splits the first image of a JPEG file into segments. What follows its end marker, such as the
  * video of a motion photo, is left out. The last segment of a truncated file is not `endOfImage`.
  */
-export async function readJpegSegments(
-  file: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<JpegSegment[]> {
+export function readJpegSegments(file: Uint8Array): JpegSegment[] {
   const segments: JpegSegment[] = [];
   let hasScan = false;
-  let start = await findMarker(file, 0, slicer);
+  let start = findMarker(file, 0);
   while (start < file.length) {
     const marker = file[start + 1]!;
     const hasLength = marker !== JPEG_MARKERS.startOfImage && marker !== JPEG_MARKERS.endOfImage;
@@ -73,7 +67,7 @@ export async function readJpegSegments(
     hasScan ||= marker === JPEG_MARKERS.startOfScan;
     // Data from a TIFF can start with a block of tables that has its own end marker.
     const isLastSegment = hasScan && marker === JPEG_MARKERS.endOfImage;
-    const nextStart = isLastSegment ? file.length : await findMarker(file, payloadEnd, slicer);
+    const nextStart = isLastSegment ? file.length : findMarker(file, payloadEnd);
     segments.push({
       marker,
       bytes: file.subarray(start, marker === JPEG_MARKERS.startOfScan ? nextStart : payloadEnd),

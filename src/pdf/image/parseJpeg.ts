@@ -1,5 +1,4 @@
 import { concatBytes } from '../../utils/byteStreams';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { hasSignature } from './hasSignature';
 import { JPEG_MARKERS, readJpegSegments, type JpegSegment } from './jpegSegments';
 import { readOrientation } from './orientation';
@@ -61,8 +60,8 @@ function hasFalseMarker(file: Uint8Array, segments: readonly JpegSegment[]): boo
     .some(({ bytes }) => file[bytes.byteOffset - file.byteOffset + bytes.length] !== 0xff);
 }
 
-export async function parseJpeg(file: Uint8Array, slicer: TimeSlicer): Promise<ImageParseResult> {
-  const segments = await readJpegSegments(file, slicer);
+export function parseJpeg(file: Uint8Array): ImageParseResult {
+  const segments = readJpegSegments(file);
   const hasScan = segments.some(({ marker }) => marker === JPEG_MARKERS.startOfScan);
   if (!hasScan || segments.at(-1)?.marker !== JPEG_MARKERS.endOfImage) return 'damaged';
 

@@ -1,7 +1,6 @@
 import { concatBytes } from '../../utils/byteStreams';
 import { updateCrc32 } from '../../utils/crc32';
 import { decodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { hasSignature } from './hasSignature';
 import { readOrientation } from './orientation';
 import type { ImageFile, ImageParseResult, PdfImage } from './pdfImage';
@@ -15,7 +14,6 @@ interface PngChunk {
 
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const CHUNK_OVERHEAD_BYTES = 12;
-const CHECKSUM_STEP_BYTES = 64 * 1024;
 const HEADER_BYTES = 13;
 const MAX_PALETTE_BYTES = 256 * 3;
 const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'IDAT'];
@@ -34,7 +32,7 @@ export function isPng(file: Uint8Array): boolean {
 }
 
 /** Resolves with the chunks up to IEND, or with `undefined` if the file ends before that. */
-async function readChunks(file: Uint8Array, slicer: TimeSlicer): Promise<PngChunk[] | undefined> {
+function readChunks(file: Uint8Array): PngChunk[] | undefined {
   const view = new DataView(file.buffer, file.byteOffset, file.length);
   const chunks: PngChunk[] = [];
   let start = PNG_SIGNATURE.length;
@@ -48,24 +46,15 @@ async function readChunks(file: Uint8Array, slicer: TimeSlicer): Promise<PngChun
     });
     if (type === 'IEND') return chunks;
     start = end;
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return undefined;
 }
 
 /** Data that passes through meets no decoder, so only the checksums can show damage. */
-async function hasIntactPixelChunks(
-  chunks: readonly PngChunk[],
-  slicer: TimeSlicer,
-): Promise<boolean> {
+function hasIntactPixelChunks(chunks: readonly PngChunk[]): boolean {
   for (const { type, bytes } of chunks) {
     if (!PIXEL_CHUNK_TYPES.includes(type)) continue;
-    const checkedBytes = bytes.subarray(4, -4);
-    let crc = 0;
-    for (let offset = 0; offset < checkedBytes.length; offset += CHECKSUM_STEP_BYTES) {
-      crc = updateCrc32(crc, checkedBytes.subarray(offset, offset + CHECKSUM_STEP_BYTES));
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-    }
+    const crc = updateCrc32(0, bytes.subarray(4, -4));
     const expectedCrc = new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - 4);
     if (crc !== expectedCrc) return false;
   }
@@ -82,8 +71,8 @@ function isValidPalette(palette: Uint8Array | undefined): boolean {
   return length > 0 && length <= MAX_PALETTE_BYTES && length % 3 === 0;
 }
 
-export async function parsePng(file: Uint8Array, slicer: TimeSlicer): Promise<ImageParseResult> {
-  const chunks = await readChunks(file, slicer);
+export function parsePng(file: Uint8Array): ImageParseResult {
+  const chunks = readChunks(file);
   if (!chunks) return 'damaged';
   const findData = (type: string): Uint8Array | undefined =>
     chunks.find((chunk) => chunk.type === type)?.data;
@@ -113,7 +102,7 @@ export async function parsePng(file: Uint8Array, slicer: TimeSlicer): Promise<Im
   };
   const hasTransparency = colorType >= COLOR_TYPES.grayAlpha || findData('tRNS') !== undefined;
   if (isInterlaced || hasTransparency) return imageFile;
-  if (!(await hasIntactPixelChunks(chunks, slicer))) return 'damaged';
+  if (!hasIntactPixelChunks(chunks)) return 'damaged';
 
   const pdfImage: PdfImage = {
     ...size,

@@ -1,6 +1,5 @@
-import { readRange, type ByteSource } from '../../utils/byteStreams';
+import type { ByteSource } from '../../utils/byteStreams';
 import { DeviceError } from '../../utils/DeviceError';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { RenderError } from '../RenderError';
 import { isJpeg } from './jpegSegments';
 import { parseJpeg } from './parseJpeg';
@@ -15,9 +14,9 @@ export interface ImageInput {
 }
 
 /** Goes by the first bytes, because Android's picker names HEIC files `.jpeg`. */
-async function parseImage(file: Uint8Array, slicer: TimeSlicer): Promise<ImageParseResult> {
-  if (isJpeg(file)) return parseJpeg(file, slicer);
-  if (isPng(file)) return parsePng(file, slicer);
+function parseImage(file: Uint8Array): ImageParseResult {
+  if (isJpeg(file)) return parseJpeg(file);
+  if (isPng(file)) return parsePng(file);
   return 'unsupported';
 }
 
@@ -30,10 +29,10 @@ async function convertImage(input: ImageInput): Promise<Uint8Array> {
   }
 }
 
-export async function readImageFile(input: ImageInput, slicer: TimeSlicer): Promise<ImageFile> {
+export async function readImageFile(input: ImageInput): Promise<ImageFile> {
   const { name, source } = input;
-  let result = await parseImage(await readRange(source, 0, source.size, slicer), slicer);
-  if (result === 'unsupported') result = await parseImage(await convertImage(input), slicer);
+  let result = parseImage(await source.read(0, source.size));
+  if (result === 'unsupported') result = parseImage(await convertImage(input));
   if (typeof result === 'string') throw new RenderError('imageUnreadable', { name });
   return result;
 }

@@ -1,5 +1,4 @@
 import { concatBytes } from '../../utils/byteStreams';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { hasSignature } from './hasSignature';
 import { JPEG_MARKERS, readJpegSegments, type JpegSegment } from './jpegSegments';
 
@@ -36,8 +35,8 @@ export function getDisplayBytes(segment: JpegSegment): Uint8Array {
  * Removes EXIF, XMP, IPTC, comments, thumbnails and trailing data without decoding the image. The
  * color profile stays. Resolves with `file` itself if it holds none of these or is not a JPEG.
  */
-export async function stripJpegMetadata(file: Uint8Array, slicer: TimeSlicer): Promise<Uint8Array> {
-  const segments = await readJpegSegments(file, slicer);
+export function stripJpegMetadata(file: Uint8Array): Uint8Array {
+  const segments = readJpegSegments(file);
   if (segments[0]?.marker !== JPEG_MARKERS.startOfImage) return file;
   const parts = segments.map(getDisplayBytes);
   const strippedLength = parts.reduce((total, part) => total + part.length, 0);

@@ -1,6 +1,5 @@
 import { PDFName } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getArray } from '../core/pdfObjects';
 import { visitDicts } from '../core/visitDicts';
@@ -13,12 +12,9 @@ const DESTINATION = PDFName.of('D');
 const STRUCTURE_DESTINATION = PDFName.of('SD');
 
 /** Deletes the structure tree and every entry that points into it. */
-export async function dropTags(
-  { catalog, context }: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<void> {
+export function dropTags({ catalog, context }: PdfDocument): void {
   if (!catalog.delete(STRUCTURE_TREE_ROOT)) return;
-  await visitDicts(context, [catalog], slicer, (dict) => {
+  visitDicts(context, [catalog], (dict) => {
     dict.delete(STRUCT_PARENT);
     dict.delete(STRUCT_PARENTS);
     // These two keys are short enough to be the name of a resource or of a button's state.

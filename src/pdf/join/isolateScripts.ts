@@ -1,6 +1,5 @@
 import { PDFName, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { createTextString, decodeTextBytes, decodeTextString } from '../catalog/textStrings';
@@ -10,17 +9,13 @@ import { createFieldGetterScript, listDeclaredFunctions, rewriteScript } from '.
 const SCRIPT = PDFName.of('JS');
 const FIELD_GETTER = 'getField';
 
-async function readScripts(
-  { actions }: DocumentIndex,
-  slicer: TimeSlicer,
-): Promise<Map<PDFDict, string>> {
+async function readScripts({ actions }: DocumentIndex): Promise<Map<PDFDict, string>> {
   const scriptByAction = new Map<PDFDict, string>();
   for (const { dict } of actions) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const value = dict.lookup(SCRIPT);
     const script =
       value instanceof PDFStream
-        ? decodeTextBytes(await decodeOptionalStream(value, slicer))
+        ? decodeTextBytes(await decodeOptionalStream(value))
         : decodeTextString(value);
     if (script) scriptByAction.set(dict, script);
   }
@@ -43,11 +38,10 @@ function addDocumentScript(
  */
 export async function isolateScripts(
   fieldScopeByInput: ReadonlyMap<DocumentIndex, NameScope>,
-  slicer: TimeSlicer,
 ): Promise<void> {
   const functionRegistry = new NameRegistry();
   for (const [input, fieldScope] of fieldScopeByInput) {
-    const scriptByAction = await readScripts(input, slicer);
+    const scriptByAction = await readScripts(input);
     const scripts = [...scriptByAction.values()];
     const functionScope = functionRegistry.createScope();
     for (const name of scripts.flatMap(listDeclaredFunctions)) functionScope.claimName(name);
@@ -60,7 +54,6 @@ export async function isolateScripts(
       addDocumentScript(input, ` ${getterName}`, createFieldGetterScript(getterName, fieldScope));
     }
     for (const [action, script] of scriptByAction) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const rewrittenScript = rewriteScript(script, functionNames, fieldScope);
       if (rewrittenScript !== script) action.set(SCRIPT, createTextString(rewrittenScript));
     }

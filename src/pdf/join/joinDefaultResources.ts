@@ -1,7 +1,6 @@
 import { PDFDict, PDFName, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
 import { encodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { listAppearanceStreams } from '../catalog/annotations';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getBinaryString } from '../catalog/textStrings';
@@ -25,14 +24,12 @@ function copyResourceList(list: PDFDict, outputList: PDFDict, scope: NameScope):
 }
 
 /** LibreOffice gives each field default resources of its own, and some viewers prefer those. */
-async function renameFieldFonts(
+function renameFieldFonts(
   { document: { context }, fields }: DocumentIndex,
   scope: NameScope,
-  slicer: TimeSlicer,
-): Promise<void> {
+): void {
   const copyByFontList = new Map<PDFDict, PDFRef>();
   for (const { dict } of fields) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const resources = getDict(dict, 'DR')?.clone();
     const fonts = getDict(resources, 'Font');
     if (!resources || !fonts) continue;
@@ -56,15 +53,9 @@ function rewriteDefaultAppearance(dict: PDFDict, scope: NameScope): void {
 }
 
 /** Keeps default appearance strings, and appearances with no resources, on the input's resources. */
-async function rebindAppearances(
-  input: DocumentIndex,
-  resources: PDFDict,
-  scope: NameScope,
-  slicer: TimeSlicer,
-): Promise<void> {
+function rebindAppearances(input: DocumentIndex, resources: PDFDict, scope: NameScope): void {
   const resourcesRef = resources.context.register(resources);
   for (const dict of new Set([...input.fields, ...input.annotations].map((node) => node.dict))) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     rewriteDefaultAppearance(dict, scope);
     for (const stream of listAppearanceStreams(dict)) {
       if (!stream.dict.has(PDFName.Resources)) stream.dict.set(PDFName.Resources, resourcesRef);
@@ -73,11 +64,10 @@ async function rebindAppearances(
 }
 
 /** Returns the output's default resources. A resource whose name is taken gets a new one. */
-export async function joinDefaultResources(
+export function joinDefaultResources(
   inputs: readonly DocumentIndex[],
   context: PDFContext,
-  slicer: TimeSlicer,
-): Promise<PDFDict> {
+): PDFDict {
   const output = context.obj({});
   const registry = new NameRegistry();
   for (const input of inputs) {
@@ -90,8 +80,8 @@ export async function joinDefaultResources(
       if (list instanceof PDFDict) output.set(category, copyResourceList(list, outputList, scope));
     }
     if (scope.changedNames.size === 0) continue;
-    await renameFieldFonts(input, scope, slicer);
-    await rebindAppearances(input, resources, scope, slicer);
+    renameFieldFonts(input, scope);
+    rebindAppearances(input, resources, scope);
   }
   return output;
 }

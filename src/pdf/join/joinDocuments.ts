@@ -1,6 +1,5 @@
 import { PDFName, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { normalizeDestinations } from '../catalog/destinations';
 import { indexDocument, type DocumentIndex } from '../catalog/documentIndex';
 import { buildOutline } from '../catalog/outline';
@@ -51,10 +50,10 @@ function moveOutputIntentsToPages(documents: readonly PdfDocument[]): void {
   }
 }
 
-async function prepareInput(document: PdfDocument, slicer: TimeSlicer): Promise<DocumentIndex> {
-  const index = await indexDocument(document, slicer);
-  await normalizeDestinations(index, slicer);
-  await dropTags(document, slicer);
+function prepareInput(document: PdfDocument): DocumentIndex {
+  const index = indexDocument(document);
+  normalizeDestinations(index);
+  dropTags(document);
   // A signature refers to its catalog, which would bring all of that catalog's entries along.
   document.context.delete(document.catalogRef);
   return index;
@@ -64,34 +63,31 @@ async function prepareInput(document: PdfDocument, slicer: TimeSlicer): Promise<
  * Joins documents that share one context under a new catalog, with the first one's metadata. Their
  * objects are modified in place and not copied.
  */
-export async function joinDocuments(
-  documents: readonly PdfDocument[],
-  slicer: TimeSlicer,
-): Promise<PdfDocument> {
+export async function joinDocuments(documents: readonly PdfDocument[]): Promise<PdfDocument> {
   const [first] = documents;
   if (!first) throw new Error('documents must not be empty');
   const { context } = first;
   const catalogs = documents.map(({ catalog }) => catalog);
   const inputs: DocumentIndex[] = [];
-  for (const document of documents) inputs.push(await prepareInput(document, slicer));
+  for (const document of documents) inputs.push(prepareInput(document));
   moveOutputIntentsToPages(documents);
   getDict(first.catalog, 'ViewerPreferences')?.delete(PDFName.of('PrintPageRange'));
 
-  const form = await joinForms(inputs, context, slicer);
+  const form = await joinForms(inputs, context);
   const outlineItems = inputs.flatMap(({ outline }) => outline);
   const pageLabels = inputs.flatMap((input) => input.pageLabels);
-  const editedMetadata = await copyXmpWithout(first.catalog, XMP_CONFORMANCE_PATTERN, slicer);
+  const editedMetadata = await copyXmpWithout(first.catalog, XMP_CONFORMANCE_PATTERN);
   const catalog = context.obj({
     Type: 'Catalog',
     ...pickEntries([first.catalog], OPENING_KEYS),
     ...pickEntries(catalogs, CONTENT_KEYS),
-    ...(await joinNames(inputs, context, slicer)),
+    ...joinNames(inputs, context),
     AcroForm: form,
     AF: concatArrays(catalogs, 'AF'),
     Metadata: editedMetadata ?? first.catalog.get(PDFName.of('Metadata')),
     OCProperties: joinLayers(catalogs, context),
-    Outlines: await buildOutline(outlineItems, context, slicer),
-    PageLabels: await buildPageLabels(pageLabels, context, slicer),
+    Outlines: buildOutline(outlineItems, context),
+    PageLabels: buildPageLabels(pageLabels, context),
     Threads: concatArrays(catalogs, 'Threads'),
   });
   const output: PdfDocument = {

@@ -1,6 +1,5 @@
 import { PDFName, type PDFContext, type PDFRef } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getNumber } from '../core/pdfObjects';
 import { concatArrays } from './concatArrays';
@@ -12,14 +11,14 @@ import { pushDownDefaults } from './pushDownDefaults';
 import { renameFields } from './renameFields';
 
 /** Fields of one name share one value, so the names of different inputs must differ. */
-async function separateFields(inputs: readonly DocumentIndex[], slicer: TimeSlicer): Promise<void> {
+async function separateFields(inputs: readonly DocumentIndex[]): Promise<void> {
   const registry = new NameRegistry();
   const scopeByInput = new Map<DocumentIndex, NameScope>(
     inputs.map((input) => [input, registry.createScope()]),
   );
-  for (const [input, scope] of scopeByInput) await renameFields(input, scope, slicer);
+  for (const [input, scope] of scopeByInput) renameFields(input, scope);
   const hasRenamedField = [...scopeByInput.values()].some((scope) => scope.changedNames.size > 0);
-  if (hasRenamedField) await isolateScripts(scopeByInput, slicer);
+  if (hasRenamedField) await isolateScripts(scopeByInput);
 }
 
 /**
@@ -29,13 +28,12 @@ async function separateFields(inputs: readonly DocumentIndex[], slicer: TimeSlic
 export async function joinForms(
   inputs: readonly DocumentIndex[],
   context: PDFContext,
-  slicer: TimeSlicer,
 ): Promise<PDFRef | undefined> {
-  await separateFields(inputs, slicer);
+  await separateFields(inputs);
   const forms = inputs.flatMap((input) => input.form ?? []);
   if (forms.length === 0) return undefined;
 
-  for (const input of inputs) await pushDownDefaults(input, slicer);
+  for (const input of inputs) pushDownDefaults(input);
   const signatureFlags = forms.reduce(
     (flags, form) => flags | (getNumber(form, 'SigFlags') ?? 0),
     0,
@@ -45,8 +43,8 @@ export async function joinForms(
       Fields: concatArrays(forms, 'Fields') ?? [],
       CO: concatArrays(forms, 'CO'),
       DA: forms[0]?.get(PDFName.of('DA')),
-      DR: await joinDefaultResources(inputs, context, slicer),
-      NeedAppearances: await joinNeedAppearances(inputs, slicer),
+      DR: joinDefaultResources(inputs, context),
+      NeedAppearances: joinNeedAppearances(inputs),
       SigFlags: signatureFlags,
     }),
   );

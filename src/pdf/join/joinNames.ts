@@ -1,6 +1,5 @@
 import { PDFName, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getDestinationName } from '../catalog/destinations';
 import type { DictEntry, DocumentIndex } from '../catalog/documentIndex';
 import { buildLookupTree, NAME_TREE, type TreeEntry } from '../catalog/lookupTrees';
@@ -33,22 +32,15 @@ function listReferences(input: DocumentIndex, treeKey: string): DictEntry[] {
  * Returns the input's entries of one name tree with their output keys, and updates the references
  * to them. An undefined name is claimed too, so that it does not resolve in another input.
  */
-async function renameTree(
-  input: DocumentIndex,
-  treeKey: string,
-  scope: NameScope,
-  slicer: TimeSlicer,
-): Promise<TreeEntry<string>[]> {
+function renameTree(input: DocumentIndex, treeKey: string, scope: NameScope): TreeEntry<string>[] {
   const entries: TreeEntry<string>[] = [];
   for (const entry of input.nameTrees.get(treeKey) ?? []) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const key = renameKey(entry.key, scope);
     entries.push(
       key === entry.key ? entry : { ...entry, key, sortKey: NAME_TREE.getSortKey(key)! },
     );
   }
   for (const { owner, key } of listReferences(input, treeKey)) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const value = owner.lookup(key);
     const renamedValue = value && renameKey(value, scope);
     if (renamedValue && renamedValue !== value) owner.set(key, renamedValue);
@@ -57,11 +49,10 @@ async function renameTree(
 }
 
 /** Joins named destinations, attachments, scripts and the other name trees into catalog entries. */
-export async function joinNames(
+export function joinNames(
   inputs: readonly DocumentIndex[],
   context: PDFContext,
-  slicer: TimeSlicer,
-): Promise<{ Names?: PDFDict; Dests?: PDFDict }> {
+): { Names?: PDFDict; Dests?: PDFDict } {
   let names: PDFDict | undefined;
   let destinations: PDFDict | undefined;
   const treeKeys = new Set(['Dests', ...inputs.flatMap(({ nameTrees }) => [...nameTrees.keys()])]);
@@ -70,18 +61,17 @@ export async function joinNames(
     let entries: TreeEntry<string>[] = [];
     for (const input of inputs) {
       const scope = registry.createScope();
-      entries = entries.concat(await renameTree(input, treeKey, scope, slicer));
+      entries = entries.concat(renameTree(input, treeKey, scope));
       if (treeKey !== 'Dests') continue;
       // Viewers look a destination up both in the name tree and in this older dictionary.
       for (const [key, value] of getDict(input.document.catalog, 'Dests')?.entries() ?? []) {
-        if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
         destinations ??= context.obj({});
         destinations.set(renameKey(key, scope) as PDFName, value);
       }
     }
     if (entries.length === 0) continue;
     names ??= context.obj({});
-    names.set(PDFName.of(treeKey), await buildLookupTree(NAME_TREE, entries, context, slicer));
+    names.set(PDFName.of(treeKey), buildLookupTree(NAME_TREE, entries, context));
   }
   return { Names: names, Dests: destinations };
 }

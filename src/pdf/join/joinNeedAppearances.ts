@@ -1,6 +1,5 @@
 import { PDFBool, PDFName, type PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { listAppearanceStreams } from '../catalog/annotations';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { isWidget } from '../catalog/formFields';
@@ -18,17 +17,13 @@ function needsAppearances({ form }: DocumentIndex): boolean {
  * inputs set it, the stale appearances of their text and choice fields are deleted instead, so that
  * viewers redraw only those.
  */
-export async function joinNeedAppearances(
-  inputs: readonly DocumentIndex[],
-  slicer: TimeSlicer,
-): Promise<boolean> {
+export function joinNeedAppearances(inputs: readonly DocumentIndex[]): boolean {
   const inputsWithFields = inputs.filter(({ fields }) => fields.length > 0);
   if (inputsWithFields.every(needsAppearances)) return inputsWithFields.length > 0;
 
   const typeByField = new Map<PDFDict | undefined, string | undefined>();
   const staleFields: PDFDict[] = [];
   for (const { dict } of inputs.filter(needsAppearances).flatMap(({ fields }) => fields)) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const fieldType = getName(dict, 'FT') ?? typeByField.get(getDict(dict, 'Parent'));
     typeByField.set(dict, fieldType);
     // A button's appearances define its states, so empty ones have to stay and need the flag.

@@ -1,7 +1,6 @@
 import { PDFName } from 'pdf-lib/cjs';
 
 import { encodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getBinaryString } from '../catalog/textStrings';
 import { createByteString, getDict } from '../core/pdfObjects';
@@ -10,13 +9,9 @@ const DEFAULT_APPEARANCE = PDFName.of('DA');
 const ALIGNMENT = PDFName.of('Q');
 
 /** The output has one form, so each input's default appearance and alignment move to its fields. */
-export async function pushDownDefaults(
-  { form, fields }: DocumentIndex,
-  slicer: TimeSlicer,
-): Promise<void> {
+export function pushDownDefaults({ form, fields }: DocumentIndex): void {
   const formOperators = getBinaryString(form?.lookup(DEFAULT_APPEARANCE));
   for (const { dict } of fields) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     // Viewers use the form's font for a field whose own appearance string sets none.
     const operators = getBinaryString(dict.lookup(DEFAULT_APPEARANCE));
     if (formOperators && operators !== undefined && !operators.includes('Tf')) {

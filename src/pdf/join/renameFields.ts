@@ -1,6 +1,5 @@
 import { PDFName, type PDFDict } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { createTextString, decodeTextString } from '../catalog/textStrings';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
@@ -32,15 +31,10 @@ function renameFieldList(dict: PDFDict, key: string, scope: NameScope): void {
 }
 
 /** Renames the top-level fields whose name an earlier input has, and the lists that name them. */
-export async function renameFields(
-  { actions, fields }: DocumentIndex,
-  scope: NameScope,
-  slicer: TimeSlicer,
-): Promise<void> {
+export function renameFields({ actions, fields }: DocumentIndex, scope: NameScope): void {
   const namedFields = new Set<PDFDict | undefined>();
   const locks = new Set<PDFDict>();
   for (const { dict } of fields) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const lock = getDict(dict, 'Lock');
     if (lock) locks.add(lock);
     const hasNamedAncestor = namedFields.has(getDict(dict, 'Parent'));
@@ -55,7 +49,6 @@ export async function renameFields(
 
   for (const lock of locks) renameFieldList(lock, 'Fields', scope);
   for (const { dict } of actions) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const key = FIELDS_KEY_BY_ACTION_TYPE.get(getName(dict, 'S'));
     if (key) renameFieldList(dict, key, scope);
   }

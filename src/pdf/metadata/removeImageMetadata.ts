@@ -1,7 +1,6 @@
 import { PDFRawStream, type PDFStream } from 'pdf-lib/cjs';
 
 import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeStream, getStreamFilters, setStreamFilters } from '../core/decodeStream';
 import { deflateBytes } from '../core/flate';
 import { stripJpegMetadata } from '../image/stripJpegMetadata';
@@ -39,22 +38,17 @@ function blankJpxMetadata(bytes: Uint8Array): Uint8Array {
 }
 
 /** Resolves with `stream` itself unless it is a JPEG or JPEG 2000 image. */
-export async function removeImageMetadata(
-  stream: PDFStream,
-  slicer: TimeSlicer,
-): Promise<PDFStream> {
+export async function removeImageMetadata(stream: PDFStream): Promise<PDFStream> {
   const outerFilters = getStreamFilters(stream.dict);
   const imageFilter = outerFilters.pop();
   if (imageFilter?.name !== 'DCTDecode' && imageFilter?.name !== 'JPXDecode') return stream;
-  const bytes = await decodeStream(stream, slicer, outerFilters);
+  const bytes = await decodeStream(stream, outerFilters);
   const strippedBytes =
-    imageFilter.name === 'DCTDecode'
-      ? await stripJpegMetadata(bytes, slicer)
-      : blankJpxMetadata(bytes);
+    imageFilter.name === 'DCTDecode' ? stripJpegMetadata(bytes) : blankJpxMetadata(bytes);
   if (strippedBytes === bytes) return stream;
   const dict = stream.dict.clone();
   if (outerFilters.length === 0) return PDFRawStream.of(dict, strippedBytes);
   // Flate can halve the JPEG of a mostly blank scan, so dropping it would enlarge the file.
   setStreamFilters(dict, [{ name: 'FlateDecode' }, imageFilter]);
-  return PDFRawStream.of(dict, await deflateBytes(strippedBytes, slicer));
+  return PDFRawStream.of(dict, deflateBytes(strippedBytes));
 }

@@ -1,6 +1,5 @@
 import { concatBytes } from '../../utils/byteStreams';
 import { encodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { parseJpeg } from '../image/parseJpeg';
 import { stripJpegMetadata } from '../image/stripJpegMetadata';
 
@@ -13,12 +12,9 @@ function createOrientationSegment(orientation: number): Uint8Array {
 }
 
 /** For a JPEG file of its own, which, unlike an image on a page, needs its EXIF orientation. */
-export async function removePhotoMetadata(
-  file: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
-  const strippedFile = await stripJpegMetadata(file, slicer);
-  const photo = await parseJpeg(file, slicer);
+export function removePhotoMetadata(file: Uint8Array): Uint8Array {
+  const strippedFile = stripJpegMetadata(file);
+  const photo = parseJpeg(file);
   if (typeof photo === 'string' || photo.orientation === 1) return strippedFile;
   return concatBytes([
     strippedFile.subarray(0, START_MARKER_LENGTH),

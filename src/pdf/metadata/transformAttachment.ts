@@ -1,16 +1,14 @@
 import { PDFName, PDFNumber, PDFRawStream, type PDFStream } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeStream, getStreamFilters, setStreamFilters } from '../core/decodeStream';
 import { deflateBytes } from '../core/flate';
 
 /** Returns a copy of an embedded file stream that holds the file from `transformFile`. */
 export async function transformAttachment(
   stream: PDFStream,
-  slicer: TimeSlicer,
   transformFile: (file: Uint8Array) => Promise<Uint8Array>,
 ): Promise<PDFStream> {
-  const originalFile = await decodeStream(stream, slicer);
+  const originalFile = await decodeStream(stream);
   const file = await transformFile(originalFile);
   if (file === originalFile) return stream;
 
@@ -20,5 +18,5 @@ export async function transformAttachment(
   dict.set(PDFName.of('DL'), PDFNumber.of(file.length));
   if (getStreamFilters(dict).length === 0) return PDFRawStream.of(dict, file);
   setStreamFilters(dict, [{ name: 'FlateDecode' }]);
-  return PDFRawStream.of(dict, await deflateBytes(file, slicer));
+  return PDFRawStream.of(dict, deflateBytes(file));
 }

@@ -1,7 +1,6 @@
 import { PDFName, PDFStream, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
 import { concatBytes } from '../../utils/byteStreams';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { decodeStream } from '../core/decodeStream';
 import { checkDecodedLength } from '../core/limits';
 import { getDict } from '../core/pdfObjects';
@@ -17,23 +16,20 @@ const STREAM_SEPARATOR = Uint8Array.of(0x0a);
 export class ResourceTracker {
   private readonly candidates: ReadonlySet<PDFObject | undefined>;
   private readonly context: PDFContext;
-  private readonly slicer: TimeSlicer;
   private readonly usedResources = new Map<PDFObject | undefined, Content | undefined>();
   private readonly candidatesByList = new Map<PDFDict, PDFObject[]>();
   private readonly unresolvedPathsByContent = new Map<Content, string[]>();
   private readonly stack: Content[] = [];
 
-  constructor(candidates: ReadonlySet<PDFObject>, context: PDFContext, slicer: TimeSlicer) {
+  constructor(candidates: ReadonlySet<PDFObject>, context: PDFContext) {
     this.candidates = candidates;
     this.context = context;
-    this.slicer = slicer;
   }
 
   /** Visits `roots` and all that they draw. Returns the resource lists that it visited. */
   async visitContents(roots: readonly Content[]): Promise<PDFDict[]> {
     for (const root of roots) this.stack.push(root);
     for (let content = this.stack.pop(); content; content = this.stack.pop()) {
-      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
       const lists = getResourceLists(content);
       for (const list of lists) this.addList(list);
       if (lists.some((list) => this.hasUnusedCandidate(list))) await this.scanContent(content);
@@ -82,9 +78,8 @@ export class ResourceTracker {
     unresolvedPaths = [];
     this.unresolvedPathsByContent.set(content, unresolvedPaths);
 
-    const paths = await scanResourcePaths(await this.decodeContent(content), this.slicer);
+    const paths = scanResourcePaths(await this.decodeContent(content));
     for (const path of paths) {
-      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
       const [category = '', name = ''] = path.split('/');
       const resource = getResource(getDict(content.resources, category), PDFName.of(name));
       if (resource) this.markUsed(resource);
@@ -103,8 +98,7 @@ export class ResourceTracker {
     for (const entry of content.streams) {
       const stream = this.context.lookup(entry);
       if (!(stream instanceof PDFStream)) continue;
-      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
-      const bytes = await decodeStream(stream, this.slicer);
+      const bytes = await decodeStream(stream);
       decodedLength += bytes.length;
       checkDecodedLength(decodedLength);
       chunks.push(bytes, STREAM_SEPARATOR);

@@ -1,6 +1,5 @@
 import { PDFName, PDFNull, PDFRef, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { getOneOrMany } from '../core/pdfObjects';
 
 interface UndoRecord {
@@ -57,9 +56,8 @@ export class ReversibleEditor {
     }
   }
 
-  async undoEdits(slicer: TimeSlicer): Promise<void> {
+  undoEdits(): void {
     for (let record = this.undoLog.pop(); record; record = this.undoLog.pop()) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       assignEntry(record);
     }
   }

@@ -8,7 +8,6 @@ import {
   type PDFObject,
 } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { copyEntries } from '../catalog/copyEntries';
 import { checkNestingDepth } from '../core/limits';
 import { readPageTree } from '../core/pageTree';
@@ -43,7 +42,6 @@ async function loadPagePath(
   loader: ObjectLoader,
   catalog: PDFDict,
   pageIndex: number,
-  slicer: TimeSlicer,
 ): Promise<PDFDict[]> {
   const root = await loadTreeNode(loader, catalog.get(PAGES));
   const pageCount = await loadPageCount(loader, root);
@@ -54,7 +52,6 @@ async function loadPagePath(
     const kids = await loader.loadObject(node.get(KIDS));
     if (!(kids instanceof PDFArray)) return path;
     for (const entry of kids.asArray()) {
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const kid = await loadTreeNode(loader, entry);
       const kidPageCount = await loadPageCount(loader, kid);
       if (skipCount < kidPageCount) {
@@ -73,11 +70,9 @@ async function loadPagePath(
 async function loadReferencedObjects(
   loader: ObjectLoader,
   roots: readonly PDFDict[],
-  slicer: TimeSlicer,
 ): Promise<void> {
   const entries = new Set<PDFObject>(roots);
   for (const entry of entries) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const object = entry instanceof PDFRef ? await loader.loadObject(entry) : entry;
     if (object instanceof PDFStream) entries.add(object.dict);
     if (object instanceof PDFArray) for (const element of object.asArray()) entries.add(element);
@@ -92,7 +87,6 @@ async function loadReferencedObjects(
 export async function loadSinglePage(
   { loader, version }: PdfFile,
   pageIndex: number,
-  slicer: TimeSlicer,
 ): Promise<PdfDocument> {
   const document = createPdfDocument(loader.context);
   const inputCatalog = await loadTreeNode(loader, loader.trailer.get(PDFName.of('Root')));
@@ -101,7 +95,7 @@ export async function loadSinglePage(
   if (form instanceof PDFDict) {
     catalog.set(FORM, copyEntries(form, loader.context.obj({ Fields: [] }), FORM_KEYS));
   }
-  const path = await loadPagePath(loader, catalog, pageIndex, slicer);
-  await loadReferencedObjects(loader, [catalog, ...path], slicer);
-  return { ...document, version, pages: await readPageTree(catalog, slicer) };
+  const path = await loadPagePath(loader, catalog, pageIndex);
+  await loadReferencedObjects(loader, [catalog, ...path]);
+  return { ...document, version, pages: readPageTree(catalog) };
 }

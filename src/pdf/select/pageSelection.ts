@@ -1,6 +1,5 @@
 import { PDFRef, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { listAnnotations, type Annotation } from '../catalog/annotations';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { getPage } from '../core/pageTree';
@@ -13,7 +12,6 @@ export interface PageSelection {
   context: PDFContext;
   catalog: PDFDict;
   editor: ReversibleEditor;
-  slicer: TimeSlicer;
   /** In output order. */
   keptPages: PdfPage[];
   keptPageRefs: Set<PDFRef>;
@@ -40,22 +38,20 @@ export function combineCoverage(left: Coverage = 'unknown', right: Coverage = 'u
   return right === 'unknown' ? left : 'mixed';
 }
 
-export async function createPageSelection(
+export function createPageSelection(
   index: DocumentIndex,
   pageIndexes: readonly number[],
-  slicer: TimeSlicer,
-): Promise<PageSelection> {
+): PageSelection {
   const { context, catalog, pages } = index.document;
   const keptPages = pageIndexes.map((pageIndex) => getPage(index.document, pageIndex));
   const keptPageRefs = new Set(keptPages.map((page) => page.ref));
-  const keptAnnotations = await listAnnotations(keptPages, slicer);
+  const keptAnnotations = listAnnotations(keptPages);
   const keptAnnotationDicts = new Set(keptAnnotations.map(({ dict }) => dict));
   return {
     index,
     context,
     catalog,
     editor: new ReversibleEditor(),
-    slicer,
     keptPages,
     keptPageRefs,
     keptAnnotations,

@@ -54,11 +54,11 @@ function removeAction({ context, editor }: PageSelection, { entry, dict }: TreeN
  * Removes the destinations and actions that lead to removed pages or to omitted objects. Returns
  * the dictionaries that lost one.
  */
-export async function pruneActions(
+export function pruneActions(
   selection: PageSelection,
   removedDestinationNames: ReadonlySet<string>,
-): Promise<Set<PDFDict>> {
-  const { editor, index, slicer } = selection;
+): Set<PDFDict> {
+  const { editor, index } = selection;
   const prunedOwners = new Set<PDFDict>();
   const prunedGoToActions = new Set<PDFDict>();
 
@@ -72,7 +72,6 @@ export async function pruneActions(
   }
 
   for (const entry of index.destinationEntries) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const destination = entry.owner.lookup(entry.key);
     const name = getDestinationName(destination);
     const isRemoved =
@@ -85,13 +84,11 @@ export async function pruneActions(
   }
   // In reverse order, the successors of an action are pruned before the action is.
   for (const action of index.actions.toReversed()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.removeOmittedElements(action.dict, 'Next');
     const hasNoEffect = prunedGoToActions.has(action.dict) || pruneOperands(selection, action.dict);
     if (hasNoEffect) removeAction(selection, action);
   }
   for (const entry of index.actionEntries) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (editor.isOmitted(entry.owner.get(entry.key))) deleteTarget(entry);
   }
   return prunedOwners;

@@ -6,13 +6,12 @@ import type { PageSelection } from './pageSelection';
 import { filterNameTree } from './pruneNames';
 
 /** Collects the files that pages or annotations carry (FS) or are associated with (AF). */
-async function collectAttachedFiles(
-  { context, slicer }: PageSelection,
+function collectAttachedFiles(
+  { context }: PageSelection,
   owners: readonly { dict: PDFDict }[],
-): Promise<Set<PDFRef>> {
+): Set<PDFRef> {
   const fileRefs = new Set<PDFRef>();
   for (const { dict } of owners) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     for (const entry of [...getOneOrMany(dict, 'FS'), ...getOneOrMany(dict, 'AF')]) {
       for (const ref of listEmbeddedFileRefs(context.lookup(entry))) fileRefs.add(ref);
     }
@@ -24,14 +23,11 @@ async function collectAttachedFiles(
  * Removes the files that belong only to removed pages, which the catalog may list as well, and a
  * source document, which holds every page.
  */
-export async function pruneAttachments(selection: PageSelection): Promise<void> {
+export function pruneAttachments(selection: PageSelection): void {
   const { catalog, context, editor } = selection;
   const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
-  const candidates = await collectAttachedFiles(selection, [
-    ...removedPages,
-    ...removedAnnotations,
-  ]);
-  const keptFiles = await collectAttachedFiles(selection, [...keptPages, ...keptAnnotations]);
+  const candidates = collectAttachedFiles(selection, [...removedPages, ...removedAnnotations]);
+  const keptFiles = collectAttachedFiles(selection, [...keptPages, ...keptAnnotations]);
   for (const ref of candidates) if (!keptFiles.has(ref)) editor.omitObject(ref);
 
   function isRemoved(entry: PDFObject): boolean {
@@ -39,7 +35,7 @@ export async function pruneAttachments(selection: PageSelection): Promise<void> 
     const fileRefs = listEmbeddedFileRefs(fileSpec);
     return isSourceDocument(fileSpec) || fileRefs.some((ref) => editor.isOmitted(ref));
   }
-  await filterNameTree(selection, 'EmbeddedFiles', isRemoved);
+  filterNameTree(selection, 'EmbeddedFiles', isRemoved);
   for (const entry of getOneOrMany(catalog, 'AF').filter(isRemoved)) editor.omitObject(entry);
   editor.removeOmittedElements(catalog, 'AF');
 }

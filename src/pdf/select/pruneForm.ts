@@ -48,10 +48,10 @@ function omitSignature({ catalog, editor }: PageSelection, field: PDFDict): void
 }
 
 /** Omits the fields that have no widget on a kept page. Fields that never had a widget stay. */
-export async function pruneForm(selection: PageSelection): Promise<void> {
-  const { editor, index, slicer } = selection;
-  const keptFields = await collectWidgetFields(selection.keptAnnotations, slicer);
-  const removedFields = await collectWidgetFields(selection.removedAnnotations, slicer);
+export function pruneForm(selection: PageSelection): void {
+  const { editor, index } = selection;
+  const keptFields = collectWidgetFields(selection.keptAnnotations);
+  const removedFields = collectWidgetFields(selection.removedAnnotations);
 
   function getCoverage({ entry, dict }: TreeNode, kidsCoverage: Coverage): Coverage {
     if (keptFields.has(entry)) return combineCoverage('kept', kidsCoverage);
@@ -62,14 +62,12 @@ export async function pruneForm(selection: PageSelection): Promise<void> {
     return combineCoverage(isOnKeptPage ? 'kept' : 'removed', kidsCoverage);
   }
 
-  const mixedFields = await pruneTree(selection, index.fields, 'Parent', getCoverage);
+  const mixedFields = pruneTree(selection, index.fields, 'Parent', getCoverage);
   for (const { dict } of mixedFields.values()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     pruneButtonGroup(selection, dict);
     editor.removeOmittedElements(dict, 'Kids');
   }
   for (const { entry, dict } of index.fields) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (editor.isOmitted(entry)) omitSignature(selection, dict);
   }
   editor.removeOmittedElements(index.form, 'Fields');

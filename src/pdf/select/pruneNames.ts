@@ -14,36 +14,34 @@ export function isRemovedDestination(
 }
 
 /** Returns the keys of the entries that it removed. */
-export async function filterNameTree(
-  { catalog, context, editor, index, slicer }: PageSelection,
+export function filterNameTree(
+  { catalog, context, editor, index }: PageSelection,
   treeKey: string,
   isRemoved: (value: PDFObject) => boolean,
-): Promise<PDFObject[]> {
+): PDFObject[] {
   const keptEntries: TreeEntry<string>[] = [];
   const removedKeys: PDFObject[] = [];
   for (const entry of index.nameTrees.get(treeKey) ?? []) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (isRemoved(entry.value)) removedKeys.push(entry.key);
     else keptEntries.push(entry);
   }
   const names = getDict(catalog, 'Names');
   if (names && removedKeys.length > 0) {
-    editor.setEntry(names, treeKey, await buildLookupTree(NAME_TREE, keptEntries, context, slicer));
+    editor.setEntry(names, treeKey, buildLookupTree(NAME_TREE, keptEntries, context));
   }
   return removedKeys;
 }
 
 /** Removes the names of removed pages and of destinations on them. Returns the latter. */
-export async function pruneNames(selection: PageSelection): Promise<Set<string>> {
-  const { catalog, editor, slicer } = selection;
-  await filterNameTree(selection, 'Pages', (pageRef) => editor.isOmitted(pageRef));
-  const removedKeys = await filterNameTree(selection, 'Dests', (destination) =>
+export function pruneNames(selection: PageSelection): Set<string> {
+  const { catalog, editor } = selection;
+  filterNameTree(selection, 'Pages', (pageRef) => editor.isOmitted(pageRef));
+  const removedKeys = filterNameTree(selection, 'Dests', (destination) =>
     isRemovedDestination(selection, destination),
   );
 
   const destinations = getDict(catalog, 'Dests');
   for (const [key, destination] of destinations?.entries() ?? []) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (!isRemovedDestination(selection, destination)) continue;
     editor.deleteEntries(destinations, key);
     removedKeys.push(key);
@@ -51,7 +49,6 @@ export async function pruneNames(selection: PageSelection): Promise<Set<string>>
 
   const removedNames = new Set<string>();
   for (const key of removedKeys) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     removedNames.add(getDestinationName(key) ?? '');
   }
   return removedNames;

@@ -17,15 +17,13 @@ const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
 const ANNOTATION_PAGE = PDFName.of('P');
 
 /** Some editors leave copies of a page outside the page tree, so its content is omitted too. */
-async function omitPages(selection: PageSelection): Promise<void> {
-  const { context, editor, keptPages, removedPages, slicer } = selection;
+function omitPages(selection: PageSelection): void {
+  const { context, editor, keptPages, removedPages } = selection;
   const keptStreams = new Set<PDFObject>();
   for (const { dict } of keptPages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     for (const entry of getOneOrMany(dict, 'Contents')) keptStreams.add(entry);
   }
   for (const page of removedPages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.omitObject(page.ref);
     for (const entry of getOneOrMany(page.dict, 'Contents')) {
       const stream = context.lookup(entry);
@@ -40,24 +38,22 @@ async function omitPages(selection: PageSelection): Promise<void> {
  * the document, web capture and print job records, and the page thumbnails in XMP.
  */
 async function deleteWholeDocumentData(selection: PageSelection): Promise<void> {
-  const { catalog, editor, slicer } = selection;
+  const { catalog, editor } = selection;
   editor.deleteEntries(catalog, 'DPartRoot', 'PieceInfo', 'SpiderInfo');
   editor.deleteEntries(getDict(catalog, 'Names'), 'IDS', 'URLS');
   for (const page of selection.keptPages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.deleteEntries(page.dict, 'DPart', 'PieceInfo');
   }
-  const metadata = await copyXmpWithout(catalog, XMP_THUMBNAIL_PATTERN, slicer);
+  const metadata = await copyXmpWithout(catalog, XMP_THUMBNAIL_PATTERN);
   if (metadata) editor.setEntry(catalog, 'Metadata', metadata);
 }
 
 /** A popup belongs to its parent annotation, whichever page lists it. */
-async function pruneAnnotations(selection: PageSelection): Promise<void> {
-  const { editor, slicer } = selection;
+function pruneAnnotations(selection: PageSelection): void {
+  const { editor } = selection;
   for (const { entry } of selection.removedAnnotations) editor.omitObject(entry);
   let hasOrphanedPopup = false;
   for (const { entry, dict } of selection.keptAnnotations) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (getPageCoverage(selection, dict.get(ANNOTATION_PAGE)) === 'removed') {
       editor.deleteEntries(dict, ANNOTATION_PAGE);
     }
@@ -68,7 +64,6 @@ async function pruneAnnotations(selection: PageSelection): Promise<void> {
   }
   if (!hasOrphanedPopup) return;
   for (const page of selection.keptPages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.removeOmittedElements(page.dict, 'Annots');
   }
 }
@@ -78,16 +73,16 @@ export async function pruneRemovedPages(
   selection: PageSelection,
   structureTree: StructureTree | undefined,
 ): Promise<void> {
-  await omitPages(selection);
+  omitPages(selection);
   await deleteWholeDocumentData(selection);
-  await pruneAnnotations(selection);
-  await pruneAttachments(selection);
-  await pruneForm(selection);
-  await pruneThreads(selection);
+  pruneAnnotations(selection);
+  pruneAttachments(selection);
+  pruneForm(selection);
+  pruneThreads(selection);
   // The remaining steps read which objects the steps above have omitted.
-  if (structureTree) await pruneStructureTree(selection, structureTree);
-  const removedDestinationNames = await pruneNames(selection);
-  const prunedOwners = await pruneActions(selection, removedDestinationNames);
-  await pruneOutline(selection, prunedOwners);
+  if (structureTree) pruneStructureTree(selection, structureTree);
+  const removedDestinationNames = pruneNames(selection);
+  const prunedOwners = pruneActions(selection, removedDestinationNames);
+  pruneOutline(selection, prunedOwners);
   await pruneResources(selection);
 }

@@ -1,6 +1,5 @@
 import { PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { listAppearanceStreams, type Annotation } from '../catalog/annotations';
 import type { PdfPage } from '../core/pdfDocument';
 import { getDict, getStringBytes } from '../core/pdfObjects';
@@ -18,19 +17,17 @@ import { ResourceTracker } from './ResourceTracker';
 
 const DEFAULT_APPEARANCE = PDFName.of('DA');
 
-async function listContents(
-  { index, slicer }: PageSelection,
+function listContents(
+  { index }: PageSelection,
   pages: readonly PdfPage[],
   annotations: readonly Annotation[],
-): Promise<Content[]> {
+): Content[] {
   const defaultResources = getDict(index.form, 'DR');
   const contents: Content[] = [];
   for (const page of pages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     contents.push(getPageContent(page.dict));
   }
   for (const annotation of annotations) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     for (const stream of listAppearanceStreams(annotation.dict)) {
       const resources = getDict(stream.dict, 'Resources') ?? defaultResources;
       contents.push({ streams: [stream], resources });
@@ -40,14 +37,13 @@ async function listContents(
 }
 
 /** The default appearance strings are content that uses the form's default resources. */
-async function getFormContent(selection: PageSelection): Promise<Content> {
-  const { context, editor, index, slicer } = selection;
+function getFormContent(selection: PageSelection): Content {
+  const { context, editor, index } = selection;
   const { form } = index;
   const content: Content = { streams: [], resources: getDict(form, 'DR') };
   if (!form) return content;
   const owners = [{ entry: form, dict: form }, ...index.fields, ...selection.keptAnnotations];
   for (const { entry, dict } of owners) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const bytes = !editor.isOmitted(entry) && getStringBytes(dict.lookup(DEFAULT_APPEARANCE));
     if (bytes) content.streams.push(context.stream(bytes));
   }
@@ -55,15 +51,11 @@ async function getFormContent(selection: PageSelection): Promise<Content> {
 }
 
 /** Collects the resources with content of their own that `roots` list, directly or not. */
-async function collectListedResources(
-  roots: readonly Content[],
-  slicer: TimeSlicer,
-): Promise<Set<PDFObject>> {
+function collectListedResources(roots: readonly Content[]): Set<PDFObject> {
   const resources = new Set<PDFObject>();
   const visited = new Set<PDFObject>();
   const stack = [...roots];
   for (let content = stack.pop(); content; content = stack.pop()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     for (const list of getResourceLists(content)) {
       if (visited.has(list)) continue;
       visited.add(list);
@@ -82,15 +74,14 @@ async function collectListedResources(
 
 /** Removes each resource that `candidateContents` list and that `keptContents` do not use. */
 export async function removeUnusedResources(
-  { context, editor, slicer }: Pick<PageSelection, 'context' | 'editor' | 'slicer'>,
+  { context, editor }: Pick<PageSelection, 'context' | 'editor'>,
   candidateContents: readonly Content[],
   keptContents: readonly Content[],
 ): Promise<void> {
-  const candidates = await collectListedResources(candidateContents, slicer);
+  const candidates = collectListedResources(candidateContents);
   if (candidates.size === 0) return;
-  const tracker = new ResourceTracker(candidates, context, slicer);
+  const tracker = new ResourceTracker(candidates, context);
   for (const list of await tracker.visitContents(keptContents)) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     for (const name of list.keys()) {
       if (tracker.isUnusedCandidate(getResource(list, name))) editor.deleteEntries(list, name);
     }
@@ -98,17 +89,17 @@ export async function removeUnusedResources(
 }
 
 /** Acrobat keeps the artwork of each stamp, such as a scanned signature, in a name tree too. */
-async function pruneNamedAppearances(selection: PageSelection): Promise<void> {
-  const { context, index, slicer } = selection;
+function pruneNamedAppearances(selection: PageSelection): void {
+  const { context, index } = selection;
   if (!index.nameTrees.has('AP')) return;
-  async function collectArtwork(annotations: readonly Annotation[]): Promise<Set<PDFObject>> {
-    const contents = await listContents(selection, [], annotations);
-    const resources = await collectListedResources(contents, slicer);
+  function collectArtwork(annotations: readonly Annotation[]): Set<PDFObject> {
+    const contents = listContents(selection, [], annotations);
+    const resources = collectListedResources(contents);
     return new Set([...contents.flatMap(({ streams }) => streams), ...resources]);
   }
-  const removedArtwork = await collectArtwork(selection.removedAnnotations);
-  const keptArtwork = await collectArtwork(selection.keptAnnotations);
-  await filterNameTree(selection, 'AP', (entry) => {
+  const removedArtwork = collectArtwork(selection.removedAnnotations);
+  const keptArtwork = collectArtwork(selection.keptAnnotations);
+  filterNameTree(selection, 'AP', (entry) => {
     const stream = context.lookup(entry);
     return stream instanceof PDFStream && removedArtwork.has(stream) && !keptArtwork.has(stream);
   });
@@ -117,9 +108,9 @@ async function pruneNamedAppearances(selection: PageSelection): Promise<void> {
 /** Many producers give every page a list of all the document's images and fonts. */
 export async function pruneResources(selection: PageSelection): Promise<void> {
   const { keptPages, keptAnnotations, removedPages, removedAnnotations } = selection;
-  const removedContents = await listContents(selection, removedPages, removedAnnotations);
-  const keptContents = await listContents(selection, keptPages, keptAnnotations);
-  keptContents.push(await getFormContent(selection));
+  const removedContents = listContents(selection, removedPages, removedAnnotations);
+  const keptContents = listContents(selection, keptPages, keptAnnotations);
+  keptContents.push(getFormContent(selection));
   await removeUnusedResources(selection, removedContents, keptContents);
-  await pruneNamedAppearances(selection);
+  pruneNamedAppearances(selection);
 }

@@ -34,11 +34,11 @@ function trimElement(
   }
 }
 
-async function pruneElements(
+function pruneElements(
   selection: PageSelection,
   { nodes, pageRefs, hasMarkedContent }: StructureTree,
-): Promise<void> {
-  const { editor, slicer } = selection;
+): void {
+  const { editor } = selection;
   const keptAnnotations = new Set(selection.keptAnnotations.map(({ entry }) => entry));
 
   function getCoverage(
@@ -56,22 +56,20 @@ async function pruneElements(
     return PAGE_BOUND_KEYS.some((key) => dict.has(key)) ? pageCoverage : 'unknown';
   }
 
-  const mixedNodes = await pruneTree(selection, nodes, 'P', getCoverage);
+  const mixedNodes = pruneTree(selection, nodes, 'P', getCoverage);
   for (const [nodeIndex, { dict }] of mixedNodes) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     trimElement(selection, dict, getPageCoverage(selection, pageRefs[nodeIndex]) === 'removed');
   }
 }
 
 /** A value is one element, or an array of elements that is indexed by marked-content id. */
-async function filterParentTree(
-  { context, slicer }: PageSelection,
+function filterParentTree(
+  { context }: PageSelection,
   parentTree: readonly TreeEntry<number>[],
   isKept: (element: PDFObject) => boolean,
-): Promise<TreeEntry<number>[]> {
+): TreeEntry<number>[] {
   const keptEntries: TreeEntry<number>[] = [];
   for (const entry of parentTree) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const value = context.lookup(entry.value);
     if (isKept(entry.value)) {
       keptEntries.push(entry);
@@ -84,30 +82,25 @@ async function filterParentTree(
 }
 
 /** Removes the tags of removed pages, and their entries in the parent tree and the id tree. */
-export async function pruneStructureTree(
-  selection: PageSelection,
-  tree: StructureTree,
-): Promise<void> {
-  const { context, editor, slicer } = selection;
+export function pruneStructureTree(selection: PageSelection, tree: StructureTree): void {
+  const { context, editor } = selection;
   const { root } = tree;
-  await pruneElements(selection, tree);
+  pruneElements(selection, tree);
   editor.removeOmittedElements(root, 'K');
 
   const keptElements = new Set<PDFObject>();
   for (const { entry } of tree.nodes) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (!editor.isOmitted(entry)) keptElements.add(entry);
   }
   const isKept = (element: PDFObject): boolean => keptElements.has(element);
   for (const element of tree.referringElements) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.setEntry(element, 'Ref', context.obj(getOneOrMany(element, 'Ref').filter(isKept)));
   }
 
-  const parents = await filterParentTree(selection, tree.parentTree, isKept);
-  editor.setEntry(root, 'ParentTree', await buildLookupTree(NUMBER_TREE, parents, context, slicer));
+  const parents = filterParentTree(selection, tree.parentTree, isKept);
+  editor.setEntry(root, 'ParentTree', buildLookupTree(NUMBER_TREE, parents, context));
   if (tree.idTree.length > 0) {
     const ids = tree.idTree.filter(({ value }) => isKept(value));
-    editor.setEntry(root, 'IDTree', await buildLookupTree(NAME_TREE, ids, context, slicer));
+    editor.setEntry(root, 'IDTree', buildLookupTree(NAME_TREE, ids, context));
   }
 }

@@ -9,19 +9,14 @@ const PREVIOUS_BEAD = PDFName.of('V');
 const BEAD_PAGE = PDFName.of('P');
 const BEAD_THREAD = PDFName.of('T');
 
-async function pruneThread(
-  selection: PageSelection,
-  threadRef: PDFRef,
-  visited: Set<PDFDict>,
-): Promise<void> {
-  const { context, editor, slicer } = selection;
+function pruneThread(selection: PageSelection, threadRef: PDFRef, visited: Set<PDFDict>): void {
+  const { context, editor } = selection;
   const thread = context.lookup(threadRef);
   if (!(thread instanceof PDFDict) || !getDict(thread, 'F')) return;
 
   const keptBeads: { ref: PDFRef; dict: PDFDict }[] = [];
   let ref = thread.get(FIRST_BEAD);
   while (ref instanceof PDFRef) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const dict = context.lookup(ref);
     if (!(dict instanceof PDFDict) || visited.has(dict)) break;
     visited.add(dict);
@@ -34,7 +29,6 @@ async function pruneThread(
   if (keptBeads.length === 0) editor.omitObject(threadRef);
   editor.setEntry(thread, FIRST_BEAD, keptBeads[0]?.ref);
   for (const [index, { dict }] of keptBeads.entries()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     editor.setEntry(dict, BEAD_THREAD, threadRef);
     editor.setEntry(dict, PREVIOUS_BEAD, keptBeads.at(index - 1)?.ref);
     editor.setEntry(dict, NEXT_BEAD, keptBeads[(index + 1) % keptBeads.length]?.ref);
@@ -42,10 +36,10 @@ async function pruneThread(
 }
 
 /** Unlinks the beads on removed pages from the circular list of each article thread. */
-export async function pruneThreads(selection: PageSelection): Promise<void> {
+export function pruneThreads(selection: PageSelection): void {
   const visitedBeads = new Set<PDFDict>();
   for (const threadRef of new Set(getElements(getArray(selection.catalog, 'Threads')))) {
-    if (threadRef instanceof PDFRef) await pruneThread(selection, threadRef, visitedBeads);
+    if (threadRef instanceof PDFRef) pruneThread(selection, threadRef, visitedBeads);
   }
   selection.editor.removeOmittedElements(selection.catalog, 'Threads');
 }

@@ -7,17 +7,16 @@ import { combineCoverage, type Coverage, type PageSelection } from './pageSelect
  * Omits each subtree that has something on a removed page and nothing on a kept page. `nodes` is in
  * pre-order. Returns the nodes that lost a part of their subtree, by their index.
  */
-export async function pruneTree(
-  { editor, slicer }: PageSelection,
+export function pruneTree(
+  { editor }: PageSelection,
   nodes: readonly TreeNode[],
   parentKey: string,
   getCoverage: (node: TreeNode, childrenCoverage: Coverage, nodeIndex: number) => Coverage,
-): Promise<Map<number, TreeNode>> {
+): Map<number, TreeNode> {
   const coverageByParent = new Map<TreeNode | undefined, Coverage>();
   const mixedNodes = new Map<number, TreeNode>();
   const pagelessNodes: TreeNode[] = [];
   for (let nodeIndex = nodes.length - 1; nodeIndex >= 0; nodeIndex--) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const node = nodes[nodeIndex]!;
     const coverage = getCoverage(node, coverageByParent.get(node) ?? 'unknown', nodeIndex);
     coverageByParent.set(node.parent, combineCoverage(coverageByParent.get(node.parent), coverage));
@@ -26,7 +25,6 @@ export async function pruneTree(
     if (coverage === 'unknown') pagelessNodes.push(node);
   }
   for (const node of pagelessNodes.reverse()) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     // In a damaged file a child can be any object, so it has to point back to an omitted parent.
     if (editor.isOmitted(node.dict.get(PDFName.of(parentKey)))) editor.omitObject(node.entry);
   }

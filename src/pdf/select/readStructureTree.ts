@@ -1,6 +1,5 @@
 import { PDFArray, PDFName, PDFNumber, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { flattenTree, type TreeNode } from '../catalog/flattenTree';
 import { NAME_TREE, NUMBER_TREE, readLookupTree, type TreeEntry } from '../catalog/lookupTrees';
 import type { PdfDocument } from '../core/pdfDocument';
@@ -28,17 +27,15 @@ export function isMarkedContentId(child: PDFObject): boolean {
 }
 
 /** Some producers omit Pg, so that only the parent tree gives the page of an element. */
-async function mapElementsToPages(
+function mapElementsToPages(
   { context, pages }: PdfDocument,
   parentTree: readonly TreeEntry<number>[],
-  slicer: TimeSlicer,
-): Promise<Map<PDFObject | undefined, PDFObject>> {
+): Map<PDFObject | undefined, PDFObject> {
   const valueByKey = new Map<number | undefined, PDFObject>(
     parentTree.map(({ sortKey, value }) => [sortKey, value]),
   );
   const pageRefByElement = new Map<PDFObject | undefined, PDFObject>();
   for (const page of pages) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const elements = context.lookup(valueByKey.get(getNumber(page.dict, 'StructParents')));
     if (!(elements instanceof PDFArray)) continue;
     for (const element of elements.asArray()) pageRefByElement.set(element, page.ref);
@@ -47,24 +44,20 @@ async function mapElementsToPages(
 }
 
 /** Returns undefined if the document has no tags. */
-export async function readStructureTree(
-  document: PdfDocument,
-  slicer: TimeSlicer,
-): Promise<StructureTree | undefined> {
+export function readStructureTree(document: PdfDocument): StructureTree | undefined {
   const root = getDict(document.catalog, 'StructTreeRoot');
   if (!root) return undefined;
   const tree: StructureTree = {
     root,
-    nodes: await flattenTree(document.context, getOneOrMany(root, 'K'), 'K', slicer),
+    nodes: flattenTree(document.context, getOneOrMany(root, 'K'), 'K'),
     pageRefs: [],
     hasMarkedContent: [],
     referringElements: [],
-    parentTree: await readLookupTree(NUMBER_TREE, getDict(root, 'ParentTree'), slicer),
-    idTree: await readLookupTree(NAME_TREE, getDict(root, 'IDTree'), slicer),
+    parentTree: readLookupTree(NUMBER_TREE, getDict(root, 'ParentTree')),
+    idTree: readLookupTree(NAME_TREE, getDict(root, 'IDTree')),
   };
-  const pageRefByElement = await mapElementsToPages(document, tree.parentTree, slicer);
+  const pageRefByElement = mapElementsToPages(document, tree.parentTree);
   for (const { entry, dict, parent } of tree.nodes) {
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     const pageRef =
       dict.get(PAGE) ?? pageRefByElement.get(entry) ?? pageRefByElement.get(parent?.entry);
     if (pageRef) pageRefByElement.set(entry, pageRef);

@@ -1,5 +1,4 @@
 import { decodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from '../core/parse/byteClasses';
 
 const LINE_FEED = 0x0a;
@@ -11,7 +10,6 @@ const SLASH = 0x2f;
 const LETTER_D = 0x44;
 const LETTER_I = 0x49;
 const BACKSLASH = 0x5c;
-const SCAN_STEP_LENGTH = 32 * 1024;
 
 /** Two letters identify each operator, even where a producer wrote no space after it. */
 const CATEGORY_BY_OPERATOR_PREFIX = new Map([
@@ -40,10 +38,9 @@ class ResourceScanner {
     this.bytes = bytes;
   }
 
-  /** Scans at least as far as `endOffset`. */
-  scanTo(endOffset: number): void {
+  scanContent(): void {
     const { bytes } = this;
-    while (this.offset < endOffset) {
+    while (this.offset < bytes.length) {
       const byte = bytes[this.offset++];
       if (byte === SLASH) this.readResourceName();
       else if (this.hasSeenInlineImage) continue;
@@ -102,14 +99,8 @@ class ResourceScanner {
 }
 
 /** Returns the resources that decoded content uses, as paths such as `XObject/Im1`. */
-export async function scanResourcePaths(
-  bytes: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<Set<string>> {
+export function scanResourcePaths(bytes: Uint8Array): Set<string> {
   const scanner = new ResourceScanner(bytes);
-  for (let offset = 0; offset < bytes.length; offset += SCAN_STEP_LENGTH) {
-    scanner.scanTo(Math.min(offset + SCAN_STEP_LENGTH, bytes.length));
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
-  }
+  scanner.scanContent();
   return scanner.paths;
 }

@@ -1,3 +1,4 @@
+import { scaleProgress } from '../../utils/progress';
 import { normalizeDestinations } from '../catalog/destinations';
 import { indexDocument } from '../catalog/documentIndex';
 import { buildPageLabels } from '../catalog/pageLabels';
@@ -5,7 +6,7 @@ import { openPdf } from '../core/openPdf';
 import { setPages } from '../core/pageTree';
 import { getDict } from '../core/pdfObjects';
 import { writePdf } from '../core/writePdf';
-import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
+import type { OutputContext, PdfInput } from '../toolContext';
 import { createPageSelection, type PageSelection } from './pageSelection';
 import { pruneRemovedPages } from './pruneRemovedPages';
 import { readStructureTree, type StructureTree } from './readStructureTree';
@@ -13,12 +14,12 @@ import { readStructureTree, type StructureTree } from './readStructureTree';
 const OPEN_END_PROGRESS = 0.5;
 
 /** Updates the entries that identify pages by their position. */
-async function updatePagePositions(
-  { catalog, context, editor, index, slicer }: PageSelection,
+function updatePagePositions(
+  { catalog, context, editor, index }: PageSelection,
   pageIndexes: readonly number[],
-): Promise<void> {
+): void {
   const labels = pageIndexes.map((pageIndex) => index.pageLabels[pageIndex]);
-  editor.setEntry(catalog, 'PageLabels', await buildPageLabels(labels, context, slicer));
+  editor.setEntry(catalog, 'PageLabels', buildPageLabels(labels, context));
   editor.deleteEntries(getDict(catalog, 'ViewerPreferences'), 'PrintPageRange');
   // XFA repeats the original pages and all field values. Viewers use the AcroForm fields without it.
   editor.deleteEntries(index.form, 'XFA');
@@ -34,23 +35,22 @@ export async function selectPages(
   context: OutputContext,
   listOutputPages: (allPageIndexes: number[]) => (readonly number[])[],
 ): Promise<void> {
-  const { slicer } = context;
   const document = await openPdf(input, scaleProgress(context, 0, OPEN_END_PROGRESS));
   const outputs = listOutputPages([...document.pages.keys()]);
-  const index = await indexDocument(document, slicer);
-  await normalizeDestinations(index, slicer);
+  const index = indexDocument(document);
+  normalizeDestinations(index);
 
   const writeContext = scaleProgress(context, OPEN_END_PROGRESS, 1);
   let structureTree: StructureTree | undefined;
   let selection: PageSelection | undefined;
   for (const [outputIndex, pageIndexes] of outputs.entries()) {
-    await selection?.editor.undoEdits(slicer);
-    selection = await createPageSelection(index, pageIndexes, slicer);
+    selection?.editor.undoEdits();
+    selection = createPageSelection(index, pageIndexes);
     if (selection.removedPages.length > 0) {
-      structureTree ??= await readStructureTree(document, slicer);
+      structureTree ??= readStructureTree(document);
       await pruneRemovedPages(selection, structureTree);
     }
-    await updatePagePositions(selection, pageIndexes);
+    updatePagePositions(selection, pageIndexes);
     const output = { ...document };
     setPages(output, selection.keptPages);
     await writePdf(

@@ -1,6 +1,5 @@
 import { PDFDict, PDFName, type PDFRef } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { PdfDocument } from '../core/pdfDocument';
 
 function getOrCreateDict(parent: PDFDict, key: PDFName): PDFDict {
@@ -15,17 +14,15 @@ function getOrCreateDict(parent: PDFDict, key: PDFName): PDFDict {
  * Adds `ref` to the resources of every page under a name that none of them uses, and resolves with
  * that name. A dictionary that pages share is extended once instead of being copied.
  */
-export async function addPageResource(
+export function addPageResource(
   { pages }: PdfDocument,
   category: 'Font' | 'XObject',
   ref: PDFRef,
-  slicer: TimeSlicer,
-): Promise<string> {
+): string {
   const categoryKey = PDFName.of(category);
   const dicts: PDFDict[] = [];
   for (const page of pages) {
     dicts.push(getOrCreateDict(getOrCreateDict(page.dict, PDFName.Resources), categoryKey));
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 
   for (let suffix = 1; ; suffix++) {

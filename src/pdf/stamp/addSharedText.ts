@@ -79,10 +79,10 @@ async function createMaskContent(
   context: PDFContext,
   text: string,
   { nominalFontSize, opacity, outlineWidthEm }: TextStyle,
-  { renderer, slicer }: ToolContext,
+  { renderer }: ToolContext,
 ): Promise<FormContent> {
   const pixelsPerEm = (nominalFontSize * MASK_DOTS_PER_INCH) / POINTS_PER_INCH;
-  const mask = await renderer.drawTextMask({ text, pixelsPerEm }, slicer.signal);
+  const mask = await renderer.drawTextMask({ text, pixelsPerEm });
   const widthEm = mask.widthPixels / mask.pixelsPerEm;
   const heightEm = mask.heightPixels / mask.pixelsPerEm;
   const descentEm = mask.descentPixels / mask.pixelsPerEm;
@@ -136,6 +136,6 @@ export async function addSharedText(
     ? createTextContent(context, text, style)
     : await createMaskContent(context, text, style, toolContext);
   const formRef = registerForm(context, content, style.opacity);
-  const name = await addPageResource(document, 'XObject', formRef, toolContext.slicer);
+  const name = addPageResource(document, 'XObject', formRef);
   return { widthEm: content.widthEm, operators: `/${name} Do` };
 }

@@ -1,14 +1,13 @@
 import { PDFName, PDFStream, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
 
 import { decodeLatin1 } from '../../utils/latin1';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
+import { createProgressCounter, type ProgressContext } from '../../utils/progress';
 import { formatTransform, registerContent } from '../contentStream';
 import { readStreamBytes } from '../core/InputStream';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getNumber, getOneOrMany } from '../core/pdfObjects';
 import { getPageFrame } from '../getPageFrame';
 import type { Size } from '../pageSizes';
-import type { ProgressContext } from '../toolContext';
 
 export interface StampTarget {
   pageIndex: number;
@@ -35,12 +34,12 @@ const MIN_STAMPED_STREAM_COUNT = 4;
 type ReadShortStream = (value: PDFObject) => Promise<string | undefined>;
 
 /** The reader resolves with `undefined` for a stream that is too long to be part of a stamp. */
-function createShortStreamReader(context: PDFContext, slicer: TimeSlicer): ReadShortStream {
+function createShortStreamReader(context: PDFContext): ReadShortStream {
   const textsByValue = new Map<PDFObject, string>();
   return async (value) => {
     const stream = context.lookup(value, PDFStream);
     if ((getNumber(stream.dict, 'Length') ?? Infinity) > MAX_STAMP_STREAM_BYTES) return undefined;
-    const text = textsByValue.get(value) ?? decodeLatin1(await readStreamBytes(stream, slicer));
+    const text = textsByValue.get(value) ?? decodeLatin1(await readStreamBytes(stream));
     textsByValue.set(value, text);
     return text;
   };
@@ -68,13 +67,14 @@ async function readEarlierStamps(
 export async function stampPages(
   { context, pages }: PdfDocument,
   drawStamp: (target: StampTarget) => string,
-  { slicer, reportProgress }: ProgressContext,
+  { reportProgress }: ProgressContext,
 ): Promise<void> {
-  const readShortStream = createShortStreamReader(context, slicer);
+  const readShortStream = createShortStreamReader(context);
   const openRef = registerContent(context, OPEN_CONTENT);
   const restoreRef = registerContent(context, RESTORE_CONTENT);
   const closeRef = registerContent(context, CLOSE_CONTENT);
   const refsByStamp = new Map<string, PDFRef>();
+  const advanceProgress = createProgressCounter(pages.length, reportProgress);
 
   for (let pageIndex = 0; pageIndex < pages.length; pageIndex++) {
     const page = pages[pageIndex]!;
@@ -91,10 +91,6 @@ export async function stampPages(
 
     const beforeStamp = earlierStamps ? contents.slice(0, -1) : [openRef, ...contents, restoreRef];
     page.dict.set(PDFName.Contents, context.obj([...beforeStamp, stampRef, closeRef]));
-
-    if (slicer.isSliceExpired()) {
-      reportProgress((pageIndex + 1) / pages.length);
-      await slicer.yieldToEventLoop();
-    }
+    advanceProgress();
   }
 }

@@ -22,11 +22,10 @@ export function addPageNumbers(
   return editPdf(input, context, async (document, editContext) => {
     const total = lastNumber ?? startNumber + document.pages.length - 1;
     const suffix = format === 'n' ? '' : ` / ${total}`;
-    const addFont = (ref: PDFRef): Promise<string> =>
-      addPageResource(document, 'Font', ref, editContext.slicer);
+    const addFont = (ref: PDFRef): string => addPageResource(document, 'Font', ref);
     const fontNames = {
-      text: await addFont(registerTextFont(document.context)),
-      outline: await addFont(registerOutlineFont(document.context)),
+      text: addFont(registerTextFont(document.context)),
+      outline: addFont(registerOutlineFont(document.context)),
     };
 
     function drawPageNumber(target: StampTarget): string {

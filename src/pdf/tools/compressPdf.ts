@@ -1,5 +1,7 @@
 import { PDFName } from 'pdf-lib/cjs';
 
+import type { OutputSink } from '../../utils/byteStreams';
+import { scaleProgress, type ProgressContext } from '../../utils/progress';
 import { findCompressibleImages } from '../compress/findCompressibleImages';
 import {
   countImageBytes,
@@ -13,13 +15,7 @@ import { PdfWriter } from '../core/PdfWriter';
 import { writePdf } from '../core/writePdf';
 import { QUALITY_LEVELS, type ImageQuality } from '../image/imageQuality';
 import { PdfError } from '../PdfError';
-import {
-  scaleProgress,
-  type OutputContext,
-  type PdfInput,
-  type ProgressContext,
-  type ToolContext,
-} from '../toolContext';
+import type { OutputContext, PdfInput, ToolContext } from '../toolContext';
 
 export type CompressOptions = { quality: ImageQuality } | { targetBytes: number };
 
@@ -34,7 +30,6 @@ export interface CompressResult {
 const NO_REPLACEMENTS: ImageReplacements = new Map();
 // A replacement's dictionary can be a little longer than that of the original image.
 const DICTIONARY_ALLOWANCE_BYTES = 64;
-const COPY_CHUNK_BYTES = 1024 * 1024;
 
 async function measureOutput(
   document: PdfDocument,
@@ -42,10 +37,15 @@ async function measureOutput(
   context: ProgressContext,
 ): Promise<number> {
   let byteCount = 0;
-  async function write(chunk: Uint8Array): Promise<void> {
-    byteCount += chunk.length;
-  }
-  await new PdfWriter(document, { write }, context, { replacements }).finish();
+  const sink: OutputSink = {
+    write: async (chunk) => {
+      byteCount += chunk.length;
+    },
+    copyRange: async (_source, _offset, length) => {
+      byteCount += length;
+    },
+  };
+  await new PdfWriter(document, sink, context, { replacements }).finish();
   return byteCount;
 }
 
@@ -54,7 +54,7 @@ async function chooseReplacements(
   options: CompressOptions,
   context: ToolContext,
 ): Promise<ImageReplacements> {
-  const candidates = await findCompressibleImages(document, context.slicer);
+  const candidates = await findCompressibleImages(document);
   if (candidates.length === 0) return NO_REPLACEMENTS;
   if ('quality' in options) {
     return recompressAtLevel(candidates, QUALITY_LEVELS[options.quality], context);
@@ -76,11 +76,8 @@ async function chooseReplacements(
 
 async function copyInput({ source }: PdfInput, context: OutputContext): Promise<void> {
   const sink = await context.createOutput();
-  for (let offset = 0; offset < source.size; offset += COPY_CHUNK_BYTES) {
-    await sink.write(await source.read(offset, COPY_CHUNK_BYTES));
-    context.reportProgress(Math.min(1, (offset + COPY_CHUNK_BYTES) / source.size));
-    if (context.slicer.isSliceExpired()) await context.slicer.yieldToEventLoop();
-  }
+  await sink.copyRange(source, 0, source.size);
+  context.reportProgress(1);
 }
 
 /** Resamples the pictures of `input` and packs its objects. The output is never the larger file. */

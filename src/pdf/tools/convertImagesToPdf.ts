@@ -54,17 +54,17 @@ async function encodeImage(
   file: ImageFile,
   imageSize: Size,
   quality: ImagesToPdfOptions['quality'],
-  { renderer, slicer }: ToolContext,
+  { renderer }: ToolContext,
 ): Promise<PdfImage | undefined> {
   if (quality !== 'original') {
     const original = file.getDecoderInput();
     const request = createResampleRequest(file, imageSize, QUALITY_LEVELS[quality]);
-    const resampled = await renderer.resampleImage(original, request, slicer.signal);
+    const resampled = await renderer.resampleImage(original, request);
     if (!resampled) return undefined;
     if (resampled.bytes.length < original.length) return createRgbImage(resampled, 'jpeg');
   }
   if (file.pdfImage) return file.pdfImage;
-  const flattened = await renderer.flattenImage(file.getDecoderInput(), slicer.signal);
+  const flattened = await renderer.flattenImage(file.getDecoderInput());
   return flattened && createRgbImage(flattened, 'png');
 }
 
@@ -74,7 +74,7 @@ async function loadImagePage(
   context: ToolContext,
 ): Promise<ImagePage> {
   const { name } = input;
-  const file = await readImageFile(input, context.slicer);
+  const file = await readImageFile(input);
   const needsDecoding = options.quality !== 'original' || !file.pdfImage;
   if (needsDecoding && isTooLargeToDecode(file)) {
     throw new RenderError('imageTooLarge', { name, megapixels: MAX_DECODED_MEGAPIXELS });

@@ -1,5 +1,6 @@
 import { PDFBool, PDFName } from 'pdf-lib/cjs';
 
+import { scaleProgress } from '../../utils/progress';
 import { LazyContext } from '../core/LazyContext';
 import { openPdf } from '../core/openPdf';
 import type { PdfDocument } from '../core/pdfDocument';
@@ -7,7 +8,7 @@ import { getDict } from '../core/pdfObjects';
 import { writePdf } from '../core/writePdf';
 import { joinDocuments } from '../join/joinDocuments';
 import { PdfError } from '../PdfError';
-import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
+import type { OutputContext, PdfInput } from '../toolContext';
 
 const OPEN_END_PROGRESS = 0.5;
 
@@ -30,6 +31,6 @@ export async function mergePdfs(
     if (isDynamicForm(document)) throw new PdfError('dynamicForm', { name: input.name });
     documents.push(document);
   }
-  const output = await joinDocuments(documents, context.slicer);
+  const output = await joinDocuments(documents);
   await writePdf(output, scaleProgress(context, OPEN_END_PROGRESS, 1));
 }

@@ -1,7 +1,6 @@
 import { PDFName, type PDFArray, type PDFContext, type PDFStream } from 'pdf-lib/cjs';
 
 import { createMemorySink, createMemorySource } from '../../utils/byteStreams';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { editPdf } from '../core/editPdf';
 import type { PdfDocument } from '../core/pdfDocument';
 import { createByteString, getName } from '../core/pdfObjects';
@@ -29,36 +28,28 @@ function createFileId(context: PDFContext): PDFArray {
   return context.obj([id, id]);
 }
 
-async function removeStreamMetadata(stream: PDFStream, slicer: TimeSlicer): Promise<PDFStream> {
+async function removeStreamMetadata(stream: PDFStream): Promise<PDFStream> {
   // XMP gets this far only if something other than a /Metadata entry refers to it.
   if (getName(stream.dict, 'Type') === 'Metadata') return stream.dict.context.stream('');
-  return removeImageMetadata(stream, slicer);
+  return removeImageMetadata(stream);
 }
 
 /** A locked file cannot be read, and the user was not warned about losing a signature in one. */
-async function cleanAttachedPdf(
-  file: Uint8Array,
-  depth: number,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
+async function cleanAttachedPdf(file: Uint8Array, depth: number): Promise<Uint8Array> {
   if (depth > MAX_ATTACHMENT_DEPTH) return file;
   const input = { name: '', source: createMemorySource(file) };
-  const inspection = await inspectPdf(input, slicer);
+  const inspection = await inspectPdf(input);
   if (inspection.lock === 'needsPassword' || inspection.isSigned) return file;
   const sink = createMemorySink();
-  const context = { slicer, reportProgress: () => {}, createOutput: async () => sink };
+  const context = { reportProgress: () => {}, createOutput: async () => sink };
   await cleanPdf({ ...input, encryptionKey: inspection.encryptionKey }, depth, context);
   return sink.getBytes();
 }
 
-async function cleanAttachment(
-  stream: PDFStream,
-  depth: number,
-  slicer: TimeSlicer,
-): Promise<PDFStream> {
+async function cleanAttachment(stream: PDFStream, depth: number): Promise<PDFStream> {
   try {
-    return await transformAttachment(stream, slicer, (file) =>
-      isJpeg(file) ? removePhotoMetadata(file, slicer) : cleanAttachedPdf(file, depth, slicer),
+    return await transformAttachment(stream, async (file) =>
+      isJpeg(file) ? removePhotoMetadata(file) : cleanAttachedPdf(file, depth),
     );
   } catch (error) {
     // It stays as it is, like an attachment of any other format.
@@ -69,24 +60,21 @@ async function cleanAttachment(
 
 /** `depth` is the number of PDFs that enclose `input`. */
 function cleanPdf(input: PdfInput, depth: number, context: OutputContext): Promise<void> {
-  const { slicer } = context;
   const attachments = new Set<PDFStream>();
   async function removeDocumentMetadata(document: PdfDocument): Promise<void> {
     document.info = undefined;
     document.fileId = createFileId(document.context);
-    await visitDicts(document.context, [document.catalogRef], slicer, (dict) => {
+    visitDicts(document.context, [document.catalogRef], (dict) => {
       removeMetadataEntries(dict);
       if (!dict.has(EMBEDDED_FILES)) return;
       for (const stream of listCleanableAttachments(dict)) attachments.add(stream);
     });
-    await removeSourceDocument(document, slicer);
-    await removeXfaMetadata(document, slicer);
+    removeSourceDocument(document);
+    await removeXfaMetadata(document);
   }
   return editPdf(input, context, removeDocumentMetadata, {
     transformStream: (stream) =>
-      attachments.has(stream)
-        ? cleanAttachment(stream, depth + 1, slicer)
-        : removeStreamMetadata(stream, slicer),
+      attachments.has(stream) ? cleanAttachment(stream, depth + 1) : removeStreamMetadata(stream),
   });
 }
 

@@ -16,11 +16,10 @@ export function rotatePages(
   { pageIndexes, angle }: RotateOptions,
   context: OutputContext,
 ): Promise<void> {
-  return editPdf(input, context, async (document, { slicer }) => {
+  return editPdf(input, context, (document) => {
     for (const pageIndex of new Set(pageIndexes)) {
       const page = getPage(document, pageIndex);
       page.dict.set(PDFName.Rotate, PDFNumber.of((getPageRotation(page) + angle) % 360));
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   });
 }

@@ -7,11 +7,10 @@ const PAGE_QUALITY = { dotsPerInch: 200, jpegQuality: 0.85 };
 
 /** Rebuilds an encrypted PDF from pictures of its pages, which pdf.js decrypts and draws. */
 export async function unlockAsImages(input: PdfInput, context: ToolContext): Promise<void> {
-  const { signal } = context.slicer;
-  const document = await context.renderer.openDocument(input.source, input.password, signal);
+  const document = await context.renderer.openDocument(input.source, input.password);
 
   async function renderPage(pageIndex: number): Promise<ImagePage> {
-    const page = await document.renderPageImage({ pageIndex, ...PAGE_QUALITY }, signal);
+    const page = await document.renderPageImage({ pageIndex, ...PAGE_QUALITY });
     return {
       image: createRgbImage(page, 'jpeg'),
       pageSize: { width: page.widthPoints, height: page.heightPoints },

@@ -1,7 +1,8 @@
+import { scaleProgress } from '../../utils/progress';
 import { openPdf } from '../core/openPdf';
 import { writePdf } from '../core/writePdf';
 import { PdfError } from '../PdfError';
-import { scaleProgress, type OutputContext, type PdfInput } from '../toolContext';
+import type { OutputContext, PdfInput } from '../toolContext';
 
 // Stream data is decrypted as it is written, so writing takes most of the time.
 const OPEN_END_PROGRESS = 0.2;

@@ -1,6 +1,6 @@
-import { BufferedSink } from '../../pdf/core/write/BufferedSink';
 import type { Note, OutputFile } from '../../records/records';
-import type { ByteSink } from '../../utils/byteStreams';
+import { BufferedSink } from '../../utils/BufferedSink';
+import { withRangeCopy, type ByteSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { writeZip, type ZipEntry } from '../../utils/writeZip';
 import type { TransferContext } from '../transferContext';
@@ -56,9 +56,9 @@ async function writeBufferedZip(
   sink: ByteSink,
   context: TransferContext,
 ): Promise<void> {
-  const bufferedSink = new BufferedSink(sink, context.slicer);
+  const bufferedSink = new BufferedSink(withRangeCopy(sink));
   async function write(chunk: Uint8Array): Promise<void> {
-    bufferedSink.appendBytes(chunk.slice());
+    bufferedSink.appendData(chunk.slice());
     if (bufferedSink.isFull()) await bufferedSink.flush();
   }
   await writeZip(entries, { write }, context);

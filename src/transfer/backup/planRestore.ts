@@ -1,7 +1,7 @@
+import { scaleProgress } from '../../utils/progress';
 import type { PickedFile } from '../../device/device';
 import { parseHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
-import { scaleProgress } from '../../pdf/toolContext';
 import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
 import type { Folder, Note, Settings } from '../../records/records';
 import { NoteMatcher } from '../NoteMatcher';

@@ -1,4 +1,4 @@
-import { BufferedSource } from '../../pdf/core/parse/BufferedSource';
+import { BufferedSource } from '../../utils/BufferedSource';
 import type { ByteSource } from '../../utils/byteStreams';
 import type { InputFile } from '../inputFile';
 import { TransferError } from '../TransferError';

@@ -4,7 +4,6 @@ import { PDFContext } from 'pdf-lib/cjs';
 
 import { decodeStream } from '../../../src/pdf/core/decodeStream';
 import { deflateBytes } from '../../../src/pdf/core/flate';
-import { TimeSlicer } from '../../../src/utils/TimeSlicer';
 import { toBytes, toText } from '../../support/buildPdf';
 
 type StreamEntries = Parameters<PDFContext['stream']>[1];
@@ -13,7 +12,7 @@ const FLATE = { Filter: 'FlateDecode' };
 
 async function decodeText(data: string, entries: StreamEntries): Promise<string> {
   const stream = PDFContext.create().stream(toBytes(data), entries);
-  return toText(await decodeStream(stream, new TimeSlicer()));
+  return toText(await decodeStream(stream));
 }
 
 function deflateText(text: string): string {
@@ -61,7 +60,7 @@ describe('decodeStream', () => {
     const property = fc.asyncProperty(patterns, lengths, async (pattern, length) => {
       const text = toText(Buffer.alloc(length, pattern));
       expect(await decodeText(deflateText(text), FLATE)).toBe(text);
-      expect(toText(inflateSync(await deflateBytes(toBytes(text), new TimeSlicer())))).toBe(text);
+      expect(toText(inflateSync(deflateBytes(toBytes(text))))).toBe(text);
     });
     await fc.assert(property, { seed: 1, numRuns: 40 });
   });

@@ -1,6 +1,5 @@
 import { stripJpegMetadata } from '../../../src/pdf/image/stripJpegMetadata';
 import { concatBytes } from '../../../src/utils/byteStreams';
-import { TimeSlicer } from '../../../src/utils/TimeSlicer';
 import { buildJpeg, createJpegSegment, createQuadrants } from '../../support/buildImages';
 import { toBytes, toText } from '../../support/buildPdf';
 
@@ -9,7 +8,7 @@ const PLAIN_JPEG = buildJpeg(RASTER);
 const JFIF_HEADER = 'JFIF\0\x01\x01\0\0\x01\0\x01';
 
 function stripMetadata(file: Uint8Array): Promise<Uint8Array> {
-  return stripJpegMetadata(file, new TimeSlicer());
+  return stripJpegMetadata(file);
 }
 
 test.each([

@@ -1,9 +1,8 @@
 import { scanResourcePaths } from '../../../src/pdf/select/scanResourcePaths';
-import { TimeSlicer } from '../../../src/utils/TimeSlicer';
 import { toBytes } from '../../support/buildPdf';
 
-async function scanText(content: string): Promise<string[]> {
-  return [...(await scanResourcePaths(toBytes(content), new TimeSlicer()))];
+function scanText(content: string): string[] {
+  return [...scanResourcePaths(toBytes(content))];
 }
 
 describe('scanResourcePaths', () => {
@@ -16,17 +15,17 @@ describe('scanResourcePaths', () => {
     ['(a (/Text Do) \\) 50%)Tj/Im1 Do', ['XObject/Im1']],
     ['% (/Comment Do\n/Im1 Do', ['XObject/Im1']],
     ['BI/W 2/H 1/BPC 8/CS/G ID (% EI/Im1 Do', ['XObject/Im1']],
-  ])('finds the resources of %j', async (content, expected) => {
-    expect(await scanText(content)).toEqual(expected);
+  ])('finds the resources of %j', (content, expected) => {
+    expect(scanText(content)).toEqual(expected);
   });
 
-  it('finds a name that a comment separates from its operator', async () => {
-    expect(await scanText('/Im1 % comment\nDo')).toContain('XObject/Im1');
+  it('finds a name that a comment separates from its operator', () => {
+    expect(scanText('/Im1 % comment\nDo')).toContain('XObject/Im1');
   });
 
-  it('finds every name in content that is longer than one scan step', async () => {
+  it('finds every name in content that is longer than one scan step', () => {
     const names = Array.from({ length: 10_000 }, (_, index) => `Im${index}`);
-    const paths = await scanText(names.map((name) => `/${name} Do`).join(' '));
+    const paths = scanText(names.map((name) => `/${name} Do`).join(' '));
     expect(paths).toEqual(names.map((name) => `XObject/${name}`));
   });
 });

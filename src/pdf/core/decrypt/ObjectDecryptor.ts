@@ -11,14 +11,13 @@ import {
 
 import { concatBytes } from '../../../utils/byteStreams';
 import { decodeLatin1, encodeLatin1 } from '../../../utils/latin1';
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { InputStream, readStreamBytes } from '../InputStream';
 import type { ObjectId } from '../parse/RefTable';
 import { createByteString, getName, getOneOrMany, isString } from '../pdfObjects';
-import { decryptAes, decryptRc4, runDecryptionInSlices, type Decryption } from './ciphers';
+import { decryptAes, decryptRc4 } from './ciphers';
 import type { CipherName, Encryption } from './readEncryption';
 
-type ReplaceString = (string: PDFString | PDFHexString) => Promise<PDFObject>;
+type ReplaceString = (string: PDFString | PDFHexString) => PDFObject;
 
 const AES_KEY_SALT = encodeLatin1('sAlT');
 const BYTE_RANGE = PDFName.of('ByteRange');
@@ -36,28 +35,23 @@ function takeCryptFilter(dict: PDFDict): PDFObject | undefined {
 }
 
 /** Replaces the strings among the direct objects inside `root`, except a signature's contents. */
-async function replaceStrings(
-  root: PDFObject,
-  replaceString: ReplaceString,
-  slicer: TimeSlicer,
-): Promise<void> {
+function replaceStrings(root: PDFObject, replaceString: ReplaceString): void {
   const stack = [root];
   for (let object = stack.pop(); object; object = stack.pop()) {
     if (object instanceof PDFDict) {
       for (const key of object.keys()) {
         const value = object.get(key);
         if (!value || (key === PDFName.Contents && object.has(BYTE_RANGE))) continue;
-        if (isString(value)) object.set(key, await replaceString(value));
+        if (isString(value)) object.set(key, replaceString(value));
         else stack.push(value);
       }
     } else if (object instanceof PDFArray) {
       for (let index = 0; index < object.size(); index++) {
         const element = object.get(index);
-        if (isString(element)) object.set(index, await replaceString(element));
+        if (isString(element)) object.set(index, replaceString(element));
         else stack.push(element);
       }
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 }
 
@@ -72,17 +66,15 @@ export class ObjectDecryptor {
   }
 
   /** Modifies arrays and dictionaries in place. */
-  async decryptObject(object: PDFObject, id: ObjectId, slicer: TimeSlicer): Promise<PDFObject> {
+  decryptObject(object: PDFObject, id: ObjectId): PDFObject {
     const isStream = object instanceof PDFStream;
     if (isStream && getName(object.dict, 'Type') === 'XRef') return object;
     const { stringCipher } = this.encryption;
     if (stringCipher !== 'None') {
-      const decryptString: ReplaceString = async (string) => {
-        const decryption = this.startDecryption(stringCipher, string.asBytes(), id);
-        return createByteString(await runDecryptionInSlices(decryption, slicer));
-      };
+      const decryptString: ReplaceString = (string) =>
+        createByteString(this.decryptBytes(stringCipher, string.asBytes(), id));
       if (isString(object)) return decryptString(object);
-      await replaceStrings(isStream ? object.dict : object, decryptString, slicer);
+      replaceStrings(isStream ? object.dict : object, decryptString);
     }
     return isStream ? this.decryptStream(object, id) : object;
   }
@@ -91,11 +83,11 @@ export class ObjectDecryptor {
     const { dict } = stream;
     const type = getName(dict, 'Type');
     const cryptParameters = takeCryptFilter(dict);
-    return new InputStream(dict, async (slicer) => {
-      const bytes = await readStreamBytes(stream, slicer);
+    return new InputStream(dict, async () => {
+      const bytes = await readStreamBytes(stream);
       const cipher = this.getStreamCipher(type, dict.context.lookup(cryptParameters), bytes);
       if (cipher === 'None') return bytes;
-      return runDecryptionInSlices(this.startDecryption(cipher, bytes, id), slicer);
+      return this.decryptBytes(cipher, bytes, id);
     });
   }
 
@@ -118,11 +110,11 @@ export class ObjectDecryptor {
   }
 
   /** Algorithms 1 and 1.A of ISO 32000-2. */
-  private startDecryption(
+  private decryptBytes(
     cipher: Exclude<CipherName, 'None'>,
     bytes: Uint8Array,
     { objectNumber, generation }: ObjectId,
-  ): Decryption {
+  ): Uint8Array {
     if (cipher === 'AESV3') return decryptAes(this.fileKey, bytes);
     const keyParts: Uint8Array[] = [
       this.fileKey,

@@ -4,9 +4,8 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 
 import { concatBytes } from '../../../utils/byteStreams';
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { PdfError } from '../../PdfError';
-import { AES_BLOCK_LENGTH, decryptRc4, runDecryption } from './ciphers';
+import { AES_BLOCK_LENGTH, decryptRc4 } from './ciphers';
 import { encodePassword } from './encodePassword';
 import type { Encryption } from './readEncryption';
 
@@ -28,7 +27,7 @@ function applyRc4Rounds(key: Uint8Array, bytes: Uint8Array, revision: number): U
   let output = bytes;
   for (let round = 0; round < roundCount; round++) {
     const roundKey = key.map((byte) => byte ^ round);
-    output = runDecryption(decryptRc4(roundKey, output));
+    output = decryptRc4(roundKey, output);
   }
   return output;
 }
@@ -74,13 +73,12 @@ function deriveMd5OwnerKey(encryption: Encryption, password: Uint8Array): Uint8A
 }
 
 /** Algorithm 2.B. Revision 5 uses only its first hash. */
-async function computeSha2Hash(
+function computeSha2Hash(
   revision: number,
   password: Uint8Array,
   salt: Uint8Array,
   userHash: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
+): Uint8Array {
   let hash = sha256(concatBytes([password, salt, userHash]));
   if (revision === 5) return hash;
   for (let round = 0, lastByte = 0; round < 64 || lastByte > round - 32; round++) {
@@ -90,50 +88,44 @@ async function computeSha2Hash(
     const byteSum = encrypted.subarray(0, 16).reduce((sum, byte) => sum + byte, 0);
     hash = ROUND_HASHES[byteSum % 3]!(encrypted);
     lastByte = encrypted[encrypted.length - 1]!;
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return hash.subarray(0, 32);
 }
 
 /** Algorithm 2.A. /U and /O each hold a hash, a validation salt and a key salt. */
-async function deriveSha2Key(
+function deriveSha2Key(
   encryption: Encryption,
   role: 'user' | 'owner',
   password: Uint8Array,
-  slicer: TimeSlicer,
-): Promise<Uint8Array | undefined> {
+): Uint8Array | undefined {
   const isOwner = role === 'owner';
   const stored = isOwner ? encryption.ownerHash : encryption.userHash;
   const encryptedKey = isOwner ? encryption.ownerEncryptedKey : encryption.userEncryptedKey;
   const userHash = isOwner ? encryption.userHash.subarray(0, 48) : EMPTY_BYTES;
-  function computeHash(salt: Uint8Array): Promise<Uint8Array> {
-    return computeSha2Hash(encryption.revision, password, salt, userHash, slicer);
+  function computeHash(salt: Uint8Array): Uint8Array {
+    return computeSha2Hash(encryption.revision, password, salt, userHash);
   }
 
-  const validationHash = await computeHash(stored.subarray(32, 40));
+  const validationHash = computeHash(stored.subarray(32, 40));
   if (!equalBytes(validationHash, stored.subarray(0, 32))) return undefined;
-  const intermediateKey = await computeHash(stored.subarray(40, 48));
+  const intermediateKey = computeHash(stored.subarray(40, 48));
   const cipher = cbc(intermediateKey, new Uint8Array(AES_BLOCK_LENGTH), { disablePadding: true });
   return cipher.decrypt(encryptedKey.subarray(0, 32));
 }
 
 /** Resolves with the file encryption key, given the user password or the owner password. */
-export async function deriveKey(
-  encryption: Encryption,
-  password: string,
-  slicer: TimeSlicer,
-): Promise<Uint8Array> {
+export function deriveKey(encryption: Encryption, password: string): Uint8Array {
   for (const bytes of encodePassword(password, encryption.revision)) {
     const usesMd5 = encryption.revision <= 4;
     const userKey = usesMd5
       ? deriveMd5UserKey(encryption, bytes)
-      : await deriveSha2Key(encryption, 'user', bytes, slicer);
+      : deriveSha2Key(encryption, 'user', bytes);
     if (userKey) return userKey;
     // An empty owner password means that none was set.
     if (password === '') throw new PdfError('passwordRequired');
     const ownerKey = usesMd5
       ? deriveMd5OwnerKey(encryption, bytes)
-      : await deriveSha2Key(encryption, 'owner', bytes, slicer);
+      : deriveSha2Key(encryption, 'owner', bytes);
     if (ownerKey) return ownerKey;
   }
   throw new PdfError('incorrectPassword');

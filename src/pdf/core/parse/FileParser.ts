@@ -1,9 +1,8 @@
 import { PDFDict, PDFName, PDFNull, PDFNumber, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
-import { readRange, type ByteSource } from '../../../utils/byteStreams';
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
-import { InputStream, type ReadBytes } from '../InputStream';
-import { BufferedSource } from './BufferedSource';
+import type { ByteSource } from '../../../utils/byteStreams';
+import { InputStream } from '../InputStream';
+import { BufferedSource } from '../../../utils/BufferedSource';
 import { ObjectParser } from './ObjectParser';
 import type { ObjectId, RefTable } from './RefTable';
 import { TokenParser } from './TokenParser';
@@ -15,9 +14,9 @@ interface IndirectObject extends ObjectId {
   end: number;
 }
 
-/** An indirect object whose body is in `parser`, which reads the window `bytes`. */
+/** An indirect object up to its stream data. `parser` reads the window `bytes`. */
 interface StartedObject extends ObjectId {
-  isEmpty: boolean;
+  object: PDFObject | undefined;
   parser: ObjectParser;
   bytes: Uint8Array;
 }
@@ -40,14 +39,6 @@ const LOOKAHEAD_LENGTH = 32;
 // Below this length, keeping a stream's bytes costs less than a second native read.
 const MAX_RETAINED_STREAM_LENGTH = 16 * 1024;
 
-function createRetainedReader(bytes: Uint8Array): ReadBytes {
-  return () => Promise.resolve(bytes);
-}
-
-function createRangeReader(source: ByteSource, offset: number, length: number): ReadBytes {
-  return (slicer) => readRange(source, offset, length, slicer);
-}
-
 /** Returns the offset of the stream data, given the offset after the `stream` keyword. */
 function skipEndOfLine(bytes: Uint8Array, start: number): number {
   let offset = start;
@@ -62,26 +53,23 @@ function startIndirectObject(parser: ObjectParser, bytes: Uint8Array): StartedOb
   if (objectNumber === undefined || generation === undefined || !parser.readKeyword('obj')) {
     return undefined;
   }
-  const isEmpty = parser.readKeyword('endobj');
-  if (!isEmpty) parser.advanceObject();
-  return { objectNumber, generation, isEmpty, parser, bytes };
+  const object = parser.readKeyword('endobj') ? PDFNull : parser.readObject();
+  return { objectNumber, generation, object, parser, bytes };
 }
 
 /** Parses at given offsets of a file, reading only the bytes that it needs. */
 export class FileParser {
   readonly file: BufferedSource;
   readonly refs: RefTable;
-  readonly slicer: TimeSlicer;
 
-  constructor(source: ByteSource, refs: RefTable, slicer: TimeSlicer) {
+  constructor(source: ByteSource, refs: RefTable) {
     this.file = new BufferedSource(source);
     this.refs = refs;
-    this.slicer = slicer;
   }
 
   /**
    * Runs `parse` on a window that starts at `offset`, and again on a longer one for as long as it
-   * reaches the window's end before `limit`. An object that `parse` leaves unfinished is completed.
+   * reaches the window's end before `limit`.
    */
   async parseAt<Result>(
     offset: number,
@@ -97,19 +85,16 @@ export class FileParser {
       const isComplete = bytes.length === maxLength || bytes.length < minLength;
       const parser = new ObjectParser(bytes, this.refs);
       const result = parse(parser, bytes);
-      if (parser.hasUnfinishedObject()) await parser.finishObject(this.slicer);
       if (isComplete || parser.getOffset() < bytes.length - LOOKAHEAD_LENGTH) return result;
       minLength = Math.min(bytes.length * WINDOW_GROWTH_FACTOR, maxLength);
-      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
     }
   }
 
   /** Resolves with undefined unless the `trailer` keyword and a dictionary are at `offset`. */
   async readTrailer(offset: number, limit: number): Promise<PDFDict | undefined> {
-    const { object } = await this.parseAt(offset, limit, (parser) => {
-      if (parser.readKeyword('trailer')) parser.advanceObject();
-      return parser;
-    });
+    const object = await this.parseAt(offset, limit, (parser) =>
+      parser.readKeyword('trailer') ? parser.readObject() : undefined,
+    );
     return object instanceof PDFDict ? object : undefined;
   }
 
@@ -120,8 +105,7 @@ export class FileParser {
   ): Promise<IndirectObject | undefined> {
     const parsed = await this.parseAt(offset, limit, startIndirectObject);
     if (!parsed) return undefined;
-    const { objectNumber, generation, isEmpty, parser, bytes } = parsed;
-    const object = isEmpty ? PDFNull : parser.object;
+    const { objectNumber, generation, object, parser, bytes } = parsed;
     if (!parser.readKeyword('stream') || !(object instanceof PDFDict)) {
       return { objectNumber, generation, object, end: offset + parser.getOffset() };
     }
@@ -136,13 +120,11 @@ export class FileParser {
       return { objectNumber, generation, object: undefined, end: streamLimit };
     }
     const view = length <= MAX_RETAINED_STREAM_LENGTH ? this.file.peek(start, length) : undefined;
-    const readBytes = view
-      ? createRetainedReader(view.slice(0, length))
-      : createRangeReader(this.file.source, start, length);
+    const data = view?.slice(0, length) ?? { source: this.file.source, offset: start, length };
     return {
       objectNumber,
       generation,
-      object: new InputStream(object, readBytes),
+      object: new InputStream(object, data),
       end: start + length,
     };
   }
@@ -165,14 +147,13 @@ export class FileParser {
   /** Searches for the matching `endstream`. An uncompressed attachment may contain streams too. */
   private async measureStreamLength(start: number, limit: number): Promise<number | undefined> {
     let depth = 1;
-    let offset = await this.file.findKeyword('stream', start, limit, this.slicer);
+    let offset = await this.file.findKeyword('stream', start, limit);
     while (offset !== undefined) {
       const textBefore = await this.file.readText(Math.max(start, offset - 8), offset);
       const terminator = /(\r\n|\r|\n)?end$/.exec(textBefore)?.[0];
       if (terminator && --depth === 0) return offset - terminator.length - start;
       if (/>>\s*$/.test(textBefore)) depth++;
-      if (this.slicer.isSliceExpired()) await this.slicer.yieldToEventLoop();
-      offset = await this.file.findKeyword('stream', offset + 1, limit, this.slicer);
+      offset = await this.file.findKeyword('stream', offset + 1, limit);
     }
     return undefined;
   }

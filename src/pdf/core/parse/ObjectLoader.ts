@@ -1,5 +1,6 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
+import { createProgressCounter } from '../../../utils/progress';
 import { PdfError } from '../../PdfError';
 import type { ObjectDecryptor } from '../decrypt/ObjectDecryptor';
 import type { LazyContext, ReadObject } from '../LazyContext';
@@ -18,7 +19,7 @@ function createObjectReader(
   malformedRefs: Set<PDFRef>,
 ): ReadObject {
   return (ref) => {
-    const object = objectStream?.readSmallObject(refs.getObjectId(ref)!.objectNumber);
+    const object = objectStream?.readObject(refs.getObjectId(ref)!.objectNumber);
     if (!object) malformedRefs.add(ref);
     return object;
   };
@@ -70,8 +71,6 @@ export class ObjectLoader {
 
   /** Resolves with `value` itself, or with the object that it refers to. */
   async loadObject(value: PDFObject | undefined): Promise<PDFObject | undefined> {
-    const { slicer } = this.parser;
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     return value instanceof PDFRef ? this.loadRef(value, true) : value;
   }
 
@@ -85,21 +84,16 @@ export class ObjectLoader {
     }
   }
 
-  /** Loads in file order, so that the reads are sequential. Small compressed objects are deferred. */
+  /** Loads in file order, so that the reads are sequential. Compressed objects are deferred. */
   async loadAllObjects(reportProgress: (fraction: number) => void): Promise<void> {
-    const { refs, slicer } = this.parser;
-    let loadedCount = 0;
-    const finishSlice = (): Promise<void> => {
-      reportProgress(Math.min(1, loadedCount / this.entries.size));
-      return slicer.yieldToEventLoop();
-    };
+    const { refs } = this.parser;
+    const advanceProgress = createProgressCounter(this.entries.size, reportProgress);
 
     for (const entry of this.layout.limitsByEntry.keys()) {
       const ref = refs.getRef(entry.objectNumber, entry.generation);
       const isCurrent = this.entries.get(entry.objectNumber) === entry;
       if (isCurrent && !this.context.lookup(ref)) await this.loadUncompressed(ref, entry, true);
-      loadedCount++;
-      if (slicer.isSliceExpired()) await finishSlice();
+      advanceProgress();
     }
     for (const [streamNumber, members] of this.layout.membersByStream) {
       const objectStream = await this.openObjectStream(streamNumber);
@@ -108,12 +102,8 @@ export class ObjectLoader {
         const entry = this.entries.get(objectNumber);
         const isCurrent = entry?.type === 'compressed' && entry.objectStreamNumber === streamNumber;
         const ref = refs.getRef(objectNumber, 0);
-        if (isCurrent && !this.context.lookup(ref)) {
-          if (objectStream?.isSmallObject(objectNumber)) this.context.deferObject(ref, readObject);
-          else this.storeObject(ref, await objectStream?.readObject(objectNumber, slicer));
-        }
-        loadedCount++;
-        if (slicer.isSliceExpired()) await finishSlice();
+        if (isCurrent && !this.context.lookup(ref)) this.context.deferObject(ref, readObject);
+        advanceProgress();
       }
       this.objectStreamCache.delete(streamNumber);
     }
@@ -127,7 +117,7 @@ export class ObjectLoader {
         await this.loadUncompressed(ref, entry, followsLength);
       } else if (entry?.type === 'compressed' && id.generation === 0) {
         const objectStream = await this.openObjectStream(entry.objectStreamNumber);
-        this.storeObject(ref, await objectStream?.readObject(id.objectNumber, this.parser.slicer));
+        this.storeObject(ref, objectStream?.readObject(id.objectNumber));
       }
     }
     return this.context.lookup(ref);
@@ -150,10 +140,9 @@ export class ObjectLoader {
       throw new PdfError('unreadable', { reason });
     }
     const { object } = parsed;
-    const { decryptor, parser } = this;
     this.storeObject(
       ref,
-      object && decryptor ? await decryptor.decryptObject(object, entry, parser.slicer) : object,
+      object && this.decryptor ? this.decryptor.decryptObject(object, entry) : object,
     );
   }
 
@@ -164,14 +153,14 @@ export class ObjectLoader {
 
   /** Resolves with undefined if the object stream is malformed. */
   private async openObjectStream(objectNumber: number): Promise<ObjectStream | undefined> {
-    const { refs, slicer } = this.parser;
+    const { refs } = this.parser;
     if (!this.objectStreamCache.has(objectNumber)) {
       // Set first, because a malformed stream can have its /Length inside itself.
       this.objectStreamCache.set(objectNumber, undefined);
       const stream = await this.loadRef(refs.getRef(objectNumber, 0), true);
       if (stream instanceof PDFStream) {
         for (const key of OBJECT_STREAM_KEYS) await this.loadObjectGraph(stream.dict.get(key));
-        this.objectStreamCache.set(objectNumber, await ObjectStream.decode(stream, refs, slicer));
+        this.objectStreamCache.set(objectNumber, await ObjectStream.decode(stream, refs));
       }
     }
     return this.objectStreamCache.get(objectNumber);

@@ -1,14 +1,10 @@
 import type { PDFObject, PDFStream } from 'pdf-lib/cjs';
 
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { isMalformedPdfError } from '../../PdfError';
 import { decodeStream } from '../decodeStream';
 import { getNumber } from '../pdfObjects';
-import { ObjectParser, TOKENS_PER_STEP } from './ObjectParser';
+import { ObjectParser } from './ObjectParser';
 import type { RefTable } from './RefTable';
-
-// A token has at least one byte, so this is well within one step of the parser.
-const MAX_SMALL_OBJECT_LENGTH = TOKENS_PER_STEP / 2;
 
 /** A decoded object stream. It was decrypted as a whole, so the strings in it are plaintext. */
 export class ObjectStream {
@@ -25,14 +21,10 @@ export class ObjectStream {
   }
 
   /** Resolves with undefined if the stream's data is malformed. */
-  static async decode(
-    stream: PDFStream,
-    refs: RefTable,
-    slicer: TimeSlicer,
-  ): Promise<ObjectStream | undefined> {
+  static async decode(stream: PDFStream, refs: RefTable): Promise<ObjectStream | undefined> {
     try {
-      const objectStream = new ObjectStream(await decodeStream(stream, slicer), refs);
-      await objectStream.readHeader(stream, slicer);
+      const objectStream = new ObjectStream(await decodeStream(stream), refs);
+      objectStream.readHeader(stream);
       return objectStream;
     } catch (error) {
       if (isMalformedPdfError(error)) return undefined;
@@ -44,32 +36,15 @@ export class ObjectStream {
     return this.indexesByNumber.keys();
   }
 
-  isSmallObject(objectNumber: number): boolean {
-    const index = this.indexesByNumber.get(objectNumber);
-    return (
-      index !== undefined && this.ends[index]! - this.starts[index]! <= MAX_SMALL_OBJECT_LENGTH
-    );
-  }
-
-  /** Resolves with undefined if the object is missing or malformed. */
-  async readObject(objectNumber: number, slicer: TimeSlicer): Promise<PDFObject | undefined> {
-    return this.createParser(objectNumber)?.finishObject(slicer);
-  }
-
-  /** Like `readObject`, if `isSmallObject` holds. */
-  readSmallObject(objectNumber: number): PDFObject | undefined {
-    const parser = this.createParser(objectNumber);
-    parser?.advanceObject();
-    return parser?.object;
-  }
-
-  private createParser(objectNumber: number): ObjectParser | undefined {
+  /** Parses a new copy on each call. Returns undefined if the object is missing or malformed. */
+  readObject(objectNumber: number): PDFObject | undefined {
     const index = this.indexesByNumber.get(objectNumber);
     if (index === undefined) return undefined;
-    return new ObjectParser(this.bytes.subarray(this.starts[index], this.ends[index]), this.refs);
+    const bytes = this.bytes.subarray(this.starts[index], this.ends[index]);
+    return new ObjectParser(bytes, this.refs).readObject();
   }
 
-  private async readHeader({ dict }: PDFStream, slicer: TimeSlicer): Promise<void> {
+  private readHeader({ dict }: PDFStream): void {
     const parser = new ObjectParser(this.bytes, this.refs);
     const firstOffset = getNumber(dict, 'First') ?? 0;
     const objectCount = getNumber(dict, 'N') ?? 0;
@@ -84,7 +59,6 @@ export class ObjectStream {
       starts.push(start);
       ends.push(this.bytes.length);
       this.indexesByNumber.set(objectNumber, index);
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   }
 }

@@ -9,10 +9,7 @@ export interface FileLayout {
   membersByStream: Map<number, number[]>;
 }
 
-export async function getFileLayout(
-  { entries }: Xref,
-  { file, slicer }: FileParser,
-): Promise<FileLayout> {
+export function getFileLayout({ entries }: Xref, { file }: FileParser): FileLayout {
   const entriesByOffset = new Map<number, UncompressedEntry>();
   const membersByStream = new Map<number, number[]>();
   for (const objectNumber of entries.keys()) {
@@ -27,10 +24,8 @@ export async function getFileLayout(
       if (members) members.push(objectNumber);
       else membersByStream.set(entry.objectStreamNumber, [objectNumber]);
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
 
-  // A typed array sorts natively. With a comparison callback, 100,000 entries would block the UI.
   const offsets = new Float64Array([...entriesByOffset.keys()]).sort();
   const limitsByEntry = new Map<UncompressedEntry, number>();
   for (let index = 0; index < offsets.length; index++) {
@@ -38,7 +33,6 @@ export async function getFileLayout(
       entriesByOffset.get(offsets[index]!)!,
       offsets[index + 1] ?? file.source.size,
     );
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return { limitsByEntry, membersByStream };
 }

@@ -114,7 +114,6 @@ class XrefReader {
       }
       offset += length;
       rowCount = rows.length;
-      if (this.parser.slicer.isSliceExpired()) await this.parser.slicer.yieldToEventLoop();
     }
     const trailer = await this.parser.readTrailer(offset, this.fileSize);
     if (!trailer) throw createXrefError(`no trailer at offset ${offset}`);
@@ -127,7 +126,6 @@ class XrefReader {
   }
 
   private async readStream(streamOffset: number): Promise<PDFDict> {
-    const { slicer } = this.parser;
     const stream = (await this.parser.readIndirectObject(streamOffset, { limit: this.fileSize }))
       ?.object;
     if (!(stream instanceof PDFStream)) {
@@ -138,7 +136,7 @@ class XrefReader {
     const ranges = getIntegers(stream.dict, 'Index');
     if (ranges.length === 0) ranges.push(0, getNumber(stream.dict, 'Size') ?? 0);
 
-    const bytes = await decodeStream(stream, slicer);
+    const bytes = await decodeStream(stream);
     // Every object takes at least a byte of the file, which bounds the memory for the entries.
     if (bytes.length / (typeWidth + secondWidth + thirdWidth) > this.fileSize) {
       throw createXrefError('more cross-reference entries than bytes');
@@ -171,7 +169,6 @@ class XrefReader {
         } else {
           this.addEntry(objectNumber, FREE_ENTRY);
         }
-        if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       }
     }
     return stream.dict;

@@ -17,7 +17,7 @@ const SCAN_STEP_LENGTH = 256;
 
 /** Returns the range of the next object header or trailer, which is empty at the end of the file. */
 async function findMarker(
-  { file, slicer }: FileParser,
+  { file }: FileParser,
   start: number,
 ): Promise<{ start: number; end: number }> {
   const { size } = file.source;
@@ -27,7 +27,6 @@ async function findMarker(
     if (match && match.index < SCAN_STEP_LENGTH) {
       return { start: offset + match.index, end: offset + match.index + match[0].length };
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
   return { start: size, end: size };
 }
@@ -41,7 +40,7 @@ function copyTrailerEntries(source: PDFDict | undefined, target: PDFDict): void 
 
 /** Scans a file whose cross-reference sections are unusable. The last definition of an object wins. */
 export async function rebuildXref(parser: FileParser, headerOffset: number): Promise<RebuiltXref> {
-  const { file, slicer } = parser;
+  const { file } = parser;
   const entries = new Map<number, XrefEntry>();
   const trailer = PDFDict.withContext(parser.refs.context);
   const objectStreams: UncompressedEntry[] = [];
@@ -53,8 +52,7 @@ export async function rebuildXref(parser: FileParser, headerOffset: number): Pro
   let marker = await findMarker(parser, headerOffset);
   while (marker.start < size) {
     // An unterminated string must not swallow the objects after it.
-    if (limit < marker.end)
-      limit = (await file.findKeyword('endobj', marker.end, size, slicer)) ?? size;
+    if (limit < marker.end) limit = (await file.findKeyword('endobj', marker.end, size)) ?? size;
     const parsed = await parser.readIndirectObject(marker.start, { limit, streamLimit: size });
     if (parsed) {
       const { objectNumber, generation, object } = parsed;
@@ -70,14 +68,13 @@ export async function rebuildXref(parser: FileParser, headerOffset: number): Pro
       copyTrailerEntries(await parser.readTrailer(marker.start, limit), trailer);
       openRevisionEnd = undefined;
     }
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     marker = await findMarker(parser, parsed?.end ?? marker.end);
   }
 
   // Only a trailer says whether the file is encrypted, and ciphertext would give blank pages.
   if (!trailer.has(PDFName.of('Root'))) throw new PdfError('unreadable', { reason: 'no trailer' });
   // The part that was cut off may have added pages, and nothing that is left would show it.
-  if (openRevisionEnd && !(await file.findKeyword('%%EOF', openRevisionEnd, size, slicer))) {
+  if (openRevisionEnd && !(await file.findKeyword('%%EOF', openRevisionEnd, size))) {
     throw new PdfError('damagedPages');
   }
   return { entries, trailer, objectStreams };

@@ -1,9 +1,9 @@
-import type { ByteSink } from '../../../utils/byteStreams';
+import type { OutputSink } from '../../../utils/byteStreams';
 import { encodeLatin1 } from '../../../utils/latin1';
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
 import { deflateBytes } from '../flate';
+import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
-import { BufferedSink } from './BufferedSink';
+import { BufferedSink } from '../../../utils/BufferedSink';
 
 /** The three fields of a cross-reference stream entry. */
 interface Location {
@@ -33,20 +33,18 @@ const PNG_UP_FILTER = 2;
 /** Writes the structure of a PDF file around objects that are already serialized. */
 export class FileWriter {
   private readonly sink: BufferedSink;
-  private readonly slicer: TimeSlicer;
   private readonly usesObjectStreams: boolean;
   /** By object number. */
   private readonly locations = [FREE_LOCATION];
   private objectStream: PendingObjectStream | undefined;
 
-  constructor({ version, usesObjectStreams }: PdfDocument, sink: ByteSink, slicer: TimeSlicer) {
-    this.sink = new BufferedSink(sink, slicer);
-    this.slicer = slicer;
+  constructor({ version, usesObjectStreams }: PdfDocument, sink: OutputSink) {
+    this.sink = new BufferedSink(sink);
     this.usesObjectStreams = usesObjectStreams;
     const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;
     this.sink.appendText(`%PDF-${isVersionTooLow ? MIN_OBJECT_STREAM_VERSION : version}\n`);
     // A comment of bytes above 127 tells transfer programs that the file is binary.
-    this.sink.appendBytes(encodeLatin1('%\xe2\xe3\xcf\xd3\n'));
+    this.sink.appendData(encodeLatin1('%\xe2\xe3\xcf\xd3\n'));
   }
 
   allocateObjectNumber(): number {
@@ -81,23 +79,23 @@ export class FileWriter {
   }
 
   /** `entries` are those of the stream's dictionary, without /Length. */
-  addStream(objectNumber: number, entries: string, bytes: Uint8Array): void {
+  addStream(objectNumber: number, entries: string, data: StreamData): void {
     this.beginObject(objectNumber);
-    this.sink.appendText(`<<${entries}/Length ${bytes.length}>>\nstream\n`);
-    this.sink.appendBytes(bytes);
+    this.sink.appendText(`<<${entries}/Length ${data.length}>>\nstream\n`);
+    this.sink.appendData(data);
     this.sink.appendText('\nendstream\nendobj\n');
   }
 
   async flush(): Promise<void> {
-    if (this.isObjectStreamFull()) await this.closeObjectStream();
+    if (this.isObjectStreamFull()) this.closeObjectStream();
     if (this.sink.isFull()) await this.sink.flush();
   }
 
   /** `trailerEntries` are those of the trailer, without /Size. */
   async finish(trailerEntries: string): Promise<void> {
-    await this.closeObjectStream();
+    this.closeObjectStream();
     const xrefOffset = this.sink.offset;
-    if (this.usesObjectStreams) await this.addXrefStream(trailerEntries);
+    if (this.usesObjectStreams) this.addXrefStream(trailerEntries);
     else await this.addXrefTable(trailerEntries);
     this.sink.appendText(`startxref\n${xrefOffset}\n%%EOF\n`);
     await this.sink.flush();
@@ -119,28 +117,27 @@ export class FileWriter {
     return objectCount >= MAX_OBJECTS_PER_STREAM || body.length >= MAX_OBJECT_STREAM_LENGTH;
   }
 
-  private async closeObjectStream(): Promise<void> {
+  private closeObjectStream(): void {
     if (!this.objectStream) return;
     const { objectNumber, objectCount, header, body } = this.objectStream;
     this.objectStream = undefined;
     const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
-    const bytes = await deflateBytes(encodeLatin1(header + body), this.slicer);
+    const bytes = deflateBytes(encodeLatin1(header + body));
     this.addStream(objectNumber, entries, bytes);
   }
 
   private async addXrefTable(trailerEntries: string): Promise<void> {
-    const { locations, sink, slicer } = this;
+    const { locations, sink } = this;
     sink.appendText(`xref\n0 ${locations.length}\n0000000000 65535 f \n`);
     for (const { position } of locations.slice(1)) {
       sink.appendText(`${String(position).padStart(10, '0')} 00000 n \n`);
       if (sink.isFull()) await sink.flush();
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
     sink.appendText(`trailer\n<</Size ${locations.length}${trailerEntries}>>\n`);
   }
 
-  private async addXrefStream(trailerEntries: string): Promise<void> {
-    const { locations, slicer } = this;
+  private addXrefStream(trailerEntries: string): void {
+    const { locations } = this;
     const objectNumber = this.allocateObjectNumber();
     this.markLocation(objectNumber);
     // Rows hold bytewise differences (PNG's Up filter), which deflate many times faster and smaller.
@@ -155,10 +152,9 @@ export class FileWriter {
       }
       bytes[offset++] = location.index - previous.index;
       previous = location;
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
     const filterEntries = `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${XREF_ENTRY_LENGTH}>>`;
     const entries = `/Type/XRef/W[1 4 1]/Size ${locations.length}${trailerEntries}${filterEntries}`;
-    this.addStream(objectNumber, entries, await deflateBytes(bytes, slicer));
+    this.addStream(objectNumber, entries, deflateBytes(bytes));
   }
 }

@@ -1,7 +1,6 @@
 import { LazyContext } from '../../../../src/pdf/core/LazyContext';
 import { ObjectStream } from '../../../../src/pdf/core/parse/ObjectStream';
 import { RefTable } from '../../../../src/pdf/core/parse/RefTable';
-import { TimeSlicer } from '../../../../src/utils/TimeSlicer';
 
 describe('ObjectStream', () => {
   it.each([
@@ -12,11 +11,8 @@ describe('ObjectStream', () => {
   ])('reads objects %s', async (_, header, bodies, expected) => {
     const context = new LazyContext();
     const stream = context.stream(header + bodies, { N: 2, First: header.length });
-    const slicer = new TimeSlicer();
-    const objectStream = await ObjectStream.decode(stream, new RefTable(context), slicer);
-    const objects = await Promise.all(
-      [1, 2].map((number) => objectStream?.readObject(number, slicer)),
-    );
+    const objectStream = await ObjectStream.decode(stream, new RefTable(context));
+    const objects = [1, 2].map((number) => objectStream?.readObject(number));
     expect(objects.map((object) => object?.toString())).toEqual(expected);
   });
 });

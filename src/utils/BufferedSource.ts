@@ -1,6 +1,5 @@
-import type { ByteSource } from '../../../utils/byteStreams';
-import { decodeLatin1, encodeLatin1 } from '../../../utils/latin1';
-import type { TimeSlicer } from '../../../utils/TimeSlicer';
+import type { ByteSource } from './byteStreams';
+import { decodeLatin1, encodeLatin1 } from './latin1';
 
 const READ_AHEAD_LENGTH = 64 * 1024;
 
@@ -46,12 +45,7 @@ export class BufferedSource {
   }
 
   /** Returns the offset of the first `keyword` between `start` and `end`, or undefined. */
-  async findKeyword(
-    keyword: string,
-    start: number,
-    end: number,
-    slicer: TimeSlicer,
-  ): Promise<number | undefined> {
+  async findKeyword(keyword: string, start: number, end: number): Promise<number | undefined> {
     const pattern = encodeLatin1(keyword);
     for (let offset = start; ;) {
       const bytes = (await this.read(offset, pattern.length)).subarray(
@@ -60,7 +54,6 @@ export class BufferedSource {
       );
       const lastIndex = bytes.length - pattern.length;
       if (lastIndex < 0) return undefined;
-      // indexOf is native, so only the candidates cost interpreter time.
       let index = bytes.indexOf(pattern[0]!);
       while (index >= 0 && index <= lastIndex) {
         let matchLength = 1;
@@ -74,7 +67,6 @@ export class BufferedSource {
         index = bytes.indexOf(pattern[0]!, index + 1);
       }
       offset += lastIndex + 1;
-      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     }
   }
 }

@@ -1,8 +1,8 @@
-import type { ByteSource } from '../../utils/byteStreams';
-import { createUniqueFileName } from '../../utils/fileNames';
-import type { TimeSlicer } from '../../utils/TimeSlicer';
-import { writeZip, type ZipEntry } from '../../utils/writeZip';
-import type { OutputContext, PdfInput } from '../toolContext';
+import type { ByteSource } from '../utils/byteStreams';
+import { createUniqueFileName } from '../utils/fileNames';
+import type { TimeSlicer } from '../utils/TimeSlicer';
+import { writeZip, type ZipEntry } from '../utils/writeZip';
+import type { OutputContext, PdfInput } from '../pdf/toolContext';
 
 // Small, because each read allocates an array that stays in memory until the next collection.
 const READ_LENGTH = 64 * 1024;
@@ -20,7 +20,10 @@ async function readIntoBuffer(
 }
 
 /** Stores the inputs unchanged. A repeated name gets the suffix " (2)", " (3)" and so on. */
-export async function zipPdfs(inputs: readonly PdfInput[], context: OutputContext): Promise<void> {
+export async function zipPdfs(
+  inputs: readonly PdfInput[],
+  context: OutputContext & { slicer: TimeSlicer },
+): Promise<void> {
   const { slicer } = context;
   // JSZip needs an entry in one array. All entries share it, so the largest sets the peak memory.
   const buffer = new Uint8Array(Math.max(0, ...inputs.map(({ source }) => source.size)));
