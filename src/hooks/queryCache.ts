@@ -1,4 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { logError } from '../utils/errorLog/errorLog';
 
 export const CACHE_KEYS = {
   launch: ['launch'],
@@ -6,12 +8,18 @@ export const CACHE_KEYS = {
   notes: ['notes'],
   folders: ['folders'],
   files: ['files'],
+  readingPositions: ['readingPositions'],
+  /** Prefix of what the viewer reads from an open PDF. */
+  viewer: ['viewer'],
+  errorLog: ['errorLog'],
   /** Prefix of thumbnails and previews, which are derived from a tool's inputs. */
   images: ['images'],
 } as const;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError('query', error) }),
+    mutationCache: new MutationCache({ onError: (error) => logError('mutation', error) }),
     defaultOptions: {
       // Only this process writes the data, so a cached read stays valid until a write updates it.
       // Structural sharing would deep-compare every note on each save.

@@ -2,6 +2,7 @@ import { createContext, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../i18n/describeError';
+import { logError } from '../utils/errorLog/errorLog';
 import { requireValue } from '../utils/requireValue';
 
 interface ToastButton {
@@ -38,7 +39,10 @@ export function useShowError(): (error: unknown) => void {
   const showToast = useShowToast();
   const { t } = useTranslation();
   return useCallback(
-    (error) => showToast({ tone: 'error', message: describeError(error, t) }),
+    (error) => {
+      logError('action', error);
+      showToast({ tone: 'error', message: describeError(error, t) });
+    },
     [showToast, t],
   );
 }

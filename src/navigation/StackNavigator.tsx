@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { ErrorLogScreen } from '../screens/errorLog/ErrorLogScreen';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { ToolScreen } from '../screens/tool/ToolScreen';
@@ -31,6 +32,7 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Folders" component={FoldersScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
     </Stack.Navigator>
   );
 }

@@ -21,6 +21,7 @@ export type StackRoutes = {
   Folders: undefined;
   RecentlyDeleted: undefined;
   About: undefined;
+  ErrorLog: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -16,6 +16,9 @@ import { RecordTable } from './RecordTable';
 import type { StagingArea } from './StagingArea';
 import { FILE_KEY_PREFIX, JOURNAL_KEY_PREFIX } from './storageKeys';
 
+/** Deletes whatever else is stored under the ids of files. */
+type DeleteDependents = (fileIds: readonly string[]) => Promise<void>;
+
 function listPossibleNames({ name, pendingName }: FileRecord): string[] {
   return pendingName ? [name, pendingName] : [name];
 }
@@ -35,8 +38,10 @@ export class FileRepository {
   private readonly fileSystem: FileSystem;
   private readonly records: RecordTable<FileRecord>;
   private readonly journals: RecordTable<Journal>;
+  private readonly deleteDependents: DeleteDependents;
 
-  constructor(store: KeyValueStore, fileSystem: FileSystem) {
+  constructor(store: KeyValueStore, fileSystem: FileSystem, deleteDependents: DeleteDependents) {
+    this.deleteDependents = deleteDependents;
     this.fileSystem = fileSystem;
     this.records = new RecordTable(store, FILE_KEY_PREFIX, fileRecordSchema);
     this.journals = new RecordTable(store, JOURNAL_KEY_PREFIX, journalSchema);
@@ -58,7 +63,7 @@ export class FileRepository {
       else missingIds.push(record.id);
       if (file && record.pendingName) await attemptCleanup(this.records.writeRow(file));
     }
-    await attemptCleanup(this.records.deleteRows(missingIds));
+    await attemptCleanup(this.deleteRecords(missingIds));
     return files.sort(compareNewestFirst);
   }
 
@@ -81,13 +86,13 @@ export class FileRepository {
     for (const name of listPossibleNames(record)) {
       await this.fileSystem.deleteEntry(this.getFileUri(applyFileName(record, name)));
     }
-    await attemptCleanup(this.records.deleteRow(id));
+    await attemptCleanup(this.deleteRecords([id]));
   }
 
   async clearFiles(): Promise<void> {
     const ids = await this.records.listIds();
     await this.fileSystem.deleteEntry(this.getExportsUri());
-    await attemptCleanup(this.records.deleteRows(ids));
+    await attemptCleanup(this.deleteRecords(ids));
   }
 
   beginTransaction(transactionId: string): Promise<void> {
@@ -119,6 +124,12 @@ export class FileRepository {
     for (const file of journal.files) await this.fileSystem.deleteEntry(this.getFileUri(file));
     await this.records.deleteRows(journal.files.map((file) => file.id));
     await this.journals.deleteRow(transactionId);
+  }
+
+  /** The records go last: while one remains, the next listing repeats this. */
+  private async deleteRecords(ids: readonly string[]): Promise<void> {
+    await this.deleteDependents(ids);
+    await this.records.deleteRows(ids);
   }
 
   private getExportsUri(): string {

@@ -1,7 +1,9 @@
+import { logError } from '../utils/errorLog/errorLog';
+
 /**
- * Ignores a failure of `cleanup`. Every cleanup is repeated by a later read or launch, so its
+ * Only logs a failure of `cleanup`. Every cleanup is repeated by a later read or launch, so its
  * failure must neither keep users from their data nor replace the error that caused it.
  */
 export async function attemptCleanup(cleanup: Promise<void>): Promise<void> {
-  await cleanup.catch(() => undefined);
+  await cleanup.catch((error: unknown) => logError('cleanup', error));
 }

@@ -4,10 +4,12 @@ import { attemptCleanup } from './attemptCleanup';
 import { FileRepository } from './FileRepository';
 import { NoteRepository } from './NoteRepository';
 import type { OutputFile } from '../records/records';
+import { ReadingPositionRepository } from './ReadingPositionRepository';
 import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
 import { StorageError } from './StorageError';
 import { FORMAT_VERSION_KEY } from './storageKeys';
+import { appendToErrorLog, readErrorLog } from './storedErrorLog';
 import { mergeSettings, readSettings } from './storedSettings';
 
 const FORMAT_VERSION = '1';
@@ -25,7 +27,10 @@ export function createStorage({
   createId,
 }: StorageDependencies): Storage {
   const notes = new NoteRepository(keyValueStore);
-  const files = new FileRepository(keyValueStore, fileSystem);
+  const readingPositions = new ReadingPositionRepository(keyValueStore);
+  const files = new FileRepository(keyValueStore, fileSystem, (ids) =>
+    readingPositions.deletePositions(ids),
+  );
   // Most operations read and then write, so they must not interleave.
   const queue = new SerialQueue();
 
@@ -77,6 +82,10 @@ export function createStorage({
     renameFile: (id, name) => queue.enqueue(() => files.renameFile(id, name)),
     deleteFile: (id) => queue.enqueue(() => files.deleteFile(id)),
     clearFiles: () => queue.enqueue(() => files.clearFiles()),
+    listReadingPositions: () => queue.enqueue(() => readingPositions.listPositions()),
+    saveReadingPosition: (position) => queue.enqueue(() => readingPositions.savePosition(position)),
+    getErrorLog: () => queue.enqueue(() => readErrorLog(keyValueStore)),
+    appendToErrorLog: (entry) => queue.enqueue(() => appendToErrorLog(keyValueStore, entry)),
     clearAllData: () => queue.enqueue(clearAllData),
   };
 }

@@ -1,6 +1,8 @@
 import type { FileSystem } from '../device/fileSystem';
 import type { KeyValueStore } from '../device/keyValueStore';
 import type { ByteSink } from '../utils/byteStreams';
+import type { ErrorLogEntry } from '../utils/errorLog/errorLog';
+import type { ReadingPosition } from '../records/readingPosition';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
 
 export interface StorageFileSystem extends FileSystem {
@@ -76,6 +78,16 @@ export interface Storage {
   renameFile(id: string, name: string): Promise<OutputFile>;
   deleteFile(id: string): Promise<void>;
   clearFiles(): Promise<void>;
+
+  /** Most recently read first. A file's position is deleted with the file. */
+  listReadingPositions(): Promise<ReadingPosition[]>;
+  /** Inserts or replaces. Does nothing if the file has been deleted. */
+  saveReadingPosition(position: ReadingPosition): Promise<void>;
+
+  /** Oldest first. */
+  getErrorLog(): Promise<ErrorLogEntry[]>;
+  /** Drops the oldest entry once there are `MAX_ERROR_LOG_LENGTH`. */
+  appendToErrorLog(entry: ErrorLogEntry): Promise<void>;
 
   /** Returns to the first-launch state, and empties every cache and temporary directory. */
   clearAllData(): Promise<void>;

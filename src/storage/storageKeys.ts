@@ -1,8 +1,10 @@
 // The keys of stored format 1. See docs/stored-format.md before changing any.
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SETTINGS_RECORD_KEY = 'settings';
+export const ERROR_LOG_KEY = 'errorLog';
 
 export const NOTE_KEY_PREFIX = 'note:';
 export const FOLDER_KEY_PREFIX = 'folder:';
 export const FILE_KEY_PREFIX = 'file:';
 export const JOURNAL_KEY_PREFIX = 'journal:';
+export const READING_POSITION_KEY_PREFIX = 'reading:';

@@ -13,7 +13,7 @@ import { createEmptyModel, userActionArbitrary, type Model, type UserAction } fr
 const MIN_RUNS_PER_FAULT = 1000;
 const SEQUENCES = fc.sample(fc.array(userActionArbitrary, { minLength: 12, maxLength: 12 }), {
   seed: 6,
-  numRuns: 22,
+  numRuns: 28,
 });
 
 interface Fault {
@@ -99,6 +99,10 @@ class Simulation {
         ]),
       ),
       settings: await storage.getSettings(),
+      lastPageNumbers: new Map(
+        (await storage.listReadingPositions()).map(({ id, pageNumber }) => [id, pageNumber]),
+      ),
+      errorCount: (await storage.getErrorLog()).length,
     };
   }
 }

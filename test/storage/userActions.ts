@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { PICKED_DOCUMENT_ID_PREFIX } from '../../src/records/readingPosition';
 import { DEFAULT_SETTINGS, type Folder, type Note, type Settings } from '../../src/records/records';
 import type { Storage } from '../../src/storage/storage';
 import { buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
@@ -10,6 +11,8 @@ export interface Model {
   folders: Map<string, Folder>;
   files: Map<string, { name: string; content: string }>;
   settings: Settings;
+  lastPageNumbers: Map<string, number>;
+  errorCount: number;
 }
 
 export interface UserAction {
@@ -21,7 +24,14 @@ export interface UserAction {
 }
 
 export function createEmptyModel(): Model {
-  return { notes: new Map(), folders: new Map(), files: new Map(), settings: DEFAULT_SETTINGS };
+  return {
+    notes: new Map(),
+    folders: new Map(),
+    files: new Map(),
+    settings: DEFAULT_SETTINGS,
+    lastPageNumbers: new Map(),
+    errorCount: 0,
+  };
 }
 
 function selectFileId(model: Model, index: number): string | undefined {
@@ -110,14 +120,44 @@ const deleteFile = fc.nat(9).map((index): UserAction => ({
     if (!id) return;
     await storage.deleteFile(id);
     model.files.delete(id);
+    model.lastPageNumbers.delete(id);
   },
 }));
+
+const readFile = fc
+  .tuple(fc.nat(9), fc.integer({ min: 1, max: 9 }))
+  .map(([index, pageNumber]): UserAction => ({
+    description: `read file ${index} to page ${pageNumber}`,
+    run: async (storage, model) => {
+      const id = selectFileId(model, index) ?? `${PICKED_DOCUMENT_ID_PREFIX}${index}`;
+      await storage.saveReadingPosition({
+        id,
+        pageNumber,
+        pageCount: 9,
+        readAt: new Date().toISOString(),
+      });
+      model.lastPageNumbers.set(id, pageNumber);
+    },
+  }));
+
+const logError: UserAction = {
+  description: 'log an error',
+  run: async (storage, model) => {
+    await storage.appendToErrorLog({
+      loggedAt: new Date().toISOString(),
+      source: 'task',
+      errors: [],
+    });
+    model.errorCount++;
+  },
+};
 
 const clearFiles: UserAction = {
   description: 'clear files',
   isBulkDeletion: true,
   run: async (storage, model) => {
     await storage.clearFiles();
+    for (const id of model.files.keys()) model.lastPageNumbers.delete(id);
     model.files.clear();
   },
 };
@@ -136,6 +176,8 @@ export const userActionArbitrary = fc.oneof(
   { arbitrary: addFiles, weight: 4 },
   { arbitrary: renameFile, weight: 4 },
   { arbitrary: deleteFile, weight: 2 },
+  { arbitrary: readFile, weight: 3 },
+  logError,
   deleteNote,
   saveFolder,
   deleteFolder,

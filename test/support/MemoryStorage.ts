@@ -18,9 +18,11 @@ import {
   type OutputFile,
   type Settings,
 } from '../../src/records/records';
+import { PICKED_DOCUMENT_ID_PREFIX, type ReadingPosition } from '../../src/records/readingPosition';
 import { StagingArea } from '../../src/storage/StagingArea';
 import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
 import { DeviceError } from '../../src/utils/DeviceError';
+import { MAX_ERROR_LOG_LENGTH, type ErrorLogEntry } from '../../src/utils/errorLog/errorLog';
 import { createUniqueFileName } from '../../src/utils/fileNames';
 import { MemoryFileSystem } from './MemoryFileSystem';
 
@@ -32,8 +34,10 @@ export class MemoryStorage implements Storage {
   readonly notes = new Map<string, Note>();
   readonly folders = new Map<string, Folder>();
   readonly files = new Map<string, OutputFile>();
+  readonly readingPositions = new Map<string, ReadingPosition>();
   readonly fileSystem: MemoryFileSystem;
   settings = DEFAULT_SETTINGS;
+  errorLog: ErrorLogEntry[] = [];
 
   constructor(fileSystem = new MemoryFileSystem()) {
     this.fileSystem = fileSystem;
@@ -125,13 +129,36 @@ export class MemoryStorage implements Storage {
     const file = this.files.get(id);
     if (file) await this.fileSystem.deleteEntry(this.getFileUri(file));
     this.files.delete(id);
+    this.readingPositions.delete(id);
   }
 
   async clearFiles(): Promise<void> {
     for (const id of this.files.keys()) await this.deleteFile(id);
   }
 
+  async listReadingPositions(): Promise<ReadingPosition[]> {
+    return [...this.readingPositions.values()].sort((first, second) =>
+      second.readAt.localeCompare(first.readAt),
+    );
+  }
+
+  async saveReadingPosition(position: ReadingPosition): Promise<void> {
+    if (position.id.startsWith(PICKED_DOCUMENT_ID_PREFIX) || this.files.has(position.id)) {
+      this.readingPositions.set(position.id, position);
+    }
+  }
+
+  async getErrorLog(): Promise<ErrorLogEntry[]> {
+    return this.errorLog;
+  }
+
+  async appendToErrorLog(entry: ErrorLogEntry): Promise<void> {
+    this.errorLog = [...this.errorLog, entry].slice(-MAX_ERROR_LOG_LENGTH);
+  }
+
   async clearAllData(): Promise<void> {
+    this.readingPositions.clear();
+    this.errorLog = [];
     this.notes.clear();
     this.folders.clear();
     this.settings = DEFAULT_SETTINGS;

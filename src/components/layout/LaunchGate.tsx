@@ -3,15 +3,39 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useErrorLogPersistence, useErrorLogSharing } from '../../hooks/errorLogData';
 import { useLaunch } from '../../hooks/settingsData';
 import { useShowToast } from '../../hooks/toasts';
 import { usePalette } from '../../theme/PaletteProvider';
 import { FONT_ASSETS } from '../../theme/typography';
+import { listUnsavedErrors } from '../../utils/errorLog/errorLog';
+import { Button } from '../controls/Button';
 import { ErrorState } from '../display/ErrorState';
 
 // The splash would otherwise give way to an empty page, drawn before the stored theme is known.
 void SplashScreen.preventAutoHideAsync();
+
+function LaunchFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  const shareEntries = useErrorLogSharing();
+  const entries = listUnsavedErrors();
+  return (
+    <SafeAreaView style={styles.page}>
+      <ErrorState title={t('app.launchFailedTitle')} error={error} onRetry={onRetry} />
+      {/* About, which otherwise shows the log, cannot be reached from here. */}
+      {entries.length > 0 && (
+        <Button
+          variant="text"
+          label={t('errorLog.share')}
+          onPress={() => shareEntries(entries)}
+          style={styles.shareButton}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
 
 /** Renders `children` once the fonts have loaded and the storage has opened. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
@@ -31,6 +55,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (wasJobInterrupted) reportInterruptedJob();
   }, [wasJobInterrupted]);
+  useErrorLogPersistence(launch.isSuccess);
   useEffect(() => {
     if (hasContent) SplashScreen.hide();
   }, [hasContent]);
@@ -39,11 +64,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     <View style={[styles.page, { backgroundColor: palette.page }]}>
       {areFontsSettled && launch.isSuccess && children}
       {areFontsSettled && launch.isError && (
-        <ErrorState
-          title={t('app.launchFailedTitle')}
-          error={launch.error}
-          onRetry={launch.refetch}
-        />
+        <LaunchFailure error={launch.error} onRetry={launch.refetch} />
       )}
     </View>
   );
@@ -51,4 +72,5 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  shareButton: { margin: 16 },
 });

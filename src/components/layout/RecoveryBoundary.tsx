@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '../../utils/errorLog/errorLog';
 import { EmptyState } from '../display/EmptyState';
 
 function RecoveryPrompt({ resetErrorBoundary }: FallbackProps): ReactNode {
@@ -19,5 +20,12 @@ function RecoveryPrompt({ resetErrorBoundary }: FallbackProps): ReactNode {
 
 /** Replaces `children` after a render error with a prompt that remounts them. */
 export function RecoveryBoundary({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary FallbackComponent={RecoveryPrompt}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary
+      FallbackComponent={RecoveryPrompt}
+      onError={(error) => logError('render', error)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -5,7 +5,6 @@ import { summarizeError, type ErrorSummary } from './summarizeError';
 /** A closed list, so that no caller can put a user's text in the log. */
 type ErrorSource =
   | 'action'
-  | 'autosave'
   | 'cleanup'
   | 'editorCrash'
   | 'editorScript'
