@@ -71,7 +71,7 @@ export function PressGuard({ children }: { children: ReactNode }): ReactNode {
 
 /**
  * Returns a handler that ignores a second tap, and any call while a promise that `onPress` has
- * returned is pending. `Touchable` applies it to every control.
+ * returned is pending. `Touchable` applies it itself, so never pass the result to one.
  */
 export function useGuardedPress<Event extends PressEvent | undefined>(
   onPress: (event: Event) => unknown,

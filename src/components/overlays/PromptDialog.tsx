@@ -33,7 +33,8 @@ export function PromptDialog({
   const [value, setValue] = useState(initialValue);
   const submission = useMutation({ mutationFn: (text: string) => onSubmit(text) });
   // A failure is shown through the mutation's state.
-  const submitValue = useGuardedPress(() => submission.mutateAsync(value).catch(() => undefined));
+  const submitValue = (): Promise<unknown> => submission.mutateAsync(value).catch(() => undefined);
+  const handleReturnKey = useGuardedPress(() => submission.isPending || submitValue());
 
   function changeValue(text: string): void {
     setValue(text);
@@ -62,7 +63,7 @@ export function PromptDialog({
         defaultValue={initialValue}
         error={submission.isError ? describeError(submission.error, t) : undefined}
         onChangeText={changeValue}
-        onSubmitEditing={submitValue}
+        onSubmitEditing={handleReturnKey}
       />
     </Dialog>
   );
