@@ -5,9 +5,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import { findConfusableNameError } from '../storage/findFolderNameError';
 import { getNextSortOrder } from '../storage/getNextSortOrder';
-import type { Folder } from '../records/records';
+import { LANGUAGE_CODES, type Folder } from '../records/records';
 import type { NoteListing } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useDevice, useStorage } from './services';
@@ -35,13 +37,24 @@ export function useFolders(): UseQueryResult<Folder[]> {
 export function useSaveFolder(): UseMutationResult<string, Error, FolderNameChange> {
   const storage = useStorage();
   const device = useDevice();
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({ name, folder }) => {
+      const folders = await storage.getFolders();
+      const otherFolders = folders.filter(({ id }) => id !== folder?.id);
+      // The labels of the two built-in chips, in every language that the user may switch to.
+      const reservedNames = LANGUAGE_CODES.flatMap((lng) => [
+        t('notes.allFolders', { lng }),
+        t('folders.unfiled', { lng }),
+      ]);
+      const nameError = findConfusableNameError(name, otherFolders, reservedNames);
+      if (nameError) throw nameError;
+
       const fields = folder ?? {
         id: device.createId(),
         createdAt: new Date().toISOString(),
-        sortOrder: getNextSortOrder(await storage.getFolders()),
+        sortOrder: getNextSortOrder(folders),
       };
       await storage.saveFolder({ ...fields, name });
       return fields.id;

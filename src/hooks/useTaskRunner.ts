@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { logError } from '../utils/errorLog/errorLog';
 import { ObservableState } from '../utils/ObservableState';
 import { throttleProgress } from '../utils/throttleProgress';
 import { useToastController } from './toasts';
@@ -90,7 +91,9 @@ export function useTaskRunner(): TaskRunner {
       const result = await mutateAsync(() => run({ signal, reportProgress }));
       return { status: 'done', result: result as Result };
     } catch (error) {
-      return signal.aborted ? { status: 'cancelled' } : { status: 'failed', error };
+      if (signal.aborted) return { status: 'cancelled' };
+      logError('task', error);
+      return { status: 'failed', error };
     } finally {
       for (const queryKey of changedKeys) await queryClient.invalidateQueries({ queryKey });
       releaseWakeLock();

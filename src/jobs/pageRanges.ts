@@ -1,4 +1,5 @@
 import { PdfError } from '../pdf/PdfError';
+import { toggleMember } from '../utils/toggleMember';
 import { JobError } from './JobError';
 import { normalizeNumericText, type ParseResult } from './typedValues';
 
@@ -9,6 +10,13 @@ const PAGE_RANGE = /^(?:\d+-?|\d*-\d+)$/;
 
 export function listPageIndexes(pageCount: number): number[] {
   return Array.from({ length: pageCount }, (_, pageIndex) => pageIndex);
+}
+
+function splitRanges(text: string): string[] {
+  return normalizeNumericText(text)
+    .replace(DASHES, '-')
+    .split(SEPARATORS)
+    .filter((range) => range !== '');
 }
 
 function parsePageRange(range: string, pageCount: number): ParseResult<number[]> {
@@ -35,11 +43,7 @@ function parsePageRange(range: string, pageCount: number): ParseResult<number[]>
  * all valid ranges, and the error describes the first invalid range.
  */
 export function parsePageRanges(text: string, pageCount: number): ParseResult<number[]> {
-  const results = normalizeNumericText(text)
-    .replace(DASHES, '-')
-    .split(SEPARATORS)
-    .filter((range) => range !== '')
-    .map((range) => parsePageRange(range, pageCount));
+  const results = splitRanges(text).map((range) => parsePageRange(range, pageCount));
   const pageIndexes = new Set(results.flatMap(({ value }) => value));
   return {
     value: [...pageIndexes].sort((first, second) => first - second),
@@ -56,4 +60,11 @@ export function formatPageRanges(pageIndexes: Iterable<number>): string {
     else ranges.push({ first: pageIndex + 1, last: pageIndex + 1 });
   }
   return ranges.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
+}
+
+/** Adds a page to the ranges in `text`, or removes it. Invalid ranges stay, to be corrected. */
+export function togglePageInRanges(text: string, pageIndex: number, pageCount: number): string {
+  const pageIndexes = toggleMember(new Set(parsePageRanges(text, pageCount).value), pageIndex);
+  const invalidRanges = splitRanges(text).filter((range) => parsePageRange(range, pageCount).error);
+  return [formatPageRanges(pageIndexes), ...invalidRanges].filter((part) => part !== '').join(', ');
 }

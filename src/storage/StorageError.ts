@@ -1,6 +1,12 @@
 import { CodedError } from '../utils/CodedError';
 
 type StorageErrorCode =
-  'folderNameEmpty' | 'folderNameInUse' | 'folderNameTooLong' | 'newerFormat' | 'noteTooLarge';
+  | 'fileNameEmpty'
+  | 'folderNameEmpty'
+  | 'folderNameReserved'
+  | 'folderNameInUse'
+  | 'folderNameTooLong'
+  | 'newerFormat'
+  | 'noteTooLarge';
 
 export class StorageError extends CodedError<StorageErrorCode> {}

@@ -2,6 +2,15 @@ import { foldName } from '../utils/fileNames';
 import { MAX_FOLDER_NAME_LENGTH, type Folder } from '../records/records';
 import { StorageError } from './StorageError';
 
+// U+2800 is the blank Braille pattern.
+const INVISIBLE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
+
+/** Two names look alike if this returns the same value for both. */
+function foldAppearance(name: string): string {
+  const words = name.split(/\s/).map((word) => word.replace(INVISIBLE_CHARACTERS, ''));
+  return foldName(words.filter((word) => word !== '').join(' '));
+}
+
 /**
  * Returns the rule that `name` breaks once trimmed, if any. When renaming, pass the folder's id as
  * `folderId`, so that its current name does not count as in use.
@@ -19,5 +28,22 @@ export function findFolderNameError(
   const isInUse = folders.some(
     (folder) => folder.id !== folderId && foldName(folder.name) === foldName(trimmedName),
   );
+  return isInUse ? new StorageError('folderNameInUse') : undefined;
+}
+
+/**
+ * Rejects a typed name that looks empty, or like another folder or one of `reservedNames`. Storage
+ * does not, because an earlier release and its backups may hold such a name.
+ */
+export function findConfusableNameError(
+  name: string,
+  otherFolders: readonly Folder[],
+  reservedNames: readonly string[],
+): StorageError | undefined {
+  const appearance = foldAppearance(name);
+  if (appearance === '') return new StorageError('folderNameEmpty');
+  const reservedName = reservedNames.find((reserved) => foldAppearance(reserved) === appearance);
+  if (reservedName) return new StorageError('folderNameReserved', { name: reservedName });
+  const isInUse = otherFolders.some((folder) => foldAppearance(folder.name) === appearance);
   return isInUse ? new StorageError('folderNameInUse') : undefined;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatPageRanges, parsePageRanges } from '../../src/jobs/pageRanges';
+import { formatPageRanges, parsePageRanges, togglePageInRanges } from '../../src/jobs/pageRanges';
 import { getMessage } from './jobHarness';
 
 test.each([
@@ -48,4 +48,13 @@ test('parsing formatted ranges gives the same pages', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['', 1, '2'],
+  ['1-3', 1, '1, 3'],
+  ['1-3, 40-99', 4, '1-3, 5, 40-99'],
+  ['9-7, 2, x', 1, '9-7, x'],
+])('in %j, toggling page index %i gives %j', (text, pageIndex, expected) => {
+  expect(togglePageInRanges(text, pageIndex, 50)).toBe(expected);
 });

@@ -32,7 +32,7 @@ export function ChipRow<Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={isSelected ? undefined : () => onChange(option.value)}
               style={styles.target}
             >
               <View style={[styles.chip, getOptionColors(palette, isSelected)]}>

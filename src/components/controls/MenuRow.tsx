@@ -35,5 +35,5 @@ export function MenuRow({ label, icon, isDestructive, isSelected, onPress }: Men
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: 48, paddingVertical: 8 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

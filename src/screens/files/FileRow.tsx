@@ -10,16 +10,23 @@ import { useFileOpener } from '../../hooks/useFileOpener';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import type { OutputFile } from '../../records/records';
 import { usePalette } from '../../theme/PaletteProvider';
-import { SwipeActions } from './SwipeActions';
+import { SwipeActions, type OpenRowRef } from './SwipeActions';
 
 interface FileRowProps {
   file: OutputFile;
   selection: MultiSelection;
+  openRowRef: OpenRowRef;
   onOpenMenu(): void;
   onDelete(): void;
 }
 
-export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps): ReactNode {
+export function FileRow({
+  file,
+  selection,
+  openRowRef,
+  onOpenMenu,
+  onDelete,
+}: FileRowProps): ReactNode {
   const palette = usePalette();
   const { openFile, shareFile } = useFileOpener();
   const isSelected = selection.ids.has(file.id);
@@ -41,7 +48,7 @@ export function FileRow({ file, selection, onOpenMenu, onDelete }: FileRowProps)
   }
 
   return (
-    <SwipeActions onShare={() => shareFile(file)} onDelete={onDelete}>
+    <SwipeActions openRowRef={openRowRef} onShare={() => shareFile(file)} onDelete={onDelete}>
       {(isRevealed) => (
         <Card style={styles.card}>
           <Touchable

@@ -2,9 +2,10 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Button } from '../../components/controls/Button';
 import { ChipRow } from '../../components/controls/ChipRow';
@@ -41,12 +42,17 @@ export function FilesScreen(): ReactNode {
   const selection = useMultiSelection();
   const selectionActions = useFileSelectionActions(files, selection);
   const [filter, setFilter] = useState<FileFilter>('all');
+  const openRowRef = useRef<SwipeableMethods>(null);
   const [overlay, setOverlay] = useState<FileOverlay>();
+  const [fileCount, setFileCount] = useState(files.length);
   const visibleFiles = filterFiles(files, filter);
   const hasFiles = files.length > 0;
 
-  // The chips are hidden without files, so a leftover filter would hide the next file made.
-  if (!hasFiles && filter !== 'all') setFilter('all');
+  if (files.length !== fileCount) {
+    setFileCount(files.length);
+    // A leftover filter could hide the new file.
+    if (files.length > fileCount) setFilter('all');
+  }
   // Listing prunes the records whose file is missing.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
@@ -97,6 +103,7 @@ export function FilesScreen(): ReactNode {
             <FileRow
               file={file}
               selection={selection}
+              openRowRef={openRowRef}
               onOpenMenu={() => setOverlay({ kind: 'menu', file })}
               onDelete={() => requestDeletion([file])}
             />
@@ -112,7 +119,13 @@ export function FilesScreen(): ReactNode {
       actions={
         hasFiles && (
           <>
-            <Button variant="text" label={t('files.clearAll')} onPress={requestClearAll} />
+            {filter === 'all' && (
+              <Button
+                variant="text"
+                label={t('files.clearAll')}
+                onPress={() => requestClearAll(files.length)}
+              />
+            )}
             <IconButton
               icon={SquareCheck}
               label={t('common.select')}

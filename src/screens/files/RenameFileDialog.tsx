@@ -5,6 +5,7 @@ import { PromptDialog } from '../../components/overlays/PromptDialog';
 import { useFileMutation } from '../../hooks/fileData';
 import { useStorage } from '../../hooks/services';
 import type { OutputFile } from '../../records/records';
+import { StorageError } from '../../storage/StorageError';
 import { removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 
 interface RenameFileDialogProps {
@@ -12,13 +13,17 @@ interface RenameFileDialogProps {
   onClose(): void;
 }
 
+const FORBIDDEN_CHARACTER_LIST = '/ \\ : * ? " < > |';
+
 export function RenameFileDialog({ file, onClose }: RenameFileDialogProps): ReactNode {
   const { t } = useTranslation();
   const storage = useStorage();
-  // A name with no usable character leaves the current name in place.
-  const renaming = useFileMutation((name: string) =>
-    storage.renameFile(file.id, sanitizeBaseName(name, file.kind) || file.name),
-  );
+  const renaming = useFileMutation(async (name: string) => {
+    if (sanitizeBaseName(name, file.kind) === '') {
+      throw new StorageError('fileNameEmpty', { characters: FORBIDDEN_CHARACTER_LIST });
+    }
+    return storage.renameFile(file.id, name);
+  });
 
   return (
     <PromptDialog

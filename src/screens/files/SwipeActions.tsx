@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type RefObject, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -8,7 +8,11 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { IconButton } from '../../components/controls/IconButton';
 import { usePalette } from '../../theme/PaletteProvider';
 
+/** Shared by the rows of a list, of which only one stays open. */
+export type OpenRowRef = RefObject<SwipeableMethods | null>;
+
 interface SwipeActionsProps {
+  openRowRef: OpenRowRef;
   onShare(): void;
   onDelete(): void;
   children(isRevealed: boolean): ReactNode;
@@ -17,15 +21,27 @@ interface SwipeActionsProps {
 const ACTION_WIDTH = 72;
 
 /** Reveals Share and Delete when `children` is swiped to the left. */
-export function SwipeActions({ onShare, onDelete, children }: SwipeActionsProps): ReactNode {
+export function SwipeActions({
+  openRowRef,
+  onShare,
+  onDelete,
+  children,
+}: SwipeActionsProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   // Covered buttons stay unmounted, so that a screen reader does not stop on them.
   const [isRevealed, setIsRevealed] = useState(false);
+  const rowRef = useRef<SwipeableMethods>(null);
   const actions = [
     { label: t('common.share'), icon: Share2, fill: palette.accentFill, onPress: onShare },
     { label: t('common.delete'), icon: Trash, fill: palette.dangerFill, onPress: onDelete },
   ];
+
+  function revealActions(): void {
+    if (!isRevealed && openRowRef.current !== rowRef.current) openRowRef.current?.close();
+    openRowRef.current = rowRef.current;
+    setIsRevealed(true);
+  }
 
   function renderActions(swipeable: SwipeableMethods): ReactNode {
     return (
@@ -50,9 +66,10 @@ export function SwipeActions({ onShare, onDelete, children }: SwipeActionsProps)
 
   return (
     <Swipeable
+      ref={rowRef}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {children(isRevealed)}

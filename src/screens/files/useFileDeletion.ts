@@ -9,7 +9,7 @@ import type { OutputFile } from '../../records/records';
 interface FileDeletion {
   /** Resolves with whether the user confirmed. */
   requestDeletion(files: OutputFile[]): Promise<boolean>;
-  requestClearAll(): Promise<void>;
+  requestClearAll(fileCount: number): Promise<void>;
 }
 
 export function useFileDeletion(): FileDeletion {
@@ -36,10 +36,10 @@ export function useFileDeletion(): FileDeletion {
       if (isConfirmed) deletion.mutate(files, { onError: showError });
       return isConfirmed;
     },
-    async requestClearAll() {
+    async requestClearAll(fileCount) {
       const isConfirmed = await requestConfirmation({
         title: t('files.clearAllTitle'),
-        message: t('files.clearAllMessage'),
+        message: t('files.clearAllCountMessage', { count: fileCount }),
         acceptLabel: t('files.clearAll'),
         isDestructive: true,
       });

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
-import { IconButton } from '../../components/controls/IconButton';
 import {
   SelectableScreenLayout,
   type SelectionAction,
@@ -26,6 +24,7 @@ import { NewNoteButton } from './NewNoteButton';
 import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
 import { NoteList } from './NoteList';
 import { filterNotes, findNotesByIds, sortActiveNotes, type NoteFilter } from './noteSelectors';
+import { SelectNotesButton } from './SelectNotesButton';
 import { UnreadableNotesWarning } from './UnreadableNotesWarning';
 
 interface NoteBrowserProps {
@@ -76,7 +75,9 @@ export const NoteBrowser = memo(function NoteBrowser({
   }
 
   function changeFilters(changes: NoteFilter): void {
-    setFilters((current) => ({ ...current, ...changes }));
+    const newFilters = { ...filters, ...changes };
+    if (newFilters.folderId === folderId && newFilters.colorIndex === colorIndex) return;
+    setFilters(newFilters);
     resetListView();
   }
 
@@ -111,14 +112,13 @@ export const NoteBrowser = memo(function NoteBrowser({
     { label: t('notes.export'), icon: FileOutput, onPress: () => openSelectionSheet('export') },
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
   ];
-  const selectButton = filteredNotes.length > 0 && (
-    <IconButton icon={SquareCheck} label={t('common.select')} onPress={() => selectIds([])} />
-  );
 
   return (
     <SelectableScreenLayout
       title={t('app.tabs.notes')}
-      actions={selectButton}
+      actions={
+        <SelectNotesButton notes={filteredNotes} search={search} onPress={() => selectIds([])} />
+      }
       selection={selection}
       selectionActions={selectionActions}
       onSelectAll={selectAllMatches}

@@ -16,14 +16,15 @@ import { movePagesEarlier, movePagesLater, movePagesTo } from '../../../jobs/pag
 interface MovePagesBarProps {
   order: readonly number[];
   selectedIndexes: ReadonlySet<number>;
-  onChangeOrder(order: number[]): void;
+  /** A step moves the pages by one position, and is often repeated. */
+  onMove(order: number[], isStep: boolean): void;
   onClearSelection(): void;
 }
 
 export function MovePagesBar({
   order,
   selectedIndexes,
-  onChangeOrder,
+  onMove,
   onClearSelection,
 }: MovePagesBarProps): ReactNode {
   const { t } = useTranslation();
@@ -32,21 +33,25 @@ export function MovePagesBar({
     {
       name: 'moveToStart',
       icon: ChevronFirst,
+      isStep: false,
       getOrder: () => movePagesTo(order, selectedIndexes, 0),
     },
     {
       name: 'moveEarlier',
       icon: ChevronLeft,
+      isStep: true,
       getOrder: () => movePagesEarlier(order, selectedIndexes),
     },
     {
       name: 'moveLater',
       icon: ChevronRight,
+      isStep: true,
       getOrder: () => movePagesLater(order, selectedIndexes),
     },
     {
       name: 'moveToEnd',
       icon: ChevronLast,
+      isStep: false,
       getOrder: () => movePagesTo(order, selectedIndexes, order.length),
     },
   ] as const;
@@ -55,7 +60,7 @@ export function MovePagesBar({
     const { value: position, error } = parseIntegerInRange(text, { min: 1, max: order.length });
     if (error) throw error;
     setIsPromptOpen(false);
-    onChangeOrder(movePagesTo(order, selectedIndexes, position - 1));
+    onMove(movePagesTo(order, selectedIndexes, position - 1), false);
   }
 
   return (
@@ -69,13 +74,13 @@ export function MovePagesBar({
         onPress={onClearSelection}
         style={styles.count}
       />
-      {moves.map(({ name, icon, getOrder }) => (
+      {moves.map(({ name, icon, isStep, getOrder }) => (
         <IconButton
           key={name}
           icon={icon}
-          isRepeatable
+          isRepeatable={isStep}
           label={t(`tools.reorder.${name}`)}
-          onPress={() => onChangeOrder(getOrder())}
+          onPress={() => onMove(getOrder(), isStep)}
         />
       ))}
       <Button

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
 import { Button } from '../../../components/controls/Button';
-import { formatPageRanges, listPageIndexes, parsePageRanges } from '../../../jobs/pageRanges';
-import { toggleMember } from '../../../utils/toggleMember';
+import { useUndoToast } from '../../../hooks/useUndoToast';
+import { listPageIndexes, parsePageRanges, togglePageInRanges } from '../../../jobs/pageRanges';
 import { FormSection } from '../FormSection';
 import { PageGrid } from '../pages/PageGrid';
 import type { PageListProps } from './optionsProps';
@@ -20,9 +20,15 @@ export function RemovePagesList({
   onChange,
 }: PageListProps<'removePages'>): ReactNode {
   const { t } = useTranslation();
+  const offerUndo = useUndoToast();
   const { pageCount } = input;
   const pageIndexes = useMemo(() => listPageIndexes(pageCount), [pageCount]);
   const selectedIndexes = new Set(parsePageRanges(options.pages, pageCount).value);
+
+  function clearSelection(): void {
+    onChange({ pages: '' });
+    offerUndo(t('tools.selectionCleared'), () => onChange({ pages: options.pages }));
+  }
 
   return (
     <PageGrid
@@ -31,7 +37,7 @@ export function RemovePagesList({
       selectedIndexes={selectedIndexes}
       dimsSelection
       onToggle={(pageIndex) =>
-        onChange({ pages: formatPageRanges(toggleMember(selectedIndexes, pageIndex)) })
+        onChange({ pages: togglePageInRanges(options.pages, pageIndex, pageCount) })
       }
       header={
         <>
@@ -53,11 +59,7 @@ export function RemovePagesList({
           <AppText variant="label" style={styles.summary}>
             {t('tools.removePages.summary', { count: selectedIndexes.size, pageCount })}
           </AppText>
-          <Button
-            variant="text"
-            label={t('tools.removePages.clear')}
-            onPress={() => onChange({ pages: '' })}
-          />
+          <Button variant="text" label={t('tools.removePages.clear')} onPress={clearSelection} />
         </>
       }
     />

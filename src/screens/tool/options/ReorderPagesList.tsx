@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
+import { useUndoToast } from '../../../hooks/useUndoToast';
 import { listPageIndexes } from '../../../jobs/pageRanges';
 import { toggleMember } from '../../../utils/toggleMember';
 import { FormSection } from '../FormSection';
@@ -19,10 +20,33 @@ export function ReorderPagesList({
   onChange,
 }: PageListProps<'reorder'>): ReactNode {
   const { t } = useTranslation();
+  const offerUndo = useUndoToast();
   const [selectedIndexes, setSelectedIndexes] = useState<ReadonlySet<number>>(new Set());
+  const [movedIndexes, setMovedIndexes] = useState<ReadonlySet<number>>();
 
   function changeOrder(order: number[]): void {
     onChange({ pageIndexes: order });
+  }
+
+  function clearSelection(): void {
+    setSelectedIndexes(new Set());
+  }
+
+  function togglePage(pageIndex: number): void {
+    // Pages that were moved may be out of view, and must not move again with the next ones.
+    const startsSelection = selectedIndexes === movedIndexes && !selectedIndexes.has(pageIndex);
+    setSelectedIndexes(toggleMember(startsSelection ? new Set() : selectedIndexes, pageIndex));
+  }
+
+  function applyMove(order: number[], isStep: boolean): void {
+    changeOrder(order);
+    if (isStep) setMovedIndexes(selectedIndexes);
+    else clearSelection();
+  }
+
+  function resetOrder(): void {
+    changeOrder(listPageIndexes(input.pageCount));
+    offerUndo(t('tools.reorder.wasReset'), () => onChange({ pageIndexes }));
   }
 
   return (
@@ -30,7 +54,7 @@ export function ReorderPagesList({
       input={input}
       pageIndexes={pageIndexes}
       selectedIndexes={selectedIndexes}
-      onToggle={(pageIndex) => setSelectedIndexes(toggleMember(selectedIndexes, pageIndex))}
+      onToggle={togglePage}
       header={
         <>
           {header}
@@ -46,7 +70,7 @@ export function ReorderPagesList({
                 variant="secondary"
                 label={t('tools.reorder.reset')}
                 disabled={!isValid}
-                onPress={() => changeOrder(listPageIndexes(input.pageCount))}
+                onPress={resetOrder}
                 style={toolStyles.rowButton}
               />
             </View>
@@ -57,8 +81,8 @@ export function ReorderPagesList({
         <MovePagesBar
           order={pageIndexes}
           selectedIndexes={selectedIndexes}
-          onChangeOrder={changeOrder}
-          onClearSelection={() => setSelectedIndexes(new Set())}
+          onMove={applyMove}
+          onClearSelection={clearSelection}
         />
       }
     />
