@@ -1,7 +1,13 @@
 // These packages ship ES modules only, so Jest has to transform them as Metro does.
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@formatjs',
   '@noble',
+  '@scure',
+  'age-encryption',
+  'boolbase',
+  'css-select',
+  'css-what',
   'htmlparser2',
   'domhandler',
   'domutils',
@@ -9,6 +15,8 @@ const ES_MODULE_PACKAGES = [
   'dom-serializer',
   'entities',
   'marked',
+  'nth-check',
+  'yaml',
 ];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',

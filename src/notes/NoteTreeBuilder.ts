@@ -10,7 +10,7 @@ import {
 
 export const MAX_LIST_DEPTH = 20;
 
-const LINE_BREAK = /\r\n?|[\n\v\f\u2028\u2029]/;
+export const LINE_BREAK = /\r\n?|[\n\v\f\u2028\u2029]/;
 
 /** Builds a valid `NoteTree` from content in reading order. */
 export class NoteTreeBuilder {
@@ -70,15 +70,12 @@ export class NoteTreeBuilder {
     this.enterList(list);
   }
 
-  /** Reopens the list that has just ended if it matches `ordered`, or else opens a new one. */
-  resumeList(ordered?: boolean): void {
-    const container = this.getContainer();
-    const lastBlock = container[container.length - 1];
-    if (lastBlock?.type === 'list' && (ordered === undefined || ordered === lastBlock.ordered)) {
-      this.enterList(lastBlock);
-    } else {
-      this.openList(ordered ?? false);
-    }
+  /** Reopens the numbered list that has just ended, unless its next number is not `nextNumber`. */
+  resumeNumberedList(nextNumber: number): boolean {
+    const list = this.getContainer().at(-1);
+    const canResume = list?.type === 'list' && list.ordered && list.items.length + 1 === nextNumber;
+    if (canResume) this.enterList(list);
+    return canResume;
   }
 
   closeList(): void {

@@ -1,3 +1,5 @@
+import { INVISIBLE_CHARACTERS } from './search/foldText';
+
 export interface SearchQuery {
   text: string;
   matchCase: boolean;
@@ -14,12 +16,17 @@ export interface TextMatch extends TextSpan {
 }
 
 /** Keyboards substitute curly quotes and no-break spaces, so either form matches. */
-function createLiteralPattern(text: string): string {
-  return text
+function createCharacterPattern(character: string): string {
+  return character
     .replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')
     .replace(/\u00a0/g, ' ')
     .replace(/['‘’]/g, "['‘’]")
     .replace(/["“”]/g, '["“”]');
+}
+
+function createLiteralPattern(text: string): string {
+  const characters = [...(text.replace(INVISIBLE_CHARACTERS, '') || text)];
+  return characters.map(createCharacterPattern).join(`${INVISIBLE_CHARACTERS.source}*`);
 }
 
 /** Returns the non-overlapping occurrences of `query.text` in reading order. */

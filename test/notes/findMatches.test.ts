@@ -26,6 +26,7 @@ it.each([
   ['curly quotes with straight ones', 'don’t', "don't", ['don’t']],
   ['a decomposed accent with a composed one', 'cafe\u0301', 'caf\u00e9', ['cafe\u0301']],
   ['no letter apart from its combining accent', 'cafe\u0301', 'cafe', []],
+  ['a word with a soft hyphen', 'Ver\u00adtrag', 'Vertrag', ['Ver\u00adtrag']],
   ['no half of a surrogate pair', '😀', '\ud83d', []],
 ])('matches %s', (_description, lineText, text, expected) => {
   expect(findMatchedTexts(lineText, text)).toEqual(expected);

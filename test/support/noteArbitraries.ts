@@ -16,10 +16,11 @@ const TEXT_FRAGMENTS = [
   ...['שלום', '😀', '€', '“'],
 ];
 
-export const noteTextArbitrary = fc.string({
-  unit: fc.constantFrom(...TEXT_FRAGMENTS),
-  maxLength: 5,
-});
+function createTextArbitrary(fragments: string[]) {
+  return fc.string({ unit: fc.constantFrom(...fragments), maxLength: 5 });
+}
+
+export const noteTextArbitrary = createTextArbitrary(TEXT_FRAGMENTS);
 
 const marksArbitrary = fc.record({
   bold: fc.boolean(),
@@ -28,13 +29,15 @@ const marksArbitrary = fc.record({
   size: fc.constantFrom(...TEXT_SIZES),
 });
 
-const runsArbitrary = fc
-  .array(fc.tuple(noteTextArbitrary, marksArbitrary), { maxLength: 4 })
-  .map((pairs) => {
-    const runs: TextRun[] = [];
-    for (const [text, marks] of pairs) appendRun(runs, text, marks);
-    return runs;
-  });
+export function createRunsArbitrary(fragments: string[]) {
+  return fc
+    .array(fc.tuple(createTextArbitrary(fragments), marksArbitrary), { maxLength: 4 })
+    .map((pairs) => {
+      const runs: TextRun[] = [];
+      for (const [text, marks] of pairs) appendRun(runs, text, marks);
+      return runs;
+    });
+}
 
 const { block: blockArbitrary } = fc.letrec<{ block: Block }>((tie) => ({
   block: fc.oneof(
@@ -44,7 +47,7 @@ const { block: blockArbitrary } = fc.letrec<{ block: Block }>((tie) => ({
       arbitrary: fc.record({
         type: fc.constant('paragraph'),
         alignment: fc.constantFrom(null, null, ...ALIGNMENTS),
-        runs: runsArbitrary,
+        runs: createRunsArbitrary(TEXT_FRAGMENTS),
       }),
     },
     { weight: 1, arbitrary: fc.constant({ type: 'divider' }) },

@@ -1,12 +1,12 @@
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { NoteDocument } from '../noteTree';
-import { parseHtmlInSlices } from '../parseNote';
+import { parseNoteHtmlInSlices } from '../parseNote';
 
 /** Converts a stored note into the input of the exporters. */
 export async function loadNoteDocument(
   note: { title: string; bodyHtml: string },
   slicer: TimeSlicer,
 ): Promise<NoteDocument> {
-  const { tree } = await parseHtmlInSlices(note.bodyHtml, 'note', slicer);
+  const tree = await parseNoteHtmlInSlices(note.bodyHtml, slicer);
   return { title: note.title.replace(/[\r\n]+/g, ' ').trim(), tree };
 }

@@ -1,3 +1,4 @@
+import { INLINE_FORMULA } from '../markdownSyntax';
 import type { Marks, TextRun } from '../noteTree';
 
 /** Renders as nothing. It separates syntax that CommonMark would otherwise join or ignore. */
@@ -9,6 +10,10 @@ const BLOCK_SYNTAX = /^(?:[>=]|#(?=#*(?:\s|$))|[-+](?=[\s-]|$)|:(?=-))/;
 const ORDERED_MARKER = /^(\d+)(?=[.)](?:\s|$))/;
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 const BOUNDARY_CHARACTER = /[\s\p{P}]/u;
+// GitHub links such an address up to the next space, backslashes included, less final punctuation.
+const WEB_ADDRESS =
+  /(?:https?:\/\/|\bwww\.)(?:\([^\s<>()]*\)|[^\s<>()])*(?:\([^\s<>()]*\)|[^\s<>().,:;!?*_~'"\]])/gi;
+const ESCAPE_OR_DOLLAR_SIGN = /\\.|<https?:[^>]*>|(\$)/gi;
 
 interface Span {
   text: string;
@@ -48,7 +53,36 @@ function needsSeparator(left: Span, right: Span): boolean {
   const rightCharacter = right.text.charAt(0);
   const innerCharacter = left.delimiter ? leftCharacter : rightCharacter;
   const outerCharacter = left.delimiter ? rightCharacter : leftCharacter;
+  // Import reads asterisks between digits as multiplication.
+  if (/\d\d/.test(leftCharacter + rightCharacter)) return true;
   return !BOUNDARY_CHARACTER.test(outerCharacter) && !WORD_CHARACTER.test(innerCharacter);
+}
+
+function escapeText(text: string): string {
+  return text.replace(INLINE_SYNTAX, '\\$&');
+}
+
+/** An explicit link needs no escapes in its address, and does not run on into what follows it. */
+function formatAddress(address: string): string {
+  if (!/^www/i.test(address)) return `<${address}>`;
+  return `[${escapeText(address)}](<http://${address.replaceAll('\\', '\\\\')}>)`;
+}
+
+function formatSpan({ text, delimiter }: Span): string {
+  let source = '';
+  let offset = 0;
+  for (const { 0: address, index } of text.matchAll(WEB_ADDRESS)) {
+    source += escapeText(text.slice(offset, index)).replace(/!$/, '\\!') + formatAddress(address);
+    offset = index + address.length;
+  }
+  return delimiter + source + escapeText(text.slice(offset)) + delimiter;
+}
+
+/** Between dollar signs, import and GitHub would read escapes and emphasis as part of a formula. */
+function escapeDollarSigns(line: string): string {
+  const hasFormula = line.includes('$$') || (INLINE_FORMULA.test(line) && /[\\*<]/.test(line));
+  if (!hasFormula) return line;
+  return line.replace(ESCAPE_OR_DOLLAR_SIGN, (match, dollarSign) => (dollarSign ? '\\$' : match));
 }
 
 /** Returns one line of Markdown that is parsed as inline content only. */
@@ -56,9 +90,9 @@ export function formatMarkdownLine(runs: TextRun[]): string {
   const parts = splitIntoSpans(runs).map((span, index, spans) => {
     const previousSpan = spans[index - 1];
     const separator = previousSpan && needsSeparator(previousSpan, span) ? MARKDOWN_SEPARATOR : '';
-    return separator + span.delimiter + span.text.replace(INLINE_SYNTAX, '\\$&') + span.delimiter;
+    return separator + formatSpan(span);
   });
-  const line = parts.join('').trimEnd();
+  const line = escapeDollarSigns(parts.join('').trimEnd());
   // Literal indentation would be dropped or start a code block.
   if (/^\s/.test(line)) return `&#${line.charCodeAt(0)};${line.slice(1)}`;
   return line.replace(BLOCK_SYNTAX, '\\$&').replace(ORDERED_MARKER, '$1\\');

@@ -1,23 +1,23 @@
-import { getSizeClass, NOTE_BODY_CLASS, TEXT_SIZE_SCALES } from '../noteStylesheet';
+import { getSizeClass, TEXT_SIZE_SCALES } from '../noteStylesheet';
 import { ALIGNMENTS, TEXT_SIZES, type Alignment, type Marks, type TextSize } from '../noteTree';
 
 /** The part of an element's computed style that a note can represent. */
 export interface ElementStyle {
   marks: Marks;
   alignment: Alignment | null;
-  preservesWhitespace: boolean;
 }
+
+/** CSS values by property, both in lower case. */
+export type Declarations = ReadonlyMap<string, string>;
 
 export interface HtmlElement {
   name: string;
   attributes: Readonly<Record<string, string | undefined>>;
-  /** The `style` attribute, in lower case. */
-  declarations: ReadonlyMap<string, string>;
+  declarations: Declarations;
 }
 
 const BOLD_TAGS = new Set(['b', 'strong']);
 const ITALIC_TAGS = new Set(['i', 'em']);
-const PREFORMATTED_TAGS = new Set(['pre', 'textarea']);
 const MIN_BOLD_WEIGHT = 600;
 const DEFAULT_FONT_ELEMENT_SIZE = 3;
 
@@ -44,19 +44,9 @@ const CSS_FONT_SIZES = new Map<string | undefined, TextSize>([
   ...TEXT_SIZES.map((size) => [`${TEXT_SIZE_SCALES[size]}rem`, size] as const),
 ]);
 
-const NO_DECLARATIONS: ReadonlyMap<string, string> = new Map();
+export const NO_DECLARATIONS: Declarations = new Map();
 
-export function parseDeclarations(style: string | undefined): ReadonlyMap<string, string> {
-  if (!style) return NO_DECLARATIONS;
-  const declarations = new Map<string, string>();
-  for (const declaration of style.toLowerCase().split(';')) {
-    const [property, value] = declaration.split(/[:!]/, 2);
-    if (property && value) declarations.set(property.trim(), value.trim());
-  }
-  return declarations;
-}
-
-function hasClass({ attributes }: HtmlElement, className: string): boolean {
+export function hasClass({ attributes }: HtmlElement, className: string): boolean {
   return attributes.class?.split(/\s+/).includes(className) ?? false;
 }
 
@@ -113,13 +103,6 @@ function readAlignment(element: HtmlElement): Alignment | null | undefined {
   return value === 'start' ? null : ALIGNMENTS.find((alignment) => alignment === value);
 }
 
-function readPreservesWhitespace(element: HtmlElement): boolean | undefined {
-  const { name, declarations } = element;
-  const value = declarations.get('white-space-collapse') ?? declarations.get('white-space');
-  if (value !== undefined) return value.startsWith('pre') || value === 'break-spaces';
-  return PREFORMATTED_TAGS.has(name) || hasClass(element, NOTE_BODY_CLASS) ? true : undefined;
-}
-
 export function computeStyle(
   element: HtmlElement,
   parent: ElementStyle,
@@ -134,6 +117,5 @@ export function computeStyle(
       size: readSize(element) ?? parent.marks.size,
     },
     alignment: alignment === undefined ? parent.alignment : alignment,
-    preservesWhitespace: readPreservesWhitespace(element) ?? parent.preservesWhitespace,
   };
 }

@@ -6,6 +6,9 @@ interface TextRange {
 
 // Accents, and the optional vowel points of Hebrew and Arabic. In other scripts a mark is a letter.
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]/g;
+// A soft hyphen, zero-width characters and direction marks, which come with pasted text.
+export const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 // Unicode gives these no canonical decomposition, but users type them as on the right.
 const REPLACEMENTS: Record<string, string> = {
@@ -26,12 +29,13 @@ const REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
-/** Removes the differences that search ignores: case, accents and typographic quotes. */
+/** Removes the differences that search ignores: case, accents, ligatures, indices and quotes. */
 export function foldText(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
 }
 

@@ -7,7 +7,7 @@ import { SkeletonCards } from '../../components/display/SkeletonCards';
 import { useNoteListing } from '../../hooks/noteData';
 import type { RouteProps } from '../../navigation/routes';
 import type { NoteTree } from '../../notes/noteTree';
-import { parseHtmlInSlices } from '../../notes/parseNote';
+import { parseNoteHtmlInSlices } from '../../notes/parseNote';
 import type { Note } from '../../records/records';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import { DraftEditor } from './DraftEditor';
@@ -46,9 +46,7 @@ export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
 
   useEffect(() => {
     if (!record) return;
-    void parseHtmlInSlices(record.note.bodyHtml, 'note', new TimeSlicer()).then((parsed) =>
-      setTree(parsed.tree),
-    );
+    void parseNoteHtmlInSlices(record.note.bodyHtml, new TimeSlicer()).then(setTree);
   }, [record]);
 
   if (record && tree) return <DraftEditor source={{ ...record, tree }} />;

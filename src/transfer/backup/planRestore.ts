@@ -1,6 +1,6 @@
 import { scaleProgress } from '../../utils/progress';
 import type { PickedFile } from '../../device/device';
-import { parseHtmlInSlices } from '../../notes/parseNote';
+import { parseNoteHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
 import type { Folder, Note, Settings } from '../../records/records';
@@ -27,7 +27,7 @@ export interface RestorePlan extends NotePlan {
 
 /** A backup is a foreign file, so its HTML is cleaned like any other. */
 async function cleanNote(note: Note, { slicer }: TransferContext): Promise<Note> {
-  const { tree } = await parseHtmlInSlices(note.bodyHtml, 'note', slicer);
+  const tree = await parseNoteHtmlInSlices(note.bodyHtml, slicer);
   const cleanedNote = { ...note, ...serializeNoteBody(tree) };
   assertNoteSize(cleanedNote);
   return cleanedNote;

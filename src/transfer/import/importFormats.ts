@@ -1,15 +1,16 @@
-import { getBodyText } from '../../notes/noteTree';
-import { parseHtmlInSlices, parsePlainText } from '../../notes/parseNote';
+import { parseForeignHtmlInSlices } from '../../notes/foreign/parseForeignHtml';
+import { getBodyText, type NoteDocument } from '../../notes/noteTree';
+import { parsePlainText } from '../../notes/parseNote';
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { removeExtension } from '../../utils/fileNames';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
-import { readText, type InputFile } from '../inputFile';
+import { HTML_EXTENSION, readText, type InputFile } from '../inputFile';
 import { TransferError } from '../TransferError';
 import { createTooLongError, separateTitle, type ImportedNote } from './importedNote';
+import { renderMarkdown } from './markdown/renderMarkdown';
+import { splitFrontMatter } from './markdown/splitFrontMatter';
 import { parseKeepNote } from './parseKeepNote';
-import { renderMarkdown } from './renderMarkdown';
-import { splitFrontMatter } from './splitFrontMatter';
 
 interface ImportFormat {
   extensionPattern: RegExp;
@@ -23,13 +24,18 @@ const MAX_MARKUP_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 const CONTENT_ERROR_CODES: TransferError['code'][] = ['fileTooLarge', 'notKeepNote', 'notUtf8'];
 
 const LEADING_BLANK_LINES = /^\s*[\r\n]/;
+// The address of a picture, in a link, a link definition or a tag. A short one may be an example.
+const EMBEDDED_DATA = /((?:\]\(|\]:|src=)\s*["'<]?data:)[^\s,]*,[\w+/=%]{1000,}/g;
 
-export const HTML_EXTENSION = /\.x?html?$/i;
 export const JSON_EXTENSION = /\.json$/i;
 
 const IMPORT_FORMATS: ImportFormat[] = [
   { extensionPattern: /\.te?xt$/i, maxBytes: MAX_NOTE_BYTES, parse: parseTextFile },
-  { extensionPattern: /\.(md|markdown)$/i, maxBytes: MAX_NOTE_BYTES, parse: parseMarkdownFile },
+  {
+    extensionPattern: /\.(md|markdown)$/i,
+    maxBytes: MAX_MARKUP_FILE_BYTES,
+    parse: parseMarkdownFile,
+  },
   { extensionPattern: HTML_EXTENSION, maxBytes: MAX_MARKUP_FILE_BYTES, parse: parseHtmlFile },
   { extensionPattern: JSON_EXTENSION, maxBytes: MAX_MARKUP_FILE_BYTES, parse: parseKeepFile },
 ];
@@ -39,6 +45,16 @@ function resolveTitle(note: ImportedNote, fileName: string): ImportedNote {
   if (note.title === '' && getBodyText(note.tree).trim() === '') return note;
   const title = note.title || removeExtension(fileName).normalize('NFC');
   return { ...note, ...separateTitle(title, note.tree) };
+}
+
+async function parseHtml(
+  html: string,
+  fileName: string,
+  slicer: TimeSlicer,
+): Promise<NoteDocument> {
+  const note = await parseForeignHtmlInSlices(html, MAX_NOTE_BYTES, slicer);
+  if (!note) throw createTooLongError(fileName);
+  return note;
 }
 
 async function parseTextFile(text: string, fileName: string): Promise<ImportedNote> {
@@ -54,13 +70,15 @@ async function parseMarkdownFile(
   fileName: string,
   slicer: TimeSlicer,
 ): Promise<ImportedNote> {
-  const { fields, unusedLines, body } = splitFrontMatter(text.replace(/\r\n?/g, '\n'));
+  const markdown = text.replace(EMBEDDED_DATA, '$1,').replace(/\r\n?/g, '\n');
+  if (markdown.length > MAX_NOTE_BYTES) throw createTooLongError(fileName);
+  const { fields, unusedLines, body } = splitFrontMatter(markdown);
   const html = await renderMarkdown(body, slicer).catch((cause: unknown) => {
     // marked recurses for each level of quote or list, and a stack overflow is a RangeError.
     if (!(cause instanceof RangeError)) throw cause;
     throw new TransferError('nestingTooDeep', { name: fileName }, { cause });
   });
-  const { tree } = await parseHtmlInSlices(html, 'imported', slicer);
+  const { tree } = await parseHtml(html, fileName, slicer);
   const title = html.startsWith('<h1>') ? getBodyText(tree.slice(0, 1)) : '';
   const note = resolveTitle({ title, tree, ...fields }, fileName);
   return { ...note, tree: parsePlainText(unusedLines.join('\n')).concat(note.tree) };
@@ -71,7 +89,7 @@ async function parseHtmlFile(
   fileName: string,
   slicer: TimeSlicer,
 ): Promise<ImportedNote> {
-  return resolveTitle(await parseHtmlInSlices(text, 'imported', slicer), fileName);
+  return resolveTitle(await parseHtml(text, fileName, slicer), fileName);
 }
 
 async function parseKeepFile(

@@ -1,9 +1,9 @@
 import type { PickedFile } from '../../device/device';
 import { removeExtension } from '../../utils/fileNames';
-import type { InputFile } from '../inputFile';
+import { HTML_EXTENSION, type InputFile } from '../inputFile';
 import { advanceProgress, type TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
-import { HTML_EXTENSION, isKeepNoteFile, readNoteFile } from './importFormats';
+import { isKeepNoteFile, readNoteFile } from './importFormats';
 import { ImportWriter } from './ImportWriter';
 import { listKeepFiles } from './listKeepFiles';
 

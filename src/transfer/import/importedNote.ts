@@ -43,11 +43,6 @@ export function findColorIndex(colorName: string): number | undefined {
   return index < 0 ? undefined : index;
 }
 
-/** Notes have no checkboxes, so the state of a task is kept as text. */
-export function formatCheckbox(isChecked: boolean): string {
-  return isChecked ? '☑ ' : '☐ ';
-}
-
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }

@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+import { parseForeignHtmlInSlices } from '../../notes/foreign/parseForeignHtml';
+import { formatCheckbox } from '../../notes/foreign/textEquivalents';
 import { getBodyText, type NoteTree } from '../../notes/noteTree';
-import { parseHtmlInSlices, parsePlainText } from '../../notes/parseNote';
+import { parsePlainText } from '../../notes/parseNote';
+import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { parseRecord } from '../../storage/recordSchemas';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
-import { findColorIndex, formatCheckbox, type ImportedNote } from './importedNote';
+import { findColorIndex, type ImportedNote } from './importedNote';
 
 const keepNoteSchema = v.pipe(
   v.object({
@@ -46,7 +49,8 @@ function removeWhitespace(text: string): string {
 
 /** Prefers the formatted copy of the text, unless its words differ from the plain copy. */
 async function parseKeepText(note: KeepNote, slicer: TimeSlicer): Promise<NoteTree> {
-  const { tree } = await parseHtmlInSlices(note.textContentHtml, 'foreign', slicer);
+  const formatted = await parseForeignHtmlInSlices(note.textContentHtml, MAX_NOTE_BYTES, slicer);
+  const tree = formatted?.tree ?? [];
   if (!note.textContent) return tree;
   const hasSameText = removeWhitespace(getBodyText(tree)) === removeWhitespace(note.textContent);
   return hasSameText ? tree : parsePlainText(note.textContent);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { exportHtml } from '../../../src/notes/export/exportHtml';
 import { getBodyText } from '../../../src/notes/noteTree';
-import { parseForeignHtml } from '../../../src/notes/parseNote';
+import { parseForeignHtml } from '../../../src/notes/foreign/parseForeignHtml';
 import { noteTreeArbitrary } from '../../support/noteArbitraries';
 
 test('keeps markup in a title as text', () => {

@@ -2,8 +2,9 @@ import { HtmlRenderer, Parser } from 'commonmark';
 import fc from 'fast-check';
 
 import { exportMarkdown } from '../../../src/notes/export/exportMarkdown';
+import { parseForeignHtml } from '../../../src/notes/foreign/parseForeignHtml';
 import { getParagraphText, type Block } from '../../../src/notes/noteTree';
-import { parseForeignHtml, parseNoteHtml } from '../../../src/notes/parseNote';
+import { parseNoteHtml } from '../../../src/notes/parseNote';
 import { noteTreeArbitrary } from '../../support/noteArbitraries';
 
 function convertToMarkdown(html: string, title = ''): string {
@@ -46,6 +47,12 @@ test.each([
   ['no underline or alignment', '<p style="text-align:right"><u>a</u></p>', 'a'],
   ['a bullet list', '<ul><li>a</li><li>b</li></ul>', '- a\n- b'],
   ['nested lists', '<ol><li>a<ul><li>b</li></ul></li><li>c</li></ol>', '1. a\n   - b\n2. c'],
+  [
+    'an address without escapes',
+    'https://example.org/~kim/list_(old).',
+    '<https://example.org/~kim/list_(old)>.',
+  ],
+  ['prices unescaped', '$3 and $12', '$3 and $12'],
   ['a divider', '<hr>', '---'],
   ['lines and blank lines', '<p>a</p><p>b</p><p></p><p>c</p>', 'a  \nb\n\nc'],
   ['a line of heading size', '<span class="size-heading">a</span>', '## a'],

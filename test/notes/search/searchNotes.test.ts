@@ -19,6 +19,8 @@ test.each([
   ['你好', '说你好吗'],
   ["don't", 'don’t'],
   ['don’t', "don't"],
+  ['vertrag', 'Ver\u00adtrag'],
+  ['h2o', 'H₂O'],
   ['a b', 'a  b'],
   ['(a+b)*', 'x = (a+b)*c'],
   ['  ', 'anything'],

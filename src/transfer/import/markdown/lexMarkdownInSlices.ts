@@ -2,7 +2,7 @@
 // characters, so there that takes quadratic time, and a long file has to be lexed in parts.
 import { Lexer, type Links, type MarkedOptions, type Token, type Tokens } from 'marked';
 
-import type { TimeSlicer } from '../../utils/TimeSlicer';
+import type { TimeSlicer } from '../../../utils/TimeSlicer';
 
 interface SplitMarkdown {
   parts: string[];
