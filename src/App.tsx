@@ -10,7 +10,7 @@ import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
 import { ToastHost } from './components/overlays/ToastHost';
 import type { Device } from './device/device';
 import { createQueryClient } from './hooks/queryCache';
-import { RendererProvider } from './hooks/RendererProvider';
+import { EngineProvider } from './hooks/EngineProvider';
 import { DeviceContext, StorageContext, useDevice } from './hooks/services';
 import { useSetting } from './hooks/settingsData';
 import { LocaleProvider } from './i18n/LocaleProvider';
@@ -67,9 +67,9 @@ export function App({ storage, device }: AppProps): ReactNode {
       <DeviceContext value={device}>
         <QueryClientProvider client={queryClient}>
           <PreferenceProviders>
-            <RendererProvider Host={device.RendererHost}>
+            <EngineProvider Host={device.RendererHost}>
               <AppShell />
-            </RendererProvider>
+            </EngineProvider>
           </PreferenceProviders>
         </QueryClientProvider>
       </DeviceContext>

@@ -8,7 +8,7 @@ import {
 } from 'react';
 
 import type { PdfViewProps } from '../../src/device/pdfView';
-import { useRenderer } from '../../src/hooks/RendererProvider';
+import { useRenderer } from '../../src/hooks/EngineProvider';
 import { PdfError } from '../../src/pdf/PdfError';
 import type { RendererDocument } from '../../src/pdf/renderer';
 import { browserFileSystem } from '../browserFileSystem';

@@ -4,7 +4,7 @@ import { attemptCleanup } from '../storage/attemptCleanup';
 import type { FileReference } from '../storage/createFileReference';
 import { MIME_TYPES, type ToolId } from '../records/records';
 import { ObservableState } from '../utils/ObservableState';
-import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
+import { throwIfCancelled } from '../utils/TimeSlicer';
 import { InputImages } from './InputImages';
 import { findLimitError, needsPasswordPrompt } from './inputRules';
 import { inspectInput } from './inspectInput';
@@ -118,7 +118,6 @@ export class InputList {
 
   private async inspectBatch(files: readonly FileReference[], signal: AbortSignal): Promise<void> {
     const { services } = this;
-    const slicer = new TimeSlicer(signal);
     const addedInputs: ListedInput[] = [];
     const rejections: InputRejection[] = [];
     for (const file of files) {
@@ -129,7 +128,7 @@ export class InputList {
           file,
         ]);
         if (limitError) throw limitError;
-        const input = await this.inspectFile(file, slicer);
+        const input = await this.inspectFile(file, signal);
         if (input) {
           const images = new InputImages(input, services);
           addedInputs.push({ ...input, id: services.createId(), images });
@@ -145,18 +144,18 @@ export class InputList {
   /** Resolves with undefined if the user declines to enter the file's password. */
   private async inspectFile(
     file: FileReference,
-    slicer: TimeSlicer,
+    signal: AbortSignal,
   ): Promise<JobInput | undefined> {
     const { toolId, services } = this;
-    const input = await inspectInput(toolId, file, services, slicer);
-    throwIfCancelled(slicer.signal);
+    const input = await inspectInput(toolId, file, services, signal);
+    throwIfCancelled(signal);
     if (!needsPasswordPrompt(toolId, input)) return input;
 
     const unlockedInput = await new Promise<JobInput | undefined>((resolve) => {
       async function submitPassword(password: string): Promise<void> {
         // The first inspection has already tried the empty password.
         if (password === '') throw new PdfError('passwordRequired');
-        resolve(await inspectInput(toolId, { ...file, password }, services, slicer));
+        resolve(await inspectInput(toolId, { ...file, password }, services, signal));
       }
       const skipFile = (): void => resolve(undefined);
       this.store.updateState({

@@ -1,11 +1,12 @@
 import type { PageThumbnail } from '../pdf/renderer';
 import type { ToolId } from '../records/records';
-import { createMemorySink, createMemorySource, type ByteSource } from '../utils/byteStreams';
-import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
+import { createMemorySink, type ByteSource } from '../utils/byteStreams';
+import { throwIfCancelled } from '../utils/TimeSlicer';
+import { bindOperationOptions, type RunOperation } from '../webview/engine/engine';
 import { renderFirstPage } from './InputImages';
 import type { InputServices, JobInput } from './jobInput';
 import { openInput } from './openInput';
-import type { JobContext, OpenedInput, ToolOptions } from './toolDefinition';
+import type { OpenedInput, ToolOptions } from './toolDefinition';
 import { TOOLS } from './tools';
 
 interface Extraction {
@@ -32,8 +33,9 @@ export class PagePreviewer {
   ): Promise<PageThumbnail> {
     const pageInput = await this.getPageInput(request.pageIndex);
     throwIfCancelled(signal);
-    const source = await this.runInMemory(signal, (context) =>
-      TOOLS[request.toolId].run([pageInput], request.options, context),
+    // Without `signal`: one page takes less time than the restart of a cancelled worker.
+    const source = await this.runInMemory(undefined, (runOperation) =>
+      TOOLS[request.toolId].run([pageInput], request.options, runOperation),
     );
     return renderFirstPage(this.services.renderer, { source }, request.maxEdgePixels, signal);
   }
@@ -56,25 +58,20 @@ export class PagePreviewer {
   }
 
   private async extractPageInput(pageIndex: number, signal: AbortSignal): Promise<OpenedInput> {
-    const { extractPage } = await import('../pdf/extractPage');
     const input = await openInput(this.input, this.services);
-    const source = await this.runInMemory(signal, (context) =>
-      extractPage(input, { pageIndex }, context),
+    const source = await this.runInMemory(signal, (runOperation) =>
+      runOperation('extractPage', input, { pageIndex }),
     );
     return { ...input, source, password: undefined, encryptionKey: undefined };
   }
 
   private async runInMemory(
-    signal: AbortSignal,
-    run: (context: JobContext) => Promise<unknown>,
+    signal: AbortSignal | undefined,
+    run: (runOperation: RunOperation) => Promise<unknown>,
   ): Promise<ByteSource> {
     const sink = createMemorySink();
-    await run({
-      slicer: new TimeSlicer(signal),
-      renderer: this.services.renderer,
-      reportProgress: () => {},
-      createOutput: async () => sink,
-    });
-    return createMemorySource(sink.getBytes());
+    const createOutput = async (): Promise<typeof sink> => sink;
+    await run(bindOperationOptions(this.services.engine, { signal, createOutput }));
+    return sink.reopen();
   }
 }

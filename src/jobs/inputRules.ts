@@ -44,7 +44,7 @@ export function needsPasswordPrompt(toolId: ToolId, { lock }: JobInput): boolean
 }
 
 export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): InputWarning[] {
-  const isArchive = TOOLS[toolId].outputKind === 'zip';
+  const isArchive = toolId === 'zip';
   const changedInputs = isArchive ? [] : inputs;
   const copiedInputs = isArchive ? inputs : [];
   const warnings: InputWarning[] = [

@@ -1,10 +1,11 @@
 import { isUnreadablePdfError, PdfError } from '../pdf/PdfError';
 import type { PdfInput } from '../pdf/toolContext';
 import { throwIfCancelled } from '../utils/TimeSlicer';
-import type { InputFacts } from './jobInput';
-import type { JobContext } from './toolDefinition';
+import type { InputFacts, InputServices } from './jobInput';
 
-type InspectionContext = Pick<JobContext, 'slicer' | 'renderer'>;
+export interface InspectionContext extends Pick<InputServices, 'engine' | 'renderer'> {
+  signal: AbortSignal | undefined;
+}
 
 const LOCKED_FACTS: InputFacts = { lock: 'needsPassword', pageCount: 0 };
 
@@ -16,16 +17,21 @@ export async function inspectImage(): Promise<InputFacts> {
   return { lock: 'none', pageCount: 1 };
 }
 
-export async function inspectForEditing(input: PdfInput): Promise<InputFacts> {
-  const { inspectPdf } = await import('../pdf/inspectPdf');
-  const inspection = await inspectPdf(input);
+export async function inspectForEditing(
+  input: PdfInput,
+  { engine, signal }: InspectionContext,
+): Promise<InputFacts> {
+  const inspection = await engine.runOperation('inspectPdf', [input], { signal });
   return inspection.lock === 'needsPassword' ? LOCKED_FACTS : inspection;
 }
 
 /** An archive stores its inputs unchanged, so their encryption method is irrelevant. */
-export async function inspectForArchiving(input: PdfInput): Promise<InputFacts> {
+export async function inspectForArchiving(
+  input: PdfInput,
+  context: InspectionContext,
+): Promise<InputFacts> {
   try {
-    return await inspectForEditing(input);
+    return await inspectForEditing(input, context);
   } catch (error) {
     if (hasPdfErrorCode(error, 'unsupportedEncryption')) return LOCKED_FACTS;
     throw error;
@@ -35,16 +41,16 @@ export async function inspectForArchiving(input: PdfInput): Promise<InputFacts> 
 /** Resolves with undefined unless the renderer finds an encrypted document with all its pages. */
 async function inspectWithRenderer(
   { source, password }: PdfInput,
-  { renderer, slicer }: InspectionContext,
+  { renderer, signal }: InspectionContext,
 ): Promise<InputFacts | undefined> {
   try {
-    const document = await renderer.openDocument(source, password, slicer.signal);
+    const document = await renderer.openDocument(source, password, signal);
     document.close();
     if (!document.isEncrypted || document.hasMissingPages) return undefined;
     const lock = password ? 'openedWithPassword' : 'opensWithoutPassword';
     return { lock, pageCount: document.pageCount };
   } catch (error) {
-    throwIfCancelled(slicer.signal);
+    throwIfCancelled(signal);
     if (hasPdfErrorCode(error, 'incorrectPassword')) throw error;
     return hasPdfErrorCode(error, 'passwordRequired') ? LOCKED_FACTS : undefined;
   }
@@ -56,7 +62,7 @@ export async function inspectForUnlocking(
   context: InspectionContext,
 ): Promise<InputFacts> {
   try {
-    const facts = await inspectForEditing(input);
+    const facts = await inspectForEditing(input, context);
     if (facts.lock === 'none') throw new PdfError('notLocked');
     return facts;
   } catch (error) {

@@ -3,6 +3,7 @@ import type { FileSystem } from '../device/fileSystem';
 import type { PdfInspection } from '../pdf/inspectPdf';
 import type { Renderer } from '../pdf/renderer';
 import type { FileReference } from '../storage/createFileReference';
+import type { Engine } from '../webview/engine/engine';
 
 export interface InputFacts {
   lock: PdfInspection['lock'];
@@ -23,5 +24,6 @@ export interface JobInput extends FileReference, InputFacts {
 export interface InputServices {
   fileSystem: Pick<FileSystem, 'openSource' | 'deleteEntry'>;
   imageConverter: ImageConverter;
+  engine: Engine;
   renderer: Renderer;
 }

@@ -1,22 +1,23 @@
+import type { OutputDescription } from '../pdf/toolContext';
 import type { OutputFile, ToolId } from '../records/records';
 import type { Storage } from '../storage/storage';
-import { withRangeCopy } from '../utils/byteStreams';
 import { requireValue } from '../utils/requireValue';
-import { throttleProgress } from '../utils/throttleProgress';
-import { throwIfCancelled, TimeSlicer } from '../utils/TimeSlicer';
+import { throwIfCancelled } from '../utils/TimeSlicer';
+import { bindOperationOptions } from '../webview/engine/engine';
+import { getOutputKind } from './getOutputKind';
 import { findInputError } from './inputRules';
 import type { InputServices, JobInput } from './jobInput';
 import { listOptionErrors } from './listOptionErrors';
 import { mapOutOfMemoryError } from './mapOutOfMemoryError';
 import { openInput } from './openInput';
-import type { CompressionSummary, OpenedInput, ToolOptions } from './toolDefinition';
+import type { OpenedInput, ToolOptions, ToolResult } from './toolDefinition';
 import { TOOLS } from './tools';
 
 export interface JobRequest<Id extends ToolId> {
   toolId: Id;
   inputs: readonly JobInput[];
   options: ToolOptions[Id];
-  getOutputName(outputIndex: number): string;
+  getOutputName(output: OutputDescription): string;
   signal?: AbortSignal;
   /** `fraction` rises from 0 to 1. */
   onProgress?(fraction: number): void;
@@ -26,9 +27,9 @@ export interface JobServices extends InputServices {
   storage: Pick<Storage, 'addFiles'>;
 }
 
-export interface JobResult {
+export interface JobResult<Id extends ToolId = ToolId> {
   files: OutputFile[];
-  compression?: CompressionSummary;
+  summary: ToolResult<Id>;
 }
 
 function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobRequest<Id>): void {
@@ -45,36 +46,27 @@ function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobR
 export async function runJob<Id extends ToolId>(
   request: JobRequest<Id>,
   services: JobServices,
-): Promise<JobResult> {
+): Promise<JobResult<Id>> {
   assertValidRequest(request);
-  const { toolId, options, signal } = request;
-  const tool = TOOLS[toolId];
-  const slicer = new TimeSlicer(signal);
-  const reportProgress = throttleProgress((fraction) => request.onProgress?.(fraction));
-  let compression: CompressionSummary | undefined;
-  let outputCount = 0;
-
+  const { toolId, options, signal, onProgress } = request;
   try {
-    // Otherwise the first slice would add to the caller's, and delay the display of the progress.
-    await slicer.yieldToEventLoop();
     const inputs = await Promise.all(request.inputs.map((input) => openInput(input, services)));
+    let summary!: ToolResult<Id>;
     const files = await services.storage.addFiles(async (createFile) => {
-      const summary = await tool.run(inputs as [OpenedInput, ...OpenedInput[]], options, {
-        slicer,
-        renderer: services.renderer,
-        reportProgress: (fraction) => {
-          throwIfCancelled(signal);
-          reportProgress(fraction);
-        },
-        createOutput: async () => {
-          const name = request.getOutputName(outputCount++);
-          return withRangeCopy(await createFile({ name, kind: tool.outputKind, source: toolId }));
-        },
+      const runOperation = bindOperationOptions(services.engine, {
+        signal,
+        onProgress,
+        createOutput: (output) =>
+          createFile({
+            name: request.getOutputName(output),
+            kind: output.kind ?? getOutputKind(toolId, options),
+            source: toolId,
+          }),
       });
+      summary = await TOOLS[toolId].run(inputs as [OpenedInput], options, runOperation);
       throwIfCancelled(signal);
-      if (summary) compression = summary;
     });
-    return { files, compression };
+    return { files, summary };
   } catch (error) {
     throwIfCancelled(signal);
     throw mapOutOfMemoryError(error);

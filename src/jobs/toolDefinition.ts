@@ -1,12 +1,9 @@
 import type { ImageQuality } from '../pdf/image/imageQuality';
-import type { PdfInput, ToolContext } from '../pdf/toolContext';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import type { PdfInput } from '../pdf/toolContext';
+import type { FileKind, ToolId } from '../records/records';
+import type { OperationResult, RunOperation } from '../webview/engine/engine';
+import type { InspectionContext } from './inspectors';
 import type { InputFacts, JobInput } from './jobInput';
-
-export interface JobContext extends ToolContext {
-  /** Carries the job's AbortSignal. */
-  slicer: TimeSlicer;
-}
 
 type NoOptions = Record<never, never>;
 
@@ -27,6 +24,15 @@ export interface ToolOptions {
   reorder: { pageIndexes: readonly number[] };
 }
 
+/** What each tool reports beside its files. */
+interface ToolResults {
+  compress: OperationResult<'compressPdf'>;
+}
+
+export type ToolResult<Id extends ToolId> = Id extends keyof ToolResults
+  ? ToolResults[Id]
+  : unknown;
+
 export type OptionErrors<Options> = { [Field in keyof Options]?: Error };
 
 export interface InputRules {
@@ -36,23 +42,18 @@ export interface InputRules {
   needsSeveralPages?: boolean;
   /** A locked input is added without a password prompt. */
   acceptsLockedInput?: boolean;
-  inspect(input: PdfInput, context: Pick<JobContext, 'slicer' | 'renderer'>): Promise<InputFacts>;
+  inspect(input: PdfInput, context: InspectionContext): Promise<InputFacts>;
 }
 
 export interface OpenedInput extends JobInput, PdfInput {
   convertToJpeg(): Promise<Uint8Array>;
 }
 
-export interface CompressionSummary {
-  originalBytes: number;
-  compressedBytes: number;
-  isTargetReached: boolean;
-}
-
-export interface ToolDefinition<Options> {
+export interface ToolDefinition<Options, Result> {
   inputs: InputRules;
-  outputKind: 'pdf' | 'zip';
   defaults: Options;
+  /** Omitted for a tool that writes PDFs. */
+  getOutputKind?(options: Options): FileKind;
   /** The options that are reset whenever the first input changes. */
   getInputDefaults?(input: JobInput): Partial<Options>;
   /** `input` is the first input. */
@@ -61,6 +62,6 @@ export interface ToolDefinition<Options> {
   run(
     inputs: [OpenedInput, ...OpenedInput[]],
     options: Options,
-    context: JobContext,
-  ): Promise<CompressionSummary | void>;
+    runOperation: RunOperation,
+  ): Promise<Result>;
 }

@@ -1,3 +1,4 @@
+import type { FileKind } from '../records/records';
 import type { ByteSource, OutputSink } from '../utils/byteStreams';
 import type { ProgressContext } from '../utils/progress';
 import type { Renderer } from './renderer';
@@ -10,12 +11,22 @@ export interface PdfInput {
   encryptionKey?: Uint8Array;
 }
 
+/** The app names an output by the typed name and by these. */
+export interface OutputDescription {
+  /** Defaults to the tool's kind. */
+  kind?: FileKind;
+  partNumber?: number;
+  pageNumber?: number;
+}
+
 /** What a tool needs from the job that runs it. */
 export interface ToolContext extends ProgressContext {
   renderer: Renderer;
-  /** Opens the next output file. */
-  createOutput(): Promise<OutputSink>;
+  /** Opens the next output file. The previous one must be complete. */
+  createOutput(description?: OutputDescription): Promise<OutputSink>;
+  /** Ends the output that was created last, and opens it for reading. */
+  reopenOutput(): Promise<ByteSource>;
 }
 
 /** The part of `ToolContext` that work without the renderer needs. */
-export type OutputContext = Omit<ToolContext, 'renderer'>;
+export type OutputContext = Pick<ToolContext, 'reportProgress' | 'createOutput'>;

@@ -32,6 +32,10 @@ export class StagingArea {
             output.sizeBytes += chunk.length;
             return writer.write(chunk);
           },
+          reopen: async () => {
+            if (openWriters.delete(writer)) await writer.close();
+            return this.fileSystem.openSource(this.getOutputUri(output.id));
+          },
         };
       });
       for (const writer of openWriters) {

@@ -1,6 +1,6 @@
 import type { FileSystem } from '../device/fileSystem';
 import type { KeyValueStore } from '../device/keyValueStore';
-import type { ByteSink } from '../utils/byteStreams';
+import type { ReopenableSink } from '../utils/byteStreams';
 import type { ErrorLogEntry } from '../utils/errorLog/errorLog';
 import type { ReadingPosition } from '../records/readingPosition';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
@@ -37,7 +37,7 @@ export interface OutputDraft {
 }
 
 export type OutputProducer = (
-  createFile: (draft: OutputDraft) => Promise<ByteSink>,
+  createFile: (draft: OutputDraft) => Promise<ReopenableSink>,
 ) => Promise<void>;
 
 /** All persistent data. A write that has resolved survives the process being killed. */

@@ -16,13 +16,18 @@ export interface OutputSink extends ByteSink {
   copyRange(source: ByteSource, offset: number, length: number): Promise<void>;
 }
 
+export interface ReopenableSink extends ByteSink {
+  /** Ends the writing, and opens the bytes for reading. */
+  reopen(): Promise<ByteSource>;
+}
+
 export interface ByteRange {
   source: ByteSource;
   offset: number;
   length: number;
 }
 
-interface MemorySink extends OutputSink {
+interface MemorySink extends OutputSink, ReopenableSink {
   getBytes(): Uint8Array;
 }
 
@@ -66,5 +71,6 @@ export function createMemorySink(): MemorySink {
       chunks.push(chunk.slice());
     },
   });
-  return { ...sink, getBytes: () => concatBytes(chunks) };
+  const getBytes = (): Uint8Array => concatBytes(chunks);
+  return { ...sink, getBytes, reopen: async () => createMemorySource(getBytes()) };
 }

@@ -10,7 +10,7 @@ import { parseSearchTerms, searchNotes } from '../../src/notes/search/searchNote
 import { serializeNoteBody } from '../../src/notes/serializeNote';
 import { convertImagesToPdf } from '../../src/pdf/tools/convertImagesToPdf';
 import { inspectPdf } from '../../src/pdf/inspectPdf';
-import { zipPdfs } from '../../src/jobs/zipPdfs';
+import { zipPdfs } from '../../src/pdf/tools/zipPdfs';
 import { PDF_TOOLS } from '../support/pdfTools';
 import { createPdfInput, runTool } from '../support/runTool';
 

@@ -5,7 +5,7 @@ import type { JobInput } from '../../src/jobs/jobInput';
 import type { Renderer } from '../../src/pdf/renderer';
 import { createStorage } from '../../src/storage/createStorage';
 import type { ToolId } from '../../src/records/records';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
+import { createLocalEngine } from '../../src/webview/engine/createLocalEngine';
 import { createTestDevice } from '../support/createTestDevice';
 import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
 
@@ -30,7 +30,12 @@ export function buildJobInput(fields: Partial<JobInput> = {}): JobInput {
 export function createJobHarness(renderer: Partial<Renderer> = {}) {
   const device = createTestDevice();
   const storage = createStorage({ ...device, keyValueStore: new MemoryKeyValueStore() });
-  const services = { ...device, storage, renderer: renderer as Renderer };
+  const services = {
+    ...device,
+    storage,
+    renderer: renderer as Renderer,
+    engine: createLocalEngine(renderer as Renderer),
+  };
 
   function putFile(bytes: Uint8Array, name = 'input.pdf') {
     const uri = device.fileSystem.putFile('cache', name, bytes);
@@ -38,7 +43,7 @@ export function createJobHarness(renderer: Partial<Renderer> = {}) {
   }
 
   function loadInput(toolId: ToolId, bytes: Uint8Array, password?: string) {
-    return inspectInput(toolId, { ...putFile(bytes), password }, services, new TimeSlicer());
+    return inspectInput(toolId, { ...putFile(bytes), password }, services);
   }
 
   return { ...services, putFile, loadInput };

@@ -14,7 +14,7 @@ beforeEach(() => {
 
 async function runSplit(overrides: Partial<JobRequest<'split'>> = {}) {
   const inputs = [await harness.loadInput('split', await buildPdf({ pageCount: 3 }))];
-  const getOutputName = (outputIndex: number) => `Part ${outputIndex + 1}`;
+  const getOutputName = ({ partNumber = 0 }) => `Part ${partNumber}`;
   return runJob(
     { toolId: 'split', inputs, options: { page: '1' }, getOutputName, ...overrides },
     harness,

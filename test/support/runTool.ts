@@ -33,6 +33,7 @@ export async function runTool(
       sinks.push(sink);
       return sink;
     },
+    reopenOutput: () => sinks.at(-1)!.reopen(),
   });
   const outputs = sinks.map((sink) => sink.getBytes());
   return { outputs, output: outputs[0] ?? new Uint8Array(0), progress };

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useEngine } from '../../hooks/EngineProvider';
 import { CACHE_KEYS } from '../../hooks/queryCache';
 import { useDevice, useStorage } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
@@ -41,6 +42,7 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   const { t } = useTranslation();
   const storage = useStorage();
   const device = useDevice();
+  const engine = useEngine();
   const showToast = useShowToast();
   const playHaptic = useHaptic();
   const { openFile, shareFile } = useFileOpener();
@@ -56,7 +58,10 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   async function writeFile(signal: AbortSignal): Promise<OutputFile> {
     const { exportNotes } = await import('../../jobs/noteExport/exportNotes');
     const name = sanitizeBaseName(typedName, kind) === '' ? defaultName : typedName;
-    return exportNotes({ notes, kind, name }, { storage, device, slicer: new TimeSlicer(signal) });
+    return exportNotes(
+      { notes, kind, name },
+      { storage, device, engine, slicer: new TimeSlicer(signal) },
+    );
   }
 
   function announceFile(file: OutputFile): void {

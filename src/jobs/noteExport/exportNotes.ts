@@ -8,9 +8,10 @@ import type { NoteDocument } from '../../notes/noteTree';
 import { attemptCleanup } from '../../storage/attemptCleanup';
 import type { FileKind, Note, OutputFile } from '../../records/records';
 import type { Storage } from '../../storage/storage';
-import { withRangeCopy, type ByteSink } from '../../utils/byteStreams';
+import type { ReopenableSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
+import type { Engine } from '../../webview/engine/engine';
 import { assertPrintable } from './assertPrintable';
 
 export type NoteFileKind = Exclude<FileKind, 'zip'>;
@@ -26,6 +27,7 @@ export interface NoteExportRequest {
 interface NoteExportContext {
   storage: Storage;
   device: Pick<Device, 'fileSystem' | 'printer'>;
+  engine: Engine;
   /** Carries the AbortSignal. */
   slicer: TimeSlicer;
 }
@@ -60,17 +62,16 @@ async function renderNotes(
 async function printWithoutMetadata(
   html: string,
   name: string,
-  sink: ByteSink,
-  { device }: NoteExportContext,
+  sink: ReopenableSink,
+  { device, engine, slicer }: NoteExportContext,
 ): Promise<void> {
-  const { removeMetadata } = await import('../../pdf/tools/removeMetadata');
   const uri = await device.printer.printToPdf(html, PAGE_MARGIN_POINTS);
   try {
     const source = await device.fileSystem.openSource(uri);
-    await removeMetadata(
-      { name, source },
-      { reportProgress: () => {}, createOutput: async () => withRangeCopy(sink) },
-    );
+    await engine.runOperation('removeMetadata', [{ name, source }], {
+      signal: slicer.signal,
+      createOutput: async () => sink,
+    });
   } finally {
     await attemptCleanup(device.fileSystem.deleteEntry(uri));
   }

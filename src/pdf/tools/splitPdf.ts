@@ -11,7 +11,12 @@ export function splitPdf(
   { firstPartPageCount }: SplitOptions,
   context: OutputContext,
 ): Promise<void> {
-  return selectPages(input, context, (allPageIndexes) => [
+  let partCount = 0;
+  const partContext: OutputContext = {
+    ...context,
+    createOutput: () => context.createOutput({ partNumber: ++partCount }),
+  };
+  return selectPages(input, partContext, (allPageIndexes) => [
     allPageIndexes.slice(0, firstPartPageCount),
     allPageIndexes.slice(firstPartPageCount),
   ]);

@@ -7,11 +7,11 @@ import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
 import type { ToolId } from '../../records/records';
+import { createOptionsProps } from './createOptionsProps';
 import { InputSection } from './inputs/InputSection';
 import { OrderedInputList } from './inputs/OrderedInputList';
 import type { InputListProps } from './inputs/useInputList';
 import { Notice } from './Notice';
-import type { OptionsProps } from './options/optionsProps';
 import { OutputNameSection } from './OutputNameSection';
 import { toolStyles } from './toolStyles';
 import { TOOL_VIEWS, type ToolView } from './toolViews';
@@ -33,14 +33,7 @@ export function ToolForm<Id extends ToolId>({
   const { t } = useTranslation();
   const tool = TOOLS[toolId];
   const { Fields, PageList, getRetry }: ToolView<Id> = TOOL_VIEWS[toolId];
-  const optionsProps: OptionsProps<Id> = {
-    input: firstInput,
-    options: form.options,
-    errors: form.fieldErrors,
-    isValid: form.canSubmit,
-    onChange: form.changeOptions,
-    onSubmit: () => form.submitForm(),
-  };
+  const optionsProps = createOptionsProps<Id>(firstInput, form);
   const retry = getRetry?.(form.failure, form.options);
 
   const inputSections = (
@@ -64,7 +57,7 @@ export function ToolForm<Id extends ToolId>({
       <OutputNameSection
         name={form.outputName}
         defaultName={form.defaultName}
-        extension={tool.outputKind}
+        extension={form.outputKind}
         onChange={form.changeOutputName}
       />
     </>

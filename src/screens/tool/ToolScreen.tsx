@@ -13,6 +13,8 @@ import { createDiscardQuestion, createStopQuestion } from './leaveQuestions';
 import { ToolFooter } from './ToolFooter';
 import { ToolForm } from './ToolForm';
 import { ToolIntroduction } from './ToolIntroduction';
+import { ToolStep } from './ToolStep';
+import { TOOL_VIEWS } from './toolViews';
 import { useToolForm } from './useToolForm';
 
 /** The screen of every tool. It shows the introduction, the form, the progress or the result. */
@@ -43,7 +45,7 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     );
     return (
       <ScreenLayout kind="stack" title={title} footer={footer}>
-        <JobResultView result={job.result} onStartAgain={job.resetJob} />
+        <JobResultView toolId={toolId} result={job.result} onStartAgain={job.resetJob} />
       </ScreenLayout>
     );
   }
@@ -54,6 +56,10 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
         <JobProgress toolId={toolId} task={job.task} />
       </ScreenLayout>
     );
+  }
+
+  if (TOOL_VIEWS[toolId].Step && firstInput && form.isStepOpen) {
+    return <ToolStep toolId={toolId} firstInput={firstInput} form={form} />;
   }
 
   const footer = firstInput && (

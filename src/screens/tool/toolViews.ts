@@ -2,13 +2,15 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import { hasPdfErrorCode } from '../../jobs/inspectors';
+import type { JobResult } from '../../jobs/runJob';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { isUnreadablePdfError } from '../../pdf/PdfError';
 import type { ToolId } from '../../records/records';
+import { CompressionCard } from './job/CompressionCard';
 import { CompressFields } from './options/CompressFields';
 import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
-import type { OptionsProps, PageListProps } from './options/optionsProps';
+import type { OptionsProps, PageListProps, StepProps } from './options/optionsProps';
 import { PageNumbersFields } from './options/PageNumbersFields';
 import { RemoveMetadataSummary } from './options/RemoveMetadataSummary';
 import { RemovePagesList } from './options/RemovePagesList';
@@ -22,8 +24,10 @@ import { WatermarkFields } from './options/WatermarkFields';
 export interface ToolView<Id extends ToolId> {
   Fields?: ComponentType<OptionsProps<Id>>;
   PageList?: ComponentType<PageListProps<Id>>;
-  /** The output names get a part number. */
-  hasSeveralOutputs?: boolean;
+  /** Replaces the whole screen. It opens as soon as there is an input. */
+  Step?: ComponentType<StepProps<Id>>;
+  /** Shown above the files of a successful job. */
+  Result?: ComponentType<JobResult<Id>>;
   /** Returns the field beside which a job's `failure` is shown. */
   getFailedField?(failure: unknown): keyof ToolOptions[Id] | undefined;
   /** Returns other options with which a failed job may succeed. */
@@ -37,7 +41,7 @@ export interface ToolView<Id extends ToolId> {
 
 export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   merge: {},
-  split: { Fields: SplitFields, hasSeveralOutputs: true },
+  split: { Fields: SplitFields },
   rotate: { Fields: RotateFields },
   removePages: { PageList: RemovePagesList },
   watermark: { Fields: WatermarkFields },
@@ -57,6 +61,6 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
     getResultWarning: ({ method }) =>
       method === 'images' ? 'tools.unlock.imagesToast' : undefined,
   },
-  compress: { Fields: CompressFields },
+  compress: { Fields: CompressFields, Result: CompressionCard },
   reorder: { PageList: ReorderPagesList },
 };

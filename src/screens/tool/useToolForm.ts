@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../../i18n/describeError';
+import { getOutputKind } from '../../jobs/getOutputKind';
 import type { InputListState } from '../../jobs/InputList';
 import { findInputError } from '../../jobs/inputRules';
 import { listOptionErrors } from '../../jobs/listOptionErrors';
 import type { ToolOptions } from '../../jobs/toolDefinition';
-import { TOOLS } from '../../jobs/tools';
-import type { ToolId } from '../../records/records';
+import type { OutputDescription } from '../../pdf/toolContext';
+import type { FileKind, ToolId } from '../../records/records';
 import { removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 import type { Job } from './job/useJob';
 import type { FieldMessages } from './options/optionsProps';
@@ -23,11 +24,15 @@ export interface ToolFormState<Options> {
   failure: unknown;
   defaultName: string;
   outputName: string;
+  outputKind: FileKind;
   canSubmit: boolean;
   /** Leaving the screen would lose a list of inputs, changed options or a typed name. */
   hasUnsavedWork: boolean;
   /** Removing the only input would lose changed options. */
   hasInputEdits: boolean;
+  /** Applies to a tool that has a full-screen step. */
+  isStepOpen: boolean;
+  setStepOpen(isOpen: boolean): void;
   changeOptions(changes: Partial<Options>): void;
   changeOutputName(name: string): void;
   /** Starts the job, with `changes` applied to the options. */
@@ -53,6 +58,9 @@ export function useToolForm<Id extends ToolId>(
     name: removeExtension(firstInput?.name ?? ''),
   });
   const outputName = typedName ?? defaultName;
+  const outputKind = getOutputKind(toolId, options);
+  const [isStepOpen, setStepOpen] = useState(true);
+  if (!firstInput && !isStepOpen) setStepOpen(true);
 
   const inputError = findInputError(toolId, inputs);
   const optionErrors = firstInput ? listOptionErrors(toolId, options, firstInput) : [];
@@ -66,10 +74,10 @@ export function useToolForm<Id extends ToolId>(
   const failedField = view.getFailedField?.(job.failure);
   if (failedField) fieldErrors[failedField] = describeError(job.failure, t);
 
-  function getOutputName(outputIndex: number): string {
-    const name = sanitizeBaseName(typedName ?? '', TOOLS[toolId].outputKind) || defaultName;
-    if (!view.hasSeveralOutputs) return name;
-    return t('tools.output.partName', { name, number: outputIndex + 1 });
+  function getOutputName({ partNumber, pageNumber }: OutputDescription): string {
+    const name = sanitizeBaseName(typedName ?? '', outputKind) || defaultName;
+    if (partNumber) return t('tools.output.partName', { name, number: partNumber });
+    return pageNumber ? t('tools.output.pageName', { name, number: pageNumber }) : name;
   }
 
   return {
@@ -79,10 +87,13 @@ export function useToolForm<Id extends ToolId>(
     failure: failedField ? undefined : job.failure,
     defaultName,
     outputName,
+    outputKind,
     canSubmit,
     hasUnsavedWork:
       inputs.length > 1 || (inputs.length === 1 && (hasEdits || outputName !== defaultName)),
     hasInputEdits,
+    isStepOpen,
+    setStepOpen,
     changeOptions(changes) {
       updateOptions(changes);
       if (job.failure) job.resetJob();
@@ -91,6 +102,8 @@ export function useToolForm<Id extends ToolId>(
     submitForm(changes = {}) {
       if (!canSubmit) return;
       updateOptions(changes);
+      // A failure is shown on the form.
+      setStepOpen(false);
       job.startJob({ toolId, inputs, options: { ...options, ...changes }, getOutputName });
     },
   };

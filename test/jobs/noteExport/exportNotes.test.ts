@@ -2,6 +2,7 @@ import { PDFDocument } from 'pdf-lib/cjs';
 
 import { exportNotes } from '../../../src/jobs/noteExport/exportNotes';
 import { CancelledError, TimeSlicer } from '../../../src/utils/TimeSlicer';
+import { createLocalEngine } from '../../../src/webview/engine/createLocalEngine';
 import { createTestDevice } from '../../support/createTestDevice';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { buildNoteRecord } from '../../support/recordBuilders';
@@ -18,7 +19,13 @@ function createContext() {
     pdf.setCreator('Mozilla/5.0 (Linux; Android 16; Pixel 9)');
     return storage.fileSystem.putFile('cache', 'Print/output.pdf', await pdf.save());
   });
-  return { storage, device, abortController, slicer: new TimeSlicer(abortController.signal) };
+  return {
+    storage,
+    device,
+    engine: createLocalEngine({} as never),
+    abortController,
+    slicer: new TimeSlicer(abortController.signal),
+  };
 }
 
 test.each([

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/layout/Card';
 import { Icon } from '../../../components/display/Icon';
 import { useFormatters } from '../../../i18n/LocaleProvider';
-import type { CompressionSummary } from '../../../jobs/toolDefinition';
+import type { JobResult } from '../../../jobs/runJob';
 import { Notice } from '../Notice';
 import { toolStyles } from '../toolStyles';
 
@@ -25,11 +25,8 @@ function SizeFigure({ label, byteCount }: { label: string; byteCount: number }):
   );
 }
 
-export function CompressionCard({
-  originalBytes,
-  compressedBytes,
-  isTargetReached,
-}: CompressionSummary): ReactNode {
+export function CompressionCard({ summary }: JobResult<'compress'>): ReactNode {
+  const { originalBytes, compressedBytes, isTargetReached } = summary;
   const { t } = useTranslation();
   const percent = Math.floor((100 * (originalBytes - compressedBytes)) / originalBytes);
 

@@ -14,6 +14,13 @@ export interface OptionsProps<Id extends ToolId> {
   isValid: boolean;
   onChange(changes: Partial<ToolOptions[Id]>): void;
   onSubmit(): void;
+  /** Shows the tool's full-screen step again. */
+  onOpenStep(): void;
+}
+
+export interface StepProps<Id extends ToolId> extends OptionsProps<Id> {
+  /** Returns to the form. */
+  onClose(): void;
 }
 
 export interface PageListProps<Id extends ToolId> extends OptionsProps<Id> {

@@ -1,8 +1,8 @@
-import type { ByteSource } from '../utils/byteStreams';
-import { createUniqueFileName } from '../utils/fileNames';
-import type { TimeSlicer } from '../utils/TimeSlicer';
-import { writeZip, type ZipEntry } from '../utils/writeZip';
-import type { OutputContext, PdfInput } from '../pdf/toolContext';
+import type { ByteSource } from '../../utils/byteStreams';
+import { createUniqueFileName } from '../../utils/fileNames';
+import { TimeSlicer } from '../../utils/TimeSlicer';
+import { writeZip, type ZipEntry } from '../../utils/writeZip';
+import type { OutputContext, PdfInput } from '../toolContext';
 
 // Small, because each read allocates an array that stays in memory until the next collection.
 const READ_LENGTH = 64 * 1024;
@@ -20,11 +20,8 @@ async function readIntoBuffer(
 }
 
 /** Stores the inputs unchanged. A repeated name gets the suffix " (2)", " (3)" and so on. */
-export async function zipPdfs(
-  inputs: readonly PdfInput[],
-  context: OutputContext & { slicer: TimeSlicer },
-): Promise<void> {
-  const { slicer } = context;
+export async function zipPdfs(inputs: readonly PdfInput[], context: OutputContext): Promise<void> {
+  const slicer = new TimeSlicer();
   // JSZip needs an entry in one array. All entries share it, so the largest sets the peak memory.
   const buffer = new Uint8Array(Math.max(0, ...inputs.map(({ source }) => source.size)));
   const entries: ZipEntry[] = [];
@@ -37,5 +34,5 @@ export async function zipPdfs(
     });
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
-  await writeZip(entries, await context.createOutput(), context);
+  await writeZip(entries, await context.createOutput(), { ...context, slicer });
 }

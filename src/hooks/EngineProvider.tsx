@@ -1,13 +1,15 @@
-import { createContext, createRef, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, createRef, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Device } from '../device/device';
 import type { WebViewHostHandle, WebViewHostProps } from '../device/webViewHost';
 import type { Renderer } from '../pdf/renderer';
 import { requireValue } from '../utils/requireValue';
+import { createLocalEngine } from '../webview/engine/createLocalEngine';
+import type { Engine } from '../webview/engine/engine';
 import { RendererClient } from '../webview/renderer/RendererClient';
 
-interface RendererProviderProps {
+interface EngineProviderProps {
   Host: Device['RendererHost'];
   children: ReactNode;
 }
@@ -33,7 +35,7 @@ function createClient(setHost: (host: MountedHost | undefined) => void): Rendere
 }
 
 /** Provides the `Renderer`, whose hidden WebView is mounted on first use. */
-export function RendererProvider({ Host, children }: RendererProviderProps): ReactNode {
+export function EngineProvider({ Host, children }: EngineProviderProps): ReactNode {
   const [host, setHost] = useState<MountedHost>();
   const [client] = useState(() => createClient(setHost));
 
@@ -54,6 +56,11 @@ export function RendererProvider({ Host, children }: RendererProviderProps): Rea
 /** The result keeps its identity for the life of the provider. */
 export function useRenderer(): Renderer {
   return requireValue(use(RendererContext), 'RendererContext');
+}
+
+export function useEngine(): Engine {
+  const renderer = useRenderer();
+  return useMemo(() => createLocalEngine(renderer), [renderer]);
 }
 
 const styles = StyleSheet.create({

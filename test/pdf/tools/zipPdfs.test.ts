@@ -1,16 +1,13 @@
 import JSZip from 'jszip';
 
-import { zipPdfs } from '../../src/jobs/zipPdfs';
-import { TimeSlicer } from '../../src/utils/TimeSlicer';
-import { toBytes } from '../support/buildPdf';
-import { createPdfInput, runTool } from '../support/runTool';
+import { zipPdfs } from '../../../src/pdf/tools/zipPdfs';
+import { toBytes } from '../../support/buildPdf';
+import { createPdfInput, runTool } from '../../support/runTool';
 
 /** Takes and returns pairs of name and content. */
 async function zipAndExtract(files: [string, string][]) {
   const inputs = files.map(([name, content]) => createPdfInput(toBytes(content), { name }));
-  const { output } = await runTool((context) =>
-    zipPdfs(inputs, { ...context, slicer: new TimeSlicer() }),
-  );
+  const { output } = await runTool((context) => zipPdfs(inputs, context));
   const zip = await JSZip.loadAsync(output, { checkCRC32: true });
   return Promise.all(
     Object.values(zip.files).map(async (file) => [file.name, await file.async('string')]),

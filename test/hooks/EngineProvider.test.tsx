@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { WebViewHostProps } from '../../src/device/webViewHost';
-import { RendererProvider, useRenderer } from '../../src/hooks/RendererProvider';
+import { EngineProvider, useRenderer } from '../../src/hooks/EngineProvider';
 
 function renderProvider() {
   const mountedHosts = new Set<WebViewHostProps>();
@@ -14,7 +14,7 @@ function renderProvider() {
     return null;
   }
   const { result } = renderHook(useRenderer, {
-    wrapper: ({ children }) => <RendererProvider Host={Host}>{children}</RendererProvider>,
+    wrapper: ({ children }) => <EngineProvider Host={Host}>{children}</EngineProvider>,
   });
   const onFailure = jest.fn();
 

@@ -1,0 +1,21 @@
+// The functions that the app can run in the worker. The app imports only their types.
+
+// Queries
+export { extractPage } from './extractPage';
+export { inspectPdf } from './inspectPdf';
+
+// Tools
+export { addHeaderFooter } from './tools/addHeaderFooter';
+export { addPageNumbers } from './tools/addPageNumbers';
+export { addWatermark } from './tools/addWatermark';
+export { compressPdf } from './tools/compressPdf';
+export { convertImagesToPdf } from './tools/convertImagesToPdf';
+export { mergePdfs } from './tools/mergePdfs';
+export { removeMetadata } from './tools/removeMetadata';
+export { removePages } from './tools/removePages';
+export { reorderPages } from './tools/reorderPages';
+export { rotatePages } from './tools/rotatePages';
+export { splitPdf } from './tools/splitPdf';
+export { unlockAsImages } from './tools/unlockAsImages';
+export { unlockPdf } from './tools/unlockPdf';
+export { zipPdfs } from './tools/zipPdfs';
