@@ -2,11 +2,14 @@ import { PDFName, PDFNull, PDFStream, type PDFObject, type PDFRef } from 'pdf-li
 
 import type { OutputSink } from '../../utils/byteStreams';
 import { createProgressCounter, type ProgressContext } from '../../utils/progress';
-import { getStreamData } from './InputStream';
+import { createEncryptor } from './encryption/createEncryptor';
+import { declareEncryption } from './encryption/declareEncryption';
+import { takeCryptFilter } from './encryption/exemptions';
+import { getStreamData, readStreamBytes } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
 import { RefMap } from './RefMap';
 import { FileWriter } from './write/FileWriter';
-import { serializeEntries, serializeObject } from './write/serializeObject';
+import { serializeEntries, serializeObject, type SerializeOptions } from './write/serializeObject';
 
 export interface WriteOptions {
   /** Objects to write instead of those in the context. `PDFNull` leaves out any but a page or the catalog. */
@@ -22,12 +25,18 @@ interface PendingObject {
   ref?: PDFRef;
 }
 
-/** Streams the objects that are reachable from a document's trailer, without modifying them. */
+/**
+ * Streams the objects that are reachable from a document's trailer, without modifying them. The
+ * output is encrypted if the document has a lock.
+ */
 export class PdfWriter {
   private readonly document: PdfDocument;
   private readonly context: ProgressContext;
   private readonly options: WriteOptions;
   private readonly file: FileWriter;
+  /** For the trailer, and for the members of an object stream, which is encrypted as a whole. */
+  private readonly plaintextOptions: SerializeOptions;
+  private readonly serializeOptions: SerializeOptions;
   private readonly objectNumbers = new RefMap<number>();
   private readonly requiredObjects = new Map<PDFRef, PDFObject>();
   /** Those that the last serialized object was the first to reference. */
@@ -39,10 +48,13 @@ export class PdfWriter {
     context: ProgressContext,
     options: WriteOptions = {},
   ) {
-    this.document = document;
+const encryptor = document.lock && createEncryptor(document.lock);
+    this.document = encryptor ? declareEncryption(document) : document;
     this.context = context;
     this.options = options;
-    this.file = new FileWriter(document, sink);
+    this.file = new FileWriter(this.document, sink, encryptor);
+this.plaintextOptions = { getObjectNumber: (ref) => this.getObjectNumber(ref) };
+this.serializeOptions = { ...this.plaintextOptions, encryptor };
   }
 
   /**
@@ -65,9 +77,15 @@ export class PdfWriter {
       this.requiredObjects.set(ref, dict);
     }
 
-    let trailerEntries = `/Root${serializeObject(catalogRef, this.getObjectNumber)}`;
+    let trailerEntries = `/Root${serializeObject(catalogRef, this.plaintextOptions)}`;
     if (info) trailerEntries += `/Info ${this.addPendingObject(info)} 0 R`;
-    if (fileId) trailerEntries += `/ID${serializeObject(fileId, this.getObjectNumber)}`;
+    if (fileId) trailerEntries += `/ID${serializeObject(fileId, this.plaintextOptions)}`;
+    const { encryptor } = this.serializeOptions;
+    if (encryptor) {
+      const objectNumber = this.file.allocateObjectNumber();
+      this.file.addUncompressedObject(objectNumber, encryptor.dictText);
+      trailerEntries += `/Encrypt ${objectNumber} 0 R`;
+    }
     await this.writePendingObjects(
       createProgressCounter(context.largestObjectNumber, this.context.reportProgress),
     );
@@ -76,7 +94,7 @@ export class PdfWriter {
   }
 
   /** Schedules the object when it is first referenced. */
-  private readonly getObjectNumber = (ref: PDFRef): number | undefined => {
+  private getObjectNumber(ref: PDFRef): number | undefined {
     let objectNumber = this.objectNumbers.get(ref);
     if (objectNumber === undefined) {
       const { context } = this.document;
@@ -109,21 +127,32 @@ export class PdfWriter {
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
       const { objectNumber, object: loadedObject, ref } = stack.pop()!;
       const object = loadedObject ?? this.document.context.peekObject(ref!) ?? PDFNull;
-      if (object instanceof PDFStream) {
-        await this.writeStream(objectNumber, object);
-      } else {
-        file.addObject(objectNumber, serializeObject(object, this.getObjectNumber));
-      }
+if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
+else this.writeObject(objectNumber, object);
       onWritten(ref);
       if (file.needsFlush()) await file.flush();
+    }
+  }
+
+  private writeObject(objectNumber: number, object: PDFObject): void {
+    const { usesObjectStreams, lock, catalog } = this.document;
+    // Some versions of Adobe Reader cannot open an encrypted file whose catalog is compressed.
+    if (usesObjectStreams && !(lock && object === catalog)) {
+      this.file.addCompressedObject(objectNumber, serializeObject(object, this.plaintextOptions));
+    } else {
+      this.file.addUncompressedObject(objectNumber, serializeObject(object, this.serializeOptions));
     }
   }
 
   private async writeStream(objectNumber: number, original: PDFStream): Promise<void> {
     const { transformStream } = this.options;
     const stream = transformStream ? await transformStream(original) : original;
-    const data = await getStreamData(stream);
-    const entries = serializeEntries(stream.dict, this.getObjectNumber, PDFName.Length);
+    const { encryptor } = this.serializeOptions;
+    const data = encryptor ? encryptor.encryptBytes(await readStreamBytes(stream)) : await getStreamData(stream);
+    const dict = encryptor ? stream.dict.clone() : stream.dict;
+    // One that is left in an unencrypted input would mark the ciphertext as plaintext.
+    if (encryptor) takeCryptFilter(dict);
+    const entries = serializeEntries(dict, this.serializeOptions, PDFName.Length);
     this.file.addStream(objectNumber, entries, data);
   }
 }

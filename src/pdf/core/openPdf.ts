@@ -3,6 +3,7 @@ import { PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 import type { ProgressContext } from '../../utils/progress';
 import { PdfError } from '../PdfError';
 import type { PdfInput } from '../toolContext';
+import { readLock } from './encryption/pdfLock';
 import { LazyContext } from './LazyContext';
 import { readPageTree } from './pageTree';
 import type { ObjectLoader } from './parse/ObjectLoader';
@@ -76,7 +77,7 @@ export async function loadDocument(
  * `input.source` must remain readable until the document has been written.
  */
 export async function openPdf(
-  input: PdfInput,
+  input: PdfInput & { dropsLock?: boolean },
   context: ProgressContext,
   pdfContext = new LazyContext(),
 ): Promise<PdfDocument> {
@@ -86,9 +87,10 @@ export async function openPdf(
     progress = Math.max(progress, fraction);
     context.reportProgress(progress);
   }
-  const document = await readPdfFile(input, pdfContext, (file) =>
-    loadDocument(file, { reportProgress }),
-  );
+  const document = await readPdfFile(input, pdfContext, async (file) => ({
+    ...(await loadDocument(file, { reportProgress })),
+    lock: file.encryption && !input.dropsLock ? readLock(file.encryption, input.password) : undefined,
+  }));
   reportProgress(1);
   return document;
 }

@@ -1,6 +1,9 @@
-import type { PDFArray, PDFDict, PDFRef } from 'pdf-lib/cjs';
+import { randomBytes } from '@noble/ciphers/utils.js';
+import type { PDFArray, PDFContext, PDFDict, PDFRef } from 'pdf-lib/cjs';
 
+import type { PdfLock } from './encryption/pdfLock';
 import { LazyContext } from './LazyContext';
+import { createByteString } from './pdfObjects';
 
 export interface PdfPage {
   ref: PDFRef;
@@ -20,7 +23,16 @@ export interface PdfDocument {
   usesObjectStreams: boolean;
   /** Whether the input was. The document itself is always decrypted. */
   isEncrypted: boolean;
+  /** The writer encrypts the output with it. `openPdf` sets it to the input's. */
+  lock?: PdfLock;
   pages: readonly PdfPage[];
+}
+
+const FILE_ID_LENGTH = 16;
+
+export function createFileId(context: PDFContext): PDFArray {
+  const id = createByteString(randomBytes(FILE_ID_LENGTH));
+  return context.obj([id, id]);
 }
 
 /** Returns a document with no pages. `setPages` gives it its page tree. */

@@ -2,9 +2,9 @@ import { PDFName } from 'pdf-lib/cjs';
 
 import { isMalformedPdfError, PdfError } from '../PdfError';
 import type { PdfInput } from '../toolContext';
-import { deriveKey } from './decrypt/deriveKey';
-import { ObjectDecryptor } from './decrypt/ObjectDecryptor';
-import { readEncryption } from './decrypt/readEncryption';
+import { deriveKey } from './encryption/deriveKey';
+import { ObjectDecryptor } from './encryption/ObjectDecryptor';
+import { readEncryption, type Encryption } from './encryption/readEncryption';
 import type { LazyContext } from './LazyContext';
 import { FileParser } from './parse/FileParser';
 import { getFileLayout } from './parse/getFileLayout';
@@ -18,7 +18,8 @@ export interface PdfFile {
   loader: ObjectLoader;
   version: string;
   isXrefRebuilt: boolean;
-  /** Undefined if the file is not encrypted. */
+  /** Both are undefined if the file is not encrypted. */
+  encryption: Encryption | undefined;
   encryptionKey: Uint8Array | undefined;
 }
 
@@ -43,13 +44,14 @@ export async function readPdfFile<Result>(
 ): Promise<Result> {
   let { encryptionKey } = input;
 
-  async function enableDecryption(loader: ObjectLoader): Promise<void> {
+  async function enableDecryption(loader: ObjectLoader): Promise<Encryption> {
     // The strings of these two are not encrypted.
     await loader.loadObjectGraph(loader.trailer.get(PDFName.of('Encrypt')));
     await loader.loadObjectGraph(loader.trailer.get(PDFName.of('ID')));
     const encryption = readEncryption(loader.trailer);
     encryptionKey ??= deriveKey(encryption, input.password ?? '');
     loader.decryptor = new ObjectDecryptor(encryption, encryptionKey);
+return encryption;
   }
 
   async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
@@ -59,12 +61,13 @@ export async function readPdfFile<Result>(
     const xref = rebuiltXref ?? (await readXref(parser, offset));
     const loader = new ObjectLoader(parser, xref, getFileLayout(xref, parser));
     const isEncrypted = loader.trailer.has(PDFName.of('Encrypt'));
-    if (isEncrypted) await enableDecryption(loader);
+    const encryption = isEncrypted ? await enableDecryption(loader) : undefined;
     for (const entry of rebuiltXref?.objectStreams ?? []) await loader.indexObjectStream(entry);
     return {
       loader,
       version,
       isXrefRebuilt,
+encryption,
       encryptionKey: isEncrypted ? encryptionKey : undefined,
     };
   }

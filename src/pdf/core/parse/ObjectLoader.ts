@@ -2,7 +2,7 @@ import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFObject } from 'p
 
 import { createProgressCounter } from '../../../utils/progress';
 import { PdfError } from '../../PdfError';
-import type { ObjectDecryptor } from '../decrypt/ObjectDecryptor';
+import type { ObjectDecryptor } from '../encryption/ObjectDecryptor';
 import type { LazyContext, ReadObject } from '../LazyContext';
 import type { FileParser } from './FileParser';
 import type { FileLayout } from './getFileLayout';

@@ -1,5 +1,6 @@
 import type { OutputSink } from '../../../utils/byteStreams';
 import { encodeLatin1 } from '../../../utils/latin1';
+import type { Encryptor } from '../encryption/createEncryptor';
 import { deflateBytes } from '../flate';
 import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
@@ -34,11 +35,13 @@ const PNG_UP_FILTER = 2;
 export class FileWriter {
   private readonly sink: BufferedSink;
   private readonly usesObjectStreams: boolean;
+  private readonly encryptor: Encryptor | undefined;
   /** By object number. */
   private readonly locations = [FREE_LOCATION];
   private objectStream: PendingObjectStream | undefined;
 
-  constructor({ version, usesObjectStreams }: PdfDocument, sink: OutputSink) {
+  constructor({ version, usesObjectStreams }: PdfDocument, sink: OutputSink, encryptor: Encryptor | undefined) {
+this.encryptor = encryptor;
     this.sink = new BufferedSink(sink);
     this.usesObjectStreams = usesObjectStreams;
     const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;
@@ -51,17 +54,18 @@ export class FileWriter {
     return this.locations.push(FREE_LOCATION) - 1;
   }
 
-  /** After each `addObject` or `addStream`, the caller must `flush` if this is true. */
+  /** After adding an object or a stream, the caller must `flush` if this is true. */
   needsFlush(): boolean {
     return this.isObjectStreamFull() || this.sink.isFull();
   }
 
-  addObject(objectNumber: number, text: string): void {
-    if (!this.usesObjectStreams) {
-      this.beginObject(objectNumber);
-      this.sink.appendText(`${text}\nendobj\n`);
-      return;
-    }
+  addUncompressedObject(objectNumber: number, text: string): void {
+    this.beginObject(objectNumber);
+    this.sink.appendText(`${text}\nendobj\n`);
+  }
+
+  /** Only for a document that `usesObjectStreams`. The strings in `text` must be plaintext. */
+  addCompressedObject(objectNumber: number, text: string): void {
     this.objectStream ??= {
       objectNumber: this.allocateObjectNumber(),
       objectCount: 0,
@@ -78,7 +82,7 @@ export class FileWriter {
     stream.body += `${text}\n`;
   }
 
-  /** `entries` are those of the stream's dictionary, without /Length. */
+  /** `entries` are those of the stream's dictionary, without /Length. `data` is written as it is. */
   addStream(objectNumber: number, entries: string, data: StreamData): void {
     this.beginObject(objectNumber);
     this.sink.appendText(`<<${entries}/Length ${data.length}>>\nstream\n`);
@@ -123,7 +127,7 @@ export class FileWriter {
     this.objectStream = undefined;
     const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
     const bytes = deflateBytes(encodeLatin1(header + body));
-    this.addStream(objectNumber, entries, bytes);
+    this.addStream(objectNumber, entries, this.encryptor?.encryptBytes(bytes) ?? bytes);
   }
 
   private async addXrefTable(trailerEntries: string): Promise<void> {

@@ -2,7 +2,6 @@ import { md5 } from '@noble/hashes/legacy.js';
 import {
   PDFArray,
   PDFDict,
-  PDFName,
   PDFStream,
   type PDFHexString,
   type PDFObject,
@@ -13,26 +12,15 @@ import { concatBytes } from '../../../utils/byteStreams';
 import { decodeLatin1, encodeLatin1 } from '../../../utils/latin1';
 import { InputStream, readStreamBytes } from '../InputStream';
 import type { ObjectId } from '../parse/RefTable';
-import { createByteString, getName, getOneOrMany, isString } from '../pdfObjects';
+import { createByteString, getName, isString } from '../pdfObjects';
 import { decryptAes, decryptRc4 } from './ciphers';
+import { isSignatureContents, takeCryptFilter } from './exemptions';
 import type { CipherName, Encryption } from './readEncryption';
 
 type ReplaceString = (string: PDFString | PDFHexString) => PDFObject;
 
 const AES_KEY_SALT = encodeLatin1('sAlT');
-const BYTE_RANGE = PDFName.of('ByteRange');
 const XMP_OR_ZLIB_START = /^(\W{0,4}<(\?x|x:|rdf:)|\x78[\x01\x5e\x9c\xda])/;
-
-/** Removes a leading /Crypt filter, and returns its unresolved parameters if there was one. */
-function takeCryptFilter(dict: PDFDict): PDFObject | undefined {
-  const [firstFilter, ...filters] = getOneOrMany(dict, 'Filter');
-  if (firstFilter !== PDFName.of('Crypt')) return undefined;
-  const [cryptParameters, ...parameters] = getOneOrMany(dict, 'DecodeParms');
-  dict.set(PDFName.of('Filter'), dict.context.obj(filters));
-  if (parameters.length > 0) dict.set(PDFName.of('DecodeParms'), dict.context.obj(parameters));
-  else dict.delete(PDFName.of('DecodeParms'));
-  return cryptParameters ?? dict.context.obj({});
-}
 
 /** Replaces the strings among the direct objects inside `root`, except a signature's contents. */
 function replaceStrings(root: PDFObject, replaceString: ReplaceString): void {
@@ -41,7 +29,7 @@ function replaceStrings(root: PDFObject, replaceString: ReplaceString): void {
     if (object instanceof PDFDict) {
       for (const key of object.keys()) {
         const value = object.get(key);
-        if (!value || (key === PDFName.Contents && object.has(BYTE_RANGE))) continue;
+        if (!value || isSignatureContents(object, key)) continue;
         if (isString(value)) object.set(key, replaceString(value));
         else stack.push(value);
       }

@@ -5,7 +5,7 @@ import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 
 import { concatBytes } from '../../../utils/byteStreams';
 import { PdfError } from '../../PdfError';
-import { AES_BLOCK_LENGTH, decryptRc4 } from './ciphers';
+import { createKeyCipher, decryptRc4 } from './ciphers';
 import { encodePassword } from './encodePassword';
 import type { Encryption } from './readEncryption';
 
@@ -14,6 +14,7 @@ import type { Encryption } from './readEncryption';
 const PASSWORD_PADDING = hexToBytes(
   '28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a',
 );
+export const SALT_LENGTH = 8;
 const EMPTY_BYTES = new Uint8Array(0);
 const ROUND_HASHES = [sha256, sha384, sha512];
 
@@ -73,7 +74,7 @@ function deriveMd5OwnerKey(encryption: Encryption, password: Uint8Array): Uint8A
 }
 
 /** Algorithm 2.B. Revision 5 uses only its first hash. */
-function computeSha2Hash(
+export function computeSha2Hash(
   revision: number,
   password: Uint8Array,
   salt: Uint8Array,
@@ -92,41 +93,44 @@ function computeSha2Hash(
   return hash.subarray(0, 32);
 }
 
-/** Algorithm 2.A. /U and /O each hold a hash, a validation salt and a key salt. */
-function deriveSha2Key(
-  encryption: Encryption,
-  role: 'user' | 'owner',
-  password: Uint8Array,
-): Uint8Array | undefined {
-  const isOwner = role === 'owner';
-  const stored = isOwner ? encryption.ownerHash : encryption.userHash;
-  const encryptedKey = isOwner ? encryption.ownerEncryptedKey : encryption.userEncryptedKey;
-  const userHash = isOwner ? encryption.userHash.subarray(0, 48) : EMPTY_BYTES;
-  function computeHash(salt: Uint8Array): Uint8Array {
-    return computeSha2Hash(encryption.revision, password, salt, userHash);
-  }
+type Role = 'user' | 'owner';
 
-  const validationHash = computeHash(stored.subarray(32, 40));
-  if (!equalBytes(validationHash, stored.subarray(0, 32))) return undefined;
-  const intermediateKey = computeHash(stored.subarray(40, 48));
-  const cipher = cbc(intermediateKey, new Uint8Array(AES_BLOCK_LENGTH), { disablePadding: true });
-  return cipher.decrypt(encryptedKey.subarray(0, 32));
+/** /U and /O each hold a hash, a validation salt and a key salt. */
+function hashWithStoredSalt(encryption: Encryption, role: Role, password: Uint8Array, saltOffset: number): Uint8Array {
+  const salt = encryption[`${role}Hash`].subarray(saltOffset, saltOffset + SALT_LENGTH);
+  const userHash = role === 'owner' ? encryption.userHash.subarray(0, 48) : EMPTY_BYTES;
+  return computeSha2Hash(encryption.revision, password, salt, userHash);
 }
 
-/** Resolves with the file encryption key, given the user password or the owner password. */
+/** Algorithms 11 and 12. */
+function matchesSha2Hash(encryption: Encryption, role: Role, password: Uint8Array): boolean {
+  const hash = hashWithStoredSalt(encryption, role, password, 32);
+  return equalBytes(hash, encryption[`${role}Hash`].subarray(0, 32));
+}
+
+/** Algorithm 2.A. */
+function deriveSha2Key(encryption: Encryption, role: Role, password: Uint8Array): Uint8Array | undefined {
+  if (!matchesSha2Hash(encryption, role, password)) return undefined;
+  const cipher = createKeyCipher(hashWithStoredSalt(encryption, role, password, 40));
+  return cipher.decrypt(encryption[`${role}EncryptedKey`].subarray(0, 32));
+}
+
+/** Returns the file encryption key, given the user password or the owner password. */
 export function deriveKey(encryption: Encryption, password: string): Uint8Array {
   for (const bytes of encodePassword(password, encryption.revision)) {
     const usesMd5 = encryption.revision <= 4;
-    const userKey = usesMd5
-      ? deriveMd5UserKey(encryption, bytes)
-      : deriveSha2Key(encryption, 'user', bytes);
+    const userKey = usesMd5 ? deriveMd5UserKey(encryption, bytes) : deriveSha2Key(encryption, 'user', bytes);
     if (userKey) return userKey;
     // An empty owner password means that none was set.
     if (password === '') throw new PdfError('passwordRequired');
-    const ownerKey = usesMd5
-      ? deriveMd5OwnerKey(encryption, bytes)
-      : deriveSha2Key(encryption, 'owner', bytes);
+    const ownerKey = usesMd5 ? deriveMd5OwnerKey(encryption, bytes) : deriveSha2Key(encryption, 'owner', bytes);
     if (ownerKey) return ownerKey;
   }
   throw new PdfError('incorrectPassword');
+}
+
+export function isOwnerPassword(encryption: Encryption, password: string): boolean {
+  return encodePassword(password, encryption.revision).some((bytes) =>
+    encryption.revision <= 4 ? deriveMd5OwnerKey(encryption, bytes) : matchesSha2Hash(encryption, 'owner', bytes),
+  );
 }

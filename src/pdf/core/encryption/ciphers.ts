@@ -1,6 +1,7 @@
 import { cbc } from '@noble/ciphers/aes.js';
+import { randomBytes } from '@noble/ciphers/utils.js';
 
-export const AES_BLOCK_LENGTH = 16;
+const AES_BLOCK_LENGTH = 16;
 
 /** RC4 is symmetric, so this also encrypts. @noble/ciphers leaves it out as insecure. */
 export function decryptRc4(key: Uint8Array, bytes: Uint8Array): Uint8Array {
@@ -39,4 +40,19 @@ export function decryptAes(key: Uint8Array, bytes: Uint8Array): Uint8Array {
     paddingLength <= AES_BLOCK_LENGTH &&
     output.subarray(length - paddingLength).every((byte) => byte === paddingLength);
   return isPadded ? output.subarray(0, length - paddingLength) : output;
+}
+
+/** Returns a random initialization vector and the padded CBC blocks. */
+export function encryptAes(key: Uint8Array, bytes: Uint8Array): Uint8Array {
+  const paddedLength = bytes.length - (bytes.length % AES_BLOCK_LENGTH) + AES_BLOCK_LENGTH;
+  const output = new Uint8Array(AES_BLOCK_LENGTH + paddedLength);
+  const initializationVector = randomBytes(AES_BLOCK_LENGTH);
+  output.set(initializationVector);
+  cbc(key, initializationVector).encrypt(bytes, output.subarray(AES_BLOCK_LENGTH));
+  return output;
+}
+
+/** The cipher of /UE and /OE, which hold the file encryption key. */
+export function createKeyCipher(intermediateKey: Uint8Array): ReturnType<typeof cbc> {
+  return cbc(intermediateKey, new Uint8Array(AES_BLOCK_LENGTH), { disablePadding: true });
 }
