@@ -50,7 +50,7 @@ function findPageRef(document: PdfDocument, destination: PDFArray): PDFObject | 
 
 /**
  * Rewrites destinations that give a page index or a structure element so that they refer to the
- * page itself. They then stay valid when pages move and when tags are dropped.
+ * page itself. They then stay valid when pages move and when tags are removed with their pages.
  */
 export function normalizeDestinations({
   document,

@@ -48,13 +48,13 @@ export class PdfWriter {
     context: ProgressContext,
     options: WriteOptions = {},
   ) {
-const encryptor = document.lock && createEncryptor(document.lock);
+    const encryptor = document.lock && createEncryptor(document.lock);
     this.document = encryptor ? declareEncryption(document) : document;
     this.context = context;
     this.options = options;
     this.file = new FileWriter(this.document, sink, encryptor);
-this.plaintextOptions = { getObjectNumber: (ref) => this.getObjectNumber(ref) };
-this.serializeOptions = { ...this.plaintextOptions, encryptor };
+    this.plaintextOptions = { getObjectNumber: (ref) => this.getObjectNumber(ref) };
+    this.serializeOptions = { ...this.plaintextOptions, encryptor };
   }
 
   /**
@@ -108,7 +108,7 @@ this.serializeOptions = { ...this.plaintextOptions, encryptor };
       this.objectNumbers.set(ref, objectNumber);
     }
     return objectNumber;
-  };
+  }
 
   private addPendingObject(object: PDFObject | undefined, ref?: PDFRef): number {
     const objectNumber = this.file.allocateObjectNumber();
@@ -127,8 +127,8 @@ this.serializeOptions = { ...this.plaintextOptions, encryptor };
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
       const { objectNumber, object: loadedObject, ref } = stack.pop()!;
       const object = loadedObject ?? this.document.context.peekObject(ref!) ?? PDFNull;
-if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
-else this.writeObject(objectNumber, object);
+      if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
+      else this.writeObject(objectNumber, object);
       onWritten(ref);
       if (file.needsFlush()) await file.flush();
     }
@@ -148,7 +148,9 @@ else this.writeObject(objectNumber, object);
     const { transformStream } = this.options;
     const stream = transformStream ? await transformStream(original) : original;
     const { encryptor } = this.serializeOptions;
-    const data = encryptor ? encryptor.encryptBytes(await readStreamBytes(stream)) : await getStreamData(stream);
+    const data = encryptor
+      ? encryptor.encryptBytes(await readStreamBytes(stream))
+      : await getStreamData(stream);
     const dict = encryptor ? stream.dict.clone() : stream.dict;
     // One that is left in an unencrypted input would mark the ciphertext as plaintext.
     if (encryptor) takeCryptFilter(dict);

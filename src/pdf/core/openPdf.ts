@@ -89,7 +89,8 @@ export async function openPdf(
   }
   const document = await readPdfFile(input, pdfContext, async (file) => ({
     ...(await loadDocument(file, { reportProgress })),
-    lock: file.encryption && !input.dropsLock ? readLock(file.encryption, input.password) : undefined,
+    lock:
+      file.encryption && !input.dropsLock ? readLock(file.encryption, input.password) : undefined,
   }));
   reportProgress(1);
   return document;

@@ -51,7 +51,7 @@ export async function readPdfFile<Result>(
     const encryption = readEncryption(loader.trailer);
     encryptionKey ??= deriveKey(encryption, input.password ?? '');
     loader.decryptor = new ObjectDecryptor(encryption, encryptionKey);
-return encryption;
+    return encryption;
   }
 
   async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
@@ -67,7 +67,7 @@ return encryption;
       loader,
       version,
       isXrefRebuilt,
-encryption,
+      encryption,
       encryptionKey: isEncrypted ? encryptionKey : undefined,
     };
   }

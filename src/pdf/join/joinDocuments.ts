@@ -5,14 +5,15 @@ import { indexDocument, type DocumentIndex } from '../catalog/documentIndex';
 import { buildOutline } from '../catalog/outline';
 import { buildPageLabels } from '../catalog/pageLabels';
 import { copyXmpWithout } from '../catalog/xmpMetadata';
+import { joinLocks } from '../core/encryption/pdfLock';
 import { setPages } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getName } from '../core/pdfObjects';
 import { concatArrays } from './concatArrays';
-import { dropTags } from './dropTags';
 import { joinForms } from './joinForms';
 import { joinLayers } from './joinLayers';
 import { joinNames } from './joinNames';
+import { joinTags } from './joinTags';
 
 const OUTPUT_INTENTS = PDFName.of('OutputIntents');
 /** These set how a document opens, so the first input's apply. */
@@ -53,7 +54,6 @@ function moveOutputIntentsToPages(documents: readonly PdfDocument[]): void {
 function prepareInput(document: PdfDocument): DocumentIndex {
   const index = indexDocument(document);
   normalizeDestinations(index);
-  dropTags(document);
   // A signature refers to its catalog, which would bring all of that catalog's entries along.
   document.context.delete(document.catalogRef);
   return index;
@@ -68,11 +68,11 @@ export async function joinDocuments(documents: readonly PdfDocument[]): Promise<
   if (!first) throw new Error('documents must not be empty');
   const { context } = first;
   const catalogs = documents.map(({ catalog }) => catalog);
-  const inputs: DocumentIndex[] = [];
-  for (const document of documents) inputs.push(prepareInput(document));
+  const inputs = documents.map(prepareInput);
   moveOutputIntentsToPages(documents);
   getDict(first.catalog, 'ViewerPreferences')?.delete(PDFName.of('PrintPageRange'));
 
+  const tagEntries = joinTags(documents, context);
   const form = await joinForms(inputs, context);
   const outlineItems = inputs.flatMap(({ outline }) => outline);
   const pageLabels = inputs.flatMap((input) => input.pageLabels);
@@ -82,6 +82,7 @@ export async function joinDocuments(documents: readonly PdfDocument[]): Promise<
     ...pickEntries([first.catalog], OPENING_KEYS),
     ...pickEntries(catalogs, CONTENT_KEYS),
     ...joinNames(inputs, context),
+    ...tagEntries,
     AcroForm: form,
     AF: concatArrays(catalogs, 'AF'),
     Metadata: editedMetadata ?? first.catalog.get(PDFName.of('Metadata')),
@@ -94,6 +95,7 @@ export async function joinDocuments(documents: readonly PdfDocument[]): Promise<
     ...first,
     catalog,
     catalogRef: context.register(catalog),
+    lock: joinLocks(documents.flatMap(({ lock }) => lock ?? [])),
     version: getHighestVersion(documents),
     usesObjectStreams: documents.some(({ usesObjectStreams }) => usesObjectStreams),
   };

@@ -12,7 +12,10 @@ const OPEN_END_PROGRESS = 0.2;
  * rebuilding the pages as images may still work.
  */
 export async function unlockPdf(input: PdfInput, context: OutputContext): Promise<void> {
-  const document = await openPdf({ ...input, dropsLock: true }, scaleProgress(context, 0, OPEN_END_PROGRESS));
+  const document = await openPdf(
+    { ...input, dropsLock: true },
+    scaleProgress(context, 0, OPEN_END_PROGRESS),
+  );
   if (!document.isEncrypted) throw new PdfError('notLocked');
   await writePdf(document, scaleProgress(context, OPEN_END_PROGRESS, 1));
 }

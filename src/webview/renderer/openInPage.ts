@@ -15,7 +15,7 @@ interface DocumentInput {
  * UTF-8 without SASLprep. These forms make it accept every password that the engine accepts.
  */
 async function listPasswordForms(password: string): Promise<Set<string>> {
-  const { encodePassword } = await import('../../pdf/core/decrypt/encodePassword');
+  const { encodePassword } = await import('../../pdf/core/encryption/encodePassword');
   const utf8Forms = encodePassword(password, 6);
   return new Set([
     ...utf8Forms.map((bytes) => new TextDecoder().decode(bytes)),

@@ -63,7 +63,9 @@ describe('a locked file that gets a new password', () => {
   });
 
   it('no longer opens with the old one', async () => {
-    await expect(readPageTexts(output, USER_PASSWORD)).rejects.toMatchObject({ name: 'PasswordException' });
+    await expect(readPageTexts(output, USER_PASSWORD)).rejects.toMatchObject({
+      name: 'PasswordException',
+    });
   });
 
   it('keeps every feature', async () => {
@@ -76,11 +78,21 @@ describe('a locked file that gets a new password', () => {
   });
 });
 
-test.each([false, true])('strings are encrypted once when useObjectStreams is %s', async (useObjectStreams) => {
-  const input = await buildPdf({ useObjectStreams, edit: (document) => document.setTitle('May') });
-  const { info } = await readPdf(await protectBytes(input), (document) => document.getMetadata(), PASSWORD);
-  expect(info).toMatchObject({ Title: 'May' });
-});
+test.each([false, true])(
+  'strings are encrypted once when useObjectStreams is %s',
+  async (useObjectStreams) => {
+    const input = await buildPdf({
+      useObjectStreams,
+      edit: (document) => document.setTitle('May'),
+    });
+    const { info } = await readPdf(
+      await protectBytes(input),
+      (document) => document.getMetadata(),
+      PASSWORD,
+    );
+    expect(info).toMatchObject({ Title: 'May' });
+  },
+);
 
 test('a password that SASLprep changes also opens the file in a reader that skips it', async () => {
   const password = '12 m² …';
@@ -88,6 +100,9 @@ test('a password that SASLprep changes also opens the file in a reader that skip
 });
 
 test('a stream with a leftover Identity crypt filter is encrypted like any other', async () => {
-  const input = buildLabeledPdf({ catalog: '/Metadata @xmp', objects: { xmp: formatStream('Secret', '/Filter/Crypt') } });
+  const input = buildLabeledPdf({
+    catalog: '/Metadata @xmp',
+    objects: { xmp: formatStream('Secret', '/Filter/Crypt') },
+  });
   expect(toText(await protectBytes(input))).not.toMatch(/Secret|\/Crypt/);
 });

@@ -29,7 +29,11 @@ const HANDLER_ENTRIES =
   '/CF<</StdCF<</AuthEvent/DocOpen/CFM/AESV3/Length 32>>>>';
 
 /** Algorithm 8, and with `userHash`, algorithm 9. */
-function createPasswordEntries(fileKey: Uint8Array, password: Uint8Array, userHash: Uint8Array = new Uint8Array(0)): PasswordEntries {
+function createPasswordEntries(
+  fileKey: Uint8Array,
+  password: Uint8Array,
+  userHash: Uint8Array = new Uint8Array(0),
+): PasswordEntries {
   const validationSalt = randomBytes(SALT_LENGTH);
   const keySalt = randomBytes(SALT_LENGTH);
   const validationHash = computeSha2Hash(REVISION, password, validationSalt, userHash);
@@ -58,7 +62,9 @@ export function createEncryptor({ password, permissions, isOwnerPassword }: PdfL
   // Many readers skip SASLprep. Where it changes the password, the owner's entries accept theirs.
   const encodings = encodePassword(password, REVISION);
   const user = createPasswordEntries(fileKey, encodings[0]!);
-  const owner = isOwnerPassword ? createPasswordEntries(fileKey, encodings.at(-1)!, user.hash) : createUnmatchableEntries();
+  const owner = isOwnerPassword
+    ? createPasswordEntries(fileKey, encodings.at(-1)!, user.hash)
+    : createUnmatchableEntries();
   const strings = {
     U: user.hash,
     UE: user.encryptedKey,
@@ -66,7 +72,9 @@ export function createEncryptor({ password, permissions, isOwnerPassword }: PdfL
     OE: owner.encryptedKey,
     Perms: encryptPermissions(fileKey, permissions),
   };
-  const stringEntries = Object.entries(strings).map(([key, bytes]) => `/${key}<${bytesToHex(bytes)}>`);
+  const stringEntries = Object.entries(strings).map(
+    ([key, bytes]) => `/${key}<${bytesToHex(bytes)}>`,
+  );
   return {
     dictText: `<<${HANDLER_ENTRIES}/P ${permissions}${stringEntries.join('')}>>`,
     encryptBytes: (bytes) => encryptAes(fileKey, bytes),

@@ -96,7 +96,12 @@ export function computeSha2Hash(
 type Role = 'user' | 'owner';
 
 /** /U and /O each hold a hash, a validation salt and a key salt. */
-function hashWithStoredSalt(encryption: Encryption, role: Role, password: Uint8Array, saltOffset: number): Uint8Array {
+function hashWithStoredSalt(
+  encryption: Encryption,
+  role: Role,
+  password: Uint8Array,
+  saltOffset: number,
+): Uint8Array {
   const salt = encryption[`${role}Hash`].subarray(saltOffset, saltOffset + SALT_LENGTH);
   const userHash = role === 'owner' ? encryption.userHash.subarray(0, 48) : EMPTY_BYTES;
   return computeSha2Hash(encryption.revision, password, salt, userHash);
@@ -109,7 +114,11 @@ function matchesSha2Hash(encryption: Encryption, role: Role, password: Uint8Arra
 }
 
 /** Algorithm 2.A. */
-function deriveSha2Key(encryption: Encryption, role: Role, password: Uint8Array): Uint8Array | undefined {
+function deriveSha2Key(
+  encryption: Encryption,
+  role: Role,
+  password: Uint8Array,
+): Uint8Array | undefined {
   if (!matchesSha2Hash(encryption, role, password)) return undefined;
   const cipher = createKeyCipher(hashWithStoredSalt(encryption, role, password, 40));
   return cipher.decrypt(encryption[`${role}EncryptedKey`].subarray(0, 32));
@@ -119,11 +128,15 @@ function deriveSha2Key(encryption: Encryption, role: Role, password: Uint8Array)
 export function deriveKey(encryption: Encryption, password: string): Uint8Array {
   for (const bytes of encodePassword(password, encryption.revision)) {
     const usesMd5 = encryption.revision <= 4;
-    const userKey = usesMd5 ? deriveMd5UserKey(encryption, bytes) : deriveSha2Key(encryption, 'user', bytes);
+    const userKey = usesMd5
+      ? deriveMd5UserKey(encryption, bytes)
+      : deriveSha2Key(encryption, 'user', bytes);
     if (userKey) return userKey;
     // An empty owner password means that none was set.
     if (password === '') throw new PdfError('passwordRequired');
-    const ownerKey = usesMd5 ? deriveMd5OwnerKey(encryption, bytes) : deriveSha2Key(encryption, 'owner', bytes);
+    const ownerKey = usesMd5
+      ? deriveMd5OwnerKey(encryption, bytes)
+      : deriveSha2Key(encryption, 'owner', bytes);
     if (ownerKey) return ownerKey;
   }
   throw new PdfError('incorrectPassword');
@@ -131,6 +144,8 @@ export function deriveKey(encryption: Encryption, password: string): Uint8Array 
 
 export function isOwnerPassword(encryption: Encryption, password: string): boolean {
   return encodePassword(password, encryption.revision).some((bytes) =>
-    encryption.revision <= 4 ? deriveMd5OwnerKey(encryption, bytes) : matchesSha2Hash(encryption, 'owner', bytes),
+    encryption.revision <= 4
+      ? deriveMd5OwnerKey(encryption, bytes)
+      : matchesSha2Hash(encryption, 'owner', bytes),
   );
 }

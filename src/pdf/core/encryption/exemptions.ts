@@ -19,4 +19,3 @@ export function takeCryptFilter(dict: PDFDict): PDFObject | undefined {
   else dict.delete(PDFName.of('DecodeParms'));
   return cryptParameters ?? dict.context.obj({});
 }
-

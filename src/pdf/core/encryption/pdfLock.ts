@@ -42,7 +42,9 @@ export function readLock(encryption: Encryption, password = ''): PdfLock {
 export function joinLocks(locks: readonly PdfLock[]): PdfLock | undefined {
   if (locks.length === 0) return undefined;
   const password = locks.find((lock) => lock.password !== '')?.password ?? '';
-  const hasFullAccess = locks.every((lock) => lock.isOwnerPassword || lock.permissions === ALL_PERMISSIONS);
+  const hasFullAccess = locks.every(
+    (lock) => lock.isOwnerPassword || lock.permissions === ALL_PERMISSIONS,
+  );
   return {
     password,
     permissions: locks.reduce((flags, lock) => flags & lock.permissions, ALL_PERMISSIONS),

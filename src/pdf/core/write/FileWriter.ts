@@ -40,8 +40,12 @@ export class FileWriter {
   private readonly locations = [FREE_LOCATION];
   private objectStream: PendingObjectStream | undefined;
 
-  constructor({ version, usesObjectStreams }: PdfDocument, sink: OutputSink, encryptor: Encryptor | undefined) {
-this.encryptor = encryptor;
+  constructor(
+    { version, usesObjectStreams }: PdfDocument,
+    sink: OutputSink,
+    encryptor: Encryptor | undefined,
+  ) {
+    this.encryptor = encryptor;
     this.sink = new BufferedSink(sink);
     this.usesObjectStreams = usesObjectStreams;
     const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;

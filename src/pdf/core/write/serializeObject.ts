@@ -14,11 +14,18 @@ export interface SerializeOptions {
 const NULL_TEXT = ' null';
 
 /** Returns the text between a dictionary's delimiters, without the entry for `omittedKey`. */
-export function serializeEntries(dict: PDFDict, options: SerializeOptions, omittedKey?: PDFName): string {
+export function serializeEntries(
+  dict: PDFDict,
+  options: SerializeOptions,
+  omittedKey?: PDFName,
+): string {
   let text = '';
   dict.forEach((value, key) => {
     if (key === omittedKey) return;
-    const valueText = isSignatureContents(dict, key) && isString(value) ? value.toString() : serializeObject(value, options);
+    const valueText =
+      isSignatureContents(dict, key) && isString(value)
+        ? value.toString()
+        : serializeObject(value, options);
     // A null value means the same as no entry.
     if (valueText !== NULL_TEXT) text += key.asString() + valueText;
   });
@@ -45,5 +52,7 @@ export function serializeObject(object: PDFObject, options: SerializeOptions): s
   }
   if (!isString(object)) return ` ${object.toString()}`;
   const { encryptor } = options;
-  return (encryptor ? createByteString(encryptor.encryptBytes(object.asBytes())) : object).toString();
+  return (
+    encryptor ? createByteString(encryptor.encryptBytes(object.asBytes())) : object
+  ).toString();
 }

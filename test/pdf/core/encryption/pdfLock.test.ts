@@ -6,7 +6,12 @@ import type { PdfInput } from '../../../../src/pdf/toolContext';
 import { mergePdfs } from '../../../../src/pdf/tools/mergePdfs';
 import { rotatePages } from '../../../../src/pdf/tools/rotatePages';
 import { buildLabeledPdf } from '../../../support/buildLabeledPdf';
-import { LOCKED_PDF_NAMES, OWNER_PASSWORD, readEncryptedPdf, USER_PASSWORD } from '../../../support/encryptedPdfs';
+import {
+  LOCKED_PDF_NAMES,
+  OWNER_PASSWORD,
+  readEncryptedPdf,
+  USER_PASSWORD,
+} from '../../../support/encryptedPdfs';
 import { readPageTexts, readPdf } from '../../../support/readPdf';
 import { createPdfInput, runTool } from '../../../support/runTool';
 
@@ -16,13 +21,18 @@ const PRINT_HIGH_RESOLUTION = 1 << 11;
 const PASSWORD_ERROR = { name: 'PasswordException' };
 
 async function rotateInput(input: PdfInput) {
-  return (await runTool((context) => rotatePages(input, { pageIndexes: [0], angle: 90 }, context))).output;
+  return (await runTool((context) => rotatePages(input, { pageIndexes: [0], angle: 90 }, context)))
+    .output;
 }
 
 async function createLockedInput(password: string, forbiddenFlags: number) {
   const { output } = await runTool((context) =>
     editPdf(createPdfInput(buildLabeledPdf()), context, (document) => {
-      document.lock = { password, permissions: ALL_PERMISSIONS & ~forbiddenFlags, isOwnerPassword: false };
+      document.lock = {
+        password,
+        permissions: ALL_PERMISSIONS & ~forbiddenFlags,
+        isOwnerPassword: false,
+      };
     }),
   );
   return createPdfInput(output, { password });
@@ -37,11 +47,15 @@ test.each(LOCKED_PDF_NAMES)('the result of %s opens only with the typed password
   const bytes = readEncryptedPdf(name);
   const output = await rotateInput(createPdfInput(bytes, { password: USER_PASSWORD }));
   await expect(readPageTexts(output)).rejects.toMatchObject(PASSWORD_ERROR);
-  expect(await readPageTexts(output, USER_PASSWORD)).toEqual(await readPageTexts(bytes, USER_PASSWORD));
+  expect(await readPageTexts(output, USER_PASSWORD)).toEqual(
+    await readPageTexts(bytes, USER_PASSWORD),
+  );
 });
 
 test('a file with restrictions and no password keeps the restrictions', async () => {
-  expect(await readForbiddenFlags(await rotateInput(await createLockedInput('', COPY)))).toEqual([COPY]);
+  expect(await readForbiddenFlags(await rotateInput(await createLockedInput('', COPY)))).toEqual([
+    COPY,
+  ]);
 });
 
 test.each([
@@ -49,12 +63,17 @@ test.each([
   [OWNER_PASSWORD, true],
 ])('the password %s keeps its role', async (password, isOwnerPassword) => {
   const output = await rotateInput(createPdfInput(readEncryptedPdf('r4-aes-128'), { password }));
-  const { lock } = await openPdf(createPdfInput(output, { password }), { reportProgress: () => {} });
+  const { lock } = await openPdf(createPdfInput(output, { password }), {
+    reportProgress: () => {},
+  });
   expect(lock).toMatchObject({ isOwnerPassword });
 });
 
 test('dropsLock gives a result without password or restrictions', async () => {
-  const output = await rotateInput({ ...(await createLockedInput('secret', COPY)), dropsLock: true });
+  const output = await rotateInput({
+    ...(await createLockedInput('secret', COPY)),
+    dropsLock: true,
+  });
   expect(await readForbiddenFlags(output)).toEqual([]);
 });
 
