@@ -22,8 +22,23 @@ const SIZE_RULES = TEXT_SIZES.map(
   (size) => `.${getSizeClass(size)} { font-size: ${TEXT_SIZE_SCALES[size]}rem; }`,
 ).join('\n');
 
+// A paragraph that starts away from its item's marker.
+const DETACHED_PARAGRAPH =
+  'p:first-child:is([style*="center"], [style*="right"], :dir(rtl)[style*="left"])';
+
+// Indents are capped at a share of the width, so that the deepest list still has room for words.
+// The marker of an aligned item is drawn as the start of its text.
+const LIST_RULES = `
+.${NOTE_BODY_CLASS} ul, .${NOTE_BODY_CLASS} ol { margin: 0; padding: 0; }
+.${NOTE_BODY_CLASS} li { margin-inline-start: 2.25em; }
+.${NOTE_BODY_CLASS} li li { margin-inline-start: min(2.25em, 8%); }
+.${NOTE_BODY_CLASS} li li li li li { margin-inline-start: min(2.25em, 3.5%); }
+.${NOTE_BODY_CLASS} li:has(> ${DETACHED_PARAGRAPH}) { list-style-type: none; }
+.${NOTE_BODY_CLASS} ul > li > ${DETACHED_PARAGRAPH}::before { content: "\\2022\\2002"; }
+.${NOTE_BODY_CLASS} ol > li > ${DETACHED_PARAGRAPH}::before { content: counter(list-item) ". "; }`;
+
 /**
- * Shared by the editor, the HTML export and the PDF. The page sets the editor font size on `html`:
+ * Shared by the editor, the HTML export and the PDF. Each document sets the editor font size on `html`:
  * sizes are in rem so that nested spans do not compound.
  */
 export const NOTE_STYLESHEET = `
@@ -38,8 +53,7 @@ export const NOTE_STYLESHEET = `
   unicode-bidi: plaintext;
 }
 .${NOTE_BODY_CLASS} p { margin: 0; }
-.${NOTE_BODY_CLASS} ul, .${NOTE_BODY_CLASS} ol { margin: 0; padding: 0; }
-.${NOTE_BODY_CLASS} li { margin-inline-start: 2.25em; }
+${LIST_RULES}
 .${NOTE_BODY_CLASS} hr { margin: 0.75em 0; border: 0; border-top: 1px solid; color: inherit; opacity: 0.3; }
 ${SIZE_RULES}
 `;

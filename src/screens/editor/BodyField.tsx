@@ -13,7 +13,7 @@ import { useEditorAppearance } from './useEditorAppearance';
 interface BodyFieldProps {
   draft: NoteDraft;
   connection: EditorConnection;
-  /** The page shows the draft. Called again after each recovery from a crash. */
+  /** The WebView shows the draft. Called again after each recovery from a crash. */
   onLoad(): void;
   onStatusChange(status: EditorStatus): void;
 }
@@ -56,6 +56,8 @@ export function BodyField({
         return loadDraft();
       case 'linesChanged':
         return draft.patchLines(event.patch);
+      case 'titleChanged':
+        return draft.setTitle(event.title);
       case 'statusChanged':
         return onStatusChange(event.status);
       case 'editRejected':

@@ -25,7 +25,7 @@ const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
 // In a shorter window, such as a phone in landscape, the title and keyboard leave the body no room.
 const MIN_FULL_LAYOUT_HEIGHT = 500;
 
-// Keeps the editor page out of the launch.
+// Keeps the editor's HTML out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
 export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
@@ -41,13 +41,20 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
   const isWindowShort = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const isTitleVisible = !query && !(isWindowShort && status?.isFocused);
 
-  // While the page can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
-  const canPageEdit = status?.isFocused === true || query !== null;
-  useSaveOnLeave(draft, connection, canPageEdit || saveStatus.state !== 'saved');
+  // While the WebView can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
+  const canWebViewEdit = status?.isFocused === true || query !== null;
+  useSaveOnLeave(draft, connection, canWebViewEdit || saveStatus.state !== 'saved');
 
   function changeQuery(nextQuery: SearchQuery | null): void {
     setQuery(nextQuery);
     connection.sendRequest({ type: 'setSearch', query: nextQuery });
+  }
+
+  function changeTitle(newTitle: string): void {
+    const oldTitle = draft.getSnapshot().fields.title;
+    if (newTitle === oldTitle) return;
+    draft.setTitle(newTitle);
+    connection.sendRequest({ type: 'recordTitleEdit', oldTitle, newTitle });
   }
 
   function handleBodyLoad(): void {
@@ -98,7 +105,7 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
           <TitleField
             ref={titleRef}
             title={fields.title}
-            onChange={(title) => draft.setTitle(title)}
+            onChange={changeTitle}
             onSubmit={() => connection.focusBody()}
           />
         )}

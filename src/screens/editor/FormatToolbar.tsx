@@ -25,7 +25,7 @@ import { ToolbarRow } from './ToolbarRow';
 
 interface FormatToolbarProps {
   connection: EditorConnection;
-  /** Undefined until the page has loaded. */
+  /** Undefined until the WebView has loaded. */
   format: ActiveFormat | undefined;
 }
 

@@ -4,6 +4,7 @@ import type { Note } from '../../records/records';
 import { ObservableState } from '../../utils/ObservableState';
 import {
   applyLinePatch,
+  areLinesEqual,
   buildTree,
   flattenTree,
   getLineText,
@@ -34,7 +35,7 @@ export interface DraftSnapshot {
 
 /**
  * The note that is being edited. It holds the whole text outside the WebView, so a save never
- * depends on the page having loaded or still being alive.
+ * depends on the WebView having loaded or still being alive.
  */
 export class NoteDraft {
   readonly autosaver = new Autosaver(
@@ -108,9 +109,16 @@ export class NoteDraft {
     if (state === 'failed') this.autosaver.stopSaving();
   }
 
+  private hasInitialContent(): boolean {
+    const { fields, lines } = this.getSnapshot();
+    return fields.title === this.initialNote.title && areLinesEqual(lines, this.initialLines);
+  }
+
   private editContent(changes: Partial<DraftSnapshot>): void {
-    this.updatedAt = new Date().toISOString();
     this.store.updateState(changes);
+    this.updatedAt = this.hasInitialContent()
+      ? this.initialNote.updatedAt
+      : new Date().toISOString();
     this.autosaver.markChanged();
   }
 

@@ -31,6 +31,9 @@ export function TitleField({ ref, title, onChange, onSubmit }: TitleFieldProps):
       value={title}
       maxLength={MAX_TITLE_LENGTH}
       multiline
+      // Blurring would close the Android keyboard before the body takes the focus.
+      submitBehavior="submit"
+      // The older prop, which is the only one that react-native-web reads.
       blurOnSubmit
       enterKeyHint="next"
       onChangeText={(text) => onChange(cleanTitle(text))}

@@ -40,6 +40,8 @@ export type EditorRequest =
   | { type: 'setFocus'; isFocused: boolean }
   | { type: 'applyFormat'; command: FormatCommand }
   | { type: 'stepHistory'; direction: HistoryDirection }
+  /** The title is edited outside the WebView, but shares the body's undo history. */
+  | { type: 'recordTitleEdit'; oldTitle: string; newTitle: string }
   /** null ends the search. */
   | { type: 'setSearch'; query: SearchQuery | null }
   | { type: 'stepMatch'; step: 1 | -1 }
@@ -50,6 +52,8 @@ export type EditorRequest =
 export type EditorEvent =
   | { type: 'ready' }
   | { type: 'linesChanged'; patch: LinePatch }
+  /** By Undo or Redo. */
+  | { type: 'titleChanged'; title: string }
   | { type: 'statusChanged'; status: EditorStatus }
   | { type: 'editRejected'; reason: RejectionReason }
   | { type: 'flushed'; requestId: number };

@@ -52,6 +52,19 @@ it('keeps updatedAt when only a property changes', async () => {
   expect(await getStoredNotes()).toEqual([{ ...note, pinned: true }]);
 });
 
+it('keeps updatedAt when a saved edit is taken back', async () => {
+  const { draft, note, getStoredNotes } = await openDraft();
+  replaceBody(draft, '<p>changed</p>');
+  draft.setTitle('Changed');
+  await draft.autosaver.flushChanges();
+
+  replaceBody(draft, note.bodyHtml);
+  draft.setTitle(note.title);
+  await draft.closeDraft();
+
+  expect(await getStoredNotes()).toEqual([note]);
+});
+
 it('discards a stored note that has been emptied', async () => {
   const { draft, getStoredNotes } = await openDraft({ title: '' });
 

@@ -8,6 +8,7 @@ import {
   applyFormatCommand,
   type FormatCommand,
 } from '../../../src/webview/editor/model/formatCommands';
+import { insertLines } from '../../../src/webview/editor/model/insertLines';
 import {
   applyLinePatch,
   buildTree,
@@ -17,7 +18,6 @@ import {
 } from '../../../src/webview/editor/model/lines';
 import {
   deleteAtLineStart,
-  insertLines,
   insertText,
   splitLine,
 } from '../../../src/webview/editor/model/textEdits';

@@ -19,6 +19,18 @@ it.each<[string, FormatCommand, string, string]>([
     '<p>a</p>',
   ],
   [
+    'Heading at a caret applies to the line',
+    { name: 'setSize', size: 'heading' },
+    '<p>a|b</p><p>c</p>',
+    '<p><span class="size-heading">ab</span></p><p>c</p>',
+  ],
+  [
+    'another size at a caret in a heading applies to the line',
+    { name: 'setSize', size: 'normal' },
+    '<p><span class="size-heading">a|b</span></p>',
+    '<p>ab</p>',
+  ],
+  [
     'a selection that ends at a line start leaves that line out',
     BULLETS,
     '<p>|a</p><p>|b</p>',

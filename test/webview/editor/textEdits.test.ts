@@ -1,8 +1,8 @@
+import { insertLines } from '../../../src/webview/editor/model/insertLines';
 import {
   deleteAtLineEnd,
   deleteAtLineStart,
   insertDivider,
-  insertLines,
   insertText,
   splitLine,
 } from '../../../src/webview/editor/model/textEdits';

@@ -1,12 +1,18 @@
 import { findMatches, type SearchQuery, type TextMatch } from '../../../notes/findMatches';
 import type { ReplaceScope, SearchStatus } from '../messages';
-import { comparePositions, type EditorState, type TextPosition } from './editorState';
+import {
+  comparePositions,
+  createLineRange,
+  type EditorState,
+  type TextPosition,
+  type TextRange,
+} from './editorState';
 import { getLineText, type Line } from './lines';
 
 const NOTE_START: TextPosition = { lineIndex: 0, offset: 0 };
 
-function getMatchStart({ lineIndex, start }: TextMatch): TextPosition {
-  return { lineIndex, offset: start };
+export function getMatchRange({ lineIndex, start, end }: TextMatch): TextRange {
+  return createLineRange(lineIndex, start, end);
 }
 
 /** The matches of a search. The current one is the first at or after an anchor position. */
@@ -33,7 +39,7 @@ export class MatchCursor {
 
   private getCurrentIndex(): number {
     const index = this.matches.findIndex(
-      (match) => comparePositions(getMatchStart(match), this.anchor) >= 0,
+      (match) => comparePositions(getMatchRange(match).start, this.anchor) >= 0,
     );
     return Math.max(index, 0);
   }
@@ -62,10 +68,15 @@ export class MatchCursor {
     this.replacedCount = replacedCount;
   }
 
+  /** Makes the first match at or after `position` the current one. */
+  moveTo(position: TextPosition): void {
+    this.anchor = position;
+  }
+
   /** Wraps around at both ends. */
   stepMatch(step: 1 | -1): void {
     const match = this.matches.at((this.getCurrentIndex() + step) % this.matches.length);
-    if (match) this.anchor = getMatchStart(match);
+    if (match) this.anchor = getMatchRange(match).start;
     this.replacedCount = 0;
   }
 

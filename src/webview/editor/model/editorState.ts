@@ -1,5 +1,5 @@
 import { PLAIN_MARKS, type Marks } from '../../../notes/noteTree';
-import { getLine, sliceRuns, type Line } from './lines';
+import { getLine, getLineLength, sliceRuns, type Line } from './lines';
 
 /** A UTF-16 offset into a paragraph, never into a divider. */
 export interface TextPosition {
@@ -34,6 +34,26 @@ export function comparePositions(first: TextPosition, second: TextPosition): num
 
 export function isCollapsed({ start, end }: TextRange): boolean {
   return comparePositions(start, end) === 0;
+}
+
+export function isMultiline({ start, end }: TextRange): boolean {
+  return start.lineIndex !== end.lineIndex;
+}
+
+/** A triple click selects like this: from the start of a line to the start of a later one. */
+export function isWholeLines(range: TextRange): boolean {
+  return isMultiline(range) && range.start.offset === 0 && range.end.offset === 0;
+}
+
+/** Ends a selection of whole lines before its last line break. */
+export function excludeFinalBreak(state: EditorState): EditorState {
+  if (!isWholeLines(state.selection)) return state;
+  const { start, end } = state.selection;
+  const lineIndex = state.lines
+    .slice(0, end.lineIndex)
+    .findLastIndex(({ type }) => type === 'paragraph');
+  const offset = getLineLength(getLine(state.lines, lineIndex));
+  return { ...state, selection: { start, end: { lineIndex, offset } } };
 }
 
 export function areRangesEqual(first: TextRange, second: TextRange): boolean {

@@ -1,5 +1,11 @@
 import type { Alignment, Marks, TextSize } from '../../../notes/noteTree';
-import { getTypingMarks, sliceSelection, type EditorState } from './editorState';
+import {
+  createLineRange,
+  getTypingMarks,
+  isCollapsed,
+  sliceSelection,
+  type EditorState,
+} from './editorState';
 import {
   canIndent,
   getSelectedListType,
@@ -8,7 +14,7 @@ import {
   toggleListType,
   type ListType,
 } from './lineFormats';
-import { concatRuns, getLine, sliceRuns } from './lines';
+import { concatRuns, getLine, getLineLength, sliceRuns } from './lines';
 import { insertDivider } from './textEdits';
 
 export const TOGGLE_MARKS = ['bold', 'italic', 'underline'] as const;
@@ -72,12 +78,25 @@ function setMarks(state: EditorState, changes: Partial<Marks>): EditorState {
   return { ...state, lines, pendingMarks: null };
 }
 
+/** A heading is a whole line, so at a caret the whole line becomes one or stops being one. */
+function setSize(state: EditorState, size: TextSize): EditorState {
+  const { selection, pendingMarks } = state;
+  const line = getLine(state.lines, selection.start.lineIndex);
+  const isHeading = line.runs.every(({ marks }) => marks.size === 'heading');
+  if (!isCollapsed(selection) || line.runs.length === 0 || (size !== 'heading' && !isHeading)) {
+    return setMarks(state, { size });
+  }
+  const lineRange = createLineRange(selection.start.lineIndex, 0, getLineLength(line));
+  const { lines } = setMarks({ ...state, selection: lineRange }, { size });
+  return { lines, selection, pendingMarks: pendingMarks && { ...pendingMarks, size } };
+}
+
 export function applyFormatCommand(state: EditorState, command: FormatCommand): EditorState {
   switch (command.name) {
     case 'toggleMark':
       return setMarks(state, { [command.mark]: !getActiveFormat(state)[command.mark] });
     case 'setSize':
-      return setMarks(state, { size: command.size });
+      return setSize(state, command.size);
     case 'setAlignment':
       return setAlignment(state, command.alignment);
     case 'toggleList':

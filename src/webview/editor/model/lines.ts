@@ -7,6 +7,7 @@ import {
   type TextRun,
 } from '../../../notes/noteTree';
 import { MAX_LIST_DEPTH } from '../../../notes/NoteTreeBuilder';
+import { serializeDisplayHtml } from '../../../notes/serializeNote';
 
 interface ListMembership {
   readonly ordered: boolean;
@@ -25,6 +26,12 @@ export interface Line {
   readonly runs: TextRun[];
   readonly alignment: Alignment | null;
   readonly list: ListMembership | null;
+}
+
+/** The lines from `startIndex` up to, but not including, `endIndex`. */
+export interface LineSpan {
+  startIndex: number;
+  endIndex: number;
 }
 
 /** The arguments of a splice. */
@@ -132,6 +139,24 @@ export function normalizeLists(lines: readonly Line[]): Line[] {
 /** Also ends the note with a paragraph, because a divider cannot hold the caret. */
 export function normalizeLines(lines: readonly Line[]): Line[] {
   return normalizeLists(lines.at(-1)?.type === 'paragraph' ? lines : [...lines, BLANK_LINE]);
+}
+
+function isSameLine(first: Line, second: Line): boolean {
+  return (
+    first === second ||
+    (first.list?.ordered === second.list?.ordered &&
+      first.list?.depth === second.list?.depth &&
+      first.list?.startsItem === second.list?.startsItem &&
+      serializeDisplayHtml([createBlock(first)]) === serializeDisplayHtml([createBlock(second)]))
+  );
+}
+
+/** Compares by content, whereas `diffLines` compares by identity. */
+export function areLinesEqual(first: readonly Line[], second: readonly Line[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((line, lineIndex) => isSameLine(line, getLine(second, lineIndex)))
+  );
 }
 
 /** Returns null if both arrays hold the same lines. */

@@ -1,6 +1,15 @@
 import { getBodyText, type Marks } from '../../../notes/noteTree';
 import { parsePlainText } from '../../../notes/parseNote';
-import { createCaret, getTypingMarks, isCollapsed, type EditorState } from './editorState';
+import {
+  createCaret,
+  excludeFinalBreak,
+  getTypingMarks,
+  isCollapsed,
+  isWholeLines,
+  type EditorState,
+} from './editorState';
+import { insertLines, replaceSelectedLines, splitAtSelection } from './insertLines';
+import { shiftListDepth } from './lineFormats';
 import {
   applyLinePatch,
   BLANK_LINE,
@@ -8,77 +17,9 @@ import {
   DIVIDER_LINE,
   getLine,
   getLineLength,
-  getListDepth,
   normalizeLines,
-  sliceRuns,
   type Line,
 } from './lines';
-import { shiftListDepth } from './lineFormats';
-
-/** Returns what remains of the first and of the last selected line without the selection. */
-function splitAtSelection({ lines, selection: { start, end } }: EditorState): [Line, Line] {
-  const firstLine = getLine(lines, start.lineIndex);
-  const tailRuns = sliceRuns(getLine(lines, end.lineIndex).runs, end.offset);
-  const tailList = firstLine.list && { ...firstLine.list, startsItem: true };
-  return [
-    { ...firstLine, runs: sliceRuns(firstLine.runs, 0, start.offset) },
-    { ...firstLine, runs: tailRuns, list: tailList },
-  ];
-}
-
-/** Puts the caret at `caretOffset` in the last of `insertedLines`, which is a paragraph. */
-function replaceSelectedLines(
-  { lines, selection: { start, end } }: EditorState,
-  insertedLines: Line[],
-  caretOffset: number,
-): EditorState {
-  const startIndex = start.lineIndex;
-  const deleteCount = end.lineIndex - startIndex + 1;
-  return {
-    lines: normalizeLines(applyLinePatch(lines, { startIndex, deleteCount, insertedLines })),
-    selection: createCaret(startIndex + insertedLines.length - 1, caretOffset),
-    pendingMarks: null,
-  };
-}
-
-/** Lines inserted into a list become its items, and keep their relative nesting. */
-function nestInList(line: Line, target: Line): Line {
-  if (line.type === 'divider' || !target.list) return line;
-  const extraDepth = Math.max(getListDepth(line) - 1, 0);
-  const list = {
-    ordered: line.list && extraDepth > 0 ? line.list.ordered : target.list.ordered,
-    depth: target.list.depth + extraDepth,
-    startsItem: line.list?.startsItem ?? true,
-  };
-  return { ...line, list };
-}
-
-/** Replaces the selection with `fragment`, which has at least one line. */
-export function insertLines(state: EditorState, fragment: readonly Line[]): EditorState {
-  const [head, tail] = splitAtSelection(state);
-  const newLines = fragment.map((line) => nestInList(line, head));
-  // Joining an item of an inserted list to the adjacent text would take it out of its list.
-  const canJoin = (line: Line, neighbor: Line): boolean =>
-    line.type === 'paragraph' &&
-    (fragment.length === 1 ||
-      neighbor.runs.length === 0 ||
-      getListDepth(line) === getListDepth(neighbor));
-
-  const firstLine = getLine(newLines, 0);
-  if (canJoin(firstLine, head)) {
-    const isInline = fragment.length === 1 && tail.runs.length > 0;
-    const keepsFormat = head.runs.length > 0 || head.list !== null || isInline;
-    const runs = concatRuns(head.runs, firstLine.runs);
-    newLines[0] = { ...(keepsFormat ? head : firstLine), runs };
-  } else if (head.runs.length > 0) {
-    newLines.unshift(head);
-  }
-
-  const lastLine = getLine(newLines, newLines.length - 1);
-  if (!canJoin(lastLine, tail)) return replaceSelectedLines(state, [...newLines, tail], 0);
-  newLines[newLines.length - 1] = { ...lastLine, runs: concatRuns(lastLine.runs, tail.runs) };
-  return replaceSelectedLines(state, newLines, getLineLength(lastLine));
-}
 
 /** Replaces the selection with `text`, which may be empty or hold line breaks. */
 export function insertText(state: EditorState, text: string): EditorState {
@@ -94,6 +35,12 @@ export function insertText(state: EditorState, text: string): EditorState {
     }));
   // Text that is deleted and retyped keeps its marks.
   return { ...insertLines(state, fragment), pendingMarks: text === '' ? marks : null };
+}
+
+export function deleteSelection(state: EditorState): EditorState {
+  if (!isWholeLines(state.selection)) return insertText(state, '');
+  // The following line is outside the selection, so it keeps its format.
+  return replaceSelectedLines(state, [getLine(state.lines, state.selection.end.lineIndex)], 0);
 }
 
 export function insertDivider(state: EditorState): EditorState {
@@ -117,6 +64,21 @@ export function splitLine(state: EditorState): EditorState {
   const pendingMarks: Marks =
     marks.size === 'heading' && isAtLineEnd ? { ...marks, size: 'normal' } : marks;
   return { ...replaceSelectedLines(state, [head, tail], 0), pendingMarks };
+}
+
+/** Replaces the selection with text from a keyboard. A single line break in it stands for Enter. */
+export function insertTypedText(state: EditorState, text: string): EditorState {
+  if (text === '') return deleteSelection(state);
+  const [textBefore, textAfter, ...otherTexts] = text.split('\n');
+  if (textAfter === undefined || otherTexts.length > 0) return insertText(state, text);
+  const splitState = splitLine(textBefore ? insertText(state, textBefore) : state);
+  return textAfter ? insertText(splitState, textAfter) : splitState;
+}
+
+/** Like `insertTypedText`, but text that is typed over whole lines stays a line of its own. */
+export function typeOverSelection(state: EditorState, text: string): EditorState {
+  const keepsFinalBreak = text !== '' && !text.endsWith('\n');
+  return insertTypedText(keepsFinalBreak ? excludeFinalBreak(state) : state, text);
 }
 
 function removeLine(lines: readonly Line[], startIndex: number): Line[] {

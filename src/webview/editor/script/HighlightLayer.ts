@@ -1,6 +1,5 @@
 import type { TextMatch } from '../../../notes/findMatches';
-import { createLineRange } from '../model/editorState';
-import type { MatchCursor } from '../model/MatchCursor';
+import { getMatchRange, type MatchCursor } from '../model/MatchCursor';
 import { getDomRange } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
 import { sliceNearViewport } from './sliceNearViewport';
@@ -32,13 +31,13 @@ export class HighlightLayer {
     });
   }
 
-  private getMatchRange({ lineIndex, start, end }: TextMatch): Range {
-    return getDomRange(this.renderer, createLineRange(lineIndex, start, end));
+  private getMatchDomRange(match: TextMatch): Range {
+    return getDomRange(this.renderer, getMatchRange(match));
   }
 
   private createBoxes(match: TextMatch, isCurrent: boolean): HTMLElement[] {
     const origin = this.layer.getBoundingClientRect();
-    return [...this.getMatchRange(match).getClientRects()]
+    return [...this.getMatchDomRange(match).getClientRects()]
       .filter(({ width }) => width > 0)
       .map(({ left, top, width, height }) => {
         const box = document.createElement('mark');
@@ -58,7 +57,9 @@ export class HighlightLayer {
     const matches = this.cursor
       .getMatches()
       .filter(({ lineIndex }) => lineIndex >= startIndex && lineIndex < endIndex);
-    return sliceNearViewport(matches, (match) => this.getMatchRange(match).getBoundingClientRect());
+    return sliceNearViewport(matches, (match) =>
+      this.getMatchDomRange(match).getBoundingClientRect(),
+    );
   }
 
   private drawMatches(): void {

@@ -1,15 +1,9 @@
 import { LINE_HEIGHT } from '../../../notes/noteStylesheet';
 import type { TextRange } from '../model/editorState';
-import { buildTree, type Line, type LinePatch } from '../model/lines';
+import { buildTree, type Line, type LinePatch, type LineSpan } from '../model/lines';
 import { estimateRowCount, mapSectionStart, splitIntoSections } from '../model/sections';
 import { arrangeElements, setChildren } from './arrangeElements';
 import { sliceNearViewport } from './sliceNearViewport';
-
-/** The lines from `startIndex` up to, but not including, `endIndex`. */
-interface LineSpan {
-  startIndex: number;
-  endIndex: number;
-}
 
 interface Section extends LineSpan {
   element: HTMLElement;
@@ -30,6 +24,10 @@ function isNearRangeEnds({ startIndex, endIndex }: Section, { start, end }: Text
   );
 }
 
+function getSpan(sections: readonly Section[]): LineSpan {
+  return { startIndex: sections[0]?.startIndex ?? 0, endIndex: sections.at(-1)?.endIndex ?? 0 };
+}
+
 function createSectionElement(): HTMLElement {
   const element = document.createElement('div');
   element.className = SKIPPABLE_CLASS;
@@ -39,7 +37,7 @@ function createSectionElement(): HTMLElement {
 function fillSection(element: HTMLElement, lines: readonly Line[], lineElements: Element[]): void {
   // With `auto`, the estimate holds only until the section has been laid out once.
   element.style.containIntrinsicHeight = `auto ${estimateRowCount(lines) * LINE_HEIGHT}rem`;
-  element.firstElementChild?.removeAttribute('start');
+  for (const list of element.querySelectorAll('ol[start]')) list.removeAttribute('start');
   arrangeElements(element, buildTree(lines), lineElements);
 }
 
@@ -112,9 +110,29 @@ export class SectionList {
     }
   }
 
+  /**
+   * Returns the lines of the sections that the engine has changed, and the children of the root
+   * that are now in their position.
+   */
+  findEditedRegion(mutatedNodes: readonly Node[]): { span: LineSpan; nodes: Node[] } {
+    const { sections } = this;
+    const nodes = [...this.root.childNodes];
+    const isIntact = (index: number): boolean =>
+      sections.at(index)?.element === nodes.at(index) &&
+      !mutatedNodes.some((node) => nodes.at(index)?.contains(node));
+    // At least one section remains, to take any text that the engine has put between two.
+    let headCount = 0;
+    let tailCount = 0;
+    while (headCount < sections.length - 1 && isIntact(headCount)) headCount += 1;
+    while (headCount + tailCount < sections.length - 1 && isIntact(-1 - tailCount)) tailCount += 1;
+    return {
+      span: getSpan(sections.slice(headCount, sections.length - tailCount)),
+      nodes: nodes.slice(headCount, nodes.length - tailCount),
+    };
+  }
+
   findLinesNearViewport(): LineSpan {
-    const sections = this.listNearViewport();
-    return { startIndex: sections[0]?.startIndex ?? 0, endIndex: sections.at(-1)?.endIndex ?? 0 };
+    return getSpan(this.listNearViewport());
   }
 
   private listNearViewport(): Section[] {

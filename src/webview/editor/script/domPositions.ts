@@ -1,4 +1,4 @@
-import type { TextPosition, TextRange } from '../model/editorState';
+import { comparePositions, type TextPosition, type TextRange } from '../model/editorState';
 import type { LineRenderer } from './LineRenderer';
 
 // Shared, because the engine updates every uncollected Range on each DOM mutation.
@@ -35,6 +35,19 @@ export function readPosition(
   }
   const offset = renderer.getElement(previousIndex).textContent.length;
   return { lineIndex: previousIndex, offset };
+}
+
+export function readRange(
+  renderer: LineRenderer,
+  range: Range,
+  previousSelection: TextRange,
+): TextRange {
+  const start = readPosition(renderer, range.startContainer, range.startOffset, 'forward');
+  const end = readPosition(renderer, range.endContainer, range.endOffset, 'backward');
+  if (comparePositions(start, end) <= 0) return { start, end };
+  // The range lies between two paragraphs, so the caret continues in its direction of travel.
+  const caret = comparePositions(previousSelection.end, start) < 0 ? start : end;
+  return { start: caret, end: caret };
 }
 
 function findDomPoint(renderer: LineRenderer, position: TextPosition): [Node, number] {

@@ -1,13 +1,13 @@
 // Runs after pell's script, which has created the editable element.
 import { NOTE_BODY_CLASS } from '../../../notes/noteStylesheet';
 import { listenToHost } from '../../hostBridge';
-import type { EditorRequest } from '../messages';
+import type { EditorRequest, HistoryDirection } from '../messages';
 import { isCollapsed } from '../model/editorState';
-import { insertText } from '../model/textEdits';
-import { writeTransferData } from './transferData';
 import { readPosition } from './domPositions';
+import { EditorController, postEvent } from './EditorController';
+import { getInputDirection, getShortcutDirection } from './historyInput';
 import { handleBeforeInput, handleCompositionStart, handleKeyDown } from './keyboardInput';
-import { PageController, postEvent } from './PageController';
+import { readTransferData, writeTransferData } from './transferData';
 
 // On these events pell reformats blocks, moves the caret and serialises the whole note.
 const PELL_EVENT_TYPES = [
@@ -22,13 +22,13 @@ const PELL_EVENT_TYPES = [
 
 function getPellElement(id: string): HTMLElement {
   const element = document.getElementById(id);
-  if (!element) throw new Error(`pell's page has no element with id "${id}"`);
+  if (!element) throw new Error(`pell's document has no element with id "${id}"`);
   return element;
 }
 
 const root = getPellElement('content');
 const scroller = getPellElement('editor');
-const controller = new PageController(root, scroller);
+const controller = new EditorController(root, scroller);
 const { editor } = controller;
 
 function captureEvent<Type extends keyof DocumentEventMap>(
@@ -38,19 +38,25 @@ function captureEvent<Type extends keyof DocumentEventMap>(
   document.addEventListener(type, listener, { capture: true });
 }
 
+function handleHistoryEvent(event: Event, direction: HistoryDirection | null): void {
+  if (!direction) return;
+  event.preventDefault();
+  controller.stepHistory(direction);
+}
+
 function handleCopyOrCut(event: ClipboardEvent): void {
   editor.syncSelection();
   const state = editor.getState();
   if (!event.clipboardData || isCollapsed(state.selection)) return;
   event.preventDefault();
-  writeTransferData(state, event.clipboardData);
-  if (event.type === 'cut') editor.applyEdit(insertText(state, ''));
+  writeTransferData(event.clipboardData, controller.clipboard.copySelection(state));
+  if (event.type === 'cut') editor.applyEdit(controller.clipboard.cutSelection(state));
 }
 
 function handlePaste(event: ClipboardEvent): void {
   event.preventDefault();
   editor.syncSelection();
-  if (event.clipboardData) controller.insertData(event.clipboardData);
+  if (event.clipboardData) controller.pasteContent(readTransferData(event.clipboardData));
 }
 
 function handleDrop(event: DragEvent): void {
@@ -60,7 +66,7 @@ function handleDrop(event: DragEvent): void {
   if (!point || !event.dataTransfer) return;
   const caret = readPosition(editor.renderer, point.startContainer, point.startOffset, 'forward');
   editor.selectRange({ start: caret, end: caret });
-  controller.insertData(event.dataTransfer);
+  controller.pasteContent(readTransferData(event.dataTransfer));
   editor.takeFocus();
 }
 
@@ -75,7 +81,9 @@ for (const type of PELL_EVENT_TYPES) {
 }
 captureEvent('keydown', (event) => handleKeyDown(editor, event));
 captureEvent('beforeinput', (event) => handleBeforeInput(editor, event));
-captureEvent('input', () => editor.readNativeEdit());
+captureEvent('keydown', (event) => handleHistoryEvent(event, getShortcutDirection(event)));
+captureEvent('beforeinput', (event) => handleHistoryEvent(event, getInputDirection(event)));
+captureEvent('input', () => editor.readEngineEdit());
 captureEvent('compositionstart', () => handleCompositionStart(editor));
 captureEvent('compositionend', () => editor.endComposition());
 captureEvent('selectionchange', () => editor.syncSelection());

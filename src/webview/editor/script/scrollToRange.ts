@@ -22,3 +22,8 @@ export function scrollToRange(scroller: Element, renderer: LineRenderer, range: 
     scrollByCurrentLayout(scroller, renderer, range);
   } while (renderer.sections.layOutViewport());
 }
+
+export function isRangeInViewport(renderer: LineRenderer, range: TextRange): boolean {
+  const { top, bottom } = getDomRange(renderer, range).getBoundingClientRect();
+  return bottom >= 0 && top <= innerHeight;
+}

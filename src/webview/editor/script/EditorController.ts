@@ -1,17 +1,25 @@
 import { serializeNoteBody } from '../../../notes/serializeNote';
 import { countUtf8Bytes } from '../../../utils/countUtf8Bytes';
 import { postToHost } from '../../hostBridge';
-import type { EditorEvent, EditorRequest, EditorStatus, ReplaceScope } from '../messages';
-import { createLineRange, type EditorState } from '../model/editorState';
+import type {
+  EditorEvent,
+  EditorRequest,
+  EditorStatus,
+  HistoryDirection,
+  ReplaceScope,
+} from '../messages';
+import { createCaret, type EditorState } from '../model/editorState';
 import { applyFormatCommand, getActiveFormat } from '../model/formatCommands';
 import { buildTree, diffLines, type Line } from '../model/lines';
-import { MatchCursor } from '../model/MatchCursor';
+import { getMatchRange, MatchCursor } from '../model/MatchCursor';
+import { NoteClipboard, type ClipboardContent } from '../model/NoteClipboard';
 import { replaceMatches } from '../model/replaceMatches';
+import { UndoHistory } from '../model/UndoHistory';
 import { applyAppearance, updatePlaceholder } from './appearance';
 import { BodyEditor } from './BodyEditor';
-import { insertTransferData } from './transferData';
 import { HighlightLayer } from './HighlightLayer';
 import { LineRenderer } from './LineRenderer';
+import { isRangeInViewport } from './scrollToRange';
 
 export function postEvent(event: EditorEvent): void {
   postToHost(JSON.stringify(event));
@@ -22,8 +30,10 @@ function measureBodyBytes({ lines }: EditorState): number {
 }
 
 /** Executes the host's requests, and reports every change to it at once. */
-export class PageController {
+export class EditorController {
   readonly editor: BodyEditor;
+  readonly clipboard = new NoteClipboard();
+  private readonly history = new UndoHistory();
   private readonly highlights: HighlightLayer;
   private readonly root: HTMLElement;
   private readonly cursor = new MatchCursor();
@@ -34,7 +44,7 @@ export class PageController {
   constructor(root: HTMLElement, scroller: Element) {
     const renderer = new LineRenderer(root);
     this.root = root;
-    this.editor = new BodyEditor(renderer, scroller, () => this.reportChanges());
+    this.editor = new BodyEditor(renderer, scroller, this.history, () => this.reportChanges());
     this.highlights = new HighlightLayer(renderer, this.cursor);
   }
 
@@ -55,9 +65,13 @@ export class PageController {
         editor.syncSelection();
         return editor.applyEdit(applyFormatCommand(editor.getState(), request.command));
       case 'stepHistory':
-        editor.stepHistory(request.direction);
-        if (!cursor.isActive()) editor.takeFocus();
-        return;
+        return this.stepHistory(request.direction);
+      case 'recordTitleEdit':
+        this.history.recordEdit(
+          { field: 'title', title: request.oldTitle },
+          { field: 'title', title: request.newTitle },
+        );
+        return this.reportChanges();
       case 'setSearch':
         cursor.setQuery(request.query);
         return this.showCurrentMatch();
@@ -71,7 +85,7 @@ export class PageController {
     }
   }
 
-  /** The keyboard or the find sheet has changed the height of the page. */
+  /** The keyboard or the find sheet has changed the height of the WebView. */
   handleResize(): void {
     const { end } = this.editor.getState().selection;
     if (this.editor.hasFocus()) this.editor.revealRange({ start: end, end });
@@ -85,8 +99,24 @@ export class PageController {
     this.highlights.scheduleDraw();
   }
 
-  insertData(data: DataTransfer): void {
-    const nextState = insertTransferData(this.editor.getState(), data);
+  stepHistory(direction: HistoryDirection): void {
+    const value = direction === 'undo' ? this.history.undoStep() : this.history.redoStep();
+    if (value?.field === 'title') postEvent({ type: 'titleChanged', title: value.title });
+    if (value?.field === 'body') this.restoreBody(value.state);
+    this.reportChanges();
+  }
+
+  private restoreBody(state: EditorState): void {
+    const { start } = state.selection;
+    this.cursor.moveTo(start);
+    this.editor.setState(state);
+    this.editor.revealRange({ start, end: start });
+    if (this.cursor.isActive()) this.revealCurrentMatch();
+    else this.editor.takeFocus();
+  }
+
+  pasteContent(content: ClipboardContent): void {
+    const nextState = this.clipboard.pasteContent(this.editor.getState(), content);
     if (!nextState) postEvent({ type: 'editRejected', reason: 'noText' });
     else if (this.checkSize(measureBodyBytes(nextState))) this.editor.applyEdit(nextState);
   }
@@ -101,11 +131,18 @@ export class PageController {
   private replaceInScope(scope: ReplaceScope, replacement: string): void {
     const currentMatch = this.cursor.getCurrentMatch();
     if (!currentMatch) return;
+    const currentRange = getMatchRange(currentMatch);
+    if (scope === 'current' && !isRangeInViewport(this.editor.renderer, currentRange)) {
+      // The user has scrolled away, and must see a match before it changes.
+      return this.revealCurrentMatch();
+    }
     const matches = scope === 'all' ? this.cursor.getMatches() : [currentMatch];
     // Checked first, because building a far larger text could exhaust the memory.
     if (!this.checkSize(matches.length * replacement.length)) return;
     const nextState = replaceMatches(this.editor.getState(), matches, replacement);
     if (!this.checkSize(measureBodyBytes(nextState))) return;
+    // Undo restores this selection, and with it the current match.
+    this.editor.selectRange(currentRange);
     this.cursor.recordReplacement(nextState, scope);
     this.editor.applyEdit(nextState);
     this.revealCurrentMatch();
@@ -113,13 +150,13 @@ export class PageController {
 
   private revealCurrentMatch(): void {
     const match = this.cursor.getCurrentMatch();
-    if (match) this.editor.revealRange(createLineRange(match.lineIndex, match.start, match.end));
+    if (match) this.editor.revealRange(getMatchRange(match));
   }
 
   /** Also moves the caret, so that editing resumes at the match. */
   private showCurrentMatch(): void {
     const match = this.cursor.getCurrentMatch();
-    if (match) this.editor.selectRange(createLineRange(match.lineIndex, match.end, match.end));
+    if (match) this.editor.selectRange(createCaret(match.lineIndex, match.end));
     else this.reportChanges();
   }
 
@@ -136,7 +173,8 @@ export class PageController {
     const status: EditorStatus = {
       format: getActiveFormat(state),
       isFocused: this.editor.hasFocus(),
-      ...this.editor.getHistoryStatus(),
+      canUndo: this.history.canUndo(),
+      canRedo: this.history.canRedo(),
       search: this.cursor.getStatus(),
     };
     const statusJson = JSON.stringify(status);

@@ -1,4 +1,4 @@
-import { applyTypedText } from '../../../src/webview/editor/model/applyTypedText';
+import { applyLineText } from '../../../src/webview/editor/model/engineEdits';
 import { formatLines, parseState } from './stateNotation';
 
 it.each([
@@ -16,7 +16,7 @@ it.each([
   ['a replaced emoji stays in one run', '<b>😀|</b>😁', '😁', 0, '😁'],
   ['an emoji typed before a similar one stays whole', '<b>a|</b>😀', 'a😁😀', 3, '<b>a😁</b>😀'],
 ])('%s', (_description, before, newText, caretOffset, expected) => {
-  const state = applyTypedText(parseState(`<p>${before}</p>`), 0, newText, caretOffset);
+  const state = applyLineText(parseState(`<p>${before}</p>`), 0, newText, caretOffset);
 
   expect(formatLines(state.lines)).toBe(`<p>${expected}</p>`);
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PAGE_STYLESHEET } from '../src/webview/editor/script/pageStylesheet';
+import { EDITOR_STYLESHEET } from '../src/webview/editor/script/editorStylesheet';
 import { bundleScriptModule, writeValueModule } from './generatedModules';
 
 type PellModule = typeof import('react-native-pell-rich-editor');
@@ -37,7 +37,7 @@ function createPellHtml(): string {
     color: 'var(--text)',
     caretColor: 'var(--accent)',
     initialCSSText: createFontFaces('wght.css') + createFontFaces('wght-italic.css'),
-    cssText: PAGE_STYLESHEET,
+    cssText: EDITOR_STYLESHEET,
     autoCapitalize: 'sentences',
     autoCorrect: true,
     defaultParagraphSeparator: 'p',
@@ -46,11 +46,11 @@ function createPellHtml(): string {
   });
 }
 
-export async function buildEditorPage(shouldWatch: boolean): Promise<void> {
+export async function buildEditorHtml(shouldWatch: boolean): Promise<void> {
   await Promise.all([
     writeValueModule(path.join(OUTPUT_DIRECTORY, 'pellHtml.ts'), 'string', createPellHtml()),
     bundleScriptModule(
-      path.join(OUTPUT_DIRECTORY, 'pageScript.ts'),
+      path.join(OUTPUT_DIRECTORY, 'editorScript.ts'),
       { entryPoints: [path.join(EDITOR_DIRECTORY, 'script/main.ts')] },
       shouldWatch,
     ),

@@ -8,7 +8,7 @@ const SIZE_PREVIEW_RULES = TEXT_SIZES.map(
 ).join('\n');
 
 /** Follows pell's own rules. `#editor` scrolls, so that the highlights move with the text. */
-export const PAGE_STYLESHEET = `
+export const EDITOR_STYLESHEET = `
 ${NOTE_STYLESHEET}
 ${SIZE_PREVIEW_RULES}
 html { -webkit-text-size-adjust: none; --match: #fef08a; --current-match: #fb923c; }
