@@ -8,6 +8,7 @@ import { LaunchGate } from './components/layout/LaunchGate';
 import { ModalHost } from './components/overlays/ModalHost';
 import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
 import { ToastHost } from './components/overlays/ToastHost';
+import { UnfinishedTransferDialog } from './components/transfer/UnfinishedTransferDialog';
 import type { Device } from './device/device';
 import { createQueryClient } from './hooks/queryCache';
 import { EngineProvider } from './hooks/EngineProvider';
@@ -49,6 +50,7 @@ function AppShell(): ReactNode {
                 <ThemedNavigationContainer>
                   <ModalHost>
                     <StackNavigator />
+                    <UnfinishedTransferDialog />
                   </ModalHost>
                 </ThemedNavigationContainer>
               </RecoveryBoundary>

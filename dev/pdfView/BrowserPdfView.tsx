@@ -33,6 +33,7 @@ export function BrowserPdfView({
   const renderer = useRenderer();
   const scrollerRef = useRef<HTMLDivElement>(null);
   const jumpOffsetRef = useRef<number>(undefined);
+  const positionRef = useRef({ topFraction: 0, clientWidth: 0 });
   const [pdf, setPdf] = useState<RendererDocument>();
   const [currentIndex, setCurrentIndex] = useState(0);
   const pageCount = pdf?.pageCount ?? 1;
@@ -55,6 +56,18 @@ export function BrowserPdfView({
     return () => void opening.then((opened) => opened?.close());
   }, []);
 
+  // The content's height follows the width, and the browser keeps the offset in pixels.
+  useEffect(() => {
+    const scroller = scrollerRef.current!;
+    const observer = new ResizeObserver(() => {
+      scroller.scrollTop = positionRef.current.topFraction * scroller.scrollHeight;
+      positionRef.current.clientWidth = scroller.clientWidth;
+      jumpOffsetRef.current = scroller.scrollTop;
+    });
+    observer.observe(scroller);
+    return () => observer.disconnect();
+  }, []);
+
   function changePage(pageIndex: number): void {
     setCurrentIndex(pageIndex);
     onPageChange(pageIndex + 1);
@@ -64,17 +77,25 @@ export function BrowserPdfView({
     goToPage(pageNumber) {
       const scroller = scrollerRef.current!;
       scroller.scrollTop = (scroller.scrollHeight * (pageNumber - 1)) / pageCount;
+      positionRef.current.topFraction = (pageNumber - 1) / pageCount;
       jumpOffsetRef.current = scroller.scrollTop;
       changePage(pageNumber - 1);
     },
   }));
 
   function handleScroll(): void {
-    const { scrollTop, scrollHeight, clientHeight } = scrollerRef.current!;
+    const { scrollTop, scrollHeight, clientHeight, clientWidth } = scrollerRef.current!;
+    // A resize can clamp the offset before the observer restores it.
+    if (clientWidth === 0 || clientWidth !== positionRef.current.clientWidth) return;
+    positionRef.current.topFraction = scrollTop / scrollHeight;
     // After a jump the requested page stays current, even if the next one is at the centre.
     if (scrollTop === jumpOffsetRef.current) return;
-    const scrolledFraction = scrollTop / Math.max(1, scrollHeight - clientHeight);
-    changePage(Math.round(scrolledFraction * (pageCount - 1)));
+    // The current page is at the viewport's centre, or nearer its edge at either end of the document.
+    const spaceAbove = Math.min(scrollTop, clientHeight / 4);
+    const spaceBelow = Math.min(scrollHeight - clientHeight - scrollTop, clientHeight / 4);
+    const probeOffset = (clientHeight * spaceAbove) / Math.max(1, spaceAbove + spaceBelow);
+    const pageIndex = Math.floor(((scrollTop + probeOffset) / scrollHeight) * pageCount);
+    changePage(Math.min(pageIndex, pageCount - 1));
   }
 
   const mountedIndexes = MOUNTED_PAGE_OFFSETS.map((offset) => currentIndex + offset).filter(

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import { createContext, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +13,8 @@ interface ToastButton {
 }
 
 export interface ToastRequest {
-  message: string;
+  /** A `key` is translated as the toast is drawn, after an action that may change the language. */
+  message: string | { key: ParseKeys };
   tone: 'success' | 'info' | 'warning' | 'error';
   actions?: [ToastButton] | [ToastButton, ToastButton];
 }
@@ -21,8 +24,8 @@ export interface ToastController {
   showToast(request: ToastRequest): void;
   /** Removes the toast that is showing, unless it reports an error. */
   dismissToast(): void;
-  /** Lifts toasts by `height` beyond the bottom bar that they always clear. */
-  setToastClearance(height: number): void;
+  /** Lifts toasts by `height` beyond the bottom bar, until the result is called. */
+  addToastClearance(height: number): () => void;
 }
 
 export const ToastControllerContext = createContext<ToastController | undefined>(undefined);
@@ -45,4 +48,10 @@ export function useShowError(): (error: unknown) => void {
     },
     [showToast, t],
   );
+}
+
+/** Keeps toasts off a control above the bottom bar, while its screen is focused. */
+export function useToastClearance(height: number): void {
+  const { addToastClearance } = useToastController();
+  useFocusEffect(useCallback(() => addToastClearance(height), [addToastClearance, height]));
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { createFileReference } from '../storage/createFileReference';
 import type { OutputFile } from '../records/records';
+import { CACHE_KEYS } from './queryCache';
 import { useDevice, useStorage } from './services';
 import { useShowError } from './toasts';
 
@@ -17,9 +19,22 @@ export function useFileOpener(): FileOpener {
   const storage = useStorage();
   const { externalApps } = useDevice();
   const showError = useShowError();
+  const queryClient = useQueryClient();
 
   function openInOtherApp(file: OutputFile): void {
     externalApps.openFile(storage.getFileUri(file), file.mimeType).catch(showError);
+  }
+
+  async function markBackupShared({ createdAt }: OutputFile): Promise<void> {
+    const { sharedBackupAt } = await storage.getSettings();
+    if (sharedBackupAt && Date.parse(sharedBackupAt) >= Date.parse(createdAt)) return;
+    const settings = await storage.updateSettings({ sharedBackupAt: createdAt });
+    queryClient.setQueryData(CACHE_KEYS.settings, settings);
+  }
+
+  async function shareFile(file: OutputFile): Promise<void> {
+    await externalApps.shareFile(storage.getFileUri(file), file.mimeType);
+    if (file.source === 'backup') await markBackupShared(file);
   }
 
   return {
@@ -31,8 +46,6 @@ export function useFileOpener(): FileOpener {
       }
     },
     openInOtherApp,
-    shareFile(file) {
-      externalApps.shareFile(storage.getFileUri(file), file.mimeType).catch(showError);
-    },
+    shareFile: (file) => shareFile(file).catch(showError),
   };
 }

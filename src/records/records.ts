@@ -1,6 +1,7 @@
 export const LANGUAGE_CODES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt'] as const;
 export const EDITOR_FONT_SIZES = [14, 16, 18] as const;
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const RESUMABLE_TRANSFERS = ['restore', 'import'] as const;
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_FOLDER_NAME_LENGTH = 40;
@@ -83,6 +84,10 @@ export interface Settings {
   theme: (typeof THEME_SETTINGS)[number];
   language: LanguageCode | 'system';
   lastBackupAt: string | null;
+  /** The creation time of the newest backup that has been off this phone. */
+  sharedBackupAt: string | null;
+  /** Set while that transfer runs, so that the launch after a kill can report it. */
+  unfinishedTransfer: (typeof RESUMABLE_TRANSFERS)[number] | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -92,4 +97,6 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   language: 'system',
   lastBackupAt: null,
+  sharedBackupAt: null,
+  unfinishedTransfer: null,
 };

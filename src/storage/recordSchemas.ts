@@ -7,6 +7,7 @@ import {
   FILE_SOURCES,
   LANGUAGE_CODES,
   NOTE_COLOR_COUNT,
+  RESUMABLE_TRANSFERS,
   THEME_SETTINGS,
 } from '../records/records';
 
@@ -63,6 +64,8 @@ export const settingsSchema = v.object({
   theme: v.fallback(v.picklist(THEME_SETTINGS), DEFAULT_SETTINGS.theme),
   language: v.fallback(v.picklist([...LANGUAGE_CODES, 'system']), DEFAULT_SETTINGS.language),
   lastBackupAt: v.fallback(v.nullable(timestampSchema), DEFAULT_SETTINGS.lastBackupAt),
+  sharedBackupAt: v.fallback(v.nullable(timestampSchema), null),
+  unfinishedTransfer: v.fallback(v.nullable(v.picklist(RESUMABLE_TRANSFERS)), null),
 });
 
 export type FileRecord = v.InferOutput<typeof fileRecordSchema>;

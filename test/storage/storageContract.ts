@@ -21,6 +21,8 @@ const FIRST_LAUNCH_STATE = {
     theme: 'system',
     language: 'system',
     lastBackupAt: null,
+    sharedBackupAt: null,
+    unfinishedTransfer: null,
   },
 };
 

@@ -3,13 +3,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { IconButton } from '../controls/IconButton';
 import { ScreenLayout } from './ScreenLayout';
+import { SelectionBar } from './SelectionBar';
 import { Touchable } from '../controls/Touchable';
 
 export interface SelectionAction {
@@ -85,7 +86,7 @@ export function SelectableScreenLayout({
       }
       actions={<IconButton icon={ListChecks} label={t('common.selectAll')} onPress={onSelectAll} />}
       footer={
-        <View style={styles.bar}>
+        <SelectionBar style={styles.bar}>
           {selectionActions.map((action) => (
             <SelectionActionButton
               key={action.label}
@@ -93,7 +94,7 @@ export function SelectableScreenLayout({
               isDisabled={action.isDisabled || selection.ids.size === 0}
             />
           ))}
-        </View>
+        </SelectionBar>
       }
     >
       {children}

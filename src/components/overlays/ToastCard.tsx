@@ -18,6 +18,7 @@ import { IconButton } from '../controls/IconButton';
 
 interface ToastCardProps {
   toast: ToastRequest;
+  message: string;
   onDismiss(): void;
 }
 
@@ -28,7 +29,7 @@ const TONE_ICONS = {
   error: { icon: CircleAlert, color: 'danger' },
 } as const;
 
-export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactNode {
+export function ToastCard({ toast, message, onDismiss }: ToastCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { icon, color } = TONE_ICONS[toast.tone];
@@ -41,7 +42,7 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactNode {
     >
       <View style={styles.summary}>
         <Icon icon={icon} color={color} size={20} />
-        <AppText style={styles.message}>{toast.message}</AppText>
+        <AppText style={styles.message}>{message}</AppText>
       </View>
       <View style={styles.actions}>
         {toast.actions?.map((action) => (

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,25 +18,33 @@ const DURATION_WITH_ACTIONS_MS = 7000;
 const BOTTOM_BAR_CLEARANCE = 84;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastRequest | null>(null);
-  const [clearance, setClearance] = useState(0);
+  const [clearances, setClearances] = useState<{ height: number }[]>([]);
+  const clearance = Math.max(0, ...clearances.map(({ height }) => height));
+  const message =
+    typeof toast?.message === 'object' ? t(toast.message.key) : (toast?.message ?? '');
   const controller = useMemo<ToastController>(
     () => ({
       showToast: setToast,
       dismissToast: () => setToast((current) => (current?.tone === 'error' ? current : null)),
-      setToastClearance: setClearance,
+      addToastClearance(height) {
+        const entry = { height };
+        setClearances((current) => [...current, entry]);
+        return () => setClearances((current) => current.filter((other) => other !== entry));
+      },
     }),
     [],
   );
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(message);
     const durationMs = toast.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, message]);
 
   return (
     <ToastControllerContext value={controller}>
@@ -50,7 +59,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
               { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE + clearance },
             ]}
           >
-            <ToastCard toast={toast} onDismiss={() => setToast(null)} />
+            <ToastCard toast={toast} message={message} onDismiss={() => setToast(null)} />
           </SlideIn>
         )}
       </KeyboardAvoidingView>

@@ -1,16 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
-import { useToastController } from '../../hooks/toasts';
+import { useToastClearance } from '../../hooks/toasts';
 import { SHADOWS } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';
 
 interface NewNoteButtonProps {
-  /** Toasts stay lifted, which clears the selection bar that replaces the button. */
   isHidden: boolean;
   onPress(): void;
 }
@@ -22,14 +20,7 @@ export const NEW_NOTE_BUTTON_CLEARANCE = DIAMETER + MARGIN;
 export function NewNoteButton({ isHidden, onPress }: NewNoteButtonProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
-  const { setToastClearance } = useToastController();
-
-  useFocusEffect(
-    useCallback(() => {
-      setToastClearance(NEW_NOTE_BUTTON_CLEARANCE);
-      return () => setToastClearance(0);
-    }, [setToastClearance]),
-  );
+  useToastClearance(isHidden ? 0 : NEW_NOTE_BUTTON_CLEARANCE);
 
   if (isHidden) return null;
   return (

@@ -19,7 +19,7 @@ export function ClearAllDataRow(): ReactNode {
   function showFirstLaunchState(): void {
     // A new route mounts new screens, which discards every filter, query and scroll position.
     navigation.reset({ routes: [{ name: 'Tabs' }] });
-    showToast({ tone: 'success', message: t('settings.clear.done') });
+    showToast({ tone: 'success', message: { key: 'settings.clear.done' } });
   }
 
   async function requestClearing(): Promise<void> {

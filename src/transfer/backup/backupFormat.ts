@@ -12,7 +12,13 @@ export const manifestVersionSchema = v.object({ formatVersion: v.number() });
 export const manifestSchema = v.object({
   formatVersion: v.literal(BACKUP_FORMAT_VERSION),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  settings: v.omit(settingsSchema, ['lastBackupAt']),
+  settings: v.pick(settingsSchema, [
+    'editorFontSize',
+    'showCounts',
+    'haptics',
+    'theme',
+    'language',
+  ]),
   folders: v.array(folderSchema),
   /** Paths relative to the manifest. Each file is a JSON array of notes. */
   noteFiles: v.array(v.string()),

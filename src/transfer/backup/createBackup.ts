@@ -1,6 +1,7 @@
 import type { Note, OutputFile } from '../../records/records';
 import { BufferedSink } from '../../utils/BufferedSink';
 import { withRangeCopy, type ByteSink } from '../../utils/byteStreams';
+import { logError } from '../../utils/errorLog/errorLog';
 import { requireValue } from '../../utils/requireValue';
 import { writeZip, type ZipEntry } from '../../utils/writeZip';
 import type { TransferContext } from '../transferContext';
@@ -77,7 +78,8 @@ export async function createBackup(
     throw new TransferError('backupTooManyNotes', { limit: MAX_NOTE_COUNT });
   }
   const folders = await storage.getFolders();
-  const { lastBackupAt, ...settings } = await storage.getSettings();
+  const { editorFontSize, showCounts, haptics, theme, language } = await storage.getSettings();
+  const settings = { editorFontSize, showCounts, haptics, theme, language };
 
   const noteEntries = splitIntoBatches(notes).map((batch, index) =>
     createJsonEntry(`data/notes-${index + 1}.json`, batch),
@@ -103,6 +105,9 @@ export async function createBackup(
       context,
     );
   });
-  await storage.updateSettings({ lastBackupAt: manifest.createdAt });
+  // The backup exists by now, and Settings also finds it by its file.
+  await storage
+    .updateSettings({ lastBackupAt: manifest.createdAt })
+    .catch((error: unknown) => logError('task', error));
   return { file: requireValue(file, 'backup file'), unreadableCount };
 }

@@ -4,6 +4,7 @@ import { parseNoteHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
 import type { Folder, Note, Settings } from '../../records/records';
+import type { NoteListing } from '../../storage/storage';
 import { NoteMatcher } from '../NoteMatcher';
 import { advanceProgress, type TransferContext } from '../transferContext';
 import { planFolders } from './planFolders';
@@ -21,6 +22,8 @@ interface NotePlan {
 export interface RestorePlan extends NotePlan {
   backupCreatedAt: string;
   folders: Folder[];
+  /** Local notes that go back to a folder which was deleted after the backup. */
+  refiledNotes: Note[];
   /** null if the backup's settings equal the current ones. */
   settings: Partial<Settings> | null;
 }
@@ -43,8 +46,22 @@ function findUnchangedNotes(backupNotes: Note[], localNotes: Note[]): Map<string
   return new Map(unchangedNotes.map((note) => [note.id, note]));
 }
 
-async function planNotes(backupNotes: Note[], context: TransferContext): Promise<NotePlan> {
-  const { notes: localNotes, unreadableCount } = await context.storage.getNotes();
+/** Gives each unfiled local note the folder of its counterpart in `backupNotes`. */
+function refileNotes(backupNotes: Note[], localNotes: Note[]): Note[] {
+  const folderIdsByNoteId = new Map(backupNotes.map((note) => [note.id, note.folderId]));
+  return localNotes.flatMap((note) => {
+    const folderId = folderIdsByNoteId.get(note.id);
+    return folderId && note.folderId === null && note.deletedAt === null
+      ? { ...note, folderId }
+      : [];
+  });
+}
+
+async function planNotes(
+  backupNotes: Note[],
+  { notes: localNotes, unreadableCount }: NoteListing,
+  context: TransferContext,
+): Promise<NotePlan> {
   const localIds = new Set(localNotes.map((note) => note.id));
   const unchangedNotes = findUnchangedNotes(backupNotes, localNotes);
   const matcher = new NoteMatcher(localNotes.filter((note) => !unchangedNotes.has(note.id)));
@@ -75,19 +92,32 @@ export async function planRestore(
 ): Promise<RestorePlan> {
   const { storage } = context;
   const backup = await readBackup(file, scaleProgress(context, 0, READ_PROGRESS_SHARE));
-  const { addedFolders, folderIds } = planFolders(backup.folders, await storage.getFolders());
-  const backupNotes = backup.notes
-    .filter((note) => !isPastRetention(note))
-    .map((note) => ({ ...note, folderId: folderIds.get(note.folderId ?? '') ?? null }));
+  const localFolders = await storage.getFolders();
+  const localFolderIds = new Set(localFolders.map((folder) => folder.id));
+  const { addedFolders, folderIds } = planFolders(backup.folders, localFolders);
+  const mapFolderId = (note: Note): Note => ({
+    ...note,
+    folderId: folderIds.get(note.folderId ?? '') ?? null,
+  });
+  const backupNotes = backup.notes.filter((note) => !isPastRetention(note));
+  const notesOfMissingFolders = backupNotes.filter(
+    (note) => !localFolderIds.has(note.folderId ?? ''),
+  );
+  const listing = await storage.getNotes();
   const localSettings = await storage.getSettings();
   const hasSameSettings = Object.entries(backup.settings).every(
     ([key, value]) => localSettings[key as keyof Settings] === value,
   );
 
   return {
-    ...(await planNotes(backupNotes, scaleProgress(context, READ_PROGRESS_SHARE, 1))),
+    ...(await planNotes(
+      backupNotes.map(mapFolderId),
+      listing,
+      scaleProgress(context, READ_PROGRESS_SHARE, 1),
+    )),
     backupCreatedAt: backup.createdAt,
     folders: addedFolders,
+    refiledNotes: refileNotes(notesOfMissingFolders.map(mapFolderId), listing.notes),
     settings: hasSameSettings ? null : backup.settings,
   };
 }

@@ -13,7 +13,7 @@ import { BACKUP_NAMES, buildZip, createTransferContext } from '../../support/tra
 
 type Context = ReturnType<typeof createTransferContext>;
 
-const EMPTY_PLAN = { notes: [], folders: [], settings: null };
+const EMPTY_PLAN = { notes: [], refiledNotes: [], folders: [], settings: null };
 const EDITED_BODY = { bodyHtml: '<p>Edited</p>', bodyText: 'Edited' };
 
 function createContext(notes: Note[] = [], folders: Folder[] = []): Context {
@@ -79,6 +79,15 @@ describe('createBackup', () => {
     expect(await zip.file('Notes/Body.html')?.async('string')).toContain('<p>Body</p>');
   });
 
+  test('succeeds when only the time cannot be recorded', async () => {
+    const context = createContext([buildNoteRecord()]);
+    jest.spyOn(context.storage, 'updateSettings').mockRejectedValue(new Error('write failed'));
+
+    const { file } = await createBackup(BACKUP_NAMES, context);
+
+    expect(await context.storage.listFiles()).toEqual([file]);
+  });
+
   test('records neither a file nor a time when the disk fills', async () => {
     const context = createContext([buildNoteRecord()]);
     context.storage.fileSystem.capacityBytes = 500;
@@ -100,7 +109,8 @@ describe('restore', () => {
 
     expect(sortById(listNotes(target))).toEqual(sortById(notes));
     expect(await target.storage.getFolders()).toEqual(folders);
-    expect(target.storage.settings).toEqual(source.storage.settings);
+    const { settings } = source.storage;
+    expect(target.storage.settings).toEqual({ ...settings, sharedBackupAt: settings.lastBackupAt });
   });
 
   // Never regenerate this fixture: users hold backups in this format.
@@ -177,6 +187,29 @@ describe('restore', () => {
 
     expect(await target.storage.getFolders()).toEqual([localFolder]);
     expect(listNotes(target)).toMatchObject([{ folderId: localFolder.id }]);
+  });
+
+  test('puts every note back in a deleted folder, also one that was saved since', async () => {
+    const folder = buildFolderRecord();
+    const [untouched, pinned] = ['A', 'B'].map((title) =>
+      buildNoteRecord({ title, folderId: folder.id }),
+    );
+    const bytes = await createBackupBytes(createContext([untouched!, pinned!], [folder]));
+    const target = createContext([untouched!, { ...pinned!, pinned: true, folderId: null }]);
+
+    await restoreBytes(bytes, target);
+
+    expect(listNotes(target)).toEqual([untouched, { ...pinned, pinned: true }]);
+  });
+
+  test('leaves a note unfiled if its folder still exists', async () => {
+    const folder = buildFolderRecord();
+    const note = buildNoteRecord({ folderId: folder.id });
+    const target = createContext([{ ...note, folderId: null }], [folder]);
+
+    await restoreBytes(await createBackupBytes(createContext([note], [folder])), target);
+
+    expect(listNotes(target)).toMatchObject([{ folderId: null }]);
   });
 
   test('reuses no id while a local record is unreadable', async () => {

@@ -1,16 +1,20 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileInput from 'lucide-react-native/icons/file-input';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
+import { useOutputFiles } from '../../../hooks/fileData';
 import { useSetting } from '../../../hooks/settingsData';
+import { useFileOpener } from '../../../hooks/useFileOpener';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { SettingsCard } from '../SettingsCard';
 import { SettingsRow } from '../SettingsRow';
+import { listBackupStates } from './listBackupStates';
 import { TransferDialogs } from './TransferDialogs';
 import { useBackupAction } from './useBackupAction';
 import { useImportAction } from './useImportAction';
@@ -22,6 +26,16 @@ export function TransferSection(): ReactNode {
   const palette = usePalette();
   const { formatDateTime } = useFormatters();
   const lastBackupAt = useSetting('lastBackupAt');
+  const sharedBackupAt = useSetting('sharedBackupAt');
+  const { data: files } = useOutputFiles();
+  const { shareFile } = useFileOpener();
+  const backups = files ? listBackupStates(files, { lastBackupAt, sharedBackupAt }) : [];
+  const localBackup = backups.find((backup) => backup.location === 'local');
+  const backupSummary = backups
+    .map(({ location, createdAt }) =>
+      t(`transfer.backup.${location}`, { date: formatDateTime(createdAt) }),
+    )
+    .join(' ');
   const runner = useTransferRunner();
   const startBackup = useBackupAction(runner);
   const restoreAction = useRestoreAction(runner);
@@ -38,15 +52,19 @@ export function TransferSection(): ReactNode {
       <SettingsRow
         icon={Archive}
         label={t('transfer.backup.label')}
-        help={
-          lastBackupAt === null
-            ? t('transfer.backup.never')
-            : t('transfer.backup.lastAt', { date: formatDateTime(lastBackupAt) })
-        }
+        help={files && (backupSummary || t('transfer.backup.never'))}
         accessory={null}
         disabled={isPicking}
         onPress={startBackup}
       />
+      {localBackup && (
+        <SettingsRow
+          icon={Share2}
+          label={t('transfer.backup.share')}
+          accessory={null}
+          onPress={() => shareFile(localBackup.file)}
+        />
+      )}
       <SettingsRow
         icon={ArchiveRestore}
         label={t('transfer.restore.label')}

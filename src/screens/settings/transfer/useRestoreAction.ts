@@ -12,11 +12,15 @@ import type { TransferRunner } from './useTransferRunner';
 
 /** Returns one sentence for each kind of change, and none if the plan changes nothing. */
 function describeChanges(plan: RestorePlan, t: TFunction): string[] {
-  const { notes, secondVersionCount, folders, settings } = plan;
+  const { notes, secondVersionCount, refiledNotes, folders, settings } = plan;
+  const deletedCount = notes.filter((note) => note.deletedAt !== null).length;
+  const activeCount = notes.length - deletedCount;
   return [
-    notes.length > 0 && t('transfer.restore.addsNotes', { count: notes.length }),
+    activeCount > 0 && t('transfer.restore.addsNotes', { count: activeCount }),
+    deletedCount > 0 && t('transfer.restore.addsDeletedNotes', { count: deletedCount }),
     secondVersionCount > 0 && t('transfer.restore.keepsBoth', { count: secondVersionCount }),
     folders.length > 0 && t('transfer.restore.addsFolders', { count: folders.length }),
+    refiledNotes.length > 0 && t('transfer.restore.refilesNotes', { count: refiledNotes.length }),
     settings !== null && t('transfer.restore.appliesSettings'),
   ].filter((sentence) => sentence !== false);
 }
@@ -57,7 +61,7 @@ export function useRestoreAction({ runTask, setNotice }: TransferRunner): PickAc
       });
       if (!isRestored) return;
       playHaptic();
-      showToast({ tone: 'success', message: t('transfer.restore.done') });
+      showToast({ tone: 'success', message: { key: 'transfer.restore.done' } });
     },
   );
 }

@@ -7,6 +7,8 @@ import { useDevice, useStorage } from '../../../hooks/services';
 import { useShowToast } from '../../../hooks/toasts';
 import { useTaskRunner, type RunningTask } from '../../../hooks/useTaskRunner';
 import { describeError } from '../../../i18n/describeError';
+import { RESUMABLE_TRANSFERS } from '../../../records/records';
+import { attemptCleanup } from '../../../storage/attemptCleanup';
 import type { TransferContext } from '../../../transfer/transferContext';
 import { TimeSlicer } from '../../../utils/TimeSlicer';
 
@@ -45,8 +47,10 @@ export function useTransferRunner(): TransferRunner {
   const [title, setTitle] = useState('');
   const [notice, setNotice] = useState<TransferNotice | null>(null);
 
-  async function refreshSettings(): Promise<void> {
-    queryClient.setQueryData(CACHE_KEYS.settings, await storage.getSettings());
+  async function finishTask(): Promise<void> {
+    const settings = await storage.getSettings();
+    queryClient.setQueryData(CACHE_KEYS.settings, settings);
+    if (settings.unfinishedTransfer) await storage.updateSettings({ unfinishedTransfer: null });
   }
 
   async function runTask<Result>(
@@ -54,10 +58,12 @@ export function useTransferRunner(): TransferRunner {
     task: TransferTask<Result>,
   ): Promise<Result | undefined> {
     const outcome = await runner.runTask({
-      run({ signal, reportProgress }) {
+      async run({ signal, reportProgress }) {
         setTitle(t(`transfer.tasks.${name}.running`));
+        const unfinishedTransfer = RESUMABLE_TRANSFERS.find((transfer) => transfer === name);
+        if (unfinishedTransfer) await storage.updateSettings({ unfinishedTransfer });
         const context = { storage, device, slicer: new TimeSlicer(signal), reportProgress };
-        return task(context).finally(refreshSettings);
+        return task(context).finally(() => attemptCleanup(finishTask()));
       },
       changedKeys: CHANGED_QUERY_KEYS[name],
     });
