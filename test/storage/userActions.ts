@@ -177,7 +177,7 @@ export const userActionArbitrary = fc.oneof(
   { arbitrary: renameFile, weight: 4 },
   { arbitrary: deleteFile, weight: 2 },
   { arbitrary: readFile, weight: 3 },
-  logError,
+  fc.constant(logError),
   deleteNote,
   saveFolder,
   deleteFolder,
