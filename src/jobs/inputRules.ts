@@ -46,6 +46,8 @@ export function needsPasswordPrompt(toolId: ToolId, { lock }: JobInput): boolean
 export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): InputWarning[] {
   const isArchive = toolId === 'zip';
   const changedInputs = isArchive ? [] : inputs;
+  // Only a PDF can keep a password.
+  const convertedInputs = TOOLS[toolId].getOutputKind ? changedInputs : [];
   const copiedInputs = isArchive ? inputs : [];
   const warnings: InputWarning[] = [
     { code: 'largeFile', inputs: inputs.filter(({ sizeBytes }) => sizeBytes > LARGE_FILE_BYTES) },
@@ -53,9 +55,14 @@ export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): 
     { code: 'signed', inputs: changedInputs.filter(({ isSigned }) => isSigned) },
     {
       code: 'passwordRemoved',
-      inputs: changedInputs.filter(({ lock }) => lock === 'openedWithPassword'),
+      inputs: convertedInputs.filter(({ lock }) => lock === 'openedWithPassword'),
     },
-    { code: 'passwordKept', inputs: copiedInputs.filter(({ lock }) => lock === 'needsPassword') },
+    {
+      code: 'passwordKept',
+      inputs: copiedInputs.filter(
+        ({ lock }) => lock === 'needsPassword' || lock === 'openedWithPassword',
+      ),
+    },
   ];
   return warnings.filter((warning) => warning.inputs.length > 0);
 }

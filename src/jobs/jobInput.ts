@@ -17,7 +17,8 @@ export interface InputFacts {
 
 /** An inspected input. It is kept in memory only, because it can hold a password. */
 export interface JobInput extends FileReference, InputFacts {
-  password?: string;
+  /** The user has turned off "Keep the password". */
+  dropsLock?: boolean;
 }
 
 /** What reading and drawing an input needs from the platform. */

@@ -7,8 +7,10 @@ export interface PdfInput {
   name: string;
   source: ByteSource;
   password?: string;
-  /** From `inspectPdf`. It replaces the key derivation, which takes seconds at revision 6. */
+  /** From `inspectPdf`. It replaces the key derivation, which is slow by design. */
   encryptionKey?: Uint8Array;
+  /** The output gets neither this input's password nor its restrictions. */
+  dropsLock?: boolean;
 }
 
 /** The app names an output by the typed name and by these. */

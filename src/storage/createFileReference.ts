@@ -6,6 +6,8 @@ export interface FileReference {
   uri: string;
   name: string;
   sizeBytes: number;
+  /** Set if the user has already typed it. It must stay in memory. */
+  password?: string;
 }
 
 export function createFileReference(storage: Storage, file: OutputFile): FileReference {

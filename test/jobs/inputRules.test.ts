@@ -29,7 +29,7 @@ test.each<[ToolId, number, Partial<JobInput>, string[]]>([
   ['merge', 2, { sizeBytes: 50_000_001 }, ['largeFile']],
   ['merge', 5, { sizeBytes: 40_000_001 }, ['largeTotal']],
   ['rotate', 1, { isSigned: true }, ['signed']],
-  ['rotate', 1, { lock: 'openedWithPassword' }, ['passwordRemoved']],
+  ['rotate', 1, { lock: 'openedWithPassword' }, []],
   ['rotate', 1, { lock: 'opensWithoutPassword' }, []],
   ['zip', 1, { isSigned: true }, []],
   ['zip', 1, { lock: 'needsPassword' }, ['passwordKept']],

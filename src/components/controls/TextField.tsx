@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -8,6 +8,7 @@ import { AppText } from '../display/AppText';
 import { ErrorText } from '../display/ErrorText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;

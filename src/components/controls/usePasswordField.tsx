@@ -6,10 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import type { TextFieldProps } from './TextField';
 
-/** The props that make a `TextField` take a PDF's password, with a button that reveals it. */
-export function usePasswordField(): TextFieldProps {
+interface Visibility {
+  isVisible: boolean;
+  setIsVisible(isVisible: boolean): void;
+}
+
+/**
+ * The props that make a `TextField` take a PDF's password, with a button that reveals it. Pass
+ * `visibility` to hold that state outside.
+ */
+export function usePasswordField(visibility?: Visibility): TextFieldProps {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { isVisible = isRevealed, setIsVisible = setIsRevealed } = visibility ?? {};
 
   return {
     label: t('password.label'),

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppSwitch } from '../../components/controls/AppSwitch';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
-import { usePalette } from '../../theme/PaletteProvider';
 import { SettingsRow } from './SettingsRow';
 
 interface SettingsSwitchProps {
@@ -14,17 +14,11 @@ interface SettingsSwitchProps {
 }
 
 export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchProps): ReactNode {
-  const palette = usePalette();
   const storedValue = useSetting(setting);
   const updateMutation = useUpdateSettings();
   // The native switch springs back unless `value` follows it before the write has finished.
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
   const value = pendingValue ?? storedValue;
-  const switchColors = {
-    trackColor: { false: palette.secondaryText, true: palette.accent },
-    thumbColor: palette.onFill,
-    activeThumbColor: palette.onFill,
-  };
 
   function changeValue(newValue: boolean): void {
     setPendingValue(newValue);
@@ -44,15 +38,7 @@ export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchPro
           onPress={() => changeValue(!value)}
         />
       </View>
-      <Switch
-        {...switchColors}
-        // Unlike View, Switch does not translate `aria-label` for the native side.
-        accessibilityLabel={label}
-        accessibilityHint={help}
-        value={value}
-        onValueChange={changeValue}
-        style={styles.switch}
-      />
+      <AppSwitch label={label} help={help} value={value} onChange={changeValue} />
     </View>
   );
 }
@@ -60,6 +46,4 @@ export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  // On iOS the default is flex-start.
-  switch: { alignSelf: 'center' },
 });

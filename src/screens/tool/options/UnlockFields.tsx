@@ -22,7 +22,7 @@ export function UnlockFields({
 
   return (
     <OptionsCard>
-      {input.lock === 'needsPassword' ? (
+      {input.lock === 'needsPassword' && (
         <TextField
           {...passwordField}
           autoFocus
@@ -33,7 +33,8 @@ export function UnlockFields({
           onChangeText={(password) => onChange({ password })}
           onSubmitEditing={onSubmit}
         />
-      ) : (
+      )}
+      {input.lock === 'opensWithoutPassword' && (
         <Notice tone="info" message={t('tools.unlock.noPasswordNeeded')} />
       )}
       {input.isRenderOnly ? (

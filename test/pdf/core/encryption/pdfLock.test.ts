@@ -14,6 +14,7 @@ import {
 } from '../../../support/encryptedPdfs';
 import { readPageTexts, readPdf } from '../../../support/readPdf';
 import { createPdfInput, runTool } from '../../../support/runTool';
+import { TAGGED_REPORT_FEATURES } from '../../../support/taggedReport';
 
 const PRINT = 1 << 2;
 const COPY = 1 << 4;
@@ -47,9 +48,7 @@ test.each(LOCKED_PDF_NAMES)('the result of %s opens only with the typed password
   const bytes = readEncryptedPdf(name);
   const output = await rotateInput(createPdfInput(bytes, { password: USER_PASSWORD }));
   await expect(readPageTexts(output)).rejects.toMatchObject(PASSWORD_ERROR);
-  expect(await readPageTexts(output, USER_PASSWORD)).toEqual(
-    await readPageTexts(bytes, USER_PASSWORD),
-  );
+  expect(await readPageTexts(output, USER_PASSWORD)).toEqual(TAGGED_REPORT_FEATURES.texts);
 });
 
 test('a file with restrictions and no password keeps the restrictions', async () => {
