@@ -1,6 +1,7 @@
 import type { NoteTree } from '../../notes/noteTree';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import type { Note } from '../../records/records';
+import { StorageError } from '../../storage/StorageError';
 import { ObservableState } from '../../utils/ObservableState';
 import {
   applyLinePatch,
@@ -16,7 +17,6 @@ import { Autosaver, type SaveStatus } from './Autosaver';
 
 interface NoteWriter {
   saveNote(note: Note): Promise<void>;
-  deleteNote(id: string): Promise<void>;
 }
 
 export interface DraftSource {
@@ -31,6 +31,14 @@ export interface DraftSnapshot {
   fields: Omit<Note, 'bodyHtml' | 'bodyText' | 'updatedAt'>;
   lines: readonly Line[];
   saveStatus: SaveStatus;
+}
+
+function countVisibleCharacters(lines: readonly Line[]): number {
+  return lines.reduce(
+    (count, line) =>
+      count + (line.type === 'paragraph' ? getLineText(line).replace(/\s+/g, '').length : 1),
+    0,
+  );
 }
 
 /**
@@ -48,6 +56,9 @@ export class NoteDraft {
   private readonly store: ObservableState<DraftSnapshot>;
   private hasRecord: boolean;
   private updatedAt: string;
+  private lastSavedNote: Note;
+  /** The state after the last edit that added text, which is what an emptied note had. */
+  private recoverableSnapshot: DraftSnapshot;
 
   constructor({ note, tree, isStored }: DraftSource, writer: NoteWriter) {
     this.writer = writer;
@@ -60,6 +71,8 @@ export class NoteDraft {
       lines: this.initialLines,
       saveStatus: { state: 'saved' },
     });
+    this.lastSavedNote = note;
+    this.recoverableSnapshot = this.getSnapshot();
   }
 
   getSnapshot(): DraftSnapshot {
@@ -69,11 +82,15 @@ export class NoteDraft {
   readonly subscribe = (listener: () => void): (() => void) => this.store.subscribe(listener);
 
   isStored(): boolean {
-    return this.hasRecord;
+    return this.hasRecord && !this.isDeleted();
   }
 
-  buildNote(): Note {
-    const { fields, lines } = this.getSnapshot();
+  /** The note was emptied, and its text is in Recently deleted. */
+  isDeleted(): boolean {
+    return this.lastSavedNote.deletedAt !== null;
+  }
+
+  buildNote({ fields, lines }: DraftSnapshot = this.getSnapshot()): Note {
     const { bodyHtml, bodyText } =
       lines === this.initialLines ? this.initialNote : serializeNoteBody(buildTree(lines));
     return { ...fields, bodyHtml, bodyText, updatedAt: this.updatedAt };
@@ -88,11 +105,17 @@ export class NoteDraft {
   }
 
   setTitle(title: string): void {
-    this.editContent({ fields: { ...this.getSnapshot().fields, title } });
+    const { fields } = this.getSnapshot();
+    const addsText = title.trim().length > fields.title.trim().length;
+    this.editContent({ fields: { ...fields, title } }, addsText);
   }
 
   patchLines(patch: LinePatch): void {
-    this.editContent({ lines: applyLinePatch(this.getSnapshot().lines, patch) });
+    const { lines } = this.getSnapshot();
+    const deletedLines = lines.slice(patch.startIndex, patch.startIndex + patch.deleteCount);
+    const addsText =
+      countVisibleCharacters(patch.insertedLines) > countVisibleCharacters(deletedLines);
+    this.editContent({ lines: applyLinePatch(lines, patch) }, addsText);
   }
 
   /** Organising a note does not change `updatedAt`. */
@@ -103,7 +126,7 @@ export class NoteDraft {
 
   /** Writes what is outstanding, and discards the note if it is empty. */
   async closeDraft(): Promise<void> {
-    if (this.hasRecord && this.isEmpty()) this.autosaver.markChanged();
+    if (this.isStored() && this.isEmpty()) this.autosaver.markChanged();
     const { state } = await this.autosaver.flushChanges();
     // A later retry could overwrite what the user writes after reopening the note.
     if (state === 'failed') this.autosaver.stopSaving();
@@ -114,19 +137,34 @@ export class NoteDraft {
     return fields.title === this.initialNote.title && areLinesEqual(lines, this.initialLines);
   }
 
-  private editContent(changes: Partial<DraftSnapshot>): void {
+  private editContent(changes: Partial<DraftSnapshot>, addsText: boolean): void {
     this.store.updateState(changes);
+    if (addsText) this.recoverableSnapshot = this.getSnapshot();
     this.updatedAt = this.hasInitialContent()
       ? this.initialNote.updatedAt
       : new Date().toISOString();
     this.autosaver.markChanged();
   }
 
-  /** An empty note is never stored, so none remains if the app is killed. */
+  /** An empty note is never listed, so none remains if the app is killed. */
   private async writeNote(): Promise<void> {
-    const hasContent = !this.isEmpty();
-    if (hasContent) await this.writer.saveNote(this.buildNote());
-    else if (this.hasRecord) await this.writer.deleteNote(this.initialNote.id);
-    this.hasRecord = hasContent;
+    if (!this.isEmpty()) await this.saveRecord(this.buildNote());
+    else if (this.hasRecord) await this.moveToRecentlyDeleted();
+  }
+
+  private async moveToRecentlyDeleted(): Promise<void> {
+    const deletedAt = new Date().toISOString();
+    try {
+      await this.saveRecord({ ...this.buildNote(this.recoverableSnapshot), deletedAt });
+    } catch (error) {
+      if (!(error instanceof StorageError && error.code === 'noteTooLarge')) throw error;
+      await this.saveRecord({ ...this.lastSavedNote, deletedAt });
+    }
+  }
+
+  private async saveRecord(note: Note): Promise<void> {
+    await this.writer.saveNote(note);
+    this.lastSavedNote = note;
+    this.hasRecord = true;
   }
 }

@@ -1,9 +1,10 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { useEraseNotes, useSaveNotes } from '../../hooks/noteData';
+import { useSaveNotes } from '../../hooks/noteData';
 import { useShowToast } from '../../hooks/toasts';
+import { useNoteActions } from '../../hooks/useNoteActions';
 import { describeError } from '../../i18n/describeError';
 import { CodedError } from '../../utils/CodedError';
 import { NoteDraft, type DraftSnapshot, type DraftSource } from './NoteDraft';
@@ -21,15 +22,19 @@ export function useNoteDraft(source: DraftSource): NoteDraft {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { mutateAsync: saveNotes } = useSaveNotes();
-  const { mutateAsync: eraseNotes } = useEraseNotes();
-  const [draft] = useState(
-    () =>
-      new NoteDraft(source, {
-        saveNote: (note) => saveNotes([note]),
-        deleteNote: (id) => eraseNotes([id]),
-      }),
-  );
+  const { recoverNotes } = useNoteActions();
+  const [draft] = useState(() => new NoteDraft(source, { saveNote: (note) => saveNotes([note]) }));
   const saveStatus = useDraftValue(draft, 'saveStatus');
+
+  const closeDraft = useEffectEvent(async () => {
+    await draft.closeDraft();
+    if (!draft.isDeleted()) return;
+    showToast({
+      tone: 'info',
+      message: t('notes.emptied'),
+      actions: [{ label: t('common.undo'), onPress: () => recoverNotes([source.note.id]) }],
+    });
+  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) =>
@@ -37,7 +42,7 @@ export function useNoteDraft(source: DraftSource): NoteDraft {
     );
     return () => {
       subscription.remove();
-      void draft.closeDraft();
+      void closeDraft();
     };
   }, [draft]);
 

@@ -65,13 +65,41 @@ it('keeps updatedAt when a saved edit is taken back', async () => {
   expect(await getStoredNotes()).toEqual([note]);
 });
 
-it('discards a stored note that has been emptied', async () => {
-  const { draft, getStoredNotes } = await openDraft({ title: '' });
+describe('a stored note that is emptied moves to Recently deleted', () => {
+  it.each([
+    ['at once', ['<ul><li> </li></ul>'], 'Body'],
+    ['letter by letter', ['<p>Bod</p>', '<p>B</p>', '<p></p>'], 'Body'],
+    ['after more was written', ['<p>Body text</p>', '<p></p>'], 'Body text'],
+    ['after a key replaced it', ['<p>x</p>', '<p></p>'], 'Body'],
+    [
+      'by joining its lines',
+      ['<p>ab </p><p>cd</p>', '<p>ab </p><p>d</p>', '<p>ab d</p>', '<p></p>'],
+      'ab \ncd',
+    ],
+    ['after it grew too large', [`<p>${'a'.repeat(800_000)}</p>`, '<p></p>'], 'Body'],
+  ])('with the text that it had, if emptied %s', async (_description, versions, bodyText) => {
+    const { draft, getStoredNotes } = await openDraft({ title: '' });
 
-  replaceBody(draft, '<ul><li> </li></ul>');
-  await draft.closeDraft();
+    for (const html of versions) {
+      replaceBody(draft, html);
+      await draft.autosaver.flushChanges();
+    }
 
-  expect(await getStoredNotes()).toEqual([]);
+    expect(await getStoredNotes()).toMatchObject([{ bodyText, deletedAt: expect.any(String) }]);
+  });
+
+  it('with both its title and its body', async () => {
+    const { draft, getStoredNotes } = await openDraft({ title: 'Plan' });
+    replaceBody(draft, '<p></p>');
+    await draft.autosaver.flushChanges();
+
+    draft.setTitle('');
+    await draft.closeDraft();
+
+    expect(await getStoredNotes()).toMatchObject([
+      { title: 'Plan', bodyText: 'Body', deletedAt: expect.any(String) },
+    ]);
+  });
 });
 
 it('stores an emptied note again when its text comes back', async () => {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SelectionBar } from '../../../components/layout/SelectionBar';
 import { useGridColumns } from '../../../hooks/useGridColumns';
 import type { ListedInput } from '../../../jobs/InputList';
 import { CARD_GAP, CONTENT_COLUMN } from '../../../theme/metrics';
@@ -86,11 +87,11 @@ export function PageGrid({
         contentContainerStyle={toolStyles.scrollContent}
       />
       {selectedIndexes.size > 0 && (
-        <View
+        <SelectionBar
           style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}
         >
           <View style={styles.barContent}>{selectionBar}</View>
-        </View>
+        </SelectionBar>
       )}
     </View>
   );
