@@ -1,25 +1,15 @@
-import type { KeyValueStore } from '../device/keyValueStore';
 import { SerialQueue } from '../utils/SerialQueue';
 import { attemptCleanup } from './attemptCleanup';
 import { FileRepository } from './FileRepository';
+import { migrateStore, readFormatVersion } from './migrations';
 import { NoteRepository } from './NoteRepository';
 import type { OutputFile } from '../records/records';
 import { ReadingPositionRepository } from './ReadingPositionRepository';
 import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
-import { StorageError } from './StorageError';
 import { FORMAT_VERSION_KEY } from './storageKeys';
 import { appendToErrorLog, readErrorLog } from './storedErrorLog';
 import { mergeSettings, readSettings } from './storedSettings';
-
-const FORMAT_VERSION = '1';
-
-async function ensureFormatVersion(store: KeyValueStore): Promise<void> {
-  const storedVersion = await store.getItem(FORMAT_VERSION_KEY);
-  if (storedVersion === null) await store.setItem(FORMAT_VERSION_KEY, FORMAT_VERSION);
-  else if (storedVersion !== FORMAT_VERSION)
-    throw new StorageError('newerFormat', { storedVersion });
-}
 
 export function createStorage({
   keyValueStore,
@@ -35,9 +25,10 @@ export function createStorage({
   const queue = new SerialQueue();
 
   async function openStorage(): Promise<LaunchReport> {
-    await ensureFormatVersion(keyValueStore);
-    // First, because the rollback below needs free space on a disk that a job has filled.
+    const storedVersion = await readFormatVersion(keyValueStore);
+    // First, because the writes below need free space on a disk that a job has filled.
     await attemptCleanup(fileSystem.clearCache());
+    await migrateStore(keyValueStore, storedVersion);
     const interruptedIds = await files.listOpenTransactionIds();
     for (const id of interruptedIds) await attemptCleanup(files.rollBackTransaction(id));
     return { wasJobInterrupted: interruptedIds.length > 0 };

@@ -122,7 +122,7 @@ test('the launch after a killed job removes its files and says so', async () => 
 });
 
 test('data in a newer format is left untouched, with a message', async () => {
-  const rows = { formatVersion: '2', 'note:a': '{"blocks":[]}', settings: '[]' };
+  const rows = { formatVersion: '99', 'note:a': '{"blocks":[]}', settings: '[]' };
   for (const [key, value] of Object.entries(rows)) fakePhone.asyncStorageRows.set(key, value);
 
   launchApp();

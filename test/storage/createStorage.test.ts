@@ -154,7 +154,7 @@ describe('open', () => {
   });
 
   test('leaves data in a newer format untouched', async () => {
-    keyValueStore.values.set('formatVersion', '2');
+    keyValueStore.values.set('formatVersion', '99');
     keyValueStore.values.set('journal:a', '{"id":"a","files":[]}');
     fileSystem.putFile('cache', 'staging/a', 'content');
     const beforeWrite = jest.fn();

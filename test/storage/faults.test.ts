@@ -6,8 +6,10 @@ import fc from 'fast-check';
 
 import { createStorage } from '../../src/storage/createStorage';
 import type { Storage } from '../../src/storage/storage';
-import { MemoryFileSystem } from '../support/MemoryFileSystem';
-import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
+import type { MemoryFileSystem } from '../support/MemoryFileSystem';
+import type { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
+import format1Fixture from './fixtures/format1.json';
+import { loadFixture, type StoredFixture } from './loadFixture';
 import { createEmptyModel, userActionArbitrary, type Model, type UserAction } from './userActions';
 
 const MIN_RUNS_PER_FAULT = 1000;
@@ -26,14 +28,15 @@ class InjectedError extends Error {}
 
 class Simulation {
   writeCount = 0;
-  private readonly keyValueStore = new MemoryKeyValueStore();
-  private readonly fileSystem = new MemoryFileSystem();
+  private readonly keyValueStore: MemoryKeyValueStore;
+  private readonly fileSystem: MemoryFileSystem;
   private readonly model = createEmptyModel();
   private fault: Fault | undefined;
   private isKilled = false;
   private storage!: Storage;
 
-  constructor(fault?: Fault) {
+  constructor(fault?: Fault, fixture: StoredFixture = { records: {}, documents: {} }) {
+    ({ keyValueStore: this.keyValueStore, fileSystem: this.fileSystem } = loadFixture(fixture));
     this.fault = fault;
     this.keyValueStore.beforeWrite = () => this.injectFault();
     this.fileSystem.beforeWrite = () => this.injectFault();
@@ -63,6 +66,15 @@ class Simulation {
     deepStrictEqual(keys.sort(), expectedKeys.sort());
     deepStrictEqual(this.fileSystem.listPaths('cache'), []);
     deepStrictEqual(this.fileSystem.openWriterCount, 0);
+  }
+
+  async readStateAfterRestart() {
+    await this.launchApp();
+    return {
+      model: await this.readModel(),
+      records: Object.fromEntries(this.keyValueStore.values),
+      paths: this.fileSystem.listPaths('documents'),
+    };
   }
 
   private injectFault(): void {
@@ -135,13 +147,15 @@ async function verifyRun(actions: UserAction[], fault: Fault): Promise<void> {
   }
 }
 
-test.each([
+const FAULT_PATTERNS = [
   ['one write fails', 'error', [0]],
   ['a write and its cleanup fail', 'error', [0, 1, 2]],
   ['writes fail intermittently', 'error', [0, 1, 3, 5]],
   ['the app is killed', 'kill', [0]],
   ['the app is killed again during recovery', 'kill', [0, 2]],
-] as const)(
+] as const;
+
+test.each(FAULT_PATTERNS)(
   'nothing acknowledged is lost and nothing is left over if %s',
   async (_description, type, offsets) => {
     let runCount = 0;
@@ -159,3 +173,24 @@ test.each([
     expect(runCount).toBeGreaterThanOrEqual(MIN_RUNS_PER_FAULT);
   },
 );
+
+describe('the migration from format 1', () => {
+  // The fixture's deleted note is still within its retention.
+  beforeAll(() => jest.useFakeTimers({ now: new Date('2026-03-05T00:00:00.000Z') }));
+  afterAll(() => jest.useRealTimers());
+
+  test.each(FAULT_PATTERNS)('has the same result if %s', async (_description, type, offsets) => {
+    const reference = new Simulation(undefined, format1Fixture);
+    await reference.runActions([]);
+    const { writeCount } = reference;
+    const expectedState = await reference.readStateAfterRestart();
+    expect(expectedState.records.formatVersion).toBe('2');
+
+    for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
+      const writeIndexes = offsets.map((offset) => writeIndex + offset);
+      const simulation = new Simulation({ type, writeIndexes }, format1Fixture);
+      await simulation.runActions([]);
+      expect(await simulation.readStateAfterRestart()).toEqual(expectedState);
+    }
+  });
+});

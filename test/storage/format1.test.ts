@@ -2,20 +2,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { createStorage } from '../../src/storage/createStorage';
-import { MemoryFileSystem } from '../support/MemoryFileSystem';
-import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
 import fixture from './fixtures/format1.json';
+import { loadFixture } from './loadFixture';
 
 const FOLDER_ID = '7b0c2f0e-5d0a-4c57-9a51-0c1f6f3f8a01';
 const NOTE_ID = '1e9d6c1a-8b7e-4a3f-b0d2-5a4c3b2a1f02';
 
 async function openFixture() {
-  const keyValueStore = new MemoryKeyValueStore();
-  const fileSystem = new MemoryFileSystem();
-  for (const [key, value] of Object.entries(fixture.records)) keyValueStore.values.set(key, value);
-  for (const [path, content] of Object.entries(fixture.documents)) {
-    fileSystem.putFile('documents', path, content);
-  }
+  const { keyValueStore, fileSystem } = loadFixture(fixture);
   const storage = createStorage({ keyValueStore, fileSystem, createId: randomUUID });
   return { storage, fileSystem, launchReport: await storage.open() };
 }
