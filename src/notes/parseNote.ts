@@ -32,4 +32,3 @@ export function parsePlainText(text: string): NoteTree {
   builder.addText(text, PLAIN_MARKS, null);
   return builder.tree;
 }
-export { parseForeignHtml } from './foreign/parseForeignHtml';

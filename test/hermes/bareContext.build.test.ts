@@ -101,6 +101,16 @@ describe('in a context with only what the phone provides', () => {
     expect(await archive.file('你好.pdf')?.async('uint8array')).toEqual(pdf);
   });
 
+  it.each([
+    ['a.md', Buffer.from('\ufeff---\ntitle: >-\n  Plan\n---\n**Café**', 'utf16le')],
+    [
+      'Plan.html',
+      Buffer.from('<meta charset=windows-1252><style>p{font-weight:700}</style><p>Café', 'latin1'),
+    ],
+  ])('%s is decoded and imported', async (name, content) => {
+    expect(await workload.importNote(name, content)).toEqual(['Plan', '<p><b>Café</b></p>']);
+  });
+
   it('a note is parsed, searched and exported as it is under Node', () => {
     const html = '<p>Caf&eacute; <strong>big</strong> 🙂</p><ul><li>café</li></ul><hr>';
     const result = workload.processNote('Title', html, 'CAFÉ');

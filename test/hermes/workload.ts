@@ -5,12 +5,14 @@ import { exportHtml } from '../../src/notes/export/exportHtml';
 import { exportMarkdown } from '../../src/notes/export/exportMarkdown';
 import { exportText } from '../../src/notes/export/exportText';
 import { findMatches } from '../../src/notes/findMatches';
-import { parseForeignHtml } from '../../src/notes/parseNote';
+import { parseForeignHtml } from '../../src/notes/foreign/parseForeignHtml';
 import { parseSearchTerms, searchNotes } from '../../src/notes/search/searchNotes';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
 import { convertImagesToPdf } from '../../src/pdf/tools/convertImagesToPdf';
 import { inspectPdf } from '../../src/pdf/inspectPdf';
 import { zipPdfs } from '../../src/pdf/tools/zipPdfs';
+import { readNoteFile } from '../../src/transfer/import/importFormats';
+import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { PDF_TOOLS } from '../support/pdfTools';
 import { createPdfInput, runTool } from '../support/runTool';
 
@@ -37,6 +39,12 @@ export async function convertImage(image: Uint8Array): Promise<Uint8Array> {
 export async function zipPdf(pdf: Uint8Array, name: string): Promise<Uint8Array> {
   const input = createPdfInput(new Uint8Array(pdf), { name });
   return (await runTool((context) => zipPdfs([input], context))).output;
+}
+
+export async function importNote(name: string, content: Uint8Array): Promise<string[]> {
+  const file = { name, size: content.length, readBytes: async () => new Uint8Array(content) };
+  const { title, tree } = await readNoteFile(file, new TimeSlicer());
+  return [title, serializeNoteBody(tree).bodyHtml];
 }
 
 export function processNote(title: string, html: string, query: string): Record<string, unknown> {

@@ -39,12 +39,13 @@ export function createTooLongError(name: string, cause?: unknown): TransferError
 }
 
 export function findColorIndex(colorName: string): number | undefined {
-  const index = COLOR_NAMES.findIndex((names) => names.includes(colorName.toLowerCase()));
+  const index = COLOR_NAMES.findIndex((names) => names.includes(colorName.trim().toLowerCase()));
   return index < 0 ? undefined : index;
 }
 
+/** Control characters count as whitespace. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 function isLineWithText(block: Block | undefined, text: string): boolean {

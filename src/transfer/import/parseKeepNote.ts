@@ -49,6 +49,7 @@ function removeWhitespace(text: string): string {
 
 /** Prefers the formatted copy of the text, unless its words differ from the plain copy. */
 async function parseKeepText(note: KeepNote, slicer: TimeSlicer): Promise<NoteTree> {
+  if (note.textContentHtml === '') return parsePlainText(note.textContent ?? '');
   const formatted = await parseForeignHtmlInSlices(note.textContentHtml, MAX_NOTE_BYTES, slicer);
   const tree = formatted?.tree ?? [];
   if (!note.textContent) return tree;

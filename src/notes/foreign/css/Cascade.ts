@@ -11,7 +11,7 @@ interface CascadedStyle {
 }
 
 // A browser's defaults that affect the text, and the conventional classes of linked stylesheets,
-// which are never loaded.
+// which are never loaded. No rule uses `:nth-child`, which takes quadratic time in a long note.
 const DEFAULT_STYLESHEET = `
   del, s, strike { text-decoration: line-through }
   ol { list-style-type: decimal }
@@ -22,8 +22,8 @@ const DEFAULT_STYLESHEET = `
   rt::after { content: ")" }
   button, select, input, .checkbox-on, .checkbox-off { display: inline-block; margin: 4px }
   rp, dialog:not([open]), input[type=hidden], annotation, annotation-xml, mphantom { display: none }
-  msup > :nth-child(2), msubsup > :nth-child(3) { vertical-align: super }
-  msub > :nth-child(2), msubsup > :nth-child(2) { vertical-align: sub }
+  msup > :last-child, msubsup > :last-child { vertical-align: super }
+  msub > * + *, msubsup > * + * { vertical-align: sub }
   mfrac::before { content: "(" }
   mfrac > :first-child::after { content: ")/(" }
   msqrt::before { content: "√(" }

@@ -79,7 +79,13 @@ export function splitFrontMatter(markdown: string): MarkdownParts {
     );
     if (setsNewField) Object.assign(fields, entryFields);
     const unusedText = setsNewField ? entry?.comment : source;
-    if (unusedText) unusedLines.push(unusedText);
+    if (unusedText)
+      unusedLines.push(
+        unusedText
+          .split('\n')
+          .map((line) => line.trimEnd())
+          .join('\n'),
+      );
   }
   return { fields, unusedLines, body: markdown.slice(frontMatter.length) };
 }
