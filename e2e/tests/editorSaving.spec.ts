@@ -35,6 +35,22 @@ test('a note of only whitespace is discarded', async ({ editorPage }) => {
   expect(await editorPage.getStoredNotes()).toEqual([]);
 });
 
+test('an emptied note leaves the list, and Undo brings back its text', async ({
+  editorPage,
+  notesPage,
+}) => {
+  await notesPage.seedNotes([{ title: '', bodyHtml: '<p>Diary</p>', bodyText: 'Diary' }]);
+  await notesPage.openNote('Diary');
+  await editorPage.selectText('Diary');
+  await editorPage.pressKeys('Delete');
+  await editorPage.closeEditor();
+  await expect(editorPage.page.getByText('No notes yet')).toBeVisible();
+
+  await notesPage.getButton('Undo', notesPage.toast).click();
+
+  await expect(notesPage.titles).toHaveText(['Diary']);
+});
+
 test('a failed write keeps the text, shows a toast and is retried', async ({
   editorPage,
   page,

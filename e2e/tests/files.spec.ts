@@ -189,3 +189,29 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await filesPage.expectAccessible();
   });
 }
+
+test('Go to Files shows the new file, whatever filter was on', async ({
+  page,
+  filesPage,
+  toolPage,
+}) => {
+  await page.getByRole('radio', { name: 'Text' }).click();
+  await toolPage.openTool('PDFs to ZIP');
+  await toolPage.addFromFiles(['Lease.pdf']);
+  await toolPage.runTool('PDFs to ZIP');
+
+  await toolPage.getButton('Go to Files').click();
+
+  await expect(filesPage.rows).toHaveCount(4);
+});
+
+test('a toast stays above the selection bar', async ({ filesPage, settingsPage }) => {
+  await settingsPage.openRow('Back up now');
+  await filesPage.open();
+  await filesPage.selectFiles([]);
+
+  const bar = (await filesPage.getButton('Delete').boundingBox())!;
+  await expect
+    .poll(() => filesPage.toast.evaluate((toast) => toast.getBoundingClientRect().bottom))
+    .toBeLessThan(bar.y);
+});

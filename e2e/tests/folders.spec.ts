@@ -68,3 +68,21 @@ test('a name that looks like a message template is shown as typed', async ({ set
 
   await expect(settingsPage.dialog.getByRole('heading')).toHaveText(`Delete “${name}”?`);
 });
+
+test('a folder cannot take the name of a built-in chip', async ({ settingsPage }) => {
+  await settingsPage.getButton('New folder').click();
+  await settingsPage.submitFolderName('unfiled');
+
+  await expect(settingsPage.dialog.getByRole('alert')).toContainText(
+    '“Unfiled” is already a filter',
+  );
+});
+
+test('a long name stays inside the Move sheet', async ({ notesPage }) => {
+  const name = 'W'.repeat(40);
+  await notesPage.seedStorage({ folders: [buildFolderRecord({ name })] });
+
+  await notesPage.pressInMenu('Agenda', 'Move to folder');
+
+  await expect(notesPage.dialog.getByText(name)).toBeInViewport({ ratio: 1 });
+});

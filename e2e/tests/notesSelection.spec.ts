@@ -17,6 +17,12 @@ test.describe('with two of three notes selected', () => {
     await expect(notesPage.titles).toHaveText(['One', 'Three']);
   });
 
+  test('a tap on the active folder chip keeps the selection', async ({ page, notesPage }) => {
+    await notesPage.getOption('All').click();
+
+    await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
+  });
+
   test('Colour gives both a stripe', async ({ page, notesPage }) => {
     await notesPage.getButton('Colour').click();
     await notesPage.getOption('Teal').click();
@@ -70,4 +76,13 @@ test('input is blocked while a long batch is written', async ({ page, notesPage 
 
   await resumeWrites.evaluate((resolve) => resolve());
   await expect(page.getByRole('heading', { name: 'No notes yet' })).toBeVisible();
+});
+
+test('Select is hidden while a search finds nothing', async ({ page, notesPage }) => {
+  await notesPage.seedNotes([{ title: 'One' }]);
+
+  await notesPage.searchField.fill('zebra');
+
+  await expect(page.getByText('No matching notes')).toBeVisible();
+  await expect(notesPage.getButton('Select')).toBeHidden();
 });

@@ -162,7 +162,20 @@ test.describe('while a job runs', () => {
 
     await expect(toolPage.getField('Split after page')).toHaveValue('2');
     await toolPage.goBack();
+    await toolPage.pressInDialog('Discard');
     await toolPage.expectNothingStored();
+  });
+
+  test("the toast of a cancelled job is not shown with the next one's result", async ({
+    toolPage,
+  }) => {
+    await toolPage.getButton('Cancel').click();
+    await releaseOutputs();
+    await expect(toolPage.toast).toContainText('Cancelled');
+
+    await toolPage.runTool('Split');
+
+    expect(await toolPage.toast.count()).toBe(0);
   });
 
   test('leaving asks first, and staying lets the job finish', async ({ toolPage }) => {

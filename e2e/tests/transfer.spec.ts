@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import de from '../../src/i18n/locales/de.json';
 import { generateLibrary, sortById } from '../../test/support/generateLibrary';
 import { buildNoteRecord } from '../../test/support/recordBuilders';
 import { buildKeepJson, buildZip } from '../../test/support/transferHelpers';
@@ -41,6 +42,7 @@ test('backup, share, Clear all data and restore give back every field of 1,000 n
 }) => {
   test.slow();
   const { notes, folders } = generateLibrary(1000);
+  const activeCount = notes.filter((note) => note.deletedAt === null).length;
   await settingsPage.seedStorage({ notes, folders });
   await settingsPage.openTab('Settings');
   await settingsPage.getChoice('Editor font size', '18').click();
@@ -50,12 +52,16 @@ test('backup, share, Clear all data and restore give back every field of 1,000 n
   await expect(page.getByText('No notes yet')).toBeVisible();
 
   await pickInRow(settingsPage, 'Restore a backup', { [backup.name]: backup.bytes });
-  await expect(settingsPage.dialog).toContainText('1,000 notes will be added.');
+  await expect(settingsPage.dialog).toContainText(`${activeCount} notes will be added.`);
   await expect(settingsPage.dialog).toContainText('5 folders will be added.');
   await settingsPage.pressInDialog('Restore');
 
   await expect(settingsPage.toast).toContainText('Backup restored', { timeout: 60_000 });
-  expect(await readStoredData(page)).toEqual({ notes: sortById(notes), folders, settings });
+  expect(await readStoredData(page)).toEqual({
+    notes: sortById(notes),
+    folders,
+    settings: { ...settings, sharedBackupAt: settings.lastBackupAt },
+  });
   await expect(settingsPage.getChoice('Editor font size', '18')).toBeChecked();
   await notesPage.openTab('Notes');
   await expect(notesPage.cards.first()).toBeVisible();
@@ -71,6 +77,76 @@ test('a backup is listed in Files, and Settings shows its time', async ({ page, 
   await expect(page.getByText('Last backup: 4 Mar 2026, 10:15')).toBeVisible();
   await settingsPage.openTab('Files');
   await expect(page.getByText('Deckle backup 2026-03-04.zip')).toBeVisible();
+});
+
+test('Settings says whether a backup is only on the phone, gone or shared', async ({
+  settingsPage,
+  filesPage,
+}) => {
+  const row = settingsPage.getButton('Back up now');
+  await settingsPage.openRow('Back up now');
+  await expect(row).toContainText('It is only on this phone.');
+
+  await filesPage.open();
+  await filesPage.getButton('More options', filesPage.rows).click();
+  await filesPage.pressInDialog('Delete');
+  await filesPage.pressInDialog('Delete');
+  await settingsPage.openTab('Settings');
+  await expect(row).toContainText('is gone from this phone.');
+
+  await shareNewBackup(settingsPage);
+  await expect(row).toContainText('It was shared');
+});
+
+test('the toasts of Clear all data and of a restore are in the language that results', async ({
+  page,
+  settingsPage,
+}) => {
+  await page.evaluate(() => globalThis.deckle.storage.updateSettings({ language: 'de' }));
+  await settingsPage.openRow('Back up now');
+  const backup = await settingsPage.receiveSharedFile(
+    settingsPage.toast.getByRole('button').first(),
+  );
+
+  await settingsPage.getButton(de.settings.clear.label).click();
+  await settingsPage.pressInDialog(de.settings.clear.first.accept);
+  await settingsPage.pressInDialog(de.settings.clear.second.accept);
+  await expect(page.getByText('All data cleared')).toBeVisible();
+
+  await pickInRow(settingsPage, 'Restore a backup', { [backup.name]: backup.bytes });
+  await settingsPage.pressInDialog('Restore');
+  await expect(page.getByText(de.transfer.restore.done)).toBeVisible();
+});
+
+test.describe('during an import', () => {
+  let releaseWrites: () => Promise<void>;
+
+  test.beforeEach(async ({ page, settingsPage }) => {
+    const gate = await page.evaluateHandle(() => {
+      const { storage } = globalThis.deckle;
+      const { saveNote } = storage;
+      const { promise, resolve } = Promise.withResolvers<void>();
+      storage.saveNote = (note) => promise.then(() => saveNote(note));
+      return { resolve };
+    });
+    releaseWrites = () => gate.evaluate(({ resolve }) => resolve());
+    await pickInRow(settingsPage, 'Import notes', { 'a.txt': 'One', 'b.txt': 'Two' });
+    await expect(settingsPage.dialog).toContainText('Importing');
+  });
+
+  test('neither a tap outside nor the back action stops it', async ({ page, settingsPage }) => {
+    await page.touchscreen.tap(10, 10);
+    await page.keyboard.press('Escape');
+    await releaseWrites();
+
+    await expect(settingsPage.toast).toContainText('2 notes imported');
+  });
+
+  test('a kill is reported by the next launch', async ({ page, settingsPage }) => {
+    await page.reload();
+
+    await expect(settingsPage.dialog).toContainText("The last import didn't finish");
+  });
 });
 
 test('restore keeps both versions of a note, and adds nothing the second time', async ({

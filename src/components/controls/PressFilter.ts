@@ -5,6 +5,8 @@ export interface Point {
   y: number;
 }
 
+// Android and iOS take taps up to about 350 ms apart as a double tap. A slow one needs more.
+export const DOUBLE_TAP_TIMEOUT_MS = 500;
 /** How far the second tap may stray. It is less than the distance between two targets' centres. */
 export const DOUBLE_TAP_SLOP = 32;
 

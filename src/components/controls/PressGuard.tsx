@@ -10,12 +10,9 @@ import {
 import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 
 import { requireValue } from '../../utils/requireValue';
-import { DOUBLE_TAP_SLOP, PressFilter, type Point } from './PressFilter';
+import { DOUBLE_TAP_SLOP, DOUBLE_TAP_TIMEOUT_MS, PressFilter, type Point } from './PressFilter';
 
 type PressEvent = NativeSyntheticEvent<object>;
-
-// Android and iOS take taps up to about 350 ms apart as a double tap. A slow one needs more.
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 const PressFilterContext = createContext<PressFilter | undefined>(undefined);
 

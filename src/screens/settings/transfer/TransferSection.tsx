@@ -7,19 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
+import { TransferDialogs } from '../../../components/transfer/TransferDialogs';
 import { useOutputFiles } from '../../../hooks/fileData';
 import { useSetting } from '../../../hooks/settingsData';
+import { useBackupRestore } from '../../../hooks/useBackupRestore';
 import { useFileOpener } from '../../../hooks/useFileOpener';
+import { useTransferRunner } from '../../../hooks/useTransferRunner';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { SettingsCard } from '../SettingsCard';
 import { SettingsRow } from '../SettingsRow';
 import { listBackupStates } from './listBackupStates';
-import { TransferDialogs } from './TransferDialogs';
 import { useBackupAction } from './useBackupAction';
 import { useImportAction } from './useImportAction';
-import { useRestoreAction } from './useRestoreAction';
-import { useTransferRunner } from './useTransferRunner';
+import { usePickAction } from './usePickAction';
 
 export function TransferSection(): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,11 @@ export function TransferSection(): ReactNode {
     .join(' ');
   const runner = useTransferRunner();
   const startBackup = useBackupAction(runner);
-  const restoreAction = useRestoreAction(runner);
+  const restoreBackup = useBackupRestore(runner);
+  const restoreAction = usePickAction(
+    { multiple: false, loadModule: () => import('../../../transfer/backup/planRestore') },
+    ([file]) => restoreBackup(file),
+  );
   const importAction = useImportAction(runner);
   // The picker can take seconds to copy a large file before any dialog opens.
   const isPicking = restoreAction.isPending || importAction.isPending;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../../hooks/toasts';
 import { useFileOpener } from '../../../hooks/useFileOpener';
 import { useHaptic } from '../../../hooks/useHaptic';
-import type { TransferRunner } from './useTransferRunner';
+import type { TransferRunner } from '../../../hooks/useTransferRunner';
 
 export function useBackupAction({ runTask }: TransferRunner): () => Promise<void> {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useHaptic } from '../../../hooks/useHaptic';
 import { describeError } from '../../../i18n/describeError';
 import type { ImportReport } from '../../../transfer/import/importNotes';
 import { usePickAction, type PickAction } from './usePickAction';
-import type { TransferNotice, TransferRunner } from './useTransferRunner';
+import type { TransferNotice, TransferRunner } from '../../../hooks/useTransferRunner';
 
 const MAX_LISTED_FAILURES = 50;
 

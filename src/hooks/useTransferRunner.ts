@@ -2,15 +2,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CACHE_KEYS } from '../../../hooks/queryCache';
-import { useDevice, useStorage } from '../../../hooks/services';
-import { useShowToast } from '../../../hooks/toasts';
-import { useTaskRunner, type RunningTask } from '../../../hooks/useTaskRunner';
-import { describeError } from '../../../i18n/describeError';
-import { RESUMABLE_TRANSFERS } from '../../../records/records';
-import { attemptCleanup } from '../../../storage/attemptCleanup';
-import type { TransferContext } from '../../../transfer/transferContext';
-import { TimeSlicer } from '../../../utils/TimeSlicer';
+import { CACHE_KEYS } from './queryCache';
+import { useDevice, useStorage } from './services';
+import { useShowToast } from './toasts';
+import { useTaskRunner, type RunningTask } from './useTaskRunner';
+import { describeError } from '../i18n/describeError';
+import { RESUMABLE_TRANSFERS } from '../records/records';
+import { attemptCleanup } from '../storage/attemptCleanup';
+import type { TransferContext } from '../transfer/transferContext';
+import { TimeSlicer } from '../utils/TimeSlicer';
 
 const CHANGED_QUERY_KEYS = {
   backup: [CACHE_KEYS.files],

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/display/AppText';
-import { Button } from '../../../components/controls/Button';
-import { Dialog } from '../../../components/overlays/Dialog';
-import { TaskDialog } from '../../../components/overlays/TaskDialog';
-import type { TransferRunner } from './useTransferRunner';
+import { AppText } from '../display/AppText';
+import { Button } from '../controls/Button';
+import { Dialog } from '../overlays/Dialog';
+import { TaskDialog } from '../overlays/TaskDialog';
+import type { TransferRunner } from '../../hooks/useTransferRunner';
 
 export function TransferDialogs({ runner }: { runner: TransferRunner }): ReactNode {
   const { t } = useTranslation();
