@@ -93,7 +93,7 @@ async function createMaskContent(
     drawMask(x * outlineWidthEm, y * outlineWidthEm),
   );
   // Translucent copies would add up where they overlap, and hide the page.
-  const outline = opacity === 1 ? `q 1 g ${copies.join(' ')} Q` : '';
+  const outline = opacity === 1 && outlineWidthEm > 0 ? `q 1 g ${copies.join(' ')} Q` : '';
   // An invisible glyph keeps the text searchable. Some readers use ActualText, others ToUnicode.
   const glyph = `BT 3 Tr /Text 1 Tf <${SEARCH_GLYPH_HEX_CODE}> Tj ET`;
   const visualText = toVisualOrder(text);
@@ -123,19 +123,27 @@ function registerForm(context: PDFContext, content: FormContent, opacity: number
   return context.register(form);
 }
 
-/** Stores text in any script once, as a form that every page of `document` can draw. */
+/** Registers a form that draws a `TextLine` in any script. */
+export async function registerTextForm(
+  context: PDFContext,
+  typedText: string,
+  style: TextStyle,
+  toolContext: ToolContext,
+): Promise<{ ref: PDFRef; widthEm: number }> {
+  const text = normalizeText(typedText);
+  const content = canEncodeInHelvetica(text)
+    ? createTextContent(context, text, style)
+    : await createMaskContent(context, text, style, toolContext);
+  return { ref: registerForm(context, content, style.opacity), widthEm: content.widthEm };
+}
+
+/** Stores text once, as a form that every page of `document` can draw. */
 export async function addSharedText(
   document: PdfDocument,
   typedText: string,
   style: TextStyle,
   toolContext: ToolContext,
 ): Promise<TextLine> {
-  const { context } = document;
-  const text = normalizeText(typedText);
-  const content = canEncodeInHelvetica(text)
-    ? createTextContent(context, text, style)
-    : await createMaskContent(context, text, style, toolContext);
-  const formRef = registerForm(context, content, style.opacity);
-  const name = addPageResource(document, 'XObject', formRef);
-  return { widthEm: content.widthEm, operators: `/${name} Do` };
+  const { ref, widthEm } = await registerTextForm(document.context, typedText, style, toolContext);
+  return { widthEm, operators: `/${addPageResource(document, 'XObject', ref)} Do` };
 }

@@ -34,6 +34,7 @@ const MAX_CMAP_STRING_LENGTH = 256;
 
 const embedder = StandardFontEmbedder.for('Helvetica' as StandardFontName);
 const glyphsByCharacter = new Map<string, Glyph>();
+let characterWidths: Record<string, number> | undefined;
 
 // pdf-lib includes kerning in the width of a longer text, although `Tj` applies none.
 function getGlyph(character: string): Glyph {
@@ -92,12 +93,7 @@ export function canEncodeInHelvetica(text: string): boolean {
   );
 }
 
-/** Draws `text` over a white outline. */
-export function createHelveticaLine(
-  text: string,
-  fontNames: FontNames,
-  outlineWidthEm: number,
-): TextLine {
+export function encodeInHelvetica(text: string): { hexCodes: string; widthEm: number } {
   let hexCodes = '';
   let widthEm = 0;
   for (const character of text) {
@@ -105,6 +101,27 @@ export function createHelveticaLine(
     hexCodes += glyph.hexCode;
     widthEm += glyph.widthEm;
   }
+  return { hexCodes, widthEm };
+}
+
+/** Returns the width in ems of each character that Helvetica has. */
+export function listCharacterWidths(): Readonly<Record<string, number>> {
+  characterWidths ??= Object.fromEntries(
+    Array.from(String.fromCodePoint(...embedder.encoding.supportedCodePoints), (character) => [
+      character,
+      getGlyph(character).widthEm,
+    ]),
+  );
+  return characterWidths;
+}
+
+/** Draws `text` over a white outline. */
+export function createHelveticaLine(
+  text: string,
+  fontNames: FontNames,
+  outlineWidthEm: number,
+): TextLine {
+  const { hexCodes, widthEm } = encodeInHelvetica(text);
   const showText = (name: string): string => `BT /${name} 1 Tf <${hexCodes}> Tj ET`;
   const outline = `q 1 G 1 j ${2 * outlineWidthEm} w 1 Tr ${showText(fontNames.outline)} Q`;
   return { widthEm, operators: `${outline} ${showText(fontNames.text)}` };
