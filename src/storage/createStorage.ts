@@ -5,6 +5,7 @@ import { migrateStore, readFormatVersion } from './migrations';
 import { NoteRepository } from './NoteRepository';
 import type { OutputFile } from '../records/records';
 import { ReadingPositionRepository } from './ReadingPositionRepository';
+import { SignatureRepository } from './SignatureRepository';
 import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
 import { FORMAT_VERSION_KEY } from './storageKeys';
@@ -17,6 +18,7 @@ export function createStorage({
   createId,
 }: StorageDependencies): Storage {
   const notes = new NoteRepository(keyValueStore);
+  const signatures = new SignatureRepository(keyValueStore);
   const readingPositions = new ReadingPositionRepository(keyValueStore);
   const files = new FileRepository(keyValueStore, fileSystem, (ids) =>
     readingPositions.deletePositions(ids),
@@ -75,6 +77,9 @@ export function createStorage({
     clearFiles: () => queue.enqueue(() => files.clearFiles()),
     listReadingPositions: () => queue.enqueue(() => readingPositions.listPositions()),
     saveReadingPosition: (position) => queue.enqueue(() => readingPositions.savePosition(position)),
+    listSignatures: () => queue.enqueue(() => signatures.listSignatures()),
+    saveSignature: (signature) => queue.enqueue(() => signatures.saveSignature(signature)),
+    deleteSignature: (id) => queue.enqueue(() => signatures.deleteSignature(id)),
     getErrorLog: () => queue.enqueue(() => readErrorLog(keyValueStore)),
     appendToErrorLog: (entry) => queue.enqueue(() => appendToErrorLog(keyValueStore, entry)),
     clearAllData: () => queue.enqueue(clearAllData),

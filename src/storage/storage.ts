@@ -4,6 +4,7 @@ import type { ReopenableSink } from '../utils/byteStreams';
 import type { ErrorLogEntry } from '../utils/errorLog/errorLog';
 import type { ReadingPosition } from '../records/readingPosition';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
+import type { Signature } from '../records/signature';
 
 export interface StorageFileSystem extends FileSystem {
   /** Deletes every temporary file that the app or its libraries have created. */
@@ -83,6 +84,12 @@ export interface Storage {
   listReadingPositions(): Promise<ReadingPosition[]>;
   /** Inserts or replaces. Does nothing if the file has been deleted. */
   saveReadingPosition(position: ReadingPosition): Promise<void>;
+
+  /** Newest first. */
+  listSignatures(): Promise<Signature[]>;
+  /** Inserts or replaces. */
+  saveSignature(signature: Signature): Promise<void>;
+  deleteSignature(id: string): Promise<void>;
 
   /** Oldest first. */
   getErrorLog(): Promise<ErrorLogEntry[]>;

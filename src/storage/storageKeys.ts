@@ -8,3 +8,4 @@ export const FOLDER_KEY_PREFIX = 'folder:';
 export const FILE_KEY_PREFIX = 'file:';
 export const JOURNAL_KEY_PREFIX = 'journal:';
 export const READING_POSITION_KEY_PREFIX = 'reading:';
+export const SIGNATURE_KEY_PREFIX = 'signature:';

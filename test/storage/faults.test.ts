@@ -114,6 +114,7 @@ class Simulation {
       lastPageNumbers: new Map(
         (await storage.listReadingPositions()).map(({ id, pageNumber }) => [id, pageNumber]),
       ),
+      signatures: new Map((await storage.listSignatures()).map((row) => [row.id, row])),
       errorCount: (await storage.getErrorLog()).length,
     };
   }

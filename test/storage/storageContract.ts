@@ -10,6 +10,13 @@ interface ContractSubject {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PART_DRAFT: OutputDraft = { name: 'Part', kind: 'pdf', source: 'split' };
+const SIGNATURE = {
+  id: 'signature',
+  createdAt: '2026-03-01T09:00:00.000Z',
+  strokes: [[{ x: 0.25, y: 0.5 }]],
+  strokeWidth: 0.01,
+  aspectRatio: 3,
+};
 const FIRST_LAUNCH_STATE = {
   listing: { notes: [], unreadableCount: 0 },
   folders: [],
@@ -88,6 +95,22 @@ export function testStorageContract(
 
     expect(await readState()).toEqual(FIRST_LAUNCH_STATE);
     expect(await listExportNames()).toEqual([]);
+  });
+
+  test('lists signatures newest first', async () => {
+    const newerSignature = { ...SIGNATURE, id: 'newer', createdAt: '2026-03-02T09:00:00.000Z' };
+    await storage.saveSignature(SIGNATURE);
+    await storage.saveSignature(newerSignature);
+
+    expect(await storage.listSignatures()).toEqual([newerSignature, SIGNATURE]);
+  });
+
+  test('clearAllData deletes signatures', async () => {
+    await storage.saveSignature(SIGNATURE);
+
+    await storage.clearAllData();
+
+    expect(await storage.listSignatures()).toEqual([]);
   });
 
   test('clearAllData deletes files left in the cache', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { PICKED_DOCUMENT_ID_PREFIX } from '../../src/records/readingPosition';
 import { DEFAULT_SETTINGS, type Folder, type Note, type Settings } from '../../src/records/records';
+import type { Signature } from '../../src/records/signature';
 import type { Storage } from '../../src/storage/storage';
 import { buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
 
@@ -12,6 +13,7 @@ export interface Model {
   files: Map<string, { name: string; content: string }>;
   settings: Settings;
   lastPageNumbers: Map<string, number>;
+  signatures: Map<string, Signature>;
   errorCount: number;
 }
 
@@ -30,6 +32,7 @@ export function createEmptyModel(): Model {
     files: new Map(),
     settings: DEFAULT_SETTINGS,
     lastPageNumbers: new Map(),
+    signatures: new Map(),
     errorCount: 0,
   };
 }
@@ -140,6 +143,29 @@ const readFile = fc
     },
   }));
 
+const saveSignature = fc.tuple(recordId, fc.nat(9)).map(([id, tenths]): UserAction => ({
+  description: `save signature ${id}`,
+  run: async (storage, model) => {
+    const signature = {
+      id,
+      createdAt: new Date().toISOString(),
+      strokes: [[{ x: tenths / 10, y: 0.5 }]],
+      strokeWidth: 0.01,
+      aspectRatio: 3,
+    };
+    await storage.saveSignature(signature);
+    model.signatures.set(id, signature);
+  },
+}));
+
+const deleteSignature = recordId.map((id): UserAction => ({
+  description: `delete signature ${id}`,
+  run: async (storage, model) => {
+    await storage.deleteSignature(id);
+    model.signatures.delete(id);
+  },
+}));
+
 const logError: UserAction = {
   description: 'log an error',
   run: async (storage, model) => {
@@ -181,6 +207,8 @@ export const userActionArbitrary = fc.oneof(
   deleteNote,
   saveFolder,
   deleteFolder,
+  saveSignature,
+  deleteSignature,
   updateSettings,
   fc.constantFrom(clearFiles, clearAllData),
 );

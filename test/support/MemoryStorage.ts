@@ -19,6 +19,7 @@ import {
   type Settings,
 } from '../../src/records/records';
 import { PICKED_DOCUMENT_ID_PREFIX, type ReadingPosition } from '../../src/records/readingPosition';
+import type { Signature } from '../../src/records/signature';
 import { StagingArea } from '../../src/storage/StagingArea';
 import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
 import { DeviceError } from '../../src/utils/DeviceError';
@@ -35,6 +36,7 @@ export class MemoryStorage implements Storage {
   readonly folders = new Map<string, Folder>();
   readonly files = new Map<string, OutputFile>();
   readonly readingPositions = new Map<string, ReadingPosition>();
+  readonly signatures = new Map<string, Signature>();
   readonly fileSystem: MemoryFileSystem;
   settings = DEFAULT_SETTINGS;
   errorLog: ErrorLogEntry[] = [];
@@ -148,6 +150,20 @@ export class MemoryStorage implements Storage {
     }
   }
 
+  async listSignatures(): Promise<Signature[]> {
+    return [...this.signatures.values()].sort((first, second) =>
+      second.createdAt.localeCompare(first.createdAt),
+    );
+  }
+
+  async saveSignature(signature: Signature): Promise<void> {
+    this.signatures.set(signature.id, signature);
+  }
+
+  async deleteSignature(id: string): Promise<void> {
+    this.signatures.delete(id);
+  }
+
   async getErrorLog(): Promise<ErrorLogEntry[]> {
     return this.errorLog;
   }
@@ -158,6 +174,7 @@ export class MemoryStorage implements Storage {
 
   async clearAllData(): Promise<void> {
     this.readingPositions.clear();
+    this.signatures.clear();
     this.errorLog = [];
     this.notes.clear();
     this.folders.clear();
