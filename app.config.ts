@@ -35,6 +35,10 @@ const PHOTO_PERMISSION_TEXTS: Record<LanguageCode, string> = {
   pt: 'O Deckle converte as fotos que você escolhe em um PDF, neste dispositivo.',
 };
 
+// The image picker links the camera's API, so the App Store asks for this text. It is never shown.
+const CAMERA_PERMISSION_TEXT =
+  'Deckle makes PDFs from photos, on this device. It takes no pictures itself.';
+
 const config: ExpoConfig = {
   name: 'Deckle',
   slug: 'deckle',
@@ -78,7 +82,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: PHOTO_PERMISSION_TEXTS.en,
-        cameraPermission: false,
+        cameraPermission: CAMERA_PERMISSION_TEXT,
         microphonePermission: false,
       },
     ],

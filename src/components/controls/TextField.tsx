@@ -1,4 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -20,6 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 }
 
 export function TextField({
+  ref,
   label,
   isLabelHidden = false,
   help,
@@ -28,16 +37,29 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.border;
   const borderColor = error ? palette.danger : validBorderColor;
+  const { autoFocus, returnKeyType } = inputProps;
+
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  useLayoutEffect(() => {
+    // iOS applies `selectTextOnFocus` only in the focus command, which `autoFocus` bypasses.
+    if (autoFocus) inputRef.current?.focus();
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       <View style={[styles.frame, { backgroundColor: palette.surface, borderColor }]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          disableFullscreenUI
+          // The button above an iOS number pad, which is otherwise missing or in English.
+          inputAccessoryViewButtonLabel={t(returnKeyType === 'go' ? 'viewer.go' : 'common.done')}
           placeholderTextColor={palette.secondaryText}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

@@ -1,7 +1,6 @@
 import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
 import {
   Keyboard,
-  KeyboardAvoidingView,
   Pressable,
   StyleSheet,
   View,
@@ -14,6 +13,7 @@ import { useToastController } from '../../hooks/toasts';
 import { useBackAction } from '../../hooks/useBackAction';
 import { usePalette } from '../../theme/PaletteProvider';
 import { useGuardedPress } from '../controls/PressGuard';
+import { KeyboardAvoidingLayer } from './KeyboardAvoidingLayer';
 import { OverlayPortal } from './OverlayHost';
 import { SlideIn } from './SlideIn';
 
@@ -82,7 +82,7 @@ export function ModalLayer({
       </SlideIn>
       {/* The scrim alone answers the tap and blocks the next one. */}
       <DeferredMount>
-        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <KeyboardAvoidingLayer style={styles.layer}>
           <View style={[styles.layer, styles[position], safeAreaStyle]}>
             <SlideIn
               distance={SLIDE_DISTANCES[position]}
@@ -95,7 +95,7 @@ export function ModalLayer({
               {children}
             </SlideIn>
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardAvoidingLayer>
       </DeferredMount>
     </OverlayPortal>
   );

@@ -28,6 +28,7 @@ export function TitleField({ ref, title, onChange, onSubmit }: TitleFieldProps):
       aria-label={t('editor.titleLabel')}
       placeholder={t('editor.titleLabel')}
       placeholderTextColor={palette.secondaryText}
+      disableFullscreenUI
       value={title}
       maxLength={MAX_TITLE_LENGTH}
       multiline

@@ -32,6 +32,7 @@ export function SearchField({ search, onChange }: SearchFieldProps): ReactNode {
         aria-label={t('notes.search')}
         placeholder={t('notes.search')}
         placeholderTextColor={palette.secondaryText}
+        disableFullscreenUI
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
