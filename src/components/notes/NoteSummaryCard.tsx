@@ -1,19 +1,18 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getNoteTitle } from '../../notes/getNoteTitle';
 import { getNotePreview } from '../../notes/search/getNotePreview';
-import { splitAtMatches } from '../../notes/search/splitAtMatches';
 import type { Note } from '../../records/records';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../display/AppText';
 import { Card } from '../layout/Card';
 import { CheckboxIndicator } from '../controls/CheckboxIndicator';
+import { HighlightedText } from '../display/HighlightedText';
 import { Icon } from '../display/Icon';
 import { RowMenuButton } from '../controls/RowMenuButton';
 import { Touchable } from '../controls/Touchable';
@@ -48,22 +47,6 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
   const preview = getNotePreview(note, terms, Math.ceil(width / NARROW_CHARACTER_WIDTH));
   const isSelectable = isSelected !== undefined;
   const stripeColor = note.colorIndex === null ? undefined : STRIPE_COLORS[note.colorIndex];
-  const matchStyle = [
-    styles.match,
-    { color: palette.warning, backgroundColor: palette.warningTint },
-  ];
-
-  function renderMatches(text: string): ReactNode {
-    return splitAtMatches(text, terms).map((segment, index) =>
-      segment.isMatch ? (
-        <Text key={index} style={matchStyle}>
-          {segment.text}
-        </Text>
-      ) : (
-        segment.text
-      ),
-    );
-  }
 
   return (
     <Card role="article" style={[styles.card, isSelected && { borderColor: palette.accent }]}>
@@ -76,7 +59,7 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
       >
         <View style={styles.titleRow}>
           <AppText variant="cardTitle" role="heading" numberOfLines={1} style={styles.title}>
-            {title ? renderMatches(title) : t('notes.untitled')}
+            {title ? <HighlightedText text={title} terms={terms} /> : t('notes.untitled')}
           </AppText>
           {note.pinned && (
             <View role="img" aria-label={t('notes.pinned')}>
@@ -85,7 +68,7 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
           )}
         </View>
         <AppText color="secondaryText" numberOfLines={1}>
-          {preview ? renderMatches(preview) : t('notes.noText')}
+          {preview ? <HighlightedText text={preview} terms={terms} /> : t('notes.noText')}
         </AppText>
         <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.caption}>
           {caption}
@@ -115,7 +98,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
   caption: { marginTop: 4 },
-  match: { fontFamily: FONT_FAMILIES.semiBold },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   corner: {
     position: 'absolute',

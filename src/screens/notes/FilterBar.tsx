@@ -1,17 +1,17 @@
 import Palette from 'lucide-react-native/icons/palette';
-import { useState, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorSheet } from '../../components/notes/ColorSheet';
 import { Icon } from '../../components/display/Icon';
+import { SearchField } from '../../components/controls/SearchField';
 import { Touchable } from '../../components/controls/Touchable';
 import type { Folder } from '../../records/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
 import { FolderChips } from './FolderChips';
 import type { NoteFilter } from './noteSelectors';
-import { SearchField } from './SearchField';
 import type { SearchStore } from './useNoteSearch';
 
 interface FilterBarProps {
@@ -20,6 +20,22 @@ interface FilterBarProps {
   folders: Folder[];
   onChange(changes: NoteFilter): void;
   onQueryChange(query: string): void;
+}
+
+function NoteSearchField({
+  search,
+  onQueryChange,
+}: Pick<FilterBarProps, 'search' | 'onQueryChange'>): ReactNode {
+  const { t } = useTranslation();
+  const { query } = useSyncExternalStore(search.subscribe, search.getState);
+  return (
+    <SearchField
+      label={t('notes.search')}
+      query={query}
+      onChange={onQueryChange}
+      onFocusChange={(isFocused) => search.updateState({ isFocused })}
+    />
+  );
 }
 
 export function FilterBar({
@@ -39,7 +55,7 @@ export function FilterBar({
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
-        <SearchField search={search} onChange={onQueryChange} />
+        <NoteSearchField search={search} onQueryChange={onQueryChange} />
         <Touchable
           aria-label={colorLabel}
           onPress={() => setIsColorSheetOpen(true)}

@@ -1,26 +1,50 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '../../components/display/Icon';
-import { IconButton } from '../../components/controls/IconButton';
+import { Icon } from '../display/Icon';
+import { IconButton } from './IconButton';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { TEXT_STYLES } from '../../theme/typography';
-import type { SearchStore } from './useNoteSearch';
 
 interface SearchFieldProps {
-  search: SearchStore;
+  label: string;
+  /** Without it the field holds its own text, as it must if a portal would delay this prop. */
+  query?: string;
+  defaultValue?: string;
+  autoFocus?: boolean;
   onChange(query: string): void;
+  onFocusChange?(isFocused: boolean): void;
 }
 
-export function SearchField({ search, onChange }: SearchFieldProps): ReactNode {
+/** Fills the width of its row. */
+export function SearchField({
+  label,
+  query,
+  defaultValue = '',
+  autoFocus,
+  onChange,
+  onFocusChange,
+}: SearchFieldProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
-  const { query, isFocused } = useSyncExternalStore(search.subscribe, search.getState);
+  const [ownText, setOwnText] = useState(defaultValue);
+  const [isFocused, setIsFocused] = useState(false);
+  const text = query ?? ownText;
   const borderColor = isFocused ? palette.accent : palette.border;
+
+  function changeText(newText: string): void {
+    setOwnText(newText);
+    onChange(newText);
+  }
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View style={styles.field}>
@@ -29,26 +53,27 @@ export function SearchField({ search, onChange }: SearchFieldProps): ReactNode {
       </View>
       <TextInput
         role="searchbox"
-        aria-label={t('notes.search')}
-        placeholder={t('notes.search')}
+        aria-label={label}
+        placeholder={label}
+        autoFocus={autoFocus}
         placeholderTextColor={palette.secondaryText}
         disableFullscreenUI
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        value={query}
-        onChangeText={onChange}
-        onFocus={() => search.updateState({ isFocused: true })}
-        onBlur={() => search.updateState({ isFocused: false })}
+        value={text}
+        onChangeText={changeText}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[styles.input, { color: palette.text }]}
       />
-      {query !== '' && (
+      {text !== '' && (
         <IconButton
           icon={X}
           size={18}
           color="secondaryText"
           label={t('notes.clearSearch')}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>
