@@ -14,6 +14,8 @@ export const CACHE_KEYS = {
   errorLog: ['errorLog'],
   /** Prefix of thumbnails and previews, which are derived from a tool's inputs. */
   images: ['images'],
+  /** Prefix of what a tool's form reads from its inputs. */
+  inputFacts: ['inputFacts'],
 } as const;
 
 export function createQueryClient(): QueryClient {

@@ -19,6 +19,12 @@ function getMessageKey(error: unknown): ParseKeys {
 }
 
 /** Returns the message that the user sees for any thrown value. */
-export function describeError(error: unknown, t: TFunction): string {
-  return t(getMessageKey(error), error instanceof CodedError ? error.params : {});
+export function describeError(error: unknown, t: TFunction, { namesFile = true } = {}): string {
+  const params = error instanceof CodedError ? error.params : {};
+  const { fileName, pageNumber } = params;
+  const values = { message: t(getMessageKey(error), params), fileName, pageNumber };
+  if (fileName && namesFile) {
+    return t(pageNumber ? 'errorLocations.page' : 'errorLocations.file', values);
+  }
+  return pageNumber ? t('errorLocations.pageOnly', values) : values.message;
 }

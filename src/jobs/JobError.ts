@@ -16,6 +16,7 @@ type JobErrorCode =
   | 'pageZero'
   | 'singlePage'
   | 'splitPageOutOfRange'
+  | 'targetAlreadyMet'
   | 'targetSizeInvalid'
   | 'textTooLong'
   | 'tooFewImages'

@@ -1,3 +1,5 @@
+import { locateError } from '../pdf/errorLocation';
+import { PdfError } from '../pdf/PdfError';
 import type { FileReference } from '../storage/createFileReference';
 import type { ToolId } from '../records/records';
 import { JobError } from './JobError';
@@ -16,9 +18,10 @@ export async function inspectInput(
   try {
     const source = await fileSystem.openSource(file.uri);
     const facts = await rules.inspect({ ...file, source }, { engine, renderer, signal });
+    if (facts.placeholder && !rules.acceptsPlaceholder) throw new PdfError(facts.placeholder);
     if (rules.needsSeveralPages && facts.pageCount === 1) throw new JobError('singlePage');
     return { ...file, ...facts };
   } catch (error) {
-    throw mapOutOfMemoryError(error);
+    throw locateError(mapOutOfMemoryError(error), { fileName: file.name });
   }
 }

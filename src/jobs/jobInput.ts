@@ -1,6 +1,6 @@
 import type { ImageConverter } from '../device/device';
 import type { FileSystem } from '../device/fileSystem';
-import type { PdfInspection } from '../pdf/inspectPdf';
+import type { PdfInspection, Placeholder } from '../pdf/inspectPdf';
 import type { Renderer } from '../pdf/renderer';
 import type { FileReference } from '../storage/createFileReference';
 import type { Engine } from '../webview/engine/engine';
@@ -10,6 +10,8 @@ export interface InputFacts {
   /** 1 for an image, and 0 while `lock` is `needsPassword`. */
   pageCount: number;
   isSigned?: boolean;
+  hasAttachments?: boolean;
+  placeholder?: Placeholder;
   /** The engine cannot read the file, but the renderer can. */
   isRenderOnly?: boolean;
   encryptionKey?: Uint8Array;

@@ -1,5 +1,7 @@
+import { PdfError } from '../pdf/PdfError';
 import { BYTES_PER_MEGABYTE } from '../utils/byteUnits';
 import { JobError } from './JobError';
+import type { InputFacts } from './jobInput';
 import { listPageIndexes, parsePageRanges } from './pageRanges';
 import { parseDecimal, parseInteger, parseLine, type ParseResult } from './typedValues';
 
@@ -85,6 +87,19 @@ export function parseStartNumber(text: string): ParseResult<number> {
 export function parseTargetSize(text: string): ParseResult<number> {
   const value = Math.round(parseDecimal(text, 'MB') * BYTES_PER_MEGABYTE);
   return value > 0 ? { value } : { value, error: new JobError('targetSizeInvalid') };
+}
+
+export function findTargetSizeError(text: string, inputBytes: number): Error | undefined {
+  const { value, error } = parseTargetSize(text);
+  return error ?? (value >= inputBytes ? new JobError('targetAlreadyMet') : undefined);
+}
+
+export function findUnlockMethodError(
+  method: 'text' | 'images',
+  { isRenderOnly, placeholder }: InputFacts,
+): Error | undefined {
+  if (method === 'images') return placeholder && new PdfError(placeholder);
+  return isRenderOnly ? new JobError('keepTextUnavailable') : undefined;
 }
 
 export function findPageOrderError(

@@ -1,3 +1,4 @@
+import { locateError } from '../pdf/errorLocation';
 import type { OutputDescription } from '../pdf/toolContext';
 import type { OutputFile, ToolId } from '../records/records';
 import type { Storage } from '../storage/storage';
@@ -69,6 +70,8 @@ export async function runJob<Id extends ToolId>(
     return { files, summary };
   } catch (error) {
     throwIfCancelled(signal);
-    throw mapOutOfMemoryError(error);
+    // A tool that takes several inputs names the one at fault itself.
+    const fileName = request.inputs.length === 1 ? request.inputs[0]?.name : undefined;
+    throw locateError(mapOutOfMemoryError(error), { fileName });
   }
 }

@@ -1,3 +1,4 @@
+import type { AttachmentOptions } from '../pdf/attachments/optionalAttachments';
 import type { ImageQuality } from '../pdf/image/imageQuality';
 import type { PdfInput } from '../pdf/toolContext';
 import type { FileKind, ToolId } from '../records/records';
@@ -10,15 +11,15 @@ type NoOptions = Record<never, never>;
 /** Each tool's form values. Text fields hold what was typed; `optionRules.ts` interprets it. */
 export interface ToolOptions {
   merge: NoOptions;
-  split: { page: string };
+  split: AttachmentOptions & { page: string };
   rotate: { pages: string; angle: 90 | 180 | 270 };
-  removePages: { pages: string };
+  removePages: AttachmentOptions & { pages: string };
   watermark: { text: string; opacity: string; size: 'small' | 'medium' | 'large' };
   pageNumbers: { format: 'n' | 'n / total'; start: string };
   headerFooter: { header: string; footer: string };
   imagesToPdf: { pageSize: 'a4' | 'letter' | 'fit'; quality: 'original' | ImageQuality };
   zip: NoOptions;
-  removeMetadata: NoOptions;
+  removeMetadata: AttachmentOptions;
   unlock: { method: 'text' | 'images'; password: string };
   compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
   reorder: { pageIndexes: readonly number[] };
@@ -42,6 +43,8 @@ export interface InputRules {
   needsSeveralPages?: boolean;
   /** A locked input is added without a password prompt. */
   acceptsLockedInput?: boolean;
+  /** The tool does not work on pages, so it can take a portfolio or a dynamic form. */
+  acceptsPlaceholder?: boolean;
   inspect(input: PdfInput, context: InspectionContext): Promise<InputFacts>;
 }
 

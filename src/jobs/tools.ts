@@ -6,10 +6,11 @@ import {
   inspectForUnlocking,
   inspectImage,
 } from './inspectors';
-import { JobError } from './JobError';
 import {
   findHeaderError,
   findPageOrderError,
+  findTargetSizeError,
+  findUnlockMethodError,
   parseHeaderFooterText,
   parseOpacityPercent,
   parseRemovedPages,
@@ -36,10 +37,11 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   split: {
     inputs: ONE_MULTIPAGE_PDF,
     defaults: { page: '1' },
+    getInputDefaults: () => ({ keepsAttachments: false }),
     validate: ({ page }, { pageCount }) => ({ page: parseSplitPage(page, pageCount).error }),
-    run([input], { page }, runOperation) {
+    run([input], { page, keepsAttachments }, runOperation) {
       const firstPartPageCount = parseSplitPage(page, input.pageCount).value;
-      return runOperation('splitPdf', input, { firstPartPageCount });
+      return runOperation('splitPdf', input, { firstPartPageCount, keepsAttachments });
     },
   },
 
@@ -56,11 +58,11 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   removePages: {
     inputs: ONE_MULTIPAGE_PDF,
     defaults: { pages: '' },
-    getInputDefaults: () => ({ pages: '' }),
+    getInputDefaults: () => ({ pages: '', keepsAttachments: false }),
     validate: ({ pages }, { pageCount }) => ({ pages: parseRemovedPages(pages, pageCount).error }),
-    run([input], { pages }, runOperation) {
+    run([input], { pages, keepsAttachments }, runOperation) {
       const pageIndexes = parseRemovedPages(pages, input.pageCount).value;
-      return runOperation('removePages', input, { pageIndexes });
+      return runOperation('removePages', input, { pageIndexes, keepsAttachments });
     },
   },
 
@@ -115,6 +117,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
       ...ONE_PDF,
       maxCount: Infinity,
       acceptsLockedInput: true,
+      acceptsPlaceholder: true,
       inspect: inspectForArchiving,
     },
     getOutputKind: () => 'zip',
@@ -123,19 +126,25 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   },
 
   removeMetadata: {
-    inputs: ONE_PDF,
+    inputs: { ...ONE_PDF, acceptsPlaceholder: true },
     defaults: {},
-    run: ([input], _options, runOperation) => runOperation('removeMetadata', input),
+    getInputDefaults: () => ({ keepsAttachments: false }),
+    run: ([input], options, runOperation) => runOperation('removeMetadata', input, options),
   },
 
   unlock: {
-    inputs: { ...ONE_PDF, acceptsLockedInput: true, inspect: inspectForUnlocking },
+    inputs: {
+      ...ONE_PDF,
+      acceptsLockedInput: true,
+      acceptsPlaceholder: true,
+      inspect: inspectForUnlocking,
+    },
     defaults: { method: 'text', password: '' },
     getInputDefaults: (input) => ({ method: input.isRenderOnly ? 'images' : 'text', password: '' }),
-    validate: ({ method, password }, { lock, isRenderOnly }) => ({
+    validate: ({ method, password }, input) => ({
       password:
-        lock === 'needsPassword' && !password ? new PdfError('passwordRequired') : undefined,
-      method: isRenderOnly && method === 'text' ? new JobError('keepTextUnavailable') : undefined,
+        input.lock === 'needsPassword' && !password ? new PdfError('passwordRequired') : undefined,
+      method: findUnlockMethodError(method, input),
     }),
     run([input], { method, password }, runOperation) {
       const name = method === 'text' ? 'unlockPdf' : 'unlockAsImages';
@@ -146,8 +155,8 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   compress: {
     inputs: ONE_PDF,
     defaults: { goal: 'quality', quality: 'medium', targetMegabytes: '' },
-    validate: ({ goal, targetMegabytes }) =>
-      goal === 'size' ? { targetMegabytes: parseTargetSize(targetMegabytes).error } : {},
+    validate: ({ goal, targetMegabytes }, { sizeBytes }) =>
+      goal === 'size' ? { targetMegabytes: findTargetSizeError(targetMegabytes, sizeBytes) } : {},
     run([input], { goal, quality, targetMegabytes }, runOperation) {
       if (goal === 'quality') return runOperation('compressPdf', input, { quality });
       return runOperation('compressPdf', input, {

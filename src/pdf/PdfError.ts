@@ -9,6 +9,7 @@ type PdfErrorCode =
   | 'notLocked'
   | 'pageOutOfRange'
   | 'passwordRequired'
+  | 'portfolio'
   | 'streamTooLarge'
   | 'unreadable'
   | 'unsupportedEncryption';

@@ -11,9 +11,13 @@ export function formatNumber(value: number): string {
   return String(Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR);
 }
 
+export function formatNumbers(values: readonly number[]): string {
+  return values.map(formatNumber).join(' ');
+}
+
 /** Returns the operator that multiplies the current transformation by `matrix`. */
 export function formatTransform(matrix: Matrix): string {
-  return `${matrix.map(formatNumber).join(' ')} cm`;
+  return `${formatNumbers(matrix)} cm`;
 }
 
 export function registerContent(context: PDFContext, operators: string): PDFRef {

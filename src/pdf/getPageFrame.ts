@@ -1,22 +1,14 @@
-import { PDFNumber } from 'pdf-lib/cjs';
-
 import type { Matrix } from './contentStream';
 import { getPageRotation } from './core/pageTree';
 import type { PdfPage } from './core/pdfDocument';
-import { getArray, getNumber } from './core/pdfObjects';
+import { getNumber } from './core/pdfObjects';
+import { intersectBoxes, readBox, type Box } from './geometry';
 import { PAPER_SIZES, type Size } from './pageSizes';
 
 /** A page as its reader sees it: cropped, upright, in points, with the origin at bottom left. */
 export interface PageFrame extends Size {
   /** Maps the frame's coordinates to the page's user space. */
   matrix: Matrix;
-}
-
-interface Box {
-  left: number;
-  bottom: number;
-  right: number;
-  top: number;
 }
 
 // Readers assume US Letter for a page without a valid MediaBox.
@@ -27,42 +19,10 @@ const DEFAULT_BOX: Box = {
   top: PAPER_SIZES.letter.height,
 };
 
-function hasArea(box: Box): boolean {
-  return box.right > box.left && box.top > box.bottom;
-}
-
-/** A rectangle may be given by any two opposite corners. */
-function readBox(page: PdfPage, key: string): Box | undefined {
-  const array = getArray(page.dict, key);
-  if (!array) return undefined;
-  const readCoordinate = (index: number): number => {
-    const value = array.lookup(index);
-    return value instanceof PDFNumber ? value.asNumber() : NaN;
-  };
-  const x1 = readCoordinate(0);
-  const y1 = readCoordinate(1);
-  const x2 = readCoordinate(2);
-  const y2 = readCoordinate(3);
-  const box = {
-    left: Math.min(x1, x2),
-    bottom: Math.min(y1, y2),
-    right: Math.max(x1, x2),
-    top: Math.max(y1, y2),
-  };
-  return hasArea(box) ? box : undefined;
-}
-
-function getVisibleBox(page: PdfPage): Box {
-  const mediaBox = readBox(page, 'MediaBox') ?? DEFAULT_BOX;
-  const cropBox = readBox(page, 'CropBox');
-  if (!cropBox) return mediaBox;
-  const intersection = {
-    left: Math.max(mediaBox.left, cropBox.left),
-    bottom: Math.max(mediaBox.bottom, cropBox.bottom),
-    right: Math.min(mediaBox.right, cropBox.right),
-    top: Math.min(mediaBox.top, cropBox.top),
-  };
-  return hasArea(intersection) ? intersection : mediaBox;
+function getVisibleBox({ dict }: PdfPage): Box {
+  const mediaBox = readBox(dict, 'MediaBox') ?? DEFAULT_BOX;
+  const cropBox = readBox(dict, 'CropBox');
+  return (cropBox && intersectBoxes(mediaBox, cropBox)) ?? mediaBox;
 }
 
 export function getPageFrame(page: PdfPage): PageFrame {

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
+import { PDFArray, PDFBool, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib/cjs';
 
 import { LazyContext } from './core/LazyContext';
 import { loadDocument } from './core/openPdf';
@@ -7,12 +7,18 @@ import { readPdfFile } from './core/readPdfFile';
 import { PdfError } from './PdfError';
 import type { PdfInput } from './toolContext';
 
+/** A kind of PDF whose only page asks for a reader that can show the real content. */
+export type Placeholder = 'portfolio' | 'dynamicForm';
+
 export type PdfInspection =
   | { lock: 'needsPassword' }
   | {
       lock: 'none' | 'opensWithoutPassword' | 'openedWithPassword';
       pageCount: number;
       isSigned: boolean;
+      /** Files are attached to the document as a whole. */
+      hasAttachments: boolean;
+      placeholder?: Placeholder;
       /** For `PdfInput`. Undefined if the file is not encrypted. */
       encryptionKey?: Uint8Array;
     };
@@ -79,8 +85,7 @@ async function countPages(loader: ObjectLoader): Promise<number | undefined> {
 }
 
 /** Looks for a certification or usage-rights signature, and for a signed field. */
-async function hasSignature(loader: ObjectLoader): Promise<boolean> {
-  const catalog = await loadDict(loader, loader.trailer, 'Root');
+async function hasSignature(loader: ObjectLoader, catalog?: PDFDict): Promise<boolean> {
   if ((await loadDict(loader, catalog, 'Perms'))?.keys().length) return true;
   const form = await loadDict(loader, catalog, 'AcroForm');
   const fields = new Set(await loadElements(loader, form, 'Fields'));
@@ -91,6 +96,23 @@ async function hasSignature(loader: ObjectLoader): Promise<boolean> {
     (await loadElements(loader, field, 'Kids'))?.forEach((kid) => fields.add(kid));
   }
   return false;
+}
+
+async function hasAttachments(loader: ObjectLoader, catalog?: PDFDict): Promise<boolean> {
+  const names = await loadDict(loader, catalog, 'Names');
+  return Boolean(names?.has(PDFName.of('EmbeddedFiles')) || catalog?.has(PDFName.of('AF')));
+}
+
+/** The content of a portfolio is its attachments, and that of a dynamic XFA form is XML. */
+async function findPlaceholder(
+  loader: ObjectLoader,
+  catalog?: PDFDict,
+): Promise<Placeholder | undefined> {
+  const collection = await loadDict(loader, catalog, 'Collection');
+  if (collection && (await hasAttachments(loader, catalog))) return 'portfolio';
+  const hasXfa = (await loadDict(loader, catalog, 'AcroForm'))?.has(PDFName.of('XFA'));
+  const needsRendering = await loader.loadObject(catalog?.get(PDFName.of('NeedsRendering')));
+  return hasXfa && needsRendering === PDFBool.True ? 'dynamicForm' : undefined;
 }
 
 /**
@@ -105,11 +127,14 @@ export async function inspectPdf(input: PdfInput): Promise<PdfInspection> {
       const pageCount =
         (file.isXrefRebuilt ? undefined : await countPages(loader)) ??
         (await loadDocument(file, { reportProgress: () => {} })).pages.length;
+      const catalog = await loadDict(loader, loader.trailer, 'Root');
       const encryptedLock = input.password ? 'openedWithPassword' : 'opensWithoutPassword';
       return {
         lock: encryptionKey ? encryptedLock : 'none',
         pageCount,
-        isSigned: await hasSignature(loader),
+        isSigned: await hasSignature(loader, catalog),
+        hasAttachments: await hasAttachments(loader, catalog),
+        placeholder: await findPlaceholder(loader, catalog),
         encryptionKey,
       };
     });

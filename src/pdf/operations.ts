@@ -3,6 +3,8 @@
 // Queries
 export { extractPage } from './extractPage';
 export { inspectPdf } from './inspectPdf';
+export { listUnpagedAttachments } from './select/selectPages';
+export { listUncleanableAttachments } from './tools/removeMetadata';
 
 // Tools
 export { addHeaderFooter } from './tools/addHeaderFooter';

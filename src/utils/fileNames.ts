@@ -3,6 +3,7 @@ import { countUtf8Bytes } from './countUtf8Bytes';
 /** In code points, with the duplicate suffix and the extension. */
 const MAX_FILE_NAME_LENGTH = 80;
 const MAX_FILE_NAME_BYTES = 255;
+const LONGEST_ENDING = ' (99).html';
 const DEFAULT_BASE_NAME = 'Untitled';
 
 const LINE_BREAKS_AND_TABS = /[\t-\r\u0085\u2028\u2029]+/g;
@@ -49,6 +50,14 @@ function truncateBaseName(baseName: string, suffix: string): string {
 function joinWithinLimits(baseName: string, suffix: string): string {
   const prefix = isWithinLimits(baseName + suffix) ? baseName : truncateBaseName(baseName, suffix);
   return (prefix || DEFAULT_BASE_NAME) + suffix;
+}
+
+/** Applies `format`, such as "{name} part 1", to as much of `baseName` as leaves room for the rest. */
+export function formatFittedName(baseName: string, format: (name: string) => string): string {
+  const addition = format('') + LONGEST_ENDING;
+  return format(
+    isWithinLimits(baseName + addition) ? baseName : truncateBaseName(baseName, addition),
+  );
 }
 
 /** Two names are duplicates if this returns the same value for both. */

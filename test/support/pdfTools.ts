@@ -75,6 +75,10 @@ export const PDF_TOOLS: readonly PdfTool[] = [
     run: (input, context) => compressPdf(input, { quality: 'medium' }, context),
     outputPages: ALL_PAGES,
   },
-  { name: 'removeMetadata', run: removeMetadata, outputPages: ALL_PAGES },
+  {
+    name: 'removeMetadata',
+    run: (input, context) => removeMetadata(input, {}, context),
+    outputPages: ALL_PAGES,
+  },
   { name: 'unlock', run: unlockPdf, outputPages: ALL_PAGES },
 ];

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   createFileNamer,
   createUniqueFileName,
+  formatFittedName,
   removeExtension,
   sanitizeBaseName,
   sanitizeFileName,
@@ -131,4 +132,13 @@ test.each([
   [`${'a'.repeat(300)}.pdf`, `${'a'.repeat(76)}.pdf`],
 ])('sanitizeFileName maps %s to %s', (fileName, expected) => {
   expect(sanitizeFileName(fileName)).toBe(expected);
+});
+
+describe('formatFittedName', () => {
+  it('cuts the base name, so that what is added to it survives a duplicate suffix', () => {
+    const name = formatFittedName('a'.repeat(76), (baseName) => `${baseName} part 1`);
+    expect(createUniqueFileName(name, 'pdf', [`${name}.pdf`])).toMatch(
+      /^a{60,} part 1 \(2\)\.pdf$/,
+    );
+  });
 });

@@ -68,7 +68,7 @@ async function printWithoutMetadata(
   const uri = await device.printer.printToPdf(html, PAGE_MARGIN_POINTS);
   try {
     const source = await device.fileSystem.openSource(uri);
-    await engine.runOperation('removeMetadata', [{ name, source }], {
+    await engine.runOperation('removeMetadata', [{ name, source }, {}], {
       signal: slicer.signal,
       createOutput: async () => sink,
     });

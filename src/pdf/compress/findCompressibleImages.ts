@@ -1,28 +1,26 @@
-import { PDFRef, PDFStream, type PDFDict } from 'pdf-lib/cjs';
+import { PDFStream, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
 import { getStreamFilters } from '../core/decodeStream';
 import type { LazyContext } from '../core/LazyContext';
 import type { PdfDocument } from '../core/pdfDocument';
-import { getArray, getDict, getName, getNumber, getStream } from '../core/pdfObjects';
-import { getPageFrame } from '../getPageFrame';
-import { getDotsPerInch, isTooLargeToDecode } from '../image/imageQuality';
-import { PAPER_SIZES, type Size } from '../pageSizes';
+import { getArray, getNumber, getStream } from '../core/pdfObjects';
+import { isTooLargeToDecode } from '../image/imageQuality';
+import type { Size } from '../pageSizes';
 import type { PixelSize } from '../renderer';
 import { ColorSpaceReader, type ImageColors } from './ColorSpaceReader';
+import { measureDrawnImages } from './measureDrawnImages';
 
 export interface CompressibleImage extends PixelSize, ImageColors {
   pdfContext: LazyContext;
   ref: PDFRef;
   stream: PDFStream;
   byteCount: number;
-  /** The area that the image is assumed to cover. Its real position would need the page content. */
+  /** The largest size at which the image is drawn, along its own axes. */
   area: Size;
 }
 
 // A smaller image cannot save enough to be worth its loss of quality.
 const MIN_IMAGE_BYTES = 8 * 1024;
-const MAX_SCREEN_DOTS_PER_INCH = 100;
-const MAX_OFFICE_PAPER_EDGE_POINTS = 1224;
 // pdf.js garbles some other data without a warning, such as Brotli with a predictor.
 const SUPPORTED_FILTERS = [
   'ASCII85Decode',
@@ -55,19 +53,11 @@ function hasContinuousTones(imageDict: PDFDict): boolean {
   return (getNumber(imageDict, 'BitsPerComponent') ?? 0) >= 8;
 }
 
-/** Converters often size a page from its photo's pixels. Such a page is read at paper size. */
-function getAssumedArea(image: PixelSize, pageSize: Size): Size {
-  const isSizedFromPixels =
-    Math.max(pageSize.width, pageSize.height) > MAX_OFFICE_PAPER_EDGE_POINTS &&
-    getDotsPerInch(image, pageSize) <= MAX_SCREEN_DOTS_PER_INCH;
-  return isSizedFromPixels ? PAPER_SIZES.a4 : pageSize;
-}
-
 async function describeImage(
   pdfContext: LazyContext,
   ref: PDFRef,
   stream: PDFStream,
-  pageSize: Size,
+  area: Size,
   colorSpaceReader: ColorSpaceReader,
 ): Promise<CompressibleImage | undefined> {
   const { dict } = stream;
@@ -88,51 +78,21 @@ async function describeImage(
     ref,
     stream,
     byteCount,
-    area: getAssumedArea(size, pageSize),
+    area,
   };
 }
 
-/** Largest first, so that an image on several pages is sized for the largest of them. */
-function listPagesByArea({ pages }: PdfDocument): (Size & { dict: PDFDict })[] {
-  const sizedPages = [];
-  for (const page of pages) {
-    const { width, height } = getPageFrame(page);
-    sizedPages.push({ width, height, dict: page.dict });
-  }
-  return sizedPages.sort(
-    (first, second) => second.width * second.height - first.width * first.height,
-  );
-}
-
-/** Lists the images of the pages and their forms that keep their appearance as an RGB JPEG. */
+/** Lists the drawn images that keep their appearance as an RGB JPEG. */
 export async function findCompressibleImages(document: PdfDocument): Promise<CompressibleImage[]> {
+  const { context } = document;
   const candidates: CompressibleImage[] = [];
   const softMasks = new Set<PDFStream | undefined>();
-  const colorSpaceReader = new ColorSpaceReader(document.context);
-  const visited = new Set<PDFDict | PDFRef>();
-
-  for (const page of listPagesByArea(document)) {
-    // The loop also visits the forms that it appends.
-    const resourceOwners = [page.dict];
-    for (const owner of resourceOwners) {
-      const xObjects = getDict(getDict(owner, 'Resources'), 'XObject');
-      if (!xObjects || visited.has(xObjects)) continue;
-      visited.add(xObjects);
-
-      for (const ref of xObjects.values()) {
-        const stream = document.context.lookup(ref);
-        if (!(ref instanceof PDFRef) || !(stream instanceof PDFStream) || visited.has(ref))
-          continue;
-        visited.add(ref);
-        if (getName(stream.dict, 'Subtype') === 'Form') {
-          resourceOwners.push(stream.dict);
-          continue;
-        }
-        softMasks.add(getStream(stream.dict, 'SMask'));
-        const image = await describeImage(document.context, ref, stream, page, colorSpaceReader);
-        if (image) candidates.push(image);
-      }
-    }
+  const colorSpaceReader = new ColorSpaceReader(context);
+  for (const [ref, area] of await measureDrawnImages(document)) {
+    const stream = context.lookup(ref, PDFStream);
+    softMasks.add(getStream(stream.dict, 'SMask'));
+    const image = await describeImage(context, ref, stream, area, colorSpaceReader);
+    if (image) candidates.push(image);
   }
   // A soft mask has to stay gray.
   return candidates.filter(({ stream }) => !softMasks.has(stream));

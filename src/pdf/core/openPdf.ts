@@ -22,13 +22,15 @@ function checkPageContents(pages: readonly PdfPage[], { loader, isXrefRebuilt }:
   }
 
   const checkedResources = new Set<PDFDict | undefined>();
-  for (const { dict } of pages) {
+  for (const [pageIndex, { dict }] of pages.entries()) {
     const resources = getDict(dict, 'Resources');
     const hasLostResource =
       !checkedResources.has(resources) &&
       ['XObject', 'Font'].some((category) => getDict(resources, category)?.values().some(isLost));
     const values = [dict.get(PDFName.Resources), ...getOneOrMany(dict, 'Contents')];
-    if (hasLostResource || values.some(isLost)) throw new PdfError('damagedPages');
+    if (hasLostResource || values.some(isLost)) {
+      throw new PdfError('damagedPages', { pageNumber: pageIndex + 1 });
+    }
     checkedResources.add(resources);
   }
 }

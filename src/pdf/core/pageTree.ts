@@ -54,7 +54,7 @@ export function readPageTree(catalog: PDFDict): PdfPage[] {
   const { context } = catalog;
   const pages: PdfPage[] = [];
   const visitedDicts = new Set<PDFDict>();
-  let hasInvalidKid = false;
+  let firstInvalidPageNumber: number | undefined;
 
   function addPage(value: PDFObject, original: PDFDict, inherited: InheritedValues): PdfPage {
     const dict = visitedDicts.has(original) ? original.clone() : original;
@@ -86,7 +86,7 @@ export function readPageTree(catalog: PDFDict): PdfPage[] {
     for (const kidValue of getElements(getArray(dict, 'Kids'))) {
       const kidDict = context.lookup(kidValue);
       if (!(kidDict instanceof PDFDict) || !(isNode(kidDict) || isPage(kidDict))) {
-        hasInvalidKid = true;
+        firstInvalidPageNumber ??= pages.length + 1;
         continue;
       }
       const kid = isNode(kidDict)
@@ -111,8 +111,12 @@ export function readPageTree(catalog: PDFDict): PdfPage[] {
   catalog.set(PAGES, root.ref);
 
   // An invalid kid may be a lost page, unless /Count confirms that all pages were found.
-  const isComplete = hasInvalidKid ? pages.length === declaredCount : pages.length >= declaredCount;
-  if (!isComplete) throw new PdfError('damagedPages');
+  const isComplete = firstInvalidPageNumber
+    ? pages.length === declaredCount
+    : pages.length >= declaredCount;
+  if (!isComplete) {
+    throw new PdfError('damagedPages', { pageNumber: firstInvalidPageNumber ?? pages.length + 1 });
+  }
   if (pages.length === 0) throw new PdfError('unreadable', { reason: 'no pages' });
   return pages;
 }

@@ -1,5 +1,6 @@
 import { PDFName } from 'pdf-lib/cjs';
 
+import { getErrorPageNumber, runAtLocation } from '../errorLocation';
 import { isMalformedPdfError, PdfError } from '../PdfError';
 import type { PdfInput } from '../toolContext';
 import { deriveKey } from './encryption/deriveKey';
@@ -76,6 +77,7 @@ export async function readPdfFile<Result>(
     return await read(await openFile(false));
   } catch (error) {
     if (!isMalformedPdfError(error)) throw error;
-    return read(await openFile(true));
+    const pageNumber = getErrorPageNumber(error);
+    return runAtLocation({ pageNumber }, async () => read(await openFile(true)));
   }
 }

@@ -22,16 +22,11 @@ export function isTooLargeToDecode({ widthPixels, heightPixels }: PixelSize): bo
   return widthPixels * heightPixels > MAX_DECODED_MEGAPIXELS * 1e6;
 }
 
-/** Returns the resolution of `image` when it is scaled to cover `area`, turned the same way. */
-export function getDotsPerInch(
-  { widthPixels, heightPixels }: PixelSize,
-  { width, height }: Size,
-): number {
-  const pixelsPerPoint = Math.min(
-    Math.max(widthPixels, heightPixels) / Math.max(width, height),
-    Math.min(widthPixels, heightPixels) / Math.min(width, height),
+/** Returns the lower of the two resolutions at which `image` covers `area`. */
+function getDotsPerInch(image: PixelSize, area: Size): number {
+  return (
+    POINTS_PER_INCH * Math.min(image.widthPixels / area.width, image.heightPixels / area.height)
   );
-  return pixelsPerPoint * POINTS_PER_INCH;
 }
 
 /** Asks for the fewest pixels that give `level` over `area`, and never for more than there are. */

@@ -1,3 +1,5 @@
+import { JpegScanTracker } from './JpegScanTracker';
+
 export interface JpegSegment {
   /** The byte after 0xFF. */
   marker: number;
@@ -23,56 +25,57 @@ const MARKER_PREFIX = 0xff;
 const FIRST_SEGMENT_MARKER = 0xc0;
 const FIRST_RESTART_MARKER = 0xd0;
 const LAST_RESTART_MARKER = 0xd7;
-const SEARCH_WINDOW_BYTES = 256 * 1024;
+const END_SEGMENT: JpegSegment = {
+  marker: JPEG_MARKERS.endOfImage,
+  bytes: Uint8Array.of(MARKER_PREFIX, JPEG_MARKERS.endOfImage),
+  payload: new Uint8Array(0),
+};
 
 export function isJpeg(file: Uint8Array): boolean {
   return file[0] === MARKER_PREFIX && file[1] === JPEG_MARKERS.startOfImage;
 }
 
-/** Returns the offset of the first marker in [`start`, `end`) that begins a segment, or -1. */
-function findMarkerInWindow(file: Uint8Array, start: number, end: number): number {
+/** Returns `file.length` if no segment begins at or after `start`. */
+function findMarker(file: Uint8Array, start: number): number {
   let offset = file.indexOf(MARKER_PREFIX, start);
-  while (offset !== -1 && offset < end) {
+  while (offset !== -1) {
     const marker = file[offset + 1] ?? 0;
     if (marker >= FIRST_SEGMENT_MARKER && marker !== MARKER_PREFIX) {
       if (marker < FIRST_RESTART_MARKER || marker > LAST_RESTART_MARKER) return offset;
     }
     offset = file.indexOf(MARKER_PREFIX, offset + 1);
   }
-  return -1;
-}
-
-/** Returns `file.length` if no segment begins at or after `start`. */
-function findMarker(file: Uint8Array, start: number): number {
-  for (let offset = start; offset < file.length; offset += SEARCH_WINDOW_BYTES) {
-    const markerOffset = findMarkerInWindow(file, offset, offset + SEARCH_WINDOW_BYTES);
-    if (markerOffset !== -1) return markerOffset;
-  }
   return file.length;
 }
 
 /**
- * Splits the first image of a JPEG file into segments. What follows its end marker, such as the
- * video of a motion photo, is left out. The last segment of a truncated file is not `endOfImage`.
+ * Splits the first image of a JPEG file into segments. What follows it, such as the video of a
+ * motion photo, is left out. The last segment is `endOfImage` unless the image is truncated, even
+ * where a camera or a scanner has left that marker out.
  */
 export function readJpegSegments(file: Uint8Array): JpegSegment[] {
   const segments: JpegSegment[] = [];
+  const scanTracker = new JpegScanTracker();
   let hasScan = false;
   let start = findMarker(file, 0);
   while (start < file.length) {
     const marker = file[start + 1]!;
+    // Data from a TIFF can start with a block of tables that has its own end marker.
+    if (hasScan && marker === JPEG_MARKERS.endOfImage) return [...segments, END_SEGMENT];
     const hasLength = marker !== JPEG_MARKERS.startOfImage && marker !== JPEG_MARKERS.endOfImage;
     const length = hasLength ? (file[start + 2] ?? 0) * 256 + (file[start + 3] ?? 0) : 0;
     const payloadEnd = start + 2 + length;
-    hasScan ||= marker === JPEG_MARKERS.startOfScan;
-    // Data from a TIFF can start with a block of tables that has its own end marker.
-    const isLastSegment = hasScan && marker === JPEG_MARKERS.endOfImage;
-    const nextStart = isLastSegment ? file.length : findMarker(file, payloadEnd);
-    segments.push({
-      marker,
-      bytes: file.subarray(start, marker === JPEG_MARKERS.startOfScan ? nextStart : payloadEnd),
-      payload: file.subarray(start + 4, payloadEnd),
-    });
+    const payload = file.subarray(start + 4, payloadEnd);
+    const nextStart = findMarker(file, payloadEnd);
+    const isScan = marker === JPEG_MARKERS.startOfScan;
+    hasScan ||= isScan;
+    scanTracker.addSegment(marker, payload);
+
+    const lacksEndMarker = isScan && file[nextStart + 1] !== JPEG_MARKERS.endOfImage;
+    const imageEnd = lacksEndMarker && scanTracker.findImageEnd(file, payloadEnd, nextStart);
+    const bytes = file.subarray(start, imageEnd || (isScan ? nextStart : payloadEnd));
+    segments.push({ marker, bytes, payload });
+    if (imageEnd) return [...segments, END_SEGMENT];
     start = nextStart;
   }
   return segments;

@@ -57,6 +57,7 @@ function hasFalseMarker(file: Uint8Array, segments: readonly JpegSegment[]): boo
   const firstScanIndex = segments.findIndex(({ marker }) => marker === JPEG_MARKERS.startOfScan);
   return segments
     .slice(firstScanIndex, -1)
+    .filter(({ marker }) => marker !== JPEG_MARKERS.startOfScan)
     .some(({ bytes }) => file[bytes.byteOffset - file.byteOffset + bytes.length] !== 0xff);
 }
 

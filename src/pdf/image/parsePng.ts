@@ -1,19 +1,8 @@
 import { concatBytes } from '../../utils/byteStreams';
-import { updateCrc32 } from '../../utils/crc32';
-import { decodeLatin1 } from '../../utils/latin1';
-import { hasSignature } from './hasSignature';
 import { readOrientation } from './orientation';
 import type { ImageFile, ImageParseResult, PdfImage } from './pdfImage';
+import { hasValidChecksum, joinPngChunks, readPngChunks } from './pngChunks';
 
-interface PngChunk {
-  type: string;
-  /** A view of the whole chunk, from its length to its checksum. */
-  bytes: Uint8Array;
-  data: Uint8Array;
-}
-
-const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
-const CHUNK_OVERHEAD_BYTES = 12;
 const HEADER_BYTES = 13;
 const MAX_PALETTE_BYTES = 256 * 3;
 const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'IDAT'];
@@ -27,40 +16,6 @@ const BIT_DEPTHS_BY_COLOR_TYPE = {
   [COLOR_TYPES.rgbAlpha]: [8, 16],
 };
 
-export function isPng(file: Uint8Array): boolean {
-  return hasSignature(file, PNG_SIGNATURE);
-}
-
-/** Resolves with the chunks up to IEND, or with `undefined` if the file ends before that. */
-function readChunks(file: Uint8Array): PngChunk[] | undefined {
-  const view = new DataView(file.buffer, file.byteOffset, file.length);
-  const chunks: PngChunk[] = [];
-  let start = PNG_SIGNATURE.length;
-  while (start + CHUNK_OVERHEAD_BYTES <= file.length) {
-    const end = start + CHUNK_OVERHEAD_BYTES + view.getUint32(start);
-    const type = decodeLatin1(file.subarray(start + 4, start + 8));
-    chunks.push({
-      type,
-      bytes: file.subarray(start, end),
-      data: file.subarray(start + 8, end - 4),
-    });
-    if (type === 'IEND') return chunks;
-    start = end;
-  }
-  return undefined;
-}
-
-/** Data that passes through meets no decoder, so only the checksums can show damage. */
-function hasIntactPixelChunks(chunks: readonly PngChunk[]): boolean {
-  for (const { type, bytes } of chunks) {
-    if (!PIXEL_CHUNK_TYPES.includes(type)) continue;
-    const crc = updateCrc32(0, bytes.subarray(4, -4));
-    const expectedCrc = new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - 4);
-    if (crc !== expectedCrc) return false;
-  }
-  return true;
-}
-
 /** An iCCP chunk holds a name, a zero byte, a compression method and the deflated profile. */
 function readIccProfile(data: Uint8Array | undefined): PdfImage['iccProfile'] {
   return data && { bytes: data.subarray(data.indexOf(0) + 2), isDeflated: true };
@@ -72,7 +27,7 @@ function isValidPalette(palette: Uint8Array | undefined): boolean {
 }
 
 export function parsePng(file: Uint8Array): ImageParseResult {
-  const chunks = readChunks(file);
+  const chunks = readPngChunks(file);
   if (!chunks) return 'damaged';
   const findData = (type: string): Uint8Array | undefined =>
     chunks.find((chunk) => chunk.type === type)?.data;
@@ -95,14 +50,13 @@ export function parsePng(file: Uint8Array): ImageParseResult {
     ...size,
     orientation: readOrientation(findData('eXIf')),
     getDecoderInput: () =>
-      concatBytes([
-        file.subarray(0, PNG_SIGNATURE.length),
-        ...chunks.filter(({ type }) => type !== 'eXIf').map(({ bytes }) => bytes),
-      ]),
+      joinPngChunks(chunks.filter(({ type }) => type !== 'eXIf').map(({ bytes }) => bytes)),
   };
   const hasTransparency = colorType >= COLOR_TYPES.grayAlpha || findData('tRNS') !== undefined;
   if (isInterlaced || hasTransparency) return imageFile;
-  if (!hasIntactPixelChunks(chunks)) return 'damaged';
+  // Data that passes through meets no decoder, so only the checksums can show damage.
+  const pixelChunks = chunks.filter(({ type }) => PIXEL_CHUNK_TYPES.includes(type));
+  if (!pixelChunks.every(hasValidChecksum)) return 'damaged';
 
   const pdfImage: PdfImage = {
     ...size,

@@ -3,8 +3,9 @@ import { DeviceError } from '../../utils/DeviceError';
 import { RenderError } from '../RenderError';
 import { isJpeg } from './jpegSegments';
 import { parseJpeg } from './parseJpeg';
-import { isPng, parsePng } from './parsePng';
+import { parsePng } from './parsePng';
 import type { ImageFile, ImageParseResult } from './pdfImage';
+import { isPng } from './pngChunks';
 
 export interface ImageInput {
   name: string;

@@ -1,13 +1,10 @@
-import { PDFName, PDFStream, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
+import { PDFName, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
-import { concatBytes } from '../../utils/byteStreams';
-import { decodeStream } from '../core/decodeStream';
-import { checkDecodedLength } from '../core/limits';
+import { decodeContent } from '../content/decodeContent';
 import { getDict } from '../core/pdfObjects';
+import { runAtLocation } from '../errorLocation';
 import { getResource, getResourceContent, getResourceLists, type Content } from './resources';
 import { scanResourcePaths } from './scanResourcePaths';
-
-const STREAM_SEPARATOR = Uint8Array.of(0x0a);
 
 /**
  * Finds out which of a set of candidate resources some content uses. Decoding is slow, so content
@@ -28,17 +25,22 @@ export class ResourceTracker {
 
   /** Visits `roots` and all that they draw. Returns the resource lists that it visited. */
   async visitContents(roots: readonly Content[]): Promise<PDFDict[]> {
-    for (const root of roots) this.stack.push(root);
-    for (let content = this.stack.pop(); content; content = this.stack.pop()) {
-      const lists = getResourceLists(content);
-      for (const list of lists) this.addList(list);
-      if (lists.some((list) => this.hasUnusedCandidate(list))) await this.scanContent(content);
+    for (const root of roots) {
+      await runAtLocation({ pageNumber: root.pageNumber }, () => this.visitContent(root));
     }
     return [...this.candidatesByList.keys()];
   }
 
   isUnusedCandidate(resource: PDFObject | undefined): boolean {
     return this.candidates.has(resource) && !this.usedResources.has(resource);
+  }
+
+  private async visitContent(root: Content): Promise<void> {
+    for (let content: Content | undefined = root; content; content = this.stack.pop()) {
+      const lists = getResourceLists(content);
+      for (const list of lists) this.addList(list);
+      if (lists.some((list) => this.hasUnusedCandidate(list))) await this.scanContent(content);
+    }
   }
 
   private markUsed(resource: PDFObject): void {
@@ -78,7 +80,7 @@ export class ResourceTracker {
     unresolvedPaths = [];
     this.unresolvedPathsByContent.set(content, unresolvedPaths);
 
-    const paths = scanResourcePaths(await this.decodeContent(content));
+    const paths = scanResourcePaths(await decodeContent(this.context, content.streams));
     for (const path of paths) {
       const [category = '', name = ''] = path.split('/');
       const resource = getResource(getDict(content.resources, category), PDFName.of(name));
@@ -89,20 +91,5 @@ export class ResourceTracker {
       for (const nestedPath of await this.scanContent(nestedContent)) paths.add(nestedPath);
     }
     return unresolvedPaths;
-  }
-
-  /** An operator may be in another stream than its operands, so the streams are concatenated. */
-  private async decodeContent(content: Content): Promise<Uint8Array> {
-    const chunks: Uint8Array[] = [];
-    let decodedLength = 0;
-    for (const entry of content.streams) {
-      const stream = this.context.lookup(entry);
-      if (!(stream instanceof PDFStream)) continue;
-      const bytes = await decodeStream(stream);
-      decodedLength += bytes.length;
-      checkDecodedLength(decodedLength);
-      chunks.push(bytes, STREAM_SEPARATOR);
-    }
-    return concatBytes(chunks);
   }
 }

@@ -23,10 +23,11 @@ function listContents(
   annotations: readonly Annotation[],
 ): Content[] {
   const defaultResources = getDict(index.form, 'DR');
-  const contents: Content[] = [];
-  for (const page of pages) {
-    contents.push(getPageContent(page.dict));
-  }
+  const pageNumbers = new Map(index.document.pages.map((page, pageIndex) => [page, pageIndex + 1]));
+  const contents: Content[] = pages.map((page) => ({
+    ...getPageContent(page.dict),
+    pageNumber: pageNumbers.get(page),
+  }));
   for (const annotation of annotations) {
     for (const stream of listAppearanceStreams(annotation.dict)) {
       const resources = getDict(stream.dict, 'Resources') ?? defaultResources;

@@ -24,6 +24,8 @@ export interface Content {
   /** Unresolved. */
   streams: PDFObject[];
   resources: PDFDict | undefined;
+  /** The page of the input to name if the streams cannot be decoded. */
+  pageNumber?: number;
 }
 
 export function getPageContent(page: PDFDict): Content {

@@ -1,4 +1,10 @@
-import { scaleProgress } from '../../utils/progress';
+import { scaleProgress, type ProgressContext } from '../../utils/progress';
+import { listDocumentAttachments } from '../attachments/listAttachments';
+import {
+  nameOptionalAttachments,
+  removeOptionalAttachments,
+  type AttachmentOptions,
+} from '../attachments/optionalAttachments';
 import { normalizeDestinations } from '../catalog/destinations';
 import { indexDocument } from '../catalog/documentIndex';
 import { buildPageLabels } from '../catalog/pageLabels';
@@ -34,9 +40,13 @@ export async function selectPages(
   input: PdfInput,
   context: OutputContext,
   listOutputPages: (allPageIndexes: number[]) => (readonly number[])[],
+  options: AttachmentOptions = {},
 ): Promise<void> {
   const document = await openPdf(input, scaleProgress(context, 0, OPEN_END_PROGRESS));
   const outputs = listOutputPages([...document.pages.keys()]);
+  if (outputs.some(({ length }) => length < document.pages.length)) {
+    removeOptionalAttachments(document, listDocumentAttachments(document), options);
+  }
   const index = indexDocument(document);
   normalizeDestinations(index);
 
@@ -59,4 +69,12 @@ export async function selectPages(
       { replacements: selection.editor.replacements },
     );
   }
+}
+
+/** Names the attachments that `selectPages` leaves out along with any page. */
+export async function listUnpagedAttachments(
+  input: PdfInput,
+  context: ProgressContext,
+): Promise<string[]> {
+  return nameOptionalAttachments(listDocumentAttachments(await openPdf(input, context)));
 }

@@ -1,54 +1,59 @@
 import { formatTransform, type Matrix } from '../contentStream';
+import { transformBox } from '../geometry';
 import type { Size } from '../pageSizes';
 import type { TextLine } from './helvetica';
-import type { StampTarget } from './stampPages';
+import {
+  ASCENT_EM,
+  DESCENT_EM,
+  getDefaultPosition,
+  layOutMarginLine,
+  LINE_HEIGHT_EM,
+  type MarginKind,
+  type MarginPosition,
+} from './marginLayout';
+import type { Stamp, StampTarget } from './PageStamper';
 
-export type MarginKind = 'Header' | 'Footer';
 type ArtifactKind = MarginKind | 'Watermark';
 
-export const MARGIN_FONT_SIZE = 10;
 export const MARGIN_OUTLINE_WIDTH_EM = 0.08;
-const MARGIN_POINTS = 24;
-// On a page whose shorter edge is below this, the margin and the font shrink in proportion.
-const MIN_FULL_SIZE_EDGE_POINTS = 144;
 const MARGIN_GRAY = 0;
 const WATERMARK_GRAY = 0.4;
-
-const ASCENT_EM = 0.73;
-const DESCENT_EM = 0.21;
-const LINE_HEIGHT_EM = 1.3;
+// One box around a diagonal line would be mostly empty.
+const WATERMARK_BOX_COUNT = 8;
 
 /** Marking a stamp as an artifact keeps it out of a tagged document's reading order. */
 function formatArtifactTag(kind: ArtifactKind): string {
   return `/Artifact<</Type/Pagination/Subtype/${kind}>>`;
 }
 
-function drawLine(line: TextLine, kind: ArtifactKind, gray: number, matrix: Matrix): string {
+function drawLine(line: TextLine, kind: ArtifactKind, gray: number, matrix: Matrix): Stamp {
   const operators = `q ${gray} g ${formatTransform(matrix)} ${line.operators} Q`;
-  return `${formatArtifactTag(kind)} BDC ${operators} EMC`;
+  const boxCount = kind === 'Watermark' ? WATERMARK_BOX_COUNT : 1;
+  const boxWidth = line.widthEm / boxCount;
+  const boxes = Array.from({ length: boxCount }, (_, index) => {
+    const left = index * boxWidth;
+    const top = LINE_HEIGHT_EM - DESCENT_EM;
+    return transformBox({ left, bottom: -DESCENT_EM, right: left + boxWidth, top }, matrix);
+  });
+  return { operators: `${formatArtifactTag(kind)} BDC ${operators} EMC`, boxes };
 }
 
-/** Centers `line` in the top or bottom margin, one line further in for each earlier stamp there. */
+export function countMarginLines(earlierStamps: string, kind: MarginKind): number {
+  return earlierStamps.split(formatArtifactTag(kind)).length - 1;
+}
+
 export function drawMarginLine(
   line: TextLine,
   kind: MarginKind,
   { frame, earlierStamps }: StampTarget,
-): string {
-  const scale = Math.min(1, Math.min(frame.width, frame.height) / MIN_FULL_SIZE_EDGE_POINTS);
-  const margin = MARGIN_POINTS * scale;
-  const maxFontSize = MARGIN_FONT_SIZE * scale;
-  const fontSize = Math.min(maxFontSize, (frame.width - 2 * margin) / line.widthEm);
-  const earlierLineCount = earlierStamps.split(formatArtifactTag(kind)).length - 1;
-  const inset = margin + earlierLineCount * LINE_HEIGHT_EM * maxFontSize;
-
-  const x = (frame.width - line.widthEm * fontSize) / 2;
-  const y =
-    kind === 'Header' ? frame.height - inset - ASCENT_EM * fontSize : inset + DESCENT_EM * fontSize;
-  return drawLine(line, kind, MARGIN_GRAY, [fontSize, 0, 0, fontSize, x, y]);
+  position: MarginPosition = getDefaultPosition(countMarginLines(earlierStamps, kind)),
+): Stamp {
+  const { fontSize, baseline, box } = layOutMarginLine(line.widthEm, kind, position, frame);
+  return drawLine(line, kind, MARGIN_GRAY, [fontSize, 0, 0, fontSize, box.left, baseline]);
 }
 
 /** Centers `line` at 45 degrees, so that it spans `coverage` of the page's shorter edge. */
-export function drawDiagonalLine(line: TextLine, coverage: number, frame: Size): string {
+export function drawDiagonalLine(line: TextLine, coverage: number, frame: Size): Stamp {
   // One em, along the line or across it, covers this distance on each axis of the page.
   const step = (coverage * Math.min(frame.width, frame.height)) / (line.widthEm + LINE_HEIGHT_EM);
   const x = (frame.width - step * (line.widthEm - ASCENT_EM)) / 2;

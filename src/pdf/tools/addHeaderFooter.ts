@@ -1,12 +1,9 @@
 import { editPdf } from '../core/editPdf';
 import { addSharedText } from '../stamp/addSharedText';
 import type { TextLine } from '../stamp/helvetica';
-import {
-  drawMarginLine,
-  MARGIN_FONT_SIZE,
-  MARGIN_OUTLINE_WIDTH_EM,
-  type MarginKind,
-} from '../stamp/stampLayout';
+import { MARGIN_FONT_SIZE, type MarginKind, type MarginPosition } from '../stamp/marginLayout';
+import type { Stamp, StampTarget } from '../stamp/PageStamper';
+import { drawMarginLine, MARGIN_OUTLINE_WIDTH_EM } from '../stamp/stampLayout';
 import { stampPages } from '../stamp/stampPages';
 import type { PdfInput, ToolContext } from '../toolContext';
 
@@ -14,6 +11,7 @@ import type { PdfInput, ToolContext } from '../toolContext';
 export interface HeaderFooterOptions {
   header: string;
   footer: string;
+  positions?: Partial<Record<MarginKind, MarginPosition>>;
 }
 
 const TEXT_STYLE = {
@@ -24,7 +22,7 @@ const TEXT_STYLE = {
 
 export function addHeaderFooter(
   input: PdfInput,
-  { header, footer }: HeaderFooterOptions,
+  { header, footer, positions }: HeaderFooterOptions,
   context: ToolContext,
 ): Promise<void> {
   return editPdf(input, context, async (document, editContext) => {
@@ -36,10 +34,15 @@ export function addHeaderFooter(
     await addLine('Header', header);
     await addLine('Footer', footer);
 
-    await stampPages(
-      document,
-      (target) => lines.map(({ kind, line }) => drawMarginLine(line, kind, target)).join(' '),
-      editContext,
-    );
+    function drawLines(target: StampTarget): Stamp {
+      const stamps = lines.map(({ kind, line }) =>
+        drawMarginLine(line, kind, target, positions?.[kind]),
+      );
+      return {
+        operators: stamps.map(({ operators }) => operators).join(' '),
+        boxes: stamps.flatMap(({ boxes }) => boxes),
+      };
+    }
+    await stampPages(document, drawLines, editContext);
   });
 }

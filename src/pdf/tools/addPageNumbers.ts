@@ -3,8 +3,10 @@ import type { PDFRef } from 'pdf-lib/cjs';
 import { editPdf } from '../core/editPdf';
 import { addPageResource } from '../stamp/addPageResource';
 import { createHelveticaLine, registerOutlineFont, registerTextFont } from '../stamp/helvetica';
+import type { MarginPosition } from '../stamp/marginLayout';
+import type { Stamp, StampTarget } from '../stamp/PageStamper';
 import { drawMarginLine, MARGIN_OUTLINE_WIDTH_EM } from '../stamp/stampLayout';
-import { stampPages, type StampTarget } from '../stamp/stampPages';
+import { stampPages } from '../stamp/stampPages';
 import type { OutputContext, PdfInput } from '../toolContext';
 
 export interface PageNumberOptions {
@@ -12,11 +14,12 @@ export interface PageNumberOptions {
   startNumber: number;
   /** The printed total. By default it is the number of the input's last page. */
   lastNumber?: number;
+  position?: MarginPosition;
 }
 
 export function addPageNumbers(
   input: PdfInput,
-  { format, startNumber, lastNumber }: PageNumberOptions,
+  { format, startNumber, lastNumber, position }: PageNumberOptions,
   context: OutputContext,
 ): Promise<void> {
   return editPdf(input, context, async (document, editContext) => {
@@ -28,10 +31,10 @@ export function addPageNumbers(
       outline: addFont(registerOutlineFont(document.context)),
     };
 
-    function drawPageNumber(target: StampTarget): string {
+    function drawPageNumber(target: StampTarget): Stamp {
       const label = `${startNumber + target.pageIndex}${suffix}`;
       const line = createHelveticaLine(label, fontNames, MARGIN_OUTLINE_WIDTH_EM);
-      return drawMarginLine(line, 'Footer', target);
+      return drawMarginLine(line, 'Footer', target, position);
     }
     await stampPages(document, drawPageNumber, editContext);
   });

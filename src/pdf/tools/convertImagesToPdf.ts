@@ -83,7 +83,12 @@ async function loadImagePage(
   const uprightSize = getUprightSize(file, file.orientation);
   const pageSize = getPageSize(uprightSize, options.pageSize);
   const imageSize = fitWithinPage(uprightSize, pageSize);
-  const image = await encodeImage(file, imageSize, options.quality, context);
+  const pointsPerPixel = imageSize.width / uprightSize.widthPixels;
+  const area = {
+    width: file.widthPixels * pointsPerPixel,
+    height: file.heightPixels * pointsPerPixel,
+  };
+  const image = await encodeImage(file, area, options.quality, context);
   if (!image) throw new RenderError('imageUnreadable', { name });
   return { image, pageSize, imageSize, orientation: file.orientation };
 }

@@ -1,18 +1,20 @@
+import type { AttachmentOptions } from '../attachments/optionalAttachments';
 import { selectPages } from '../select/selectPages';
 import type { OutputContext, PdfInput } from '../toolContext';
 
-interface RemovePagesOptions {
+interface RemovePagesOptions extends AttachmentOptions {
   /** The zero-based pages to remove. At least one page must remain. */
   pageIndexes: readonly number[];
 }
 
 export function removePages(
   input: PdfInput,
-  { pageIndexes }: RemovePagesOptions,
+  { pageIndexes, ...options }: RemovePagesOptions,
   context: OutputContext,
 ): Promise<void> {
   const removedIndexes = new Set(pageIndexes);
-  return selectPages(input, context, (allPageIndexes) => [
+  const listKeptPages = (allPageIndexes: number[]): number[][] => [
     allPageIndexes.filter((pageIndex) => !removedIndexes.has(pageIndex)),
-  ]);
+  ];
+  return selectPages(input, context, listKeptPages, options);
 }

@@ -1,3 +1,4 @@
+import { assertIntactInput } from '../content/assertIntactInput';
 import { writeImagePages, type ImagePage } from '../image/imagePages';
 import { createRgbImage } from '../image/pdfImage';
 import { PdfError } from '../PdfError';
@@ -20,6 +21,7 @@ export async function unlockAsImages(input: PdfInput, context: ToolContext): Pro
   try {
     if (!document.isEncrypted) throw new PdfError('notLocked');
     if (document.hasMissingPages || document.pageCount === 0) throw new PdfError('damagedPages');
+    await assertIntactInput(input);
     await writeImagePages(document.pageCount, renderPage, context);
   } finally {
     document.close();

@@ -7,6 +7,7 @@ import type { ToolOptions } from '../../jobs/toolDefinition';
 import { isUnreadablePdfError } from '../../pdf/PdfError';
 import type { ToolId } from '../../records/records';
 import { CompressionCard } from './job/CompressionCard';
+import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
 import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
@@ -43,7 +44,7 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   merge: {},
   split: { Fields: SplitFields },
   rotate: { Fields: RotateFields },
-  removePages: { PageList: RemovePagesList },
+  removePages: { Fields: AttachmentSwitch, PageList: RemovePagesList },
   watermark: { Fields: WatermarkFields },
   pageNumbers: { Fields: PageNumbersFields },
   headerFooter: { Fields: HeaderFooterFields },

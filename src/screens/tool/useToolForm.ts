@@ -9,7 +9,7 @@ import { listOptionErrors } from '../../jobs/listOptionErrors';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import type { OutputDescription } from '../../pdf/toolContext';
 import type { FileKind, ToolId } from '../../records/records';
-import { removeExtension, sanitizeBaseName } from '../../utils/fileNames';
+import { formatFittedName, removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 import type { Job } from './job/useJob';
 import type { FieldMessages } from './options/optionsProps';
 import { TOOL_VIEWS } from './toolViews';
@@ -54,9 +54,9 @@ export function useToolForm<Id extends ToolId>(
   const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, firstInput);
   const [typedName, setTypedName] = useState<string>();
   if (!firstInput && typedName !== undefined) setTypedName(undefined);
-  const defaultName = t(`tools.outputNames.${toolId as ToolId}`, {
-    name: removeExtension(firstInput?.name ?? ''),
-  });
+  const defaultName = formatFittedName(removeExtension(firstInput?.name ?? ''), (name) =>
+    t(`tools.outputNames.${toolId as ToolId}`, { name }),
+  );
   const outputName = typedName ?? defaultName;
   const outputKind = getOutputKind(toolId, options);
   const [isStepOpen, setStepOpen] = useState(true);
@@ -75,9 +75,10 @@ export function useToolForm<Id extends ToolId>(
   if (failedField) fieldErrors[failedField] = describeError(job.failure, t);
 
   function getOutputName({ partNumber, pageNumber }: OutputDescription): string {
-    const name = sanitizeBaseName(typedName ?? '', outputKind) || defaultName;
-    if (partNumber) return t('tools.output.partName', { name, number: partNumber });
-    return pageNumber ? t('tools.output.pageName', { name, number: pageNumber }) : name;
+    const baseName = sanitizeBaseName(typedName ?? '', outputKind) || defaultName;
+    const number = partNumber ?? pageNumber;
+    const key = partNumber ? 'tools.output.partName' : 'tools.output.pageName';
+    return number ? formatFittedName(baseName, (name) => t(key, { name, number })) : baseName;
   }
 
   return {

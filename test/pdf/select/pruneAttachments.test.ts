@@ -1,8 +1,12 @@
-import { formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
+import { listUnpagedAttachments } from '../../../src/pdf/select/selectPages';
+import { removePages } from '../../../src/pdf/tools/removePages';
+import { splitPdf } from '../../../src/pdf/tools/splitPdf';
+import { buildLabeledPdf, formatAnnotation, type PdfSyntax } from '../../support/buildLabeledPdf';
 import { formatStream } from '../../support/buildPdf';
 import { HYBRID_PDF } from '../../support/hybridPdf';
-import { readAttachments, removeSecondPage } from '../../support/pageTools';
+import { readAttachments } from '../../support/pageTools';
 import { readAllContent } from '../../support/readPdf';
+import { createPdfInput, runTool } from '../../support/runTool';
 
 const ANNOTATION_ENTRIES = `/Annots[${formatAnnotation('FileAttachment', '/FS @pageSpec')}]`;
 const CATALOG_SYNTAX: PdfSyntax = {
@@ -15,7 +19,34 @@ const CATALOG_SYNTAX: PdfSyntax = {
   },
 };
 
-describe('a file that the catalog lists', () => {
+async function removeSecondPage(syntax: PdfSyntax): Promise<Uint8Array> {
+  const input = createPdfInput(buildLabeledPdf(syntax));
+  const options = { pageIndexes: [1], keepsAttachments: true };
+  return (await runTool((context) => removePages(input, options, context))).output;
+}
+
+describe('a file that belongs to no page', () => {
+  const input = createPdfInput(
+    buildLabeledPdf({ ...CATALOG_SYNTAX, pages: { 1: { entries: ANNOTATION_ENTRIES } } }),
+  );
+
+  it('is left out of each part by default', async () => {
+    const { outputs } = await runTool((context) =>
+      splitPdf(input, { firstPartPageCount: 1 }, context),
+    );
+    expect(outputs.map(readAllContent).join()).not.toContain('Terms');
+    expect(await Promise.all(outputs.map(readAttachments))).toEqual([
+      { Secret: 'Secret data' },
+      {},
+    ]);
+  });
+
+  it('is listed beforehand', async () => {
+    expect(await listUnpagedAttachments(input, { reportProgress() {} })).toEqual(['Terms.txt']);
+  });
+});
+
+describe('when attachments are kept, a file that the catalog lists', () => {
   it.each([
     ['attached to', ANNOTATION_ENTRIES],
     ['associated with', '/AF[@pageSpec]'],

@@ -1,5 +1,7 @@
 import { addHeaderFooter } from '../../../src/pdf/tools/addHeaderFooter';
 import { addPageNumbers } from '../../../src/pdf/tools/addPageNumbers';
+import { addWatermark } from '../../../src/pdf/tools/addWatermark';
+import { buildLabeledPdf } from '../../support/buildLabeledPdf';
 import { buildRawPdf, formatStream, toText } from '../../support/buildPdf';
 import { buildSinglePagePdf } from '../../support/buildSinglePagePdf';
 import { measureInkMargins, renderPixels, setUpRenderer } from '../../support/pagePixels';
@@ -63,8 +65,16 @@ test.each([
 
 test.each([
   ['an unrestored flip', '1 0 0 -1 0 600 cm'],
-  ['15 unclosed saves', '0.9 0 0 0.9 5 5 cm q '.repeat(15)],
-  ['excess restores', 'Q Q Q Q 2 0 0 2 0 0 cm'],
+  ['40 unclosed saves', '0.9 0 0 0.9 5 5 cm q '.repeat(40)],
+  ['30 excess restores', `${'Q '.repeat(30)}2 0 0 2 0 0 cm`],
+  ['an open string', 'q 0.1 0 0 0.1 0 0 cm BT (cut (off\\'],
+  ['an open array and hexadecimal string', 'BT [(a) 3 <41'],
+  ['an open dictionary', '/Span <</MCID 0'],
+  ['an unpainted clipping path', '0 0 10 10 re W'],
+  [
+    'a save after an inline image that holds a parenthesis',
+    'q 0 0 0 0 0 0 cm BI /W 4/H 1/BPC 8/CS/G ID (Q Q EI Q 0.1 0 0 0.1 0 0 cm q',
+  ],
   ['a clip', '0 500 10 10 re W n'],
   ['text state', '3 Tr 20 Tc 50 Tz 9 Ts'],
   ['a final comment', '2 0 0 2 0 0 cm % no line end'],
@@ -74,6 +84,70 @@ test.each([
   const pixels = await renderPixels(renderer, await addFooter(buildSinglePagePdf({ content })));
 
   expect(measureInkMargins(pixels)).toEqual(measureInkMargins(expectedPixels));
+});
+
+test('a stamp shows after content that ends inside a hidden layer', async () => {
+  const pdf = buildLabeledPdf({
+    pageCount: 1,
+    catalog: '/OCProperties<</OCGs[@layer]/D<</OFF[@layer]>>>>',
+    resources: '/Properties<</Layer @layer>>',
+    pages: { 1: { content: '/OC/Layer BDC' } },
+    objects: { layer: '<</Type/OCG/Name(Hidden)>>' },
+  });
+
+  const pixels = await renderPixels(renderer, await addFooter(pdf));
+
+  expect(measureInkMargins(pixels).bottom).toBeLessThan(30);
+});
+
+test('a page whose content cannot be decoded is named', async () => {
+  const content2 = formatStream('x\x9c\xff\xff\xff', '/Filter/FlateDecode');
+
+  await expect(addFooter(buildLabeledPdf({ objects: { content2 } }))).rejects.toMatchObject({
+    code: 'unreadable',
+    params: { pageNumber: 2 },
+  });
+});
+
+describe('over an annotation', () => {
+  function buildAnnotatedPdf(entries: string, appearance = '1 g 0 0 50 80 re f'): Uint8Array {
+    return buildSinglePagePdf({
+      pageEntries: `/MediaBox[0 0 400 600]/Annots[<</F 4/Rect[-5 -5 405 605]${entries}>>]`,
+      objects: [formatStream(appearance, '/BBox[0 0 50 80]/Matrix[0 1 -1 0 7 9]')],
+    });
+  }
+
+  async function measureWatermarkGray(pdf: Uint8Array): Promise<number> {
+    const { output } = await runTool((context) =>
+      addWatermark(createPdfInput(pdf), { text: 'I', opacity: 0.3, size: 'large' }, context),
+    );
+    return (await renderPixels(renderer, output)).getPixel(200, 300)[1]!;
+  }
+
+  test.each([
+    ['a text field', '/Subtype/Widget/FT/Tx/T(a)/AP<</N 5 0 R>>'],
+    ['a check box', '/Subtype/Widget/FT/Btn/T(a)/V/Yes/AS/Yes/AP<</N<</Yes 5 0 R>>>>'],
+    ['a field without an appearance', '/Subtype/Widget/FT/Tx/T(a)/MK<</BG[1]>>'],
+    ['a stamp comment', '/Subtype/Stamp/AP<</N 5 0 R>>'],
+    ['a rectangle without an appearance', '/Subtype/Square/C[1 1 1]/IC[1 1 1]'],
+  ])('a stamp shows on %s that covers the page', async (_description, entries) => {
+    const expectedPixels = await renderPixels(renderer, await addFooter(buildSinglePagePdf()));
+
+    const pixels = await renderPixels(renderer, await addFooter(buildAnnotatedPdf(entries)));
+
+    expect(measureInkMargins(pixels)).toEqual(measureInkMargins(expectedPixels));
+  });
+
+  test.each([
+    ['opaque', '1 g 0 0 50 80 re f'],
+    ['transparent', '0 0 1 1 re f'],
+  ])('a watermark keeps its opacity where the annotation is %s', async (_, appearance) => {
+    const expectedGray = await measureWatermarkGray(buildSinglePagePdf());
+    const pdf = buildAnnotatedPdf('/Subtype/Stamp/AP<</N 5 0 R>>', appearance);
+
+    expect(await measureWatermarkGray(pdf)).toBeCloseTo(expectedGray, -1);
+    expect(expectedGray).toBeLessThan(230);
+  });
 });
 
 test.each([0, 0.3, 0.6, 1])('a stamp has contrast on a page of gray %d', async (gray) => {
@@ -139,9 +213,11 @@ test('a second stamp in the same margin goes one line above the first', async ()
 test('stamping again does not nest the content deeper', async () => {
   const countSaves = (pdf: Uint8Array) => toText(pdf).match(/^q$/gm)?.length;
 
-  const output = await addFooter(await addFooter(await addFooter(buildSinglePagePdf())));
+  const pdf = buildSinglePagePdf({ content: '0.5 g' });
 
-  expect(countSaves(output)).toBe(20);
+  const output = await addFooter(await addFooter(await addFooter(pdf)));
+
+  expect(countSaves(output)).toBe(1);
 });
 
 test('saves and restores stay balanced', async () => {

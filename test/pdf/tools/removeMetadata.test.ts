@@ -1,9 +1,10 @@
 import { deflateSync } from 'node:zlib';
 
-import { removeMetadata } from '../../../src/pdf/tools/removeMetadata';
+import { listUncleanableAttachments, removeMetadata } from '../../../src/pdf/tools/removeMetadata';
 import { appendRevision } from '../../support/appendRevision';
 import {
   buildJpeg,
+  buildPng,
   createJpegSegment,
   createQuadrants,
   formatExif,
@@ -25,6 +26,12 @@ import { readFeatures, TAGGED_REPORT, TAGGED_REPORT_FEATURES } from '../../suppo
 const XMP = formatStream('<x:xmpmeta>SECRET</x:xmpmeta>', '/Type/Metadata/Subtype/XML');
 const CLEAN_JPEG = toText(buildJpeg(createQuadrants()));
 const EXIF_JPEG = toText(buildJpeg(createQuadrants(), [createJpegSegment(0xe1, 'Exif\0\0SECRET')]));
+const CLEAN_PNG = buildPng(createQuadrants());
+const LOCATED_PNG = buildPng(createQuadrants(), {
+  chunks: { eXIf: toBytes(`${formatExif(1)}SECRET`), tEXt: toBytes('Author\0SECRET') },
+});
+// One directory entry, the artist, whose 7 bytes follow the directory.
+const TIFF = 'MM\0*\0\0\0\x08\0\x01\x01\x3b\0\x02\0\0\0\x07\0\0\0\x1a\0\0\0\0SECRET\0';
 const JPX_CODESTREAM_BOX = '\0\0\0\0jp2c\xff\x4fcodestream';
 const JPX = `\0\0\0\x0cjP  \r\n\x87\n\0\0\0\x0euuidSECRET${JPX_CODESTREAM_BOX}`;
 const DEFLATED_JPEG_SYNTAX = createImageSyntax(
@@ -63,8 +70,16 @@ async function readAttachment(pdf: Uint8Array, name: string): Promise<Uint8Array
   return Uint8Array.from(files[name].content);
 }
 
-async function removeFromBytes(bytes: Uint8Array): Promise<Uint8Array> {
-  return (await runTool((context) => removeMetadata(createPdfInput(bytes), context))).output;
+async function removeFromBytes(bytes: Uint8Array, keepsAttachments = false): Promise<Uint8Array> {
+  const input = createPdfInput(bytes, { dropsLock: true });
+  return (await runTool((context) => removeMetadata(input, { keepsAttachments }, context))).output;
+}
+
+function createXfaImageSyntax(data: string, entries = ''): PdfSyntax {
+  return {
+    catalog: '/Names<</XFAImages<</Names[(/Users/SECRET/logo.jpg)@image]>>>>',
+    objects: { image: formatStream(data, entries) },
+  };
 }
 
 async function readCleanedContent(syntax: PdfSyntax): Promise<string> {
@@ -104,6 +119,17 @@ describe('removeMetadata', () => {
     ["a JPEG's EXIF", createImageSyntax(EXIF_JPEG, '/Filter/DCTDecode')],
     ["a deflated JPEG's EXIF", DEFLATED_JPEG_SYNTAX],
     ["a JPEG 2000 image's EXIF", createImageSyntax(JPX, '/Filter[/JPXDecode]')],
+    ['the EXIF of a JPEG in an unfiltered stream', createXfaImageSyntax(EXIF_JPEG)],
+    [
+      'the EXIF of a JPEG in a stream that is only deflated',
+      createXfaImageSyntax(toText(deflateSync(toBytes(EXIF_JPEG))), '/Filter/FlateDecode'),
+    ],
+    ["a TIFF's artist", createXfaImageSyntax(TIFF)],
+    [
+      "a path in a picture's description",
+      { catalog: '/StructTreeRoot<</K<</Alt(/home/SECRET/a.png)>>>>' },
+    ],
+    ["a linked file's directory", createCommentSyntax('/A<</S/URI/URI(file:///C:/SECRET/a.doc)>>')],
   ])('removes %s from the bytes', async (_, syntax) => {
     expect(await readCleanedContent(syntax)).not.toContain('SECRET');
   });
@@ -142,6 +168,11 @@ describe('removeMetadata', () => {
     ["a JPEG's outer compression", DEFLATED_JPEG_SYNTAX, '/Filter[/FlateDecode/DCTDecode]'],
     ['JPEG 2000 image data', createImageSyntax(JPX, '/Filter/JPXDecode'), JPX_CODESTREAM_BOX],
     ['the rest of an XFA form', XFA_SYNTAX, '<xdp><template/></xdp>'],
+    [
+      'a palette that starts like a JPEG',
+      createXfaImageSyntax('\xff\xd8\xff\xfe\0\x04ab'),
+      '\xfe\0\x04ab',
+    ],
     [
       'a tag named Author',
       { catalog: '/StructTreeRoot<</RoleMap<</Author/P>>>>' },
@@ -185,7 +216,7 @@ describe('an attachment', () => {
   });
 
   it('is removed if it is the source of the document', async () => {
-    const output = await removeFromBytes(buildLabeledPdf(HYBRID_PDF));
+    const output = await removeFromBytes(buildLabeledPdf(HYBRID_PDF), true);
     expect(readAllContent(output)).not.toContain('SECRET');
     expect(await readAttachments(output)).toEqual({ Terms: 'Terms of sale' });
   });
@@ -202,11 +233,37 @@ describe('an attachment', () => {
     expect(await cleanAsAttachment('a.jpeg', buildPhoto('SECRET'))).toEqual(buildPhoto(''));
   });
 
-  it.each([
+  it('loses its location if it is a PNG, whatever its name', async () => {
+    expect(await cleanAsAttachment('a.dat', LOCATED_PNG)).toEqual(CLEAN_PNG);
+  });
+
+  describe.each([
     ['signed', buildLabeledPdf({ catalog: '/Perms<</DocMDP<</ByteRange[0 1 2 3]>>>>' })],
     ['locked', readEncryptedPdf('r4-aes-128')],
-    ['not what its name says', toBytes('text')],
-  ])('stays unchanged if it is %s', async (_, file) => {
-    expect(await cleanAsAttachment('a.pdf', file)).toEqual(file);
+    ['of another format', toBytes('PK')],
+  ])('that is %s', (_, file) => {
+    it('is left out with its name', async () => {
+      const output = await removeFromBytes(await buildPdfWithAttachment('Secret.pdf', file));
+      expect(readAllContent(output)).not.toMatch(/Secret|EmbeddedFile/);
+    });
+
+    it('is listed beforehand', async () => {
+      const input = createPdfInput(await buildPdfWithAttachment('a.pdf', file));
+      expect(await listUncleanableAttachments(input, { reportProgress() {} })).toEqual(['a.pdf']);
+    });
+
+    it('stays unchanged on request', async () => {
+      const output = await removeFromBytes(await buildPdfWithAttachment('a.pdf', file), true);
+      expect(await readAttachment(output, 'a.pdf')).toEqual(file);
+    });
+  });
+
+  it('is left out with the comment that carries it', async () => {
+    const comment = formatAnnotation('FileAttachment', '/FS<</F(a.doc)/EF<</F @file>>>>');
+    const content = await readCleanedContent({
+      pages: { 1: { entries: `/Annots[${comment}]` } },
+      objects: { file: formatStream('SECRET') },
+    });
+    expect(content).not.toMatch(/SECRET|FileAttachment/);
   });
 });

@@ -12,7 +12,7 @@ import type { InputListProps } from './useInputList';
 function groupFileNamesByMessage(rejections: InputRejection[], t: TFunction): [string, string[]][] {
   const groups = new Map<string, string[]>();
   for (const { fileName, error } of rejections) {
-    const message = describeError(error, t);
+    const message = describeError(error, t, { namesFile: false });
     groups.set(message, [...(groups.get(message) ?? []), fileName]);
   }
   return [...groups];

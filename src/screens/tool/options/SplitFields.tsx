@@ -9,6 +9,7 @@ import { clampToRange, getSplitPageRange, parseSplitPage } from '../../../jobs/o
 import { usePalette } from '../../../theme/PaletteProvider';
 import { InputPage } from '../pages/InputPage';
 import { toolStyles } from '../toolStyles';
+import { AttachmentSwitch } from './AttachmentSwitch';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { StepperField } from './StepperField';
@@ -52,33 +53,36 @@ export function SplitFields({
   const page = clampToRange(typedPage, range);
 
   return (
-    <OptionsCard>
-      <View style={styles.parts}>
-        <SplitPart title={t('tools.split.firstFile')} firstPage={1} lastPage={page}>
-          <InputPage input={input} pageIndex={page - 1} {...PAGE_BOX} />
-        </SplitPart>
-        <View style={styles.cut}>
-          <View style={lineStyle} />
-          <Icon icon={Scissors} size={20} color="accent" />
-          <View style={lineStyle} />
+    <>
+      <OptionsCard>
+        <View style={styles.parts}>
+          <SplitPart title={t('tools.split.firstFile')} firstPage={1} lastPage={page}>
+            <InputPage input={input} pageIndex={page - 1} {...PAGE_BOX} />
+          </SplitPart>
+          <View style={styles.cut}>
+            <View style={lineStyle} />
+            <Icon icon={Scissors} size={20} color="accent" />
+            <View style={lineStyle} />
+          </View>
+          <SplitPart
+            title={t('tools.split.secondFile')}
+            firstPage={page + 1}
+            lastPage={input.pageCount}
+          >
+            <InputPage input={input} pageIndex={page} {...PAGE_BOX} />
+          </SplitPart>
         </View>
-        <SplitPart
-          title={t('tools.split.secondFile')}
-          firstPage={page + 1}
-          lastPage={input.pageCount}
-        >
-          <InputPage input={input} pageIndex={page} {...PAGE_BOX} />
-        </SplitPart>
-      </View>
-      <StepperField
-        label={t('tools.split.page')}
-        text={options.page}
-        value={typedPage}
-        range={range}
-        error={errors.page}
-        onChangeText={(text) => onChange({ page: text })}
-      />
-    </OptionsCard>
+        <StepperField
+          label={t('tools.split.page')}
+          text={options.page}
+          value={typedPage}
+          range={range}
+          error={errors.page}
+          onChangeText={(text) => onChange({ page: text })}
+        />
+      </OptionsCard>
+      <AttachmentSwitch input={input} options={options} onChange={onChange} />
+    </>
   );
 }
 
