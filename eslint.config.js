@@ -25,7 +25,7 @@ const FRAMEWORK_FREE_FILES = [
   'src/{jobs,transfer,storage,webview,pdf,notes,device,records,utils}/**',
 ];
 // These run in a WebView, not on Hermes.
-const WEBVIEW_SCRIPT_FILES = ['src/webview/*/script/**'];
+const WEBVIEW_SCRIPT_FILES = ['src/webview/*/{script,worker}/**'];
 
 const layerZones = LAYERS.flatMap((layer, layerIndex) =>
   LAYERS.slice(0, layerIndex)

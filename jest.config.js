@@ -37,6 +37,7 @@ function createTransformOptions(platform, packages) {
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],
+      '\\.pack$': '<rootDir>/test/support/assetPackTransformer.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!${packages.join('|')})`],
   };

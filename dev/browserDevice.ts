@@ -5,6 +5,7 @@ import { browserImageConverter } from './browserImageConverter';
 import { browserPickers } from './browserPickers';
 import { browserPrinter } from './browserPrinter';
 import { IframeHost, IsolatedIframeHost } from './IframeHost';
+import { openBrowserAssetPack } from './openBrowserAssetPack';
 import { BrowserPdfView } from './pdfView/BrowserPdfView';
 
 const backHandlers: (() => void)[] = [];
@@ -43,6 +44,7 @@ export const browserDevice: Device = {
   externalApps: { shareFile: downloadFile, openFile: openInNewTab },
   printer: browserPrinter,
   imageConverter: browserImageConverter,
+  openAssetPack: openBrowserAssetPack,
   playHaptic: () => void navigator.vibrate?.(10),
   createId: () => crypto.randomUUID(),
   getLocaleTags: () => [...navigator.languages],
@@ -51,5 +53,5 @@ export const browserDevice: Device = {
   SystemAppearance: () => null,
   PdfView: BrowserPdfView,
   EditorHost: IframeHost,
-  RendererHost: IsolatedIframeHost,
+  EngineHost: IsolatedIframeHost,
 };

@@ -1,12 +1,12 @@
-// Writes the git-ignored `generated` directories. With --watch, rebuilds the WebView pages.
+// Writes the git-ignored `generated` directories. With --watch, rebuilds the WebViews' scripts.
 import { buildEditorHtml } from './buildEditorHtml';
+import { buildEngineAssets } from './buildEngineAssets';
 import { buildLicenseList } from './buildLicenseList';
-import { buildRendererPage } from './buildRendererPage';
 
 const shouldWatch = process.argv.includes('--watch');
 
 void Promise.all([
   buildEditorHtml(shouldWatch),
-  buildRendererPage(shouldWatch),
+  buildEngineAssets(shouldWatch),
   buildLicenseList(),
 ]);

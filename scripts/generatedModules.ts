@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { context, type BuildOptions, type Plugin } from 'esbuild';
+import { context, type BuildOptions, type OutputFile, type Plugin } from 'esbuild';
 
 // The oldest WebViews that Android 7 and iOS 16.4 can have after their updates.
 const WEBVIEW_TARGETS = ['chrome119', 'safari16.4'];
@@ -19,18 +19,17 @@ export async function writeValueModule(
   );
 }
 
-/** Bundles a WebView script into a module that exports its source as a string. */
-export async function bundleScriptModule(
-  outputPath: string,
+/** Bundles scripts for a WebView, and passes the result of each build to `writeOutput`. */
+export async function bundleScripts(
   options: BuildOptions,
+  writeOutput: (scripts: OutputFile[]) => Promise<void>,
   shouldWatch: boolean,
 ): Promise<void> {
-  const writeModulePlugin: Plugin = {
-    name: 'write-string-module',
+  const writeOutputPlugin: Plugin = {
+    name: 'write-output',
     setup(build) {
       build.onEnd(async ({ outputFiles }) => {
-        const script = outputFiles?.[0];
-        if (script) await writeValueModule(outputPath, 'string', script.text);
+        if (outputFiles?.length) await writeOutput(outputFiles);
       });
     },
   };
@@ -41,8 +40,21 @@ export async function bundleScriptModule(
     format: 'iife',
     target: WEBVIEW_TARGETS,
     ...options,
-    plugins: [writeModulePlugin],
+    plugins: [writeOutputPlugin],
   });
   await bundler.rebuild();
   await (shouldWatch ? bundler.watch() : bundler.dispose());
+}
+
+/** Bundles a WebView script into a module that exports its source as a string. */
+export function bundleScriptModule(
+  outputPath: string,
+  options: BuildOptions,
+  shouldWatch: boolean,
+): Promise<void> {
+  return bundleScripts(
+    options,
+    ([script]) => writeValueModule(outputPath, 'string', script?.text),
+    shouldWatch,
+  );
 }

@@ -1,8 +1,12 @@
-// Rewrites bundledPackages.json from the source maps of `npm run build:phone` and from Expo's
-// autolinking. The dependency tree is no substitute: most of it is build tooling.
+// Rewrites bundledPackages.json from the source maps of `npm run build:phone`, the hidden WebView's
+// scripts and Expo's autolinking. The dependency tree is no substitute: most of it is build tooling.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+import { ENGINE_SCRIPT_OPTIONS } from './buildEngineAssets';
 
 const BUNDLE_DIRECTORY = path.join(__dirname, '../dist/_expo/static/js');
 const OUTPUT_PATH = path.join(__dirname, 'bundledPackages.json');
@@ -18,6 +22,11 @@ function listScriptPaths(): string[] {
   );
 }
 
+function listEngineScriptPaths(): string[] {
+  const options = { ...ENGINE_SCRIPT_OPTIONS, bundle: true, write: false, metafile: true } as const;
+  return Object.keys(buildSync(options).metafile.inputs);
+}
+
 function listNativeModulePaths(platform: string): string[] {
   const output = execFileSync(
     process.execPath,
@@ -29,6 +38,7 @@ function listNativeModulePaths(platform: string): string[] {
 
 const packageNames = [
   ...listScriptPaths(),
+  ...listEngineScriptPaths(),
   ...listNativeModulePaths('android'),
   ...listNativeModulePaths('apple'),
 ].flatMap((sourcePath) => PACKAGE_NAME.exec(sourcePath.replaceAll(path.sep, '/'))?.[1] ?? []);

@@ -69,7 +69,7 @@ export function App({ storage, device }: AppProps): ReactNode {
       <DeviceContext value={device}>
         <QueryClientProvider client={queryClient}>
           <PreferenceProviders>
-            <EngineProvider Host={device.RendererHost}>
+            <EngineProvider device={device}>
               <AppShell />
             </EngineProvider>
           </PreferenceProviders>

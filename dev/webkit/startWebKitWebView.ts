@@ -1,4 +1,5 @@
-import { createDeliveryScript } from '../../src/webview/hostBridge';
+import { createDeliveryScript } from '../../src/webview/channel/bridge';
+import type { WebViewOptions } from '../../src/webview/engine/WebViewConnection';
 import { WebKitSession } from './WebKitSession';
 
 // WebDriver runs one command at a time, so an outgoing message waits for the current poll.
@@ -15,12 +16,6 @@ const POLL_SCRIPT = `
     if (outbox.messages.length > 0) resolve();
     else setTimeout(resolve, ${POLL_TIMEOUT_MS});
   }).then(() => outbox.messages.splice(0));`;
-
-interface WebViewOptions {
-  html: string;
-  onMessage(message: string): void;
-  onCrash(): void;
-}
 
 interface RunningWebView {
   postMessage(message: string): void;

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { HostInstance } from 'react-native';
 
+import type { ByteSource } from '../utils/byteStreams';
+import type { AssetPackName } from './assetPacks';
 import type { FileSystem } from './fileSystem';
 import type { PdfViewProps } from './pdfView';
 import type { WebViewHostProps } from './webViewHost';
@@ -66,6 +68,8 @@ export interface Device {
   externalApps: ExternalApps;
   printer: Printer;
   imageConverter: ImageConverter;
+  /** Opens a file that is bundled with the app. */
+  openAssetPack(name: AssetPackName): Promise<ByteSource>;
   /** Plays a light tap. Never throws. */
   playHaptic(): void;
   /** Returns a random UUID. */
@@ -79,5 +83,5 @@ export interface Device {
   SystemAppearance: ComponentType<SystemAppearanceProps>;
   PdfView: ComponentType<PdfViewProps>;
   EditorHost: ComponentType<WebViewHostProps>;
-  RendererHost: ComponentType<WebViewHostProps>;
+  EngineHost: ComponentType<WebViewHostProps>;
 }

@@ -1,16 +1,15 @@
-import { createContext, createRef, use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, createRef, use, useEffect, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import type { Device } from '../device/device';
 import type { WebViewHostHandle, WebViewHostProps } from '../device/webViewHost';
 import type { Renderer } from '../pdf/renderer';
 import { requireValue } from '../utils/requireValue';
-import { createLocalEngine } from '../webview/engine/createLocalEngine';
 import type { Engine } from '../webview/engine/engine';
-import { RendererClient } from '../webview/renderer/RendererClient';
+import { EngineClient } from '../webview/engine/EngineClient';
 
 interface EngineProviderProps {
-  Host: Device['RendererHost'];
+  device: Pick<Device, 'EngineHost' | 'openAssetPack'>;
   children: ReactNode;
 }
 
@@ -20,47 +19,75 @@ interface MountedHost {
   props: Omit<WebViewHostProps, 'title'>;
 }
 
-const RendererContext = createContext<Renderer | undefined>(undefined);
+const EngineContext = createContext<EngineClient | undefined>(undefined);
 
-function createClient(setHost: (host: MountedHost | undefined) => void): RendererClient {
+function createClient(
+  setHost: (host: MountedHost | undefined) => void,
+  openAssetPack: Device['openAssetPack'],
+): EngineClient {
   let startCount = 0;
-  return new RendererClient((options) => {
+  return new EngineClient((options) => {
     const ref = createRef<WebViewHostHandle>();
     setHost({ key: ++startCount, props: { ...options, ref } });
     return {
       postMessage: (message) => ref.current?.postMessage(message),
       stop: () => setHost(undefined),
     };
-  });
+  }, openAssetPack);
 }
 
-/** Provides the `Renderer`, whose hidden WebView is mounted on first use. */
-export function EngineProvider({ Host, children }: EngineProviderProps): ReactNode {
+/** Provides the engine and the renderer, whose hidden WebView is mounted on first use. */
+export function EngineProvider({ device, children }: EngineProviderProps): ReactNode {
   const [host, setHost] = useState<MountedHost>();
-  const [client] = useState(() => createClient(setHost));
+  const [client] = useState(() => createClient(setHost, device.openAssetPack));
 
-  useEffect(() => () => client.stop(), [client]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      client.setAppActive(state !== 'background'),
+    );
+    return () => {
+      subscription.remove();
+      void client.stop();
+    };
+  }, [client]);
 
   return (
-    <RendererContext value={client}>
+    <EngineContext value={client}>
       {children}
       {host && (
         <View aria-hidden style={styles.hidden}>
-          <Host key={host.key} title="renderer" {...host.props} />
+          <device.EngineHost key={host.key} title="engine" {...host.props} />
         </View>
       )}
-    </RendererContext>
+    </EngineContext>
   );
 }
 
-/** The result keeps its identity for the life of the provider. */
-export function useRenderer(): Renderer {
-  return requireValue(use(RendererContext), 'RendererContext');
+// The results of the hooks below keep their identity for the life of the provider.
+function useClient(): EngineClient {
+  return requireValue(use(EngineContext), 'EngineContext');
 }
 
 export function useEngine(): Engine {
-  const renderer = useRenderer();
-  return useMemo(() => createLocalEngine(renderer), [renderer]);
+  return useClient();
+}
+
+export function useRenderer(): Renderer {
+  return useClient().renderer;
+}
+
+/** Its calls give way to the user's jobs and to the calls of `useRenderer`. */
+export function useBackgroundRenderer(): Renderer {
+  return useClient().backgroundRenderer;
+}
+
+/** Starts the hidden WebView while the user is still choosing. */
+export function useEngineWarmUp(): void {
+  const client = useClient();
+  useEffect(() => {
+    // The first job starts it again, and reports a failure.
+    client.start().catch(() => undefined);
+  }, [client]);
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
+import { encodeBase64 } from '../utils/base64';
 import type { Rect } from '../utils/geometry';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
-import { encodeBase64 } from '../webview/renderer/base64';
 import type { InputServices, JobInput } from './jobInput';
 import { readAsJpeg } from './openInput';
 

@@ -1,7 +1,7 @@
 import { JobError } from './JobError';
 
-// The allocation failures of Hermes and V8. A stack overflow is a RangeError too, but not one.
-const ALLOCATION_FAILURE = /allocat|string length|array (buffer )?length/i;
+// The allocation failures of Hermes, V8 and JavaScriptCore. A stack overflow is not one.
+const ALLOCATION_FAILURE = /allocat|out of memory|string length|array (buffer )?length/i;
 // Expo reports a Java exception as a rejection whose message names the exception class.
 const NATIVE_OUT_OF_MEMORY = /OutOfMemoryError|Failed to allocate a \d+ byte/;
 

@@ -15,14 +15,17 @@ export interface EncodedImage extends PixelSize {
   bytes: Uint8Array;
 }
 
-export interface PageImageRequest {
+export interface PagePixelsRequest {
   pageIndex: number;
   dotsPerInch: number;
+}
+
+export interface PageImageRequest extends PagePixelsRequest {
   /** From 0 to 1. */
   jpegQuality: number;
 }
 
-/** An RGB JPEG of a page as a reader shows it, with the physical size of that page. */
+/** A page as a reader shows it, with the physical size of that page. */
 export interface PageImage extends EncodedImage {
   widthPoints: number;
   heightPoints: number;
@@ -61,14 +64,16 @@ export interface RendererDocument extends DocumentSummary {
     signal?: AbortSignal,
     region?: Rect,
   ): Promise<PageThumbnail>;
-  /** Rejects with `RenderError('pageUndecodable')` if any content would be missing. */
+  /** An RGB JPEG. Rejects with `RenderError('pageUndecodable')` if any content would be missing. */
   renderPageImage(request: PageImageRequest, signal?: AbortSignal): Promise<PageImage>;
+  /** Like `renderPageImage`, as RGBA rows. Too large for the bridge, so only for the worker. */
+  renderPagePixels(request: PagePixelsRequest, signal?: AbortSignal): Promise<PageImage>;
   close(): void;
 }
 
 /**
- * The work that needs a browser engine. Operations run one at a time, in call order, and reject
- * with `CancelledError` as soon as `signal` is aborted. A JPEG is smaller than requested where a
+ * pdf.js and the canvas, on the hidden WebView's main thread. A call from the app rejects with
+ * `CancelledError` as soon as `signal` is aborted. An image is smaller than requested where a
  * canvas cannot hold the requested size.
  */
 export interface Renderer {

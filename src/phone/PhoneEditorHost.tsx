@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { RichEditor } from 'react-native-pell-rich-editor';
 
 import type { WebViewHostProps } from '../device/webViewHost';
-import { createDeliveryScript } from '../webview/hostBridge';
+import { createDeliveryScript } from '../webview/channel/bridge';
 
 declare module 'react-native-pell-rich-editor' {
   interface RichEditorProps {

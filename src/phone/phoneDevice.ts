@@ -4,14 +4,15 @@ import { getLocales } from 'expo-localization';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { Device } from '../device/device';
+import { openPhoneAssetPack } from './openPhoneAssetPack';
 import { PhoneEditorHost } from './PhoneEditorHost';
+import { PhoneEngineHost } from './PhoneEngineHost';
 import { phoneExternalApps } from './phoneExternalApps';
 import { phoneFileSystem } from './phoneFileSystem';
 import { phoneImageConverter } from './phoneImageConverter';
 import { PhonePdfView } from './PhonePdfView';
 import { phonePickers } from './phonePickers';
 import { phonePrinter } from './phonePrinter';
-import { PhoneRendererHost } from './PhoneRendererHost';
 import { PhoneSystemAppearance } from './PhoneSystemAppearance';
 
 function playHaptic(): void {
@@ -33,6 +34,7 @@ export const phoneDevice: Device = {
   externalApps: phoneExternalApps,
   printer: phonePrinter,
   imageConverter: phoneImageConverter,
+  openAssetPack: openPhoneAssetPack,
   playHaptic,
   createId: randomUUID,
   getLocaleTags: () => getLocales().map((locale) => locale.languageTag),
@@ -41,5 +43,5 @@ export const phoneDevice: Device = {
   SystemAppearance: PhoneSystemAppearance,
   PdfView: PhonePdfView,
   EditorHost: PhoneEditorHost,
-  RendererHost: PhoneRendererHost,
+  EngineHost: PhoneEngineHost,
 };

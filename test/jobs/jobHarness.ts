@@ -5,8 +5,8 @@ import type { JobInput } from '../../src/jobs/jobInput';
 import type { Renderer } from '../../src/pdf/renderer';
 import { createStorage } from '../../src/storage/createStorage';
 import type { ToolId } from '../../src/records/records';
-import { createLocalEngine } from '../../src/webview/engine/createLocalEngine';
 import { createTestDevice } from '../support/createTestDevice';
+import { createInProcessEngine } from '../support/inProcessEngine';
 import { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
 
 const { t } = createTranslator('en');
@@ -34,7 +34,7 @@ export function createJobHarness(renderer: Partial<Renderer> = {}) {
     ...device,
     storage,
     renderer: renderer as Renderer,
-    engine: createLocalEngine(renderer as Renderer),
+    engine: createInProcessEngine(renderer),
   };
 
   function putFile(bytes: Uint8Array, name = 'input.pdf') {

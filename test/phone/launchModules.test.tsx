@@ -11,9 +11,6 @@ const mockEvaluateModule = jest.fn((_moduleName: string) => ({}));
 jest.mock('pdf-lib/cjs', () => mockEvaluateModule('pdf-lib'));
 jest.mock('jszip', () => mockEvaluateModule('jszip'));
 jest.mock('marked', () => mockEvaluateModule('marked'));
-jest.mock('../../src/webview/renderer/generated/pageScript', () =>
-  mockEvaluateModule('renderer page'),
-);
 
 test('launch reaches the notes list without evaluating a heavy module', async () => {
   const note = buildNoteRecord({ title: 'Groceries' });

@@ -45,6 +45,7 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
         .fn<Promise<string>, [string, JpegConversion]>()
         .mockRejectedValue(new DeviceError('imageConversionFailed')),
     },
+    openAssetPack: () => Promise.reject(new DeviceError('fileMissing')),
     playHaptic: jest.fn(),
     createId: (): string => randomUUID(),
     getLocaleTags: jest.fn(() => ['en-GB']),
@@ -53,7 +54,7 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
     SystemAppearance: () => null,
     PdfView: () => null,
     EditorHost: () => null,
-    RendererHost: () => null,
+    EngineHost: () => null,
   } satisfies Device;
 
   return {

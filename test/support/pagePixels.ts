@@ -2,9 +2,8 @@ import { inflateSync } from 'node:zlib';
 
 import type { Renderer } from '../../src/pdf/renderer';
 import { createMemorySource } from '../../src/utils/byteStreams';
-import { RendererClient } from '../../src/webview/renderer/RendererClient';
 import { QUADRANT_GRAYS, type Raster } from './buildImages';
-import { startChromiumPage } from './chromiumRenderer';
+import { setUpEngine } from './engineClients';
 
 interface InkMargins {
   left: number;
@@ -16,11 +15,9 @@ interface InkMargins {
 const MAX_INK_SAMPLE = 235;
 const GRAY_TOLERANCE = 6;
 
-/** Returns the real renderer in Chromium, which is stopped after the test file. */
-export function setUpRenderer(): RendererClient {
-  const renderer = new RendererClient(startChromiumPage);
-  afterAll(() => renderer.stop());
-  return renderer;
+/** Returns the real renderer, which is stopped after the test file. */
+export function setUpRenderer(): Renderer {
+  return setUpEngine().renderer;
 }
 
 /** Draws the first page of `pdf` with pdf.js, at one pixel per point. */

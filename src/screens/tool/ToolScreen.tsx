@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PasswordDialog } from '../../components/overlays/PasswordDialog';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { useEngineWarmUp } from '../../hooks/EngineProvider';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import type { RouteProps } from '../../navigation/routes';
 import { useInputList } from './inputs/useInputList';
@@ -33,6 +34,7 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   const discardQuestion = form.hasUnsavedWork
     ? createDiscardQuestion(t('tools.unsaved.leaveMessage', { tool: title }), t)
     : undefined;
+  useEngineWarmUp();
   useLeaveConfirmation(job.task ? createStopQuestion(t) : discardQuestion);
 
   if (job.result) {

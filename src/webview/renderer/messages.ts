@@ -1,47 +1,36 @@
-// The contract between the host and the renderer page. Binary data crosses as base64 chunks: the
-// page reads inputs with `readSource` and sends an operation's bytes with `appendOutput`.
 import type {
   DocumentSummary,
+  EncodedImage,
   PageImage,
   PageImageRequest,
+  PagePixelsRequest,
   PageThumbnail,
-  PixelSize,
   ResampleRequest,
   TextMask,
   TextMaskRequest,
 } from '../../pdf/renderer';
 import type { Rect } from '../../utils/geometry';
+import type { SourceHandle } from '../channel/remoteSources';
 
-export type AssetKind = 'cMap' | 'font' | 'wasm';
-
-export interface SourceHandle {
-  sourceId: number;
-  size: number;
+/** Enough to open the document again, so that it outlives a restart of the WebView. */
+export interface DocumentHandle extends SourceHandle {
+  password?: string;
 }
 
-export type OpenResult = DocumentSummary | { failure: 'password' | 'unreadable' };
+export interface ThumbnailRequest {
+  pageIndex: number;
+  maxEdgePixels: number;
+  region?: Rect;
+}
 
-/** A document is identified by its `sourceId`. A `null` result means undecodable content. */
-export type PageMethods = {
-  openDocument(params: SourceHandle & { password?: string }): Promise<OpenResult>;
-  closeDocument(params: { sourceId: number }): Promise<void>;
-  renderThumbnail(params: {
-    sourceId: number;
-    pageIndex: number;
-    maxEdgePixels: number;
-    region?: Rect;
-  }): Promise<PageThumbnail | null>;
-  renderPageImage(
-    params: PageImageRequest & { sourceId: number },
-  ): Promise<Omit<PageImage, 'bytes'> | null>;
-  drawTextMask(params: TextMaskRequest): Promise<Omit<TextMask, 'bytes'>>;
-  flattenImage(params: SourceHandle): Promise<PixelSize | null>;
-  resampleImage(params: SourceHandle & ResampleRequest): Promise<PixelSize | null>;
-};
-
-export type HostMethods = {
-  signalReady(params: null): Promise<void>;
-  readSource(params: { sourceId: number; offset: number; length: number }): Promise<string>;
-  readAsset(params: { kind: AssetKind; fileName: string }): Promise<string>;
-  appendOutput(params: { base64: string }): Promise<void>;
+/** `Renderer` as the hidden WebView's main thread offers it to the app and to the worker. */
+export type RendererMethods = {
+  openDocument(document: DocumentHandle): Promise<DocumentSummary>;
+  closeDocument(sourceId: number): Promise<void>;
+  renderThumbnail(document: DocumentHandle, request: ThumbnailRequest): Promise<PageThumbnail>;
+  renderPageImage(document: DocumentHandle, request: PageImageRequest): Promise<PageImage>;
+  renderPagePixels(document: DocumentHandle, request: PagePixelsRequest): Promise<PageImage>;
+  drawTextMask(request: TextMaskRequest): Promise<TextMask>;
+  flattenImage(file: Uint8Array): Promise<EncodedImage | undefined>;
+  resampleImage(file: Uint8Array, request: ResampleRequest): Promise<EncodedImage | undefined>;
 };

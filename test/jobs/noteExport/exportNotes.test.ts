@@ -2,8 +2,8 @@ import { PDFDocument } from 'pdf-lib/cjs';
 
 import { exportNotes } from '../../../src/jobs/noteExport/exportNotes';
 import { CancelledError, TimeSlicer } from '../../../src/utils/TimeSlicer';
-import { createLocalEngine } from '../../../src/webview/engine/createLocalEngine';
 import { createTestDevice } from '../../support/createTestDevice';
+import { createInProcessEngine } from '../../support/inProcessEngine';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { buildNoteRecord } from '../../support/recordBuilders';
 
@@ -22,7 +22,7 @@ function createContext() {
   return {
     storage,
     device,
-    engine: createLocalEngine({} as never),
+    engine: createInProcessEngine(),
     abortController,
     slicer: new TimeSlicer(abortController.signal),
   };

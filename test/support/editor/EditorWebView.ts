@@ -11,7 +11,7 @@ import type {
 import type { FormatCommand } from '../../../src/webview/editor/model/formatCommands';
 import { applyLinePatch, type Line } from '../../../src/webview/editor/model/lines';
 import type { ClipboardContent } from '../../../src/webview/editor/model/NoteClipboard';
-import { createDeliveryScript } from '../../../src/webview/hostBridge';
+import { createDeliveryScript } from '../../../src/webview/channel/bridge';
 import {
   formatCaretState,
   formatLines,

@@ -1,8 +1,13 @@
-// The native view of react-native-webview. The page that it is given really runs, in Chromium.
+// The native view of react-native-webview. The HTML that it is given really runs, in Chromium,
+// except that a test without a browser gets the engine's worker in this process.
+import { runInNewContext } from 'node:vm';
+
 import type { Page } from '@playwright/test';
 import { act } from '@testing-library/react-native';
 import { Component } from 'react';
 
+import type { RunningWebView } from '../../../src/webview/engine/WebViewConnection';
+import { startInProcessWebView } from '../inProcessEngine';
 import { IS_IOS } from './fakePhone';
 import { createBrowserPage } from './systemBrowser';
 
@@ -10,14 +15,26 @@ type EventName =
   'onContentProcessDidTerminate' | 'onLoadingFinish' | 'onMessage' | 'onRenderProcessGone';
 
 type NativeWebViewProps = Record<EventName, (event: object) => void> & {
+  accessibilityLabel?: string;
   newSource: { html: string };
 };
 
 export class NativeWebView extends Component<NativeWebViewProps> {
-  readonly pendingPage: Promise<Page> = createBrowserPage();
+  private browserPage: Promise<Page> | undefined;
+  private inProcessEngine: RunningWebView | undefined;
   private isUnmounted = false;
 
+  get pendingPage(): Promise<Page> {
+    return (this.browserPage ??= createBrowserPage());
+  }
+
   override componentDidMount(): void {
+    const hasBrowser = expect.getState().testPath?.includes('.browser.test.');
+    if (this.props.accessibilityLabel === 'engine' && !hasBrowser) {
+      const onMessage = (data: string) => this.emitEvent('onMessage', { data });
+      this.inProcessEngine = startInProcessWebView({ onMessage });
+      return;
+    }
     this.runInPage(async (page) => {
       await page.exposeFunction('postToHost', (data: string) =>
         this.emitEvent('onMessage', { data }),
@@ -32,11 +49,14 @@ export class NativeWebView extends Component<NativeWebViewProps> {
 
   override componentWillUnmount(): void {
     this.isUnmounted = true;
-    this.runInPage((page) => page.close());
+    if (this.inProcessEngine) this.inProcessEngine.stop();
+    else this.runInPage((page) => page.close());
   }
 
   injectJavaScript(script: string): void {
-    this.runInPage((page) => page.evaluate(script));
+    const receiveHostMessage = this.inProcessEngine?.postMessage;
+    if (receiveHostMessage) runInNewContext(script, { receiveHostMessage });
+    else this.runInPage((page) => page.evaluate(script));
   }
 
   postMessage(data: string): void {

@@ -47,6 +47,7 @@ function registerFakes(
 }
 
 registerFakes(jest.requireMock('expo-modules-core'), 'requireNativeModule', {
+  ExpoAsset: { downloadAsync: async (fileUri: string) => fileUri },
   ExpoCrypto: { randomUUID },
   ExpoDocumentPicker: documentPickerModule,
   ExpoImageManipulator: imageManipulatorModule,

@@ -1,6 +1,6 @@
 import { serializeNoteBody } from '../../../notes/serializeNote';
 import { countUtf8Bytes } from '../../../utils/countUtf8Bytes';
-import { postToHost } from '../../hostBridge';
+import { postToHost } from '../../channel/bridge';
 import type {
   EditorEvent,
   EditorRequest,

@@ -1,6 +1,6 @@
 // Runs after pell's script, which has created the editable element.
 import { NOTE_BODY_CLASS } from '../../../notes/noteStylesheet';
-import { listenToHost } from '../../hostBridge';
+import { listenToHost } from '../../channel/bridge';
 import type { EditorRequest, HistoryDirection } from '../messages';
 import { isCollapsed } from '../model/editorState';
 import { readPosition } from './domPositions';

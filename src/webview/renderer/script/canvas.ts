@@ -1,6 +1,5 @@
 import type { PixelSize } from '../../../pdf/renderer';
-import { decodeBase64 } from '../base64';
-import { sendOutput } from './host';
+import { decodeBase64 } from '../../../utils/base64';
 
 // WebKit on iOS draws nothing on a larger canvas.
 const MAX_CANVAS_PIXELS = 4096 * 4096;
@@ -55,10 +54,7 @@ export function encodeJpegUri(canvas: HTMLCanvasElement, jpegQuality: number): s
   return uri;
 }
 
-export async function sendJpegOutput(
-  canvas: HTMLCanvasElement,
-  jpegQuality: number,
-): Promise<void> {
+export function encodeJpeg(canvas: HTMLCanvasElement, jpegQuality: number): Uint8Array {
   const uri = encodeJpegUri(canvas, jpegQuality);
-  await sendOutput(decodeBase64(uri.slice(uri.indexOf(',') + 1)));
+  return decodeBase64(uri.slice(uri.indexOf(',') + 1));
 }

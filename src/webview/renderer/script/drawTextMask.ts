@@ -1,6 +1,6 @@
 import type { TextMask, TextMaskRequest } from '../../../pdf/renderer';
 import { fitCanvasSize, runWithCanvas } from './canvas';
-import { sendDeflatedOutput } from './host';
+import { deflateChunks } from './deflateChunks';
 
 /** Distances from the start of the baseline to the edges of the mask, in pixels. */
 interface LineBounds {
@@ -50,10 +50,7 @@ function packInkBits({ data, width, height }: ImageData): Uint8Array<ArrayBuffer
   return bits;
 }
 
-export async function drawTextMask({
-  text,
-  pixelsPerEm,
-}: TextMaskRequest): Promise<Omit<TextMask, 'bytes'>> {
+export async function drawTextMask({ text, pixelsPerEm }: TextMaskRequest): Promise<TextMask> {
   // A first-strong isolate gives the line the direction of its own first letter.
   const line = `\u2068${text}\u2069`;
   const { left, right, ascent, descent } = await measureLine(line, pixelsPerEm);
@@ -63,11 +60,11 @@ export async function drawTextMask({
     return drawTextMask({ text, pixelsPerEm: pixelsPerEm * scale * SHRINK_SAFETY_FACTOR });
   }
 
-  await runWithCanvas(size, (context) => {
+  const bytes = await runWithCanvas(size, (context) => {
     setFont(context, pixelsPerEm);
     context.fillText(line, left, ascent);
     const bits = packInkBits(context.getImageData(0, 0, size.widthPixels, size.heightPixels));
-    return sendDeflatedOutput([bits].values());
+    return deflateChunks([bits].values());
   });
-  return { ...size, pixelsPerEm, descentPixels: descent };
+  return { ...size, bytes, pixelsPerEm, descentPixels: descent };
 }

@@ -1,20 +1,19 @@
-import type { PixelSize, ResampleRequest } from '../../../pdf/renderer';
-import type { SourceHandle } from '../messages';
-import { fillWithWhite, fitCanvasSize, runWithCanvas, sendJpegOutput } from './canvas';
-import { readSourceRange, sendDeflatedOutput } from './host';
+import type { EncodedImage, ResampleRequest } from '../../../pdf/renderer';
+import { encodeJpeg, fillWithWhite, fitCanvasSize, runWithCanvas } from './canvas';
+import { deflateChunks } from './deflateChunks';
 
 // Reading in bands keeps the canvas within its limits for an image of any height.
 const BAND_HEIGHT_PIXELS = 256;
 const PNG_FILTER_UP = 2;
 
-/** Resolves with `null` if the source cannot be decoded. */
+/** Resolves with undefined if `file` cannot be decoded. */
 async function runWithBitmap(
-  { sourceId, size }: SourceHandle,
-  operation: (bitmap: ImageBitmap) => Promise<PixelSize>,
-): Promise<PixelSize | null> {
-  const file = new Blob([await readSourceRange(sourceId, 0, size)]);
-  const bitmap = await createImageBitmap(file).catch(() => null);
-  if (!bitmap) return null;
+  file: Uint8Array,
+  operation: (bitmap: ImageBitmap) => Promise<EncodedImage>,
+): Promise<EncodedImage | undefined> {
+  const blob = new Blob([file as Uint8Array<ArrayBuffer>]);
+  const bitmap = await createImageBitmap(blob).catch(() => undefined);
+  if (!bitmap) return undefined;
   try {
     return await operation(bitmap);
   } finally {
@@ -52,25 +51,27 @@ function* readFilteredBands(
   }
 }
 
-export function flattenImage(handle: SourceHandle): Promise<PixelSize | null> {
-  return runWithBitmap(handle, async (bitmap) => {
+export function flattenImage(file: Uint8Array): Promise<EncodedImage | undefined> {
+  return runWithBitmap(file, async (bitmap) => {
     const bandSize = { widthPixels: bitmap.width, heightPixels: BAND_HEIGHT_PIXELS };
-    await runWithCanvas(bandSize, (context) =>
-      sendDeflatedOutput(readFilteredBands(bitmap, context)),
+    const bytes = await runWithCanvas(bandSize, (context) =>
+      deflateChunks(readFilteredBands(bitmap, context)),
     );
-    return { widthPixels: bitmap.width, heightPixels: bitmap.height };
+    return { widthPixels: bitmap.width, heightPixels: bitmap.height, bytes };
   });
 }
 
-export function resampleImage(params: SourceHandle & ResampleRequest): Promise<PixelSize | null> {
-  const size = fitCanvasSize(params.widthPixels, params.heightPixels);
-  return runWithBitmap(params, (bitmap) =>
+export function resampleImage(
+  file: Uint8Array,
+  request: ResampleRequest,
+): Promise<EncodedImage | undefined> {
+  const size = fitCanvasSize(request.widthPixels, request.heightPixels);
+  return runWithBitmap(file, (bitmap) =>
     runWithCanvas(size, async (context) => {
       fillWithWhite(context);
       context.imageSmoothingQuality = 'high';
       context.drawImage(bitmap, 0, 0, size.widthPixels, size.heightPixels);
-      await sendJpegOutput(context.canvas, params.jpegQuality);
-      return size;
+      return { ...size, bytes: encodeJpeg(context.canvas, request.jpegQuality) };
     }),
   );
 }

@@ -1,50 +1,106 @@
 import {
   getDocument,
   PDFDataRangeTransport,
-  type PDFDocumentLoadingTask,
+  type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Sets `globalThis.pdfjsWorker`, so pdf.js runs on this thread and loads no worker script.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-import type { SourceHandle } from '../messages';
-import { readAsset, readSourceRange } from './host';
+import { PdfError } from '../../../pdf/PdfError';
+import type { DocumentSummary } from '../../../pdf/renderer';
+import type { ByteSource } from '../../../utils/byteStreams';
+import { decodeLatin1 } from '../../../utils/latin1';
+import { readAsset } from '../../engine/script/app';
+import { startLossReport } from './startLossReport';
 
-export interface LoadingPdf {
-  task: PDFDocumentLoadingTask;
-  /** Rejects when a range cannot be read. pdf.js would wait for that range forever. */
-  readFailure: Promise<never>;
+export interface LoadedPdf {
+  pdf: PDFDocumentProxy;
+  summary: DocumentSummary;
+  /** pdf.js would wait forever for a range that cannot be read. Calls must not overlap. */
+  rejectOnReadFailure<Result>(work: Promise<Result>): Promise<Result>;
 }
 
 const RANGE_CHUNK_BYTES = 32 * 1024;
 
 class CMapReaderFactory {
   async fetch({ name }: { name: string }): Promise<{ cMapData: Uint8Array; isCompressed: true }> {
-    return { cMapData: await readAsset('cMap', `${name}.bcmap`), isCompressed: true };
+    return { cMapData: await readAsset(`pdfjs/${name}.bcmap`), isCompressed: true };
   }
 }
 
-class StandardFontDataFactory {
+class DataFileFactory {
   fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    return readAsset('font', filename);
+    return readAsset(`pdfjs/${filename}`);
   }
 }
 
-class WasmFactory {
-  fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    return readAsset('wasm', filename);
+/** Reads only the ranges that pdf.js asks for. */
+class SourceTransport extends PDFDataRangeTransport {
+  private readonly source: ByteSource;
+  private readError: unknown;
+  private rejectWork: ((error: unknown) => void) | undefined;
+
+  constructor(source: ByteSource) {
+    super(source.size, null);
+    this.source = source;
   }
+
+  override requestDataRange(start: number, end: number): void {
+    this.source
+      .read(start, end - start)
+      .then((bytes) => this.onDataRange(start, bytes))
+      .catch((error: unknown) => {
+        this.readError = error;
+        this.rejectWork?.(error);
+      });
+  }
+
+  readonly rejectOnReadFailure: LoadedPdf['rejectOnReadFailure'] = (work) =>
+    new Promise((resolve, reject) => {
+      if (this.readError) reject(this.readError);
+      this.rejectWork = reject;
+      work.then(resolve, reject);
+    });
 }
 
-/** Starts pdf.js on a source of the host, from which it reads only the ranges that it needs. */
-export function loadPdf({ sourceId, size }: SourceHandle, password?: string): LoadingPdf {
-  const range = new PDFDataRangeTransport(size, null);
-  const readFailure = new Promise<never>((_resolve, reject) => {
-    range.requestDataRange = (start, end) => {
-      readSourceRange(sourceId, start, end)
-        .then((bytes) => range.onDataRange(start, bytes))
-        .catch(reject);
+/**
+ * pdf.js takes each character of a password as one byte, except at revision 6, where it encodes
+ * UTF-8 without SASLprep. These forms make it accept every password that the engine accepts.
+ */
+async function listPasswordForms(password: string): Promise<Set<string>> {
+  const { encodePassword } = await import('../../../pdf/core/encryption/encodePassword');
+  const utf8Forms = encodePassword(password, 6);
+  return new Set([
+    ...utf8Forms.map((bytes) => new TextDecoder().decode(bytes)),
+    ...encodePassword(password, 4).map(decodeLatin1),
+    ...utf8Forms.map(decodeLatin1),
+  ]);
+}
+
+/** Resolves with undefined if pdf.js refuses the password. */
+async function summarizeDocument(
+  loading: Promise<PDFDocumentProxy>,
+): Promise<DocumentSummary | undefined> {
+  try {
+    const lossReport = startLossReport();
+    const pdf = await loading;
+    return {
+      pageCount: pdf.numPages,
+      isEncrypted: (await pdf.getPermissions()) !== null,
+      hasMissingPages: lossReport.arePagesLost,
     };
-  });
+  } catch (error) {
+    if ((error as Error).name === 'PasswordException') return undefined;
+    throw new PdfError('unreadable');
+  }
+}
+
+async function loadWithPassword(
+  source: ByteSource,
+  password: string | undefined,
+): Promise<LoadedPdf | undefined> {
+  const range = new SourceTransport(source);
+  const { rejectOnReadFailure } = range;
   const task = getDocument({
     range,
     password,
@@ -56,8 +112,23 @@ export function loadPdf({ sourceId, size }: SourceHandle, password?: string): Lo
     useSystemFonts: false,
     useWorkerFetch: false,
     CMapReaderFactory,
-    StandardFontDataFactory,
-    WasmFactory,
+    StandardFontDataFactory: DataFileFactory,
+    WasmFactory: DataFileFactory,
   });
-  return { task, readFailure };
+  let summary: DocumentSummary | undefined;
+  try {
+    summary = await rejectOnReadFailure(summarizeDocument(task.promise));
+    return summary && { pdf: await task.promise, summary, rejectOnReadFailure };
+  } finally {
+    if (!summary) void task.destroy();
+  }
+}
+
+/** Rejects with `PdfError`: `passwordRequired`, `incorrectPassword` or `unreadable`. */
+export async function loadPdf(source: ByteSource, password?: string): Promise<LoadedPdf> {
+  for (const passwordForm of password ? await listPasswordForms(password) : [undefined]) {
+    const document = await loadWithPassword(source, passwordForm);
+    if (document) return document;
+  }
+  throw new PdfError(password ? 'incorrectPassword' : 'passwordRequired');
 }

@@ -2,13 +2,13 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewHostProps } from '../device/webViewHost';
-import { createDeliveryScript } from '../webview/hostBridge';
+import { createDeliveryScript } from '../webview/channel/bridge';
 
 // WebView hands any URL outside this list to the system browser, so all of them must reach
 // onShouldStartLoadWithRequest, which refuses them.
 const ALL_ORIGINS = ['*'];
 
-export function PhoneRendererHost({
+export function PhoneEngineHost({
   ref,
   html,
   title,

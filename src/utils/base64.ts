@@ -1,6 +1,6 @@
 // `btoa` and `atob` are native in Hermes. Without a JIT they encode 14 times faster than base64-js.
 
-import { decodeLatin1 } from '../../utils/latin1';
+import { decodeLatin1 } from './latin1';
 
 export function encodeBase64(bytes: Uint8Array): string {
   return btoa(decodeLatin1(bytes));

@@ -1,0 +1,83 @@
+import type { OutputDescription } from '../../pdf/toolContext';
+import { createMemorySource, type ByteSource, type ReopenableSink } from '../../utils/byteStreams';
+import { requireValue } from '../../utils/requireValue';
+import { SerialQueue } from '../../utils/SerialQueue';
+import type { SourceHandle, SourceRegistry } from '../channel/remoteSources';
+import type { ByteFunction } from './argumentCodec';
+import type { OperationOptions } from './engine';
+import type { OutputSegment } from './messages';
+
+/** The app's side of one operation: what the worker may read and call, and where it writes. */
+export class OperationSession {
+  private readonly sources: SourceRegistry;
+  private readonly options: OperationOptions;
+  private readonly sourceHandles: SourceHandle[] = [];
+  private readonly functions: ByteFunction[] = [];
+  private readonly outputQueue = new SerialQueue();
+  private output: ReopenableSink | undefined;
+  private isClosed = false;
+
+  constructor(sources: SourceRegistry, options: OperationOptions) {
+    this.sources = sources;
+    this.options = options;
+  }
+
+  registerSource(source: ByteSource): SourceHandle {
+    this.assertOpen();
+    const handle = this.sources.registerSource(source);
+    this.sourceHandles.push(handle);
+    return handle;
+  }
+
+  registerFunction(byteFunction: ByteFunction): number {
+    return this.functions.push(byteFunction) - 1;
+  }
+
+  async callArgument(functionIndex: number, args: unknown[]): Promise<SourceHandle> {
+    const byteFunction = requireValue(this.functions[functionIndex], `function ${functionIndex}`);
+    return this.registerSource(createMemorySource(await byteFunction(...args)));
+  }
+
+  reportProgress(fraction: number): void {
+    this.options.onProgress?.(fraction);
+  }
+
+  createOutput(description: OutputDescription): Promise<void> {
+    return this.outputQueue.enqueue(async () => {
+      this.assertOpen();
+      this.output = await requireValue(this.options.createOutput, 'createOutput')(description);
+    });
+  }
+
+  writeOutput(segments: OutputSegment[]): Promise<void> {
+    return this.outputQueue.enqueue(async () => {
+      const output = requireValue(this.output, 'output');
+      for (const segment of segments) {
+        this.assertOpen();
+        await output.write(
+          'sourceId' in segment
+            ? await this.sources.readSource(segment.sourceId, segment.offset, segment.length)
+            : segment,
+        );
+      }
+    });
+  }
+
+  reopenOutput(): Promise<SourceHandle> {
+    return this.outputQueue.enqueue(async () =>
+      this.registerSource(await requireValue(this.output, 'output').reopen()),
+    );
+  }
+
+  /** Resolves once no write is running, so that the caller may close or delete the outputs. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.outputQueue.enqueue(async () => {
+      for (const handle of this.sourceHandles) this.sources.releaseSource(handle);
+    });
+  }
+
+  private assertOpen(): void {
+    if (this.isClosed) throw new Error('the operation has ended');
+  }
+}

@@ -1,0 +1,40 @@
+// The methods of the three threads: the app's, the hidden WebView's main thread, and its worker.
+import type { OutputDescription } from '../../pdf/toolContext';
+import type { SourceHandle, SourceMethods } from '../channel/remoteSources';
+import type { RendererMethods } from '../renderer/messages';
+import type { AssetPath } from './AssetReader';
+import type { OperationName } from './engine';
+
+export interface OperationRequest {
+  operationId: number;
+  name: OperationName;
+  /** From `encodeArguments`. */
+  args: unknown[];
+}
+
+/** New bytes, or a range that the app copies from one of its own sources. */
+export type OutputSegment = Uint8Array | { sourceId: number; offset: number; length: number };
+
+export type AppMethods = SourceMethods & {
+  openAsset(path: AssetPath): Promise<SourceHandle>;
+  /** Calls a function among the operation's arguments. The handle is that of its result. */
+  callArgument(operationId: number, functionIndex: number, args: unknown[]): Promise<SourceHandle>;
+  createOutput(operationId: number, description: OutputDescription): Promise<void>;
+  /** Appends to the output that was created last. */
+  writeOutput(operationId: number, segments: OutputSegment[]): Promise<void>;
+  reopenOutput(operationId: number): Promise<SourceHandle>;
+  reportProgress(operationId: number, fraction: number): void;
+};
+
+/** What the main thread offers the app. */
+export type WebViewMethods = RendererMethods & {
+  runOperation(request: OperationRequest): Promise<unknown>;
+  startWorker(): Promise<void>;
+  /** Ends the running operation, which then rejects. */
+  restartWorker(): Promise<void>;
+};
+
+/** What the main thread offers the worker. */
+export type WorkerHostMethods = RendererMethods & AppMethods;
+
+export type WorkerMethods = SourceMethods & Pick<WebViewMethods, 'runOperation'>;

@@ -1,0 +1,57 @@
+import * as operations from '../../../pdf/operations';
+import type { Renderer } from '../../../pdf/renderer';
+import type { ToolContext } from '../../../pdf/toolContext';
+import type { ByteSource } from '../../../utils/byteStreams';
+import { throttleProgress } from '../../../utils/throttleProgress';
+import type { CallMethod } from '../../channel/Endpoint';
+import { createRemoteSource, type SourceHandle } from '../../channel/remoteSources';
+import { decodeArguments, type ByteFunction } from '../argumentCodec';
+import type { AppMethods, OperationRequest } from '../messages';
+import { RemoteOutput } from './RemoteOutput';
+
+export async function runOperation(
+  { operationId, name, args }: OperationRequest,
+  callApp: CallMethod<AppMethods>,
+  renderer: Renderer,
+): Promise<unknown> {
+  const appSourceIds = new Map<ByteSource, number>();
+  const output = new RemoteOutput(
+    (segments) => callApp('writeOutput', operationId, segments),
+    appSourceIds,
+  );
+
+  function createSource(handle: SourceHandle): ByteSource {
+    const source = createRemoteSource(handle, (...range) => callApp('readSource', ...range));
+    appSourceIds.set(source, handle.sourceId);
+    return source;
+  }
+
+  function createFunction(functionIndex: number): ByteFunction {
+    return async (...callArgs) => {
+      const handle = await callApp('callArgument', operationId, functionIndex, callArgs);
+      return createSource(handle).read(0, handle.size);
+    };
+  }
+
+  const context: ToolContext = {
+    renderer,
+    reportProgress: throttleProgress(
+      (fraction) => void callApp('reportProgress', operationId, fraction),
+    ),
+    async createOutput(description = {}) {
+      await Promise.all([output.flush(), callApp('createOutput', operationId, description)]);
+      return output;
+    },
+    async reopenOutput() {
+      await output.flush();
+      return createSource(await callApp('reopenOutput', operationId));
+    },
+  };
+  const operation = operations[name] as (...args: unknown[]) => unknown;
+  const result = await operation(
+    ...decodeArguments(args, { createSource, createFunction }),
+    context,
+  );
+  await output.flush();
+  return result;
+}

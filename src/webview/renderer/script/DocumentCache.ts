@@ -1,0 +1,66 @@
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { RenderError } from '../../../pdf/RenderError';
+import { SerialQueue } from '../../../utils/SerialQueue';
+import { createRemoteSource, type SourceMethods } from '../../channel/remoteSources';
+import type { DocumentHandle } from '../messages';
+import { loadPdf, type LoadedPdf } from './loadPdf';
+
+// Shared by all caches, because a loss report covers whatever pdf.js does while it is open.
+const pdfJsQueue = new SerialQueue();
+
+/** The pdf.js documents of one caller. A document is loaded by the first call that names it. */
+export class DocumentCache {
+  private readonly readSource: SourceMethods['readSource'];
+  private readonly documents = new Map<number, LoadedPdf>();
+
+  constructor(readSource: SourceMethods['readSource']) {
+    this.readSource = readSource;
+  }
+
+  createDocumentMethod<Args extends unknown[], Result>(
+    operation: (document: LoadedPdf, ...args: Args) => Promise<Result>,
+  ): (handle: DocumentHandle, ...args: Args) => Promise<Result> {
+    return (handle, ...args) =>
+      pdfJsQueue.enqueue(async () => {
+        const document =
+          this.documents.get(handle.sourceId) ??
+          (await loadPdf(createRemoteSource(handle, this.readSource), handle.password));
+        this.documents.set(handle.sourceId, document);
+        return document.rejectOnReadFailure(operation(document, ...args));
+      });
+  }
+
+  /** The method rejects with `RenderError('pageUndecodable')` if the page cannot be parsed. */
+  createPageMethod<Request extends { pageIndex: number }, Result>(
+    operation: (page: PDFPageProxy, request: Request) => Promise<Result>,
+  ): (handle: DocumentHandle, request: Request) => Promise<Result> {
+    return this.createDocumentMethod(async ({ pdf }, request: Request) => {
+      const pageNumber = request.pageIndex + 1;
+      const page = await pdf.getPage(pageNumber).catch(() => {
+        throw new RenderError('pageUndecodable', { page: pageNumber });
+      });
+      try {
+        return await operation(page, request);
+      } finally {
+        page.cleanup();
+      }
+    });
+  }
+
+  closeDocument(sourceId: number): Promise<void> {
+    return pdfJsQueue.enqueue(async () => this.destroyDocument(sourceId));
+  }
+
+  closeAll(): Promise<void> {
+    return pdfJsQueue.enqueue(async () => {
+      for (const sourceId of this.documents.keys()) this.destroyDocument(sourceId);
+    });
+  }
+
+  private destroyDocument(sourceId: number): void {
+    // Not awaited: after a read failure, pdf.js never finishes the work that `destroy` waits for.
+    void this.documents.get(sourceId)?.pdf.destroy();
+    this.documents.delete(sourceId);
+  }
+}

@@ -1,0 +1,18 @@
+import type { RendererMethods } from '../messages';
+import type { DocumentCache } from './DocumentCache';
+import { drawTextMask } from './drawTextMask';
+import { flattenImage, resampleImage } from './imageDecoding';
+import { renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
+
+export function createRendererMethods(documents: DocumentCache): RendererMethods {
+  return {
+    openDocument: documents.createDocumentMethod(async ({ summary }) => summary),
+    closeDocument: (sourceId) => documents.closeDocument(sourceId),
+    renderThumbnail: documents.createPageMethod(renderThumbnail),
+    renderPageImage: documents.createPageMethod(renderPageImage),
+    renderPagePixels: documents.createPageMethod(renderPagePixels),
+    drawTextMask,
+    flattenImage,
+    resampleImage,
+  };
+}
