@@ -7,9 +7,11 @@ import { StorageError } from '../storage/StorageError';
 import { TransferError } from '../transfer/TransferError';
 import { CodedError } from '../utils/CodedError';
 import { DeviceError } from '../utils/DeviceError';
+import { EngineError } from '../webview/engine/EngineError';
 
 function getMessageKey(error: unknown): ParseKeys {
   if (error instanceof DeviceError) return `deviceErrors.${error.code}`;
+  if (error instanceof EngineError) return `engineErrors.${error.code}`;
   if (error instanceof JobError) return `jobErrors.${error.code}`;
   if (error instanceof PdfError) return `pdfErrors.${error.code}`;
   if (error instanceof RenderError) return `renderErrors.${error.code}`;
