@@ -2,6 +2,8 @@ import type { KeyValueStore } from '../device/keyValueStore';
 import { attemptCleanup } from './attemptCleanup';
 import { findFolderNameError } from './findFolderNameError';
 import { assertNoteSize, clearDanglingFolderId, isPastRetention } from './noteRules';
+import type { NoteVersionRepository } from './NoteVersionRepository';
+import type { NoteVersion } from '../records/noteVersion';
 import type { Folder, Note } from '../records/records';
 import { folderSchema, noteSchema } from './recordSchemas';
 import { RecordTable } from './RecordTable';
@@ -12,8 +14,10 @@ import { FOLDER_KEY_PREFIX, NOTE_KEY_PREFIX } from './storageKeys';
 export class NoteRepository {
   private readonly notes: RecordTable<Note>;
   private readonly folders: RecordTable<Folder>;
+  private readonly versions: NoteVersionRepository;
 
-  constructor(store: KeyValueStore) {
+  constructor(store: KeyValueStore, versions: NoteVersionRepository) {
+    this.versions = versions;
     this.notes = new RecordTable(store, NOTE_KEY_PREFIX, noteSchema);
     this.folders = new RecordTable(store, FOLDER_KEY_PREFIX, folderSchema);
   }
@@ -22,7 +26,7 @@ export class NoteRepository {
     const { rows, unreadableCount } = await this.notes.readRows();
     const folderIds = new Set(await this.folders.listIds());
     const expiredIds = new Set(rows.filter(isPastRetention).map((note) => note.id));
-    await attemptCleanup(this.notes.deleteRows([...expiredIds]));
+    await attemptCleanup(this.eraseNotes([...expiredIds]));
     const notes = rows
       .filter((note) => !expiredIds.has(note.id))
       .map((note) => clearDanglingFolderId(note, folderIds));
@@ -35,7 +39,11 @@ export class NoteRepository {
   }
 
   deleteNote(id: string): Promise<void> {
-    return this.notes.deleteRow(id);
+    return this.eraseNotes([id]);
+  }
+
+  async addVersion(noteId: string, version: NoteVersion): Promise<void> {
+    if (await this.notes.readRow(noteId)) await this.versions.addVersion(noteId, version);
   }
 
   async getFolders(): Promise<Folder[]> {
@@ -52,5 +60,11 @@ export class NoteRepository {
   /** One atomic write: the folder's notes are not rewritten, but read as unfiled. */
   deleteFolder(id: string): Promise<void> {
     return this.folders.deleteRow(id);
+  }
+
+  /** The versions go first, so that an interruption leaves none that no note leads to. */
+  private async eraseNotes(ids: string[]): Promise<void> {
+    for (const id of ids) await this.versions.deleteVersions(id);
+    await this.notes.deleteRows(ids);
   }
 }

@@ -3,6 +3,7 @@ import { attemptCleanup } from './attemptCleanup';
 import { FileRepository } from './FileRepository';
 import { migrateStore, readFormatVersion } from './migrations';
 import { NoteRepository } from './NoteRepository';
+import { NoteVersionRepository } from './NoteVersionRepository';
 import type { OutputFile } from '../records/records';
 import { ReadingPositionRepository } from './ReadingPositionRepository';
 import { SignatureRepository } from './SignatureRepository';
@@ -17,7 +18,8 @@ export function createStorage({
   fileSystem,
   createId,
 }: StorageDependencies): Storage {
-  const notes = new NoteRepository(keyValueStore);
+  const versions = new NoteVersionRepository(fileSystem);
+  const notes = new NoteRepository(keyValueStore, versions);
   const signatures = new SignatureRepository(keyValueStore);
   const readingPositions = new ReadingPositionRepository(keyValueStore);
   const files = new FileRepository(keyValueStore, fileSystem, (ids) =>
@@ -54,6 +56,7 @@ export function createStorage({
 
   async function clearAllData(): Promise<void> {
     await files.clearFiles();
+    await versions.deleteAllVersions();
     const keys = (await keyValueStore.getAllKeys()).filter((key) => key !== FORMAT_VERSION_KEY);
     if (keys.length > 0) await keyValueStore.multiRemove(keys);
     await fileSystem.clearCache();
@@ -64,6 +67,10 @@ export function createStorage({
     getNotes: () => queue.enqueue(() => notes.getNotes()),
     saveNote: (note) => queue.enqueue(() => notes.saveNote(note)),
     deleteNote: (id) => queue.enqueue(() => notes.deleteNote(id)),
+    listNoteVersions: (noteId) => queue.enqueue(() => versions.listVersions(noteId)),
+    getNoteVersion: (noteId, id) => queue.enqueue(() => versions.readVersion(noteId, id)),
+    addNoteVersion: (noteId, version) => queue.enqueue(() => notes.addVersion(noteId, version)),
+    clearNoteVersions: (noteId) => queue.enqueue(() => versions.deleteVersions(noteId)),
     getFolders: () => queue.enqueue(() => notes.getFolders()),
     saveFolder: (folder) => queue.enqueue(() => notes.saveFolder(folder)),
     deleteFolder: (id) => queue.enqueue(() => notes.deleteFolder(id)),

@@ -2,6 +2,7 @@ import type { FileSystem } from '../device/fileSystem';
 import type { KeyValueStore } from '../device/keyValueStore';
 import type { ReopenableSink } from '../utils/byteStreams';
 import type { ErrorLogEntry } from '../utils/errorLog/errorLog';
+import type { NoteVersion, NoteVersionEntry } from '../records/noteVersion';
 import type { ReadingPosition } from '../records/readingPosition';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
 import type { Signature } from '../records/signature';
@@ -53,8 +54,15 @@ export interface Storage {
   getNotes(): Promise<NoteListing>;
   /** Inserts or replaces. Rejects with `StorageError('noteTooLarge')`. */
   saveNote(note: Note): Promise<void>;
-  /** Erases the note permanently. */
+  /** Erases the note and its versions permanently. */
   deleteNote(id: string): Promise<void>;
+
+  /** Newest first. */
+  listNoteVersions(noteId: string): Promise<NoteVersionEntry[]>;
+  getNoteVersion(noteId: string, versionId: string): Promise<NoteVersion>;
+  /** Thins the older versions. Does nothing if the note is not stored or the newest is the same. */
+  addNoteVersion(noteId: string, version: NoteVersion): Promise<void>;
+  clearNoteVersions(noteId: string): Promise<void>;
 
   /** Sorted by `sortOrder`. */
   getFolders(): Promise<Folder[]>;

@@ -8,6 +8,7 @@ import { createStorage } from '../../src/storage/createStorage';
 import type { Storage } from '../../src/storage/storage';
 import type { MemoryFileSystem } from '../support/MemoryFileSystem';
 import type { MemoryKeyValueStore } from '../support/MemoryKeyValueStore';
+import { readVersionTitles } from '../support/readVersionTitles';
 import format1Fixture from './fixtures/format1.json';
 import { loadFixture, type StoredFixture } from './loadFixture';
 import { createEmptyModel, userActionArbitrary, type Model, type UserAction } from './userActions';
@@ -15,7 +16,7 @@ import { createEmptyModel, userActionArbitrary, type Model, type UserAction } fr
 const MIN_RUNS_PER_FAULT = 1000;
 const SEQUENCES = fc.sample(fc.array(userActionArbitrary, { minLength: 12, maxLength: 12 }), {
   seed: 6,
-  numRuns: 28,
+  numRuns: 34,
 });
 
 interface Fault {
@@ -56,13 +57,16 @@ class Simulation {
     await this.launchApp();
     deepStrictEqual(await this.readModel(), this.model);
 
-    const { files } = this.model;
+    const { files, versionTitles } = this.model;
     const expectedPaths = Array.from(files.values(), ({ name }) => `exports/${name}`);
     const expectedKeys = Array.from(files.keys(), (id) => `file:${id}`);
     const keys = [...this.keyValueStore.values.keys()].filter((key) =>
       /^(file|journal):/.test(key),
     );
-    deepStrictEqual(this.fileSystem.listPaths('documents'), expectedPaths.sort());
+    const paths = this.fileSystem.listPaths('documents');
+    const otherPaths = paths.filter((path) => !path.startsWith('history/'));
+    deepStrictEqual(otherPaths, expectedPaths.sort());
+    deepStrictEqual(paths.length - otherPaths.length, [...versionTitles.values()].flat().length);
     deepStrictEqual(keys.sort(), expectedKeys.sort());
     deepStrictEqual(this.fileSystem.listPaths('cache'), []);
     deepStrictEqual(this.fileSystem.openWriterCount, 0);
@@ -101,8 +105,12 @@ class Simulation {
 
   private async readModel(): Promise<Model> {
     const { storage, fileSystem } = this;
+    const { notes } = await storage.getNotes();
+    const versionTitles = new Map<string, string[]>();
+    for (const { id } of notes) versionTitles.set(id, await readVersionTitles(storage, id));
     return {
-      notes: new Map((await storage.getNotes()).notes.map((note) => [note.id, note])),
+      notes: new Map(notes.map((note) => [note.id, note])),
+      versionTitles,
       folders: new Map((await storage.getFolders()).map((folder) => [folder.id, folder])),
       files: new Map(
         (await storage.listFiles()).map((file) => [

@@ -9,6 +9,8 @@ import { buildFolderRecord, buildNoteRecord } from '../support/recordBuilders';
 /** What storage has acknowledged. The maps are keyed by id. */
 export interface Model {
   notes: Map<string, Note>;
+  /** The titles of each note's versions, newest first. */
+  versionTitles: Map<string, string[]>;
   folders: Map<string, Folder>;
   files: Map<string, { name: string; content: string }>;
   settings: Settings;
@@ -28,6 +30,7 @@ export interface UserAction {
 export function createEmptyModel(): Model {
   return {
     notes: new Map(),
+    versionTitles: new Map(),
     folders: new Map(),
     files: new Map(),
     settings: DEFAULT_SETTINGS,
@@ -51,14 +54,34 @@ const saveNote = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserAction => 
     const note = buildNoteRecord({ id, title });
     await storage.saveNote(note);
     model.notes.set(id, note);
+    model.versionTitles.set(id, model.versionTitles.get(id) ?? []);
   },
 }));
 
 const deleteNote = recordId.map((id): UserAction => ({
   description: `delete note ${id}`,
+  isBulkDeletion: true,
   run: async (storage, model) => {
     await storage.deleteNote(id);
     model.notes.delete(id);
+    model.versionTitles.delete(id);
+  },
+}));
+
+const addNoteVersion = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserAction => ({
+  description: `add a version of note ${id}`,
+  run: async (storage, model) => {
+    await storage.addNoteVersion(id, buildNoteRecord({ title }));
+    model.versionTitles.get(id)?.unshift(title);
+  },
+}));
+
+const clearNoteVersions = recordId.map((id): UserAction => ({
+  description: `clear the versions of note ${id}`,
+  isBulkDeletion: true,
+  run: async (storage, model) => {
+    await storage.clearNoteVersions(id);
+    model.versionTitles.get(id)?.splice(0);
   },
 }));
 
@@ -199,12 +222,14 @@ const clearAllData: UserAction = {
 
 export const userActionArbitrary = fc.oneof(
   { arbitrary: saveNote, weight: 4 },
+  { arbitrary: addNoteVersion, weight: 5 },
   { arbitrary: addFiles, weight: 4 },
   { arbitrary: renameFile, weight: 4 },
   { arbitrary: deleteFile, weight: 2 },
   { arbitrary: readFile, weight: 3 },
   fc.constant(logError),
   deleteNote,
+  clearNoteVersions,
   saveFolder,
   deleteFolder,
   saveSignature,

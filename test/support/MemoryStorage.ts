@@ -20,6 +20,8 @@ import {
 } from '../../src/records/records';
 import { PICKED_DOCUMENT_ID_PREFIX, type ReadingPosition } from '../../src/records/readingPosition';
 import type { Signature } from '../../src/records/signature';
+import type { NoteVersion, NoteVersionEntry } from '../../src/records/noteVersion';
+import { NoteVersionRepository } from '../../src/storage/NoteVersionRepository';
 import { StagingArea } from '../../src/storage/StagingArea';
 import type { LaunchReport, NoteListing, OutputProducer, Storage } from '../../src/storage/storage';
 import { DeviceError } from '../../src/utils/DeviceError';
@@ -40,6 +42,7 @@ export class MemoryStorage implements Storage {
   readonly fileSystem: MemoryFileSystem;
   settings = DEFAULT_SETTINGS;
   errorLog: ErrorLogEntry[] = [];
+  private readonly versions = new NoteVersionRepository(new MemoryFileSystem());
 
   constructor(fileSystem = new MemoryFileSystem()) {
     this.fileSystem = fileSystem;
@@ -63,7 +66,24 @@ export class MemoryStorage implements Storage {
   }
 
   async deleteNote(id: string): Promise<void> {
+    await this.versions.deleteVersions(id);
     this.notes.delete(id);
+  }
+
+  listNoteVersions(noteId: string): Promise<NoteVersionEntry[]> {
+    return this.versions.listVersions(noteId);
+  }
+
+  getNoteVersion(noteId: string, versionId: string): Promise<NoteVersion> {
+    return this.versions.readVersion(noteId, versionId);
+  }
+
+  async addNoteVersion(noteId: string, version: NoteVersion): Promise<void> {
+    if (this.notes.has(noteId)) await this.versions.addVersion(noteId, version);
+  }
+
+  clearNoteVersions(noteId: string): Promise<void> {
+    return this.versions.deleteVersions(noteId);
   }
 
   async getFolders(): Promise<Folder[]> {
@@ -176,6 +196,7 @@ export class MemoryStorage implements Storage {
     this.readingPositions.clear();
     this.signatures.clear();
     this.errorLog = [];
+    await this.versions.deleteAllVersions();
     this.notes.clear();
     this.folders.clear();
     this.settings = DEFAULT_SETTINGS;
