@@ -39,7 +39,7 @@ test('an unreadable file is named and deleted, and the rest are added', async ()
   await pickFiles([WEB_PAGE, PLAIN]);
 
   expect(listNames()).toEqual(['plain.pdf']);
-  expect(listRejections()).toEqual([['login.pdf', "This file isn't a readable PDF"]]);
+  expect(listRejections()).toEqual([['login.pdf', "“login.pdf”: This file isn't a readable PDF"]]);
   expect(countCopies()).toBe(1);
 });
 

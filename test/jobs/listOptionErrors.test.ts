@@ -17,7 +17,7 @@ test.each<[ToolId, object]>([
   ['pageNumbers', { start: '0' }],
   ['headerFooter', { footer: 'W'.repeat(100) }],
   ['compress', { goal: 'quality', targetMegabytes: 'x' }],
-  ['compress', { goal: 'size', targetMegabytes: '0,5' }],
+  ['compress', { goal: 'size', targetMegabytes: '0,0005' }],
   ['reorder', { pageIndexes: [1, 0, 2, 3] }],
 ])('%s accepts %j for 4 pages', (toolId, changes) => {
   expect(listMessages(toolId, changes)).toEqual([]);

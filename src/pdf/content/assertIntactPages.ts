@@ -22,7 +22,7 @@ const OPERATORS = new Set(
 // Some producers leave a few stray bytes after the last operator.
 const MAX_BINARY_TOKEN_COUNT = 2;
 // Zeros may pad the end of a stream, and a string may hold a few.
-const ZEROED_DATA_PATTERN = /^\0{16}|[^\0]\0{256,}[^\0\s]/;
+const ZEROED_DATA_PATTERN = /^\0{16}|[^\0]\0{256}[\0\s]*[^\0\s]/;
 // A producer that flushes its compressor without finishing it ends the stream with an empty block.
 const FLUSHED_END_PATTERN = /\0\0\xff\xff\s*$/;
 
@@ -59,6 +59,7 @@ async function checkContent(context: PDFContext, { streams }: Content): Promise<
 
   let isDamaged =
     unknownTokens.filter((token) => /[^ -~]/.test(token)).length > MAX_BINARY_TOKEN_COUNT ||
+    (!hasInlineImage && scanner.missingDelimiters.length > 0) ||
     (!hasInlineImage && ZEROED_DATA_PATTERN.test(decodeLatin1(bytes)));
   for (const entry of streams) {
     const stream = context.lookup(entry);

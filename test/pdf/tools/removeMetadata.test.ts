@@ -153,7 +153,7 @@ describe('removeMetadata', () => {
   });
 
   it('keeps every other feature', async () => {
-    const output = await removeFromBytes(buildLabeledPdf(TAGGED_REPORT));
+    const output = await removeFromBytes(buildLabeledPdf(TAGGED_REPORT), true);
     expect(await readFeatures(output)).toEqual(TAGGED_REPORT_FEATURES);
   });
 
