@@ -11,6 +11,7 @@ export const CACHE_KEYS = {
   readingPositions: ['readingPositions'],
   /** Prefix of what the viewer reads from an open PDF. */
   viewer: ['viewer'],
+  signatures: ['signatures'],
   errorLog: ['errorLog'],
   /** Prefix of thumbnails and previews, which are derived from a tool's inputs. */
   images: ['images'],

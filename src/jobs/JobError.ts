@@ -7,6 +7,7 @@ type JobErrorCode =
   | 'keepTextUnavailable'
   | 'noPagesSelected'
   | 'notesTooLarge'
+  | 'nothingFilledIn'
   | 'numberOutOfRange'
   | 'outOfMemory'
   | 'pageOrderInvalid'

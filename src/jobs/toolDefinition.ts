@@ -1,4 +1,5 @@
 import type { AttachmentOptions } from '../pdf/attachments/optionalAttachments';
+import type { FillEdits } from '../pdf/fill/fillModel';
 import type { ImageQuality } from '../pdf/image/imageQuality';
 import type { PdfInput } from '../pdf/toolContext';
 import type { FileKind, ToolId } from '../records/records';
@@ -23,6 +24,7 @@ export interface ToolOptions {
   unlock: { method: 'text' | 'images'; password: string };
   compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
   reorder: { pageIndexes: readonly number[] };
+  fillSign: { edits: FillEdits; isFinal: boolean };
 }
 
 /** What each tool reports beside its files. */

@@ -1,3 +1,4 @@
+import { NO_EDITS } from '../pdf/fill/fillModel';
 import { PdfError } from '../pdf/PdfError';
 import type { ToolId } from '../records/records';
 import {
@@ -6,6 +7,7 @@ import {
   inspectForUnlocking,
   inspectImage,
 } from './inspectors';
+import { JobError } from './JobError';
 import {
   findHeaderError,
   findPageOrderError,
@@ -173,6 +175,18 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
       pageIndexes: findPageOrderError(pageIndexes, pageCount),
     }),
     run: ([input], options, runOperation) => runOperation('reorderPages', input, options),
+  },
+
+  fillSign: {
+    inputs: ONE_PDF,
+    defaults: { edits: NO_EDITS, isFinal: false },
+    getInputDefaults: () => ({ edits: NO_EDITS, isFinal: false }),
+    validate: ({ edits: { fieldChanges, items }, isFinal }) =>
+      isFinal || fieldChanges.length + items.length > 0
+        ? {}
+        : { edits: new JobError('nothingFilledIn') },
+    run: ([input], { edits, isFinal }, runOperation) =>
+      runOperation('fillAndSign', input, { ...edits, isFinal }),
   },
 };
 

@@ -3,6 +3,8 @@ import { CodedError } from '../utils/CodedError';
 type PdfErrorCode =
   | 'damagedPages'
   | 'dynamicForm'
+  | 'fieldMissing'
+  | 'fieldTooLong'
   | 'incorrectPassword'
   | 'nestingTooDeep'
   | 'notCompressible'

@@ -2,6 +2,7 @@
 
 // Queries
 export { extractPage } from './extractPage';
+export { readFillableDocument } from './fill/readFillableDocument';
 export { inspectPdf } from './inspectPdf';
 export { listUnpagedAttachments } from './select/selectPages';
 export { listUncleanableAttachments } from './tools/removeMetadata';
@@ -12,6 +13,7 @@ export { addPageNumbers } from './tools/addPageNumbers';
 export { addWatermark } from './tools/addWatermark';
 export { compressPdf } from './tools/compressPdf';
 export { convertImagesToPdf } from './tools/convertImagesToPdf';
+export { fillAndSign } from './tools/fillAndSign';
 export { mergePdfs } from './tools/mergePdfs';
 export { removeMetadata } from './tools/removeMetadata';
 export { removePages } from './tools/removePages';

@@ -47,6 +47,7 @@ const TOOL_SOURCES = [
   'unlock',
   'compress',
   'reorder',
+  'fillSign',
 ] as const;
 
 export const FILE_SOURCES = [...TOOL_SOURCES, 'noteExport', 'backup'] as const;

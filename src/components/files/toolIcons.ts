@@ -11,6 +11,7 @@ import PanelTopBottomDashed from 'lucide-react-native/icons/panel-top-bottom-das
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Shrink from 'lucide-react-native/icons/shrink';
+import Signature from 'lucide-react-native/icons/signature';
 import Stamp from 'lucide-react-native/icons/stamp';
 
 import type { ToolId } from '../../records/records';
@@ -29,4 +30,5 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   unlock: LockOpen,
   compress: Shrink,
   reorder: ArrowDownUp,
+  fillSign: Signature,
 };

@@ -1,4 +1,13 @@
-import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -44,6 +53,14 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
   const { placement, getPlacement, setPlacement, animateTo, reportRest } = viewport;
   const [dragGesture, preview] = useDragGesture(props, viewport);
   const visibleRect = getVisibleRect(restingPlacement, layout);
+  // A form has hundreds of fixed boxes, which are memoised on these two props.
+  const { width, height } = restingPlacement;
+  const pageSize = useMemo(() => ({ width, height }), [width, height]);
+  const onBoxPressRef = useRef(onBoxPress);
+  useEffect(() => {
+    onBoxPressRef.current = onBoxPress;
+  });
+  const pressBox = useCallback((id: string) => onBoxPressRef.current?.(id), []);
   const fixedBoxes = boxes.filter((box) => !box.resizeMode);
   const draggableBoxes = boxes.filter((box) => box.resizeMode);
 
@@ -52,8 +69,8 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
     animateTo(zoomPlacement(restingPlacement, factor, center, layout));
   }
 
-  function handleTap(point: Point, pageSize: Rect): void {
-    const box = findNearestBox([...fixedBoxes, ...draggableBoxes], point, pageSize, TAP_REACH);
+  function handleTap(point: Point, livePlacement: Rect): void {
+    const box = findNearestBox([...fixedBoxes, ...draggableBoxes], point, livePlacement, TAP_REACH);
     if (box && onBoxPress) onBoxPress(box.id);
     else onPagePress?.(point);
   }
@@ -89,11 +106,7 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
       gesture={Gesture.Race(Gesture.Simultaneous(dragGesture, pinchGesture), tapGesture)}
     >
       <View collapsable={false} style={styles.surface}>
-        <ScaledLayer
-          frame={placement}
-          size={restingPlacement}
-          style={{ backgroundColor: palette.paper }}
-        >
+        <ScaledLayer frame={placement} size={pageSize} style={{ backgroundColor: palette.paper }}>
           <View
             {...getActionProps(pageHandlers, t)}
             role="img"
@@ -110,20 +123,20 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
               <DetailImage
                 picture={picture}
                 baseWidthPixels={image.widthPixels}
-                pageSize={restingPlacement}
+                pageSize={pageSize}
                 visibleRect={visibleRect}
               />
             </View>
           </View>
           {fixedBoxes.map((box) => (
-            <FixedBox key={box.id} box={box} pageSize={restingPlacement} onBoxPress={onBoxPress} />
+            <FixedBox key={box.id} box={box} pageSize={pageSize} onBoxPress={pressBox} />
           ))}
         </ScaledLayer>
         {draggableBoxes.map((box) => (
           <DraggableBox
             key={box.id}
             box={box}
-            pageSize={restingPlacement}
+            pageSize={pageSize}
             placement={placement}
             preview={preview}
             onBoxPress={onBoxPress}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
@@ -32,7 +32,11 @@ function getRoleProps({ label, role, isChecked }: CanvasBox): ViewProps {
 }
 
 /** A child of the page's layer, so it needs no animation of its own. */
-export function FixedBox({ box, pageSize, onBoxPress }: FixedBoxProps): ReactNode {
+export const FixedBox = memo(function FixedBox({
+  box,
+  pageSize,
+  onBoxPress,
+}: FixedBoxProps): ReactNode {
   const { t } = useTranslation();
   const rectStyle = getRectStyle(box.rect, pageSize);
   return (
@@ -44,7 +48,7 @@ export function FixedBox({ box, pageSize, onBoxPress }: FixedBoxProps): ReactNod
       {box.renderContent?.({ width: rectStyle.width, height: rectStyle.height })}
     </View>
   );
-}
+});
 
 export function DraggableBox({
   box,

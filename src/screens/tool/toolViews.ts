@@ -6,6 +6,8 @@ import type { JobResult } from '../../jobs/runJob';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { isUnreadablePdfError } from '../../pdf/PdfError';
 import type { ToolId } from '../../records/records';
+import { FillSignFields } from './fillSign/FillSignFields';
+import { FillSignStep } from './fillSign/FillSignStep';
 import { CompressionCard } from './job/CompressionCard';
 import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
@@ -63,5 +65,6 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
       method === 'images' ? 'tools.unlock.imagesToast' : undefined,
   },
   compress: { Fields: CompressFields, Result: CompressionCard },
+  fillSign: { Step: FillSignStep, Fields: FillSignFields },
   reorder: { PageList: ReorderPagesList },
 };
