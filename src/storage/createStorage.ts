@@ -1,5 +1,6 @@
 import { SerialQueue } from '../utils/SerialQueue';
 import { attemptCleanup } from './attemptCleanup';
+import { FileIndexRepository } from './FileIndexRepository';
 import { FileRepository } from './FileRepository';
 import { migrateStore, readFormatVersion } from './migrations';
 import { NoteRepository } from './NoteRepository';
@@ -9,7 +10,7 @@ import { ReadingPositionRepository } from './ReadingPositionRepository';
 import { SignatureRepository } from './SignatureRepository';
 import { StagingArea } from './StagingArea';
 import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from './storage';
-import { FORMAT_VERSION_KEY } from './storageKeys';
+import { FILE_KEY_PREFIX, FORMAT_VERSION_KEY } from './storageKeys';
 import { appendToErrorLog, readErrorLog } from './storedErrorLog';
 import { mergeSettings, readSettings } from './storedSettings';
 
@@ -22,9 +23,14 @@ export function createStorage({
   const notes = new NoteRepository(keyValueStore, versions);
   const signatures = new SignatureRepository(keyValueStore);
   const readingPositions = new ReadingPositionRepository(keyValueStore);
-  const files = new FileRepository(keyValueStore, fileSystem, (ids) =>
-    readingPositions.deletePositions(ids),
+  const fileIndex = new FileIndexRepository(
+    keyValueStore,
+    async (id) => (await keyValueStore.getItem(FILE_KEY_PREFIX + id)) !== null,
   );
+  const files = new FileRepository(keyValueStore, fileSystem, async (ids) => {
+    await readingPositions.deletePositions(ids);
+    await fileIndex.deleteEntries(ids);
+  });
   // Most operations read and then write, so they must not interleave.
   const queue = new SerialQueue();
 
@@ -82,6 +88,13 @@ export function createStorage({
     renameFile: (id, name) => queue.enqueue(() => files.renameFile(id, name)),
     deleteFile: (id) => queue.enqueue(() => files.deleteFile(id)),
     clearFiles: () => queue.enqueue(() => files.clearFiles()),
+    getIndexProgress: () => queue.enqueue(() => fileIndex.getProgress()),
+    saveFilePreview: (preview) => queue.enqueue(() => fileIndex.savePreview(preview)),
+    listChunkWords: () => queue.enqueue(() => fileIndex.listWords()),
+    saveTextChunk: (chunk) => queue.enqueue(() => fileIndex.saveChunk(chunk)),
+    // Single reads for the rows of a list, which need not wait for each other.
+    getFilePreview: (fileId) => fileIndex.getPreview(fileId),
+    getChunkText: (chunkId) => fileIndex.getChunkText(chunkId),
     listReadingPositions: () => queue.enqueue(() => readingPositions.listPositions()),
     saveReadingPosition: (position) => queue.enqueue(() => readingPositions.savePosition(position)),
     listSignatures: () => queue.enqueue(() => signatures.listSignatures()),

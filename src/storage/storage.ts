@@ -3,6 +3,7 @@ import type { KeyValueStore } from '../device/keyValueStore';
 import type { ReopenableSink } from '../utils/byteStreams';
 import type { ErrorLogEntry } from '../utils/errorLog/errorLog';
 import type { NoteVersion, NoteVersionEntry } from '../records/noteVersion';
+import type { ChunkWords, FilePreview, IndexProgress, TextChunk } from '../records/fileIndex';
 import type { ReadingPosition } from '../records/readingPosition';
 import type { FileKind, FileSource, Folder, Note, OutputFile, Settings } from '../records/records';
 import type { Signature } from '../records/signature';
@@ -87,6 +88,14 @@ export interface Storage {
   renameFile(id: string, name: string): Promise<OutputFile>;
   deleteFile(id: string): Promise<void>;
   clearFiles(): Promise<void>;
+
+  // A file's preview and text are deleted with it, and saving them afterwards does nothing.
+  getIndexProgress(): Promise<IndexProgress>;
+  getFilePreview(fileId: string): Promise<FilePreview | undefined>;
+  saveFilePreview(preview: FilePreview): Promise<void>;
+  listChunkWords(): Promise<ChunkWords[]>;
+  getChunkText(chunkId: string): Promise<string>;
+  saveTextChunk(chunk: TextChunk): Promise<ChunkWords | undefined>;
 
   /** Most recently read first. A file's position is deleted with the file. */
   listReadingPositions(): Promise<ReadingPosition[]>;

@@ -9,3 +9,6 @@ export const FILE_KEY_PREFIX = 'file:';
 export const JOURNAL_KEY_PREFIX = 'journal:';
 export const READING_POSITION_KEY_PREFIX = 'reading:';
 export const SIGNATURE_KEY_PREFIX = 'signature:';
+export const PREVIEW_KEY_PREFIX = 'preview:';
+export const TEXT_KEY_PREFIX = 'text:';
+export const WORDS_KEY_PREFIX = 'words:';

@@ -68,6 +68,10 @@ class Simulation {
     deepStrictEqual(otherPaths, expectedPaths.sort());
     deepStrictEqual(paths.length - otherPaths.length, [...versionTitles.values()].flat().length);
     deepStrictEqual(keys.sort(), expectedKeys.sort());
+    const orphanedTextKeys = [...this.keyValueStore.values.keys()].filter(
+      (key) => key.startsWith('text:') && !files.has(key.split(':')[1]!),
+    );
+    deepStrictEqual(orphanedTextKeys, []);
     deepStrictEqual(this.fileSystem.listPaths('cache'), []);
     deepStrictEqual(this.fileSystem.openWriterCount, 0);
   }
@@ -103,6 +107,18 @@ class Simulation {
     return didSucceed;
   }
 
+  private async readFileIndex(): Promise<Pick<Model, 'thumbnailUris' | 'chunks'>> {
+    const { storage } = this;
+    const { thumbnailUris, chunks } = createEmptyModel();
+    for (const id of (await storage.getIndexProgress()).previewedFileIds) {
+      thumbnailUris.set(id, (await storage.getFilePreview(id))!.thumbnailUri!);
+    }
+    for (const { id, fileId } of await storage.listChunkWords()) {
+      chunks.set(id, { fileId, text: await storage.getChunkText(id) });
+    }
+    return { thumbnailUris, chunks };
+  }
+
   private async readModel(): Promise<Model> {
     const { storage, fileSystem } = this;
     const { notes } = await storage.getNotes();
@@ -123,6 +139,7 @@ class Simulation {
         (await storage.listReadingPositions()).map(({ id, pageNumber }) => [id, pageNumber]),
       ),
       signatures: new Map((await storage.listSignatures()).map((row) => [row.id, row])),
+      ...(await this.readFileIndex()),
       errorCount: (await storage.getErrorLog()).length,
     };
   }

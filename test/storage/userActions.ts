@@ -16,6 +16,9 @@ export interface Model {
   settings: Settings;
   lastPageNumbers: Map<string, number>;
   signatures: Map<string, Signature>;
+  thumbnailUris: Map<string, string>;
+  /** Keyed by chunk id. */
+  chunks: Map<string, { fileId: string; text: string }>;
   errorCount: number;
 }
 
@@ -36,12 +39,20 @@ export function createEmptyModel(): Model {
     settings: DEFAULT_SETTINGS,
     lastPageNumbers: new Map(),
     signatures: new Map(),
+    thumbnailUris: new Map(),
+    chunks: new Map(),
     errorCount: 0,
   };
 }
 
 function selectFileId(model: Model, index: number): string | undefined {
   return [...model.files.keys()][index % model.files.size];
+}
+
+function deleteFileDependents(model: Model, fileId: string): void {
+  model.lastPageNumbers.delete(fileId);
+  model.thumbnailUris.delete(fileId);
+  for (const [id, chunk] of model.chunks) if (chunk.fileId === fileId) model.chunks.delete(id);
 }
 
 // Few distinct values, so that actions often collide.
@@ -146,7 +157,7 @@ const deleteFile = fc.nat(9).map((index): UserAction => ({
     if (!id) return;
     await storage.deleteFile(id);
     model.files.delete(id);
-    model.lastPageNumbers.delete(id);
+    deleteFileDependents(model, id);
   },
 }));
 
@@ -189,6 +200,22 @@ const deleteSignature = recordId.map((id): UserAction => ({
   },
 }));
 
+const indexFile = fc.nat(9).map((index): UserAction => ({
+  description: `index file ${index}`,
+  run: async (storage, model) => {
+    const fileId = selectFileId(model, index);
+    if (!fileId) return;
+    const thumbnailUri = `data:,${fileId}`;
+    await storage.saveFilePreview({ id: fileId, status: 'readable', thumbnailUri });
+    model.thumbnailUris.set(fileId, thumbnailUri);
+    for (const endOffset of [20, null]) {
+      const text = `up to ${endOffset}`;
+      const chunk = await storage.saveTextChunk({ fileId, endOffset, text, words: text });
+      model.chunks.set(chunk!.id, { fileId, text });
+    }
+  },
+}));
+
 const logError: UserAction = {
   description: 'log an error',
   run: async (storage, model) => {
@@ -206,7 +233,7 @@ const clearFiles: UserAction = {
   isBulkDeletion: true,
   run: async (storage, model) => {
     await storage.clearFiles();
-    for (const id of model.files.keys()) model.lastPageNumbers.delete(id);
+    for (const id of model.files.keys()) deleteFileDependents(model, id);
     model.files.clear();
   },
 };
@@ -226,6 +253,7 @@ export const userActionArbitrary = fc.oneof(
   { arbitrary: addFiles, weight: 4 },
   { arbitrary: renameFile, weight: 4 },
   { arbitrary: deleteFile, weight: 2 },
+  { arbitrary: indexFile, weight: 4 },
   { arbitrary: readFile, weight: 3 },
   fc.constant(logError),
   deleteNote,

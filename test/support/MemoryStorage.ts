@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { FilePreview, TextChunk } from '../../src/records/fileIndex';
+import { FileIndexRepository } from '../../src/storage/FileIndexRepository';
 import { findFolderNameError } from '../../src/storage/findFolderNameError';
 import {
   assertNoteSize,
@@ -28,6 +30,7 @@ import { DeviceError } from '../../src/utils/DeviceError';
 import { MAX_ERROR_LOG_LENGTH, type ErrorLogEntry } from '../../src/utils/errorLog/errorLog';
 import { createUniqueFileName } from '../../src/utils/fileNames';
 import { MemoryFileSystem } from './MemoryFileSystem';
+import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 
 /**
  * Keeps records in maps and file contents in `fileSystem`. It never fails unless a test makes it,
@@ -41,6 +44,9 @@ export class MemoryStorage implements Storage {
   readonly signatures = new Map<string, Signature>();
   readonly fileSystem: MemoryFileSystem;
   settings = DEFAULT_SETTINGS;
+  private readonly fileIndex = new FileIndexRepository(new MemoryKeyValueStore(), async (id) =>
+    this.files.has(id),
+  );
   errorLog: ErrorLogEntry[] = [];
   private readonly versions = new NoteVersionRepository(new MemoryFileSystem());
 
@@ -152,11 +158,19 @@ export class MemoryStorage implements Storage {
     if (file) await this.fileSystem.deleteEntry(this.getFileUri(file));
     this.files.delete(id);
     this.readingPositions.delete(id);
+    await this.fileIndex.deleteEntries([id]);
   }
 
   async clearFiles(): Promise<void> {
     for (const id of this.files.keys()) await this.deleteFile(id);
   }
+
+  getIndexProgress = () => this.fileIndex.getProgress();
+  getFilePreview = (fileId: string) => this.fileIndex.getPreview(fileId);
+  saveFilePreview = (preview: FilePreview) => this.fileIndex.savePreview(preview);
+  listChunkWords = () => this.fileIndex.listWords();
+  getChunkText = (chunkId: string) => this.fileIndex.getChunkText(chunkId);
+  saveTextChunk = (chunk: TextChunk) => this.fileIndex.saveChunk(chunk);
 
   async listReadingPositions(): Promise<ReadingPosition[]> {
     return [...this.readingPositions.values()].sort((first, second) =>
