@@ -57,14 +57,16 @@ export function findSourceIndex(text: string, foldedIndex: number): number {
   return low;
 }
 
-/** Returns the range in `text` of the first occurrence of `foldedTerm`. */
-export function findTermRange(text: string, foldedTerm: string): TextRange | undefined {
-  const foldedStart = foldText(text).indexOf(foldedTerm);
-  if (foldedStart < 0) return undefined;
-  const foldedEnd = foldedStart + foldedTerm.length;
+export function findSourceRange(text: string, foldedStart: number, foldedEnd: number): TextRange {
   return {
     start: findSourceIndex(text, foldedStart),
     // The first includes trailing marks; the second a character that is only partly matched.
     end: Math.max(findSourceIndex(text, foldedEnd), findSourceIndex(text, foldedEnd - 1) + 1),
   };
+}
+
+/** Returns the range in `text` of the first occurrence of `foldedTerm`. */
+export function findTermRange(text: string, foldedTerm: string): TextRange | undefined {
+  const start = foldText(text).indexOf(foldedTerm);
+  return start < 0 ? undefined : findSourceRange(text, start, start + foldedTerm.length);
 }

@@ -42,6 +42,10 @@ export type EditorRequest =
   | { type: 'stepHistory'; direction: HistoryDirection }
   /** The title is edited outside the WebView, but shares the body's undo history. */
   | { type: 'recordTitleEdit'; oldTitle: string; newTitle: string }
+  /** The host has replaced the whole note, which becomes one undo step. */
+  | { type: 'replaceNote'; lines: readonly Line[]; oldTitle: string; newTitle: string }
+  /** Marks the folded search `terms` and shows the first, until the body gets the focus. */
+  | { type: 'highlightTerms'; terms: readonly string[] }
   /** null ends the search. */
   | { type: 'setSearch'; query: SearchQuery | null }
   | { type: 'stepMatch'; step: 1 | -1 }

@@ -233,6 +233,19 @@ describe('find', () => {
     expect(await editor.callInjected('listHighlightedLines', 'mark.current')).toEqual(['cat']);
   });
 
+  it('shows and marks the words of a search, whatever their accents, until it is focused', async () => {
+    await editor.openNote(`${FILLER}<p>the Café</p><p>is open</p>${FILLER}`);
+    await editor.sendRequest({ type: 'setFocus', isFocused: false });
+
+    await editor.sendRequest({ type: 'highlightTerms', terms: ['open', 'cafe'] });
+    expect(await editor.callInjected('listHighlightedLines', 'mark')).toEqual([
+      'the Café',
+      'is open',
+    ]);
+    await editor.sendRequest({ type: 'setFocus', isFocused: true });
+    expect(await editor.callInjected('listHighlightedLines', 'mark')).toEqual([]);
+  });
+
   it('undoes Replace all in one step', async () => {
     const bodyHtml = '<p>cat c<b>a</b>t</p><ul><li>cat</li></ul>';
     await editor.openNote(bodyHtml);

@@ -1,4 +1,5 @@
 import { findMatches, type SearchQuery, type TextMatch } from '../../../notes/findMatches';
+import { findTermMatches } from '../../../notes/search/findTermMatches';
 import type { ReplaceScope, SearchStatus } from '../messages';
 import {
   comparePositions,
@@ -18,6 +19,8 @@ export function getMatchRange({ lineIndex, start, end }: TextMatch): TextRange {
 /** The matches of a search. The current one is the first at or after an anchor position. */
 export class MatchCursor {
   private query: SearchQuery | null = null;
+  /** The folded words of a search in the notes list, which apply while there is no `query`. */
+  private terms: readonly string[] = [];
   private lines: readonly Line[] = [];
   private matches: readonly TextMatch[] = [];
   private anchor = NOTE_START;
@@ -50,7 +53,13 @@ export class MatchCursor {
 
   setQuery(query: SearchQuery | null): void {
     this.query = query;
+    this.terms = [];
     this.anchor = NOTE_START;
+    this.updateMatches();
+  }
+
+  setTerms(terms: readonly string[]): void {
+    this.terms = terms;
     this.updateMatches();
   }
 
@@ -81,7 +90,9 @@ export class MatchCursor {
   }
 
   private updateMatches(): void {
-    this.matches = this.query ? findMatches(this.lines.map(getLineText), this.query) : [];
+    const { query, terms, lines } = this;
+    if (query) this.matches = findMatches(lines.map(getLineText), query);
+    else this.matches = terms.length > 0 ? findTermMatches(lines.map(getLineText), terms) : [];
     this.replacedCount = 0;
   }
 }

@@ -4,8 +4,11 @@ const MAX_STEP_COUNT = 500;
 /** A longer pause in typing starts a new step. */
 const STEP_TIMEOUT_MS = 1000;
 
-/** What one of the note's two fields holds. */
-export type FieldValue = { field: 'body'; state: EditorState } | { field: 'title'; title: string };
+/** What the note's title, its body or both hold. */
+export type FieldValue =
+  | { field: 'title'; title: string }
+  | { field: 'body'; state: EditorState }
+  | { field: 'both'; title: string; state: EditorState };
 
 interface UndoStep {
   before: FieldValue;

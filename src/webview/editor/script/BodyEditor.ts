@@ -11,7 +11,7 @@ import { BLANK_LINE, diffLines, type Line } from '../model/lines';
 import type { UndoHistory } from '../model/UndoHistory';
 import { getDomSelection, readRange, writeSelection } from './domPositions';
 import type { LineRenderer } from './LineRenderer';
-import { scrollToRange } from './scrollToRange';
+import { scrollToRange, type ScrollAlignment } from './scrollToRange';
 
 /**
  * Holds the editor state and keeps the DOM equal to it. The engine edits text within a line, so
@@ -66,8 +66,8 @@ export class BodyEditor {
     if (!hadFocus) writeSelection(this.renderer, this.state.selection);
   }
 
-  revealRange(range: TextRange): void {
-    scrollToRange(this.scroller, this.renderer, range);
+  revealRange(range: TextRange, alignment: ScrollAlignment = 'nearest'): void {
+    scrollToRange(this.scroller, this.renderer, range, alignment);
   }
 
   selectRange(selection: TextRange): void {

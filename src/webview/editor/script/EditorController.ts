@@ -72,6 +72,11 @@ export class EditorController {
           { field: 'title', title: request.newTitle },
         );
         return this.reportChanges();
+      case 'replaceNote':
+        return this.replaceNote(request.lines, request.oldTitle, request.newTitle);
+      case 'highlightTerms':
+        cursor.setTerms(request.terms);
+        return this.showCurrentMatch();
       case 'setSearch':
         cursor.setQuery(request.query);
         return this.showCurrentMatch();
@@ -93,6 +98,11 @@ export class EditorController {
     this.highlights.scheduleDraw();
   }
 
+  handleFocus(): void {
+    if (this.editor.hasFocus()) this.cursor.setTerms([]);
+    this.reportChanges();
+  }
+
   handleScroll(): void {
     // Not on a tap: skipped text is hidden from the input method, whose offsets would then shift.
     this.editor.renderer.sections.skipDistantSections(this.editor.getState().selection);
@@ -101,8 +111,19 @@ export class EditorController {
 
   stepHistory(direction: HistoryDirection): void {
     const value = direction === 'undo' ? this.history.undoStep() : this.history.redoStep();
-    if (value?.field === 'title') postEvent({ type: 'titleChanged', title: value.title });
-    if (value?.field === 'body') this.restoreBody(value.state);
+    if (value && value.field !== 'body') postEvent({ type: 'titleChanged', title: value.title });
+    if (value && value.field !== 'title') this.restoreBody(value.state);
+    this.reportChanges();
+  }
+
+  private replaceNote(lines: readonly Line[], oldTitle: string, newTitle: string): void {
+    const oldState = this.editor.getState();
+    this.reportedLines = lines;
+    this.editor.loadLines(lines);
+    this.history.recordEdit(
+      { field: 'both', title: oldTitle, state: oldState },
+      { field: 'both', title: newTitle, state: this.editor.getState() },
+    );
     this.reportChanges();
   }
 
@@ -150,14 +171,15 @@ export class EditorController {
 
   private revealCurrentMatch(): void {
     const match = this.cursor.getCurrentMatch();
-    if (match) this.editor.revealRange(getMatchRange(match));
+    if (match) this.editor.revealRange(getMatchRange(match), 'center');
   }
 
   /** Also moves the caret, so that editing resumes at the match. */
   private showCurrentMatch(): void {
     const match = this.cursor.getCurrentMatch();
-    if (match) this.editor.selectRange(createCaret(match.lineIndex, match.end));
-    else this.reportChanges();
+    if (!match) return this.reportChanges();
+    this.revealCurrentMatch();
+    this.editor.selectRange(createCaret(match.lineIndex, match.end));
   }
 
   reportChanges(): void {

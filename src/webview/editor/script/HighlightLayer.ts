@@ -51,7 +51,7 @@ export class HighlightLayer {
   }
 
   private listMatchesNearViewport(): readonly TextMatch[] {
-    if (!this.cursor.isActive()) return [];
+    if (this.cursor.getMatches().length === 0) return [];
     // Measuring a match in any other section would force that section's layout.
     const { startIndex, endIndex } = this.renderer.sections.findLinesNearViewport();
     const matches = this.cursor

@@ -87,7 +87,7 @@ captureEvent('input', () => editor.readEngineEdit());
 captureEvent('compositionstart', () => handleCompositionStart(editor));
 captureEvent('compositionend', () => editor.endComposition());
 captureEvent('selectionchange', () => editor.syncSelection());
-captureEvent('focus', () => controller.reportChanges());
+captureEvent('focus', () => controller.handleFocus());
 captureEvent('blur', () => controller.reportChanges());
 captureEvent('copy', handleCopyOrCut);
 captureEvent('cut', handleCopyOrCut);
