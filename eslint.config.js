@@ -99,6 +99,15 @@ module.exports = defineConfig([
         'error',
         ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name="TextInput"]:not(:has(JSXAttribute[name.name="disableFullscreenUI"]))',
+          message:
+            'Without disableFullscreenUI, Android covers the screen with its own editor in landscape.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

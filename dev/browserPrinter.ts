@@ -1,5 +1,6 @@
 import type { Printer } from '../src/device/device';
 import { DeviceError } from '../src/utils/DeviceError';
+import { readBlob } from './browserFileSystem';
 import { writeCacheBlob } from './writeCacheBlob';
 import { getPrintServerPort, type PrintRequest } from './printProtocol';
 
@@ -16,5 +17,9 @@ export const browserPrinter: Printer = {
       throw new DeviceError('printFailed', {}, { cause });
     });
     return writeCacheBlob('printed.pdf', pdf);
+  },
+  // The browser's own PDF viewer, which can print, stands in for the system's dialog.
+  async printPdf(uri) {
+    open(URL.createObjectURL(new Blob([await readBlob(uri)], { type: 'application/pdf' })));
   },
 };

@@ -28,11 +28,12 @@ interface AppProps {
 function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
   const theme = useSetting('theme');
   const language = useSetting('language');
-  const { getLocaleTags, SystemAppearance } = useDevice();
+  const { useLocaleTags, SystemAppearance } = useDevice();
+  const deviceTags = useLocaleTags();
   return (
     <PaletteProvider theme={theme}>
       <SystemAppearance theme={theme} />
-      <LocaleProvider language={language} deviceTags={getLocaleTags()}>
+      <LocaleProvider language={language} deviceTags={deviceTags}>
         {children}
       </LocaleProvider>
     </PaletteProvider>

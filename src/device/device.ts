@@ -27,10 +27,11 @@ export interface Pickers {
   pickPhotos(maxCount: number): Promise<PickedFile[]>;
 }
 
-/** Both methods reject with `DeviceError('noAppForFile')` if no app accepts the file. */
+/** If no app accepts, a method rejects with the `DeviceError` `noAppForFile` or `noAppForLink`. */
 export interface ExternalApps {
   shareFile(uri: string, mimeType: string): Promise<void>;
   openFile(uri: string, mimeType: string): Promise<void>;
+  openLink(url: string): Promise<void>;
 }
 
 export interface Printer {
@@ -40,6 +41,11 @@ export interface Printer {
    * Rejects with `DeviceError('printFailed')`.
    */
   printToPdf(html: string, marginPoints: number): Promise<string>;
+  /**
+   * Opens the system's print dialog for a PDF that needs no password. The file may still be read
+   * after this has resolved. Rejects with `DeviceError('printerFailed')`, but not if cancelled.
+   */
+  printPdf(uri: string): Promise<void>;
 }
 
 export interface JpegConversion {
@@ -74,8 +80,8 @@ export interface Device {
   playHaptic(): void;
   /** Returns a random UUID. */
   createId(): string;
-  /** BCP 47 tags, most preferred first. */
-  getLocaleTags(): string[];
+  /** A hook that returns the system's BCP 47 tags, most preferred first. */
+  useLocaleTags(): string[];
   /** Routes the system back action to the newest `handler` until the result is called. */
   interceptBackAction(handler: () => void): () => void;
   focusForScreenReader(view: HostInstance): void;
@@ -83,5 +89,5 @@ export interface Device {
   SystemAppearance: ComponentType<SystemAppearanceProps>;
   PdfView: ComponentType<PdfViewProps>;
   EditorHost: ComponentType<WebViewHostProps>;
-  EngineHost: ComponentType<WebViewHostProps>;
+  WebViewHost: ComponentType<WebViewHostProps>;
 }

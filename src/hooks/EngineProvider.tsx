@@ -9,7 +9,7 @@ import type { Engine } from '../webview/engine/engine';
 import { EngineClient } from '../webview/engine/EngineClient';
 
 interface EngineProviderProps {
-  device: Pick<Device, 'EngineHost' | 'openAssetPack'>;
+  device: Pick<Device, 'WebViewHost' | 'openAssetPack'>;
   children: ReactNode;
 }
 
@@ -56,7 +56,7 @@ export function EngineProvider({ device, children }: EngineProviderProps): React
       {children}
       {host && (
         <View aria-hidden style={styles.hidden}>
-          <device.EngineHost key={host.key} title="engine" {...host.props} />
+          <device.WebViewHost key={host.key} title="engine" {...host.props} />
         </View>
       )}
     </EngineContext>

@@ -56,6 +56,19 @@ export interface DocumentSummary {
   hasMissingPages: boolean;
 }
 
+export interface DocumentOverview {
+  /** One for each page, or none if the document defines no labels. */
+  pageLabels: string[];
+  hasForm: boolean;
+}
+
+export interface OutlineEntry {
+  title: string;
+  /** 0 at the top level. */
+  depth: number;
+  pageIndex: number;
+}
+
 export interface RendererDocument extends DocumentSummary {
   /** Draws whatever can be decoded of the page, or only of `region`. */
   renderThumbnail(
@@ -68,6 +81,9 @@ export interface RendererDocument extends DocumentSummary {
   renderPageImage(request: PageImageRequest, signal?: AbortSignal): Promise<PageImage>;
   /** Like `renderPageImage`, as RGBA rows. Too large for the bridge, so only for the worker. */
   renderPagePixels(request: PagePixelsRequest, signal?: AbortSignal): Promise<PageImage>;
+  readOverview(): Promise<DocumentOverview>;
+  /** In display order, without the entries that lead to no page. */
+  readOutline(): Promise<OutlineEntry[]>;
   close(): void;
 }
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
+import { useLocales } from 'expo-localization';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { Device } from '../device/device';
 import { openPhoneAssetPack } from './openPhoneAssetPack';
 import { PhoneEditorHost } from './PhoneEditorHost';
-import { PhoneEngineHost } from './PhoneEngineHost';
+import { PhoneWebViewHost } from './PhoneWebViewHost';
 import { phoneExternalApps } from './phoneExternalApps';
 import { phoneFileSystem } from './phoneFileSystem';
 import { phoneImageConverter } from './phoneImageConverter';
@@ -18,6 +18,11 @@ import { PhoneSystemAppearance } from './PhoneSystemAppearance';
 function playHaptic(): void {
   // A phone without a vibrator must not fail the action that the tap accompanies.
   impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}
+
+/** Android changes the language without restarting the app. */
+function useLocaleTags(): string[] {
+  return useLocales().map((locale) => locale.languageTag);
 }
 
 function interceptBackAction(handler: () => void): () => void {
@@ -37,11 +42,11 @@ export const phoneDevice: Device = {
   openAssetPack: openPhoneAssetPack,
   playHaptic,
   createId: randomUUID,
-  getLocaleTags: () => getLocales().map((locale) => locale.languageTag),
+  useLocaleTags,
   interceptBackAction,
   focusForScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   SystemAppearance: PhoneSystemAppearance,
   PdfView: PhonePdfView,
   EditorHost: PhoneEditorHost,
-  EngineHost: PhoneEngineHost,
+  WebViewHost: PhoneWebViewHost,
 };

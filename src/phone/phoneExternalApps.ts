@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { ExternalApps } from '../device/device';
@@ -46,4 +46,12 @@ async function openFile(uri: string, mimeType: string): Promise<void> {
   await (Platform.OS === 'ios' ? openOnIos(file.uri, mimeType) : openOnAndroid(file.uri, mimeType));
 }
 
-export const phoneExternalApps: ExternalApps = { shareFile, openFile };
+async function openLink(url: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    throw new DeviceError('noAppForLink', {}, { cause: error });
+  }
+}
+
+export const phoneExternalApps: ExternalApps = { shareFile, openFile, openLink };

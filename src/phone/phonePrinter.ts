@@ -1,13 +1,21 @@
-import { printToFileAsync, type FilePrintOptions, type FilePrintResult } from 'expo-print';
+import {
+  printAsync,
+  printToFileAsync,
+  type FilePrintOptions,
+  type FilePrintResult,
+} from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { Printer } from '../device/device';
 import { SerialQueue } from '../utils/SerialQueue';
 import { toDeviceError } from './nativeErrors';
+import { getExistingFile } from './phoneFileSystem';
 
 const A4_POINTS = { width: 595, height: 842 };
 // Android never settles the call if its WebView fails to load.
 const PRINT_TIMEOUT_MS = 120_000;
+// iOS rejects with this code when the user cancels the print dialog.
+const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 
 // Concurrent calls hang on Android.
 const printQueue = new SerialQueue();
@@ -49,4 +57,14 @@ async function printToPdf(html: string, marginPoints: number): Promise<string> {
   }
 }
 
-export const phonePrinter: Printer = { printToPdf };
+async function printPdf(uri: string): Promise<void> {
+  try {
+    // Android resolves before it reads the file, so it would not report a missing one.
+    await printAsync({ uri: getExistingFile(uri).uri });
+  } catch (error) {
+    if ((error as { code?: string }).code === CANCELLATION_CODE) return;
+    throw toDeviceError(error, 'printerFailed');
+  }
+}
+
+export const phonePrinter: Printer = { printToPdf, printPdf };

@@ -5,8 +5,10 @@ type DeviceErrorCode =
   | 'fileMissing'
   | 'imageConversionFailed'
   | 'noAppForFile'
+  | 'noAppForLink'
   | 'photoAccessDenied'
   | 'pickFailed'
+  | 'printerFailed'
   | 'printFailed';
 
 /** A failure reported by a `Device` adapter. */

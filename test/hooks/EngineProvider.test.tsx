@@ -16,7 +16,7 @@ function renderProvider() {
   }
   const { result } = renderHook(useRenderer, {
     wrapper: ({ children }) => (
-      <EngineProvider device={{ EngineHost: Host, openAssetPack }}>{children}</EngineProvider>
+      <EngineProvider device={{ WebViewHost: Host, openAssetPack }}>{children}</EngineProvider>
     ),
   });
   const onFailure = jest.fn();

@@ -1,7 +1,7 @@
 import '../support/native/installNativeModules';
 
 import { phonePrinter } from '../../src/phone/phonePrinter';
-import { IS_IOS } from '../support/native/fakePhone';
+import { fakePhone, IS_IOS, toFileUri } from '../support/native/fakePhone';
 import { printModule } from '../support/native/printModule';
 
 const HTML = '<html><head></head><body>hello</body></html>';
@@ -47,4 +47,18 @@ test('a call that never settles times out, and only then does the next one start
     { reason: { code: 'printFailed' } },
     { value: 'file:///second.pdf' },
   ]);
+});
+
+test('cancelling the print dialog is no failure', async () => {
+  printModule.print.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+
+  await expect(
+    phonePrinter.printPdf(fakePhone.writeCacheFile('a', '.pdf', '')),
+  ).resolves.toBeUndefined();
+});
+
+test('a missing PDF is reported before the print dialog opens', async () => {
+  const uri = toFileUri(fakePhone.getPath('documents', 'gone.pdf'));
+
+  await expect(phonePrinter.printPdf(uri)).rejects.toMatchObject({ code: 'fileMissing' });
 });

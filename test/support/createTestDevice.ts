@@ -34,8 +34,10 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
     externalApps: {
       shareFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
       openFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
+      openLink: jest.fn(async (_url: string) => {}),
     },
     printer: {
+      printPdf: jest.fn(async (_uri: string) => {}),
       printToPdf: jest
         .fn<Promise<string>, [string, number]>()
         .mockRejectedValue(new DeviceError('printFailed')),
@@ -48,13 +50,13 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
     openAssetPack: () => Promise.reject(new DeviceError('fileMissing')),
     playHaptic: jest.fn(),
     createId: (): string => randomUUID(),
-    getLocaleTags: jest.fn(() => ['en-GB']),
+    useLocaleTags: jest.fn(() => ['en-GB']),
     interceptBackAction: () => () => {},
     focusForScreenReader: () => {},
     SystemAppearance: () => null,
     PdfView: () => null,
     EditorHost: () => null,
-    EngineHost: () => null,
+    WebViewHost: () => null,
   } satisfies Device;
 
   return {

@@ -8,29 +8,13 @@ import { useNoteListing } from '../../hooks/noteData';
 import type { RouteProps } from '../../navigation/routes';
 import type { NoteTree } from '../../notes/noteTree';
 import { parseNoteHtmlInSlices } from '../../notes/parseNote';
-import type { Note } from '../../records/records';
+import { createEmptyNote } from '../../records/createEmptyNote';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import { DraftEditor } from './DraftEditor';
 import type { DraftSource } from './NoteDraft';
 
 // A shorter note is parsed so soon that a placeholder would only flash.
 const MIN_PLACEHOLDER_HTML_LENGTH = 100_000;
-
-function createEmptyNote(id: string, folderId: string | null): Note {
-  const createdAt = new Date().toISOString();
-  return {
-    id,
-    title: '',
-    bodyHtml: '',
-    bodyText: '',
-    colorIndex: null,
-    folderId,
-    pinned: false,
-    createdAt,
-    updatedAt: createdAt,
-    deletedAt: null,
-  };
-}
 
 export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
   const { noteId, folderId = null } = route.params;

@@ -64,6 +64,8 @@ export function createRemoteRenderer(channel: RendererChannel): Renderer {
           run((call) => call('renderPageImage', handle, request), signal),
         renderPagePixels: (request, signal) =>
           run((call) => call('renderPagePixels', handle, request), signal),
+        readOverview: () => run((call) => call('readOverview', handle), undefined),
+        readOutline: () => run((call) => call('readOutline', handle), undefined),
         close,
       };
     } catch (error) {

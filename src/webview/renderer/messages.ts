@@ -1,6 +1,8 @@
 import type {
+  DocumentOverview,
   DocumentSummary,
   EncodedImage,
+  OutlineEntry,
   PageImage,
   PageImageRequest,
   PagePixelsRequest,
@@ -30,6 +32,8 @@ export type RendererMethods = {
   renderThumbnail(document: DocumentHandle, request: ThumbnailRequest): Promise<PageThumbnail>;
   renderPageImage(document: DocumentHandle, request: PageImageRequest): Promise<PageImage>;
   renderPagePixels(document: DocumentHandle, request: PagePixelsRequest): Promise<PageImage>;
+  readOverview(document: DocumentHandle): Promise<DocumentOverview>;
+  readOutline(document: DocumentHandle): Promise<OutlineEntry[]>;
   drawTextMask(request: TextMaskRequest): Promise<TextMask>;
   flattenImage(file: Uint8Array): Promise<EncodedImage | undefined>;
   resampleImage(file: Uint8Array, request: ResampleRequest): Promise<EncodedImage | undefined>;

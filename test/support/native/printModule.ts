@@ -1,7 +1,11 @@
 // The native half of expo-print.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { PDFDocument } from '@cantoo/pdf-lib';
 import type { FilePrintOptions } from 'expo-print';
 
-import { fakePhone, IS_IOS } from './fakePhone';
+import { fakePhone, IS_IOS, parseFileUri } from './fakePhone';
 import { createBrowserPage } from './systemBrowser';
 
 function toCssLength(points: number): string {
@@ -27,4 +31,14 @@ async function printToFile({
   return { uri: fakePhone.writeCacheFile('Print', '.pdf', bytes) };
 }
 
-export const printModule = { printToFileAsync: jest.fn(printToFile) };
+/** Called with each PDF that reaches the print dialog. */
+export const receivePrintJob = jest.fn();
+
+/** Rejects for an encrypted file, because neither system asks for a password. */
+async function printFile({ uri }: { uri: string }): Promise<void> {
+  const filePath = parseFileUri(uri);
+  const pdf = await PDFDocument.load(new Uint8Array(fs.readFileSync(filePath)));
+  receivePrintJob({ name: path.basename(filePath), pageCount: pdf.getPageCount() });
+}
+
+export const printModule = { printToFileAsync: jest.fn(printToFile), print: jest.fn(printFile) };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
 import type { ListedInput } from '../../../jobs/InputList';
-import { PagePicture } from './PagePicture';
+import { PagePicture } from '../../../components/display/PagePicture';
 import { useRenderedImage } from '../../../hooks/useRenderedImage';
 
 interface InputPageProps {

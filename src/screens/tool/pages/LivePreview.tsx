@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import type { ToolId } from '../../../records/records';
 import { usePalette } from '../../../theme/PaletteProvider';
-import { PagePicture } from './PagePicture';
+import { PagePicture } from '../../../components/display/PagePicture';
 import { usePreviewImage, type PreviewRequest } from './usePreviewImage';
 
 interface LivePreviewProps<Id extends ToolId> extends PreviewRequest<Id> {

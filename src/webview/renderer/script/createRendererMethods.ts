@@ -1,5 +1,6 @@
 import type { RendererMethods } from '../messages';
 import type { DocumentCache } from './DocumentCache';
+import { readOutline, readOverview } from './documentStructure';
 import { drawTextMask } from './drawTextMask';
 import { flattenImage, resampleImage } from './imageDecoding';
 import { renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
@@ -11,6 +12,8 @@ export function createRendererMethods(documents: DocumentCache): RendererMethods
     renderThumbnail: documents.createPageMethod(renderThumbnail),
     renderPageImage: documents.createPageMethod(renderPageImage),
     renderPagePixels: documents.createPageMethod(renderPagePixels),
+    readOverview: documents.createDocumentMethod(({ pdf }) => readOverview(pdf)),
+    readOutline: documents.createDocumentMethod(({ pdf }) => readOutline(pdf)),
     drawTextMask,
     flattenImage,
     resampleImage,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { PageThumbnail } from '../../../pdf/renderer';
-import { usePalette } from '../../../theme/PaletteProvider';
+import type { PageThumbnail } from '../../pdf/renderer';
+import { usePalette } from '../../theme/PaletteProvider';
 
 interface PagePictureProps {
   image: PageThumbnail | undefined;

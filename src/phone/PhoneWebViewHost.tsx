@@ -8,7 +8,7 @@ import { createDeliveryScript } from '../webview/channel/bridge';
 // onShouldStartLoadWithRequest, which refuses them.
 const ALL_ORIGINS = ['*'];
 
-export function PhoneEngineHost({
+export function PhoneWebViewHost({
   ref,
   html,
   title,
