@@ -15,6 +15,8 @@ export interface ListedInput extends JobInput {
   /** Unique, even if the same file is listed twice. */
   id: string;
   images: InputImages;
+  /** Its password prompt was dismissed. No job starts until `unlockInput` has succeeded. */
+  awaitsPassword: boolean;
 }
 
 export interface InputRejection {
@@ -26,7 +28,8 @@ interface PasswordRequest {
   fileName: string;
   /** Rejects with `PdfError('incorrectPassword')`, and may then be called again. */
   submitPassword(password: string): Promise<void>;
-  skipFile(): void;
+  /** Leaves the file locked. */
+  dismiss(): void;
 }
 
 export interface InputListState {
@@ -77,6 +80,18 @@ export class InputList {
     return this.loadBatch(async () => files);
   }
 
+  /** Asks again for the password of an input that awaits it. */
+  unlockInput(lockedInput: ListedInput): Promise<void> {
+    return this.runLoading(async (signal) => {
+      const input = await this.requestPassword(lockedInput, signal);
+      if (input === lockedInput || signal.aborted) return;
+      const inputs = this.getState().inputs.map((listed) =>
+        listed.id === lockedInput.id ? this.createListedInput(input) : listed,
+      );
+      this.store.updateState({ inputs });
+    });
+  }
+
   moveInput(fromIndex: number, toIndex: number): void {
     const inputs = [...this.getState().inputs];
     inputs.splice(toIndex, 0, ...inputs.splice(fromIndex, 1));
@@ -96,28 +111,33 @@ export class InputList {
   async clear(): Promise<void> {
     const { inputs, passwordRequest } = this.getState();
     this.batchController?.abort();
-    passwordRequest?.skipFile();
+    passwordRequest?.dismiss();
     this.store.updateState({ inputs: [], isLoading: false, rejections: [] });
     for (const { images } of inputs) images.close();
     await this.deleteUnlistedCopies(inputs);
   }
 
-  private async loadBatch(getFiles: () => Promise<readonly FileReference[]>): Promise<void> {
+  private loadBatch(getFiles: () => Promise<readonly FileReference[]>): Promise<void> {
+    return this.runLoading(async (signal) => {
+      const files = await getFiles();
+      if (files.length > 0) await this.inspectBatch(files, signal);
+      await this.deleteUnlistedCopies(files);
+    });
+  }
+
+  private async runLoading(load: (signal: AbortSignal) => Promise<void>): Promise<void> {
     if (this.getState().isLoading) return;
     this.batchController = new AbortController();
     const { signal } = this.batchController;
     this.store.updateState({ isLoading: true });
     try {
-      const files = await getFiles();
-      if (files.length > 0) await this.inspectBatch(files, signal);
-      await this.deleteUnlistedCopies(files);
+      await load(signal);
     } finally {
       if (!signal.aborted) this.store.updateState({ isLoading: false });
     }
   }
 
   private async inspectBatch(files: readonly FileReference[], signal: AbortSignal): Promise<void> {
-    const { services } = this;
     const addedInputs: ListedInput[] = [];
     const rejections: InputRejection[] = [];
     for (const file of files) {
@@ -128,11 +148,7 @@ export class InputList {
           file,
         ]);
         if (limitError) throw limitError;
-        const input = await this.inspectFile(file, signal);
-        if (input) {
-          const images = new InputImages(input, services);
-          addedInputs.push({ ...input, id: services.createId(), images });
-        }
+        addedInputs.push(this.createListedInput(await this.inspectFile(file, signal)));
       } catch (error) {
         rejections.push({ fileName: file.name, error });
       }
@@ -141,29 +157,37 @@ export class InputList {
     this.store.updateState({ inputs: [...this.getState().inputs, ...addedInputs], rejections });
   }
 
-  /** Resolves with undefined if the user declines to enter the file's password. */
-  private async inspectFile(
-    file: FileReference,
-    signal: AbortSignal,
-  ): Promise<JobInput | undefined> {
-    const { toolId, services } = this;
-    const input = await inspectInput(toolId, file, services, signal);
-    throwIfCancelled(signal);
-    if (!needsPasswordPrompt(toolId, input)) return input;
+  private createListedInput(input: JobInput): ListedInput {
+    return {
+      ...input,
+      id: this.services.createId(),
+      images: new InputImages(input, this.services),
+      awaitsPassword: needsPasswordPrompt(this.toolId, input),
+    };
+  }
 
-    const unlockedInput = await new Promise<JobInput | undefined>((resolve) => {
+  private async inspectFile(file: FileReference, signal: AbortSignal): Promise<JobInput> {
+    const input = await inspectInput(this.toolId, file, this.services, signal);
+    throwIfCancelled(signal);
+    return needsPasswordPrompt(this.toolId, input) ? this.requestPassword(input, signal) : input;
+  }
+
+  /** Resolves with `lockedInput` itself if the user dismisses the prompt. */
+  private async requestPassword(lockedInput: JobInput, signal: AbortSignal): Promise<JobInput> {
+    const { toolId, services } = this;
+    const input = await new Promise<JobInput>((resolve) => {
       async function submitPassword(password: string): Promise<void> {
         // The first inspection has already tried the empty password.
         if (password === '') throw new PdfError('passwordRequired');
-        resolve(await inspectInput(toolId, { ...file, password }, services, signal));
+        resolve(await inspectInput(toolId, { ...lockedInput, password }, services, signal));
       }
-      const skipFile = (): void => resolve(undefined);
+      const dismiss = (): void => resolve(lockedInput);
       this.store.updateState({
-        passwordRequest: { fileName: file.name, submitPassword, skipFile },
+        passwordRequest: { fileName: lockedInput.name, submitPassword, dismiss },
       });
     });
     this.store.updateState({ passwordRequest: undefined });
-    return unlockedInput;
+    return input;
   }
 
   private async deleteUnlistedCopies(files: readonly FileReference[]): Promise<void> {

@@ -116,14 +116,17 @@ test('a wrong password can be retried', async () => {
   expect(list.getState().inputs).toMatchObject([{ lock: 'openedWithPassword', pageCount: 3 }]);
 });
 
-test('declining a password skips only that file', async () => {
-  const { list, pickFiles, listNames, countCopies } = createList('merge');
+test('a file whose password prompt is dismissed stays listed, and locked', async () => {
+  const { list, pickFiles, countCopies } = createList('merge');
   const pick = pickFiles([LOCKED, PLAIN]);
-  (await waitForPasswordRequest(list)).skipFile();
+  (await waitForPasswordRequest(list)).dismiss();
   await pick;
 
-  expect(listNames()).toEqual(['plain.pdf']);
-  expect(countCopies()).toBe(1);
+  expect(list.getState().inputs).toMatchObject([
+    { awaitsPassword: true },
+    { awaitsPassword: false },
+  ]);
+  expect(countCopies()).toBe(2);
 });
 
 test('clearing during a password prompt deletes the whole batch', async () => {

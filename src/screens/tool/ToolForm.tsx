@@ -53,7 +53,7 @@ export function ToolForm<Id extends ToolId>({
   );
   const settingSections = (
     <>
-      {Fields && <Fields {...optionsProps} />}
+      {Fields && !firstInput.awaitsPassword && <Fields {...optionsProps} />}
       <OutputNameSection
         name={form.outputName}
         defaultName={form.defaultName}
@@ -80,7 +80,8 @@ export function ToolForm<Id extends ToolId>({
     </View>
   );
   // The pages come last, because nothing below a thousand of them would be found.
-  if (PageList) return <PageList {...optionsProps} header={sections} />;
+  if (PageList && !firstInput.awaitsPassword)
+    return <PageList {...optionsProps} header={sections} />;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

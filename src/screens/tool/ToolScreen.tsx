@@ -83,7 +83,7 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
         <PasswordDialog
           fileName={passwordRequest.fileName}
           onSubmit={passwordRequest.submitPassword}
-          onCancel={passwordRequest.skipFile}
+          onCancel={passwordRequest.dismiss}
         />
       )}
     </ScreenLayout>

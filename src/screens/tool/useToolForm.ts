@@ -18,7 +18,7 @@ import { useToolOptions } from './useToolOptions';
 export interface ToolFormState<Options> {
   options: Options;
   fieldErrors: FieldMessages<Options>;
-  /** What is still missing. An empty field is not marked as an error. */
+  /** Why the job cannot start. An empty field is not marked as an error. */
   hint: string | undefined;
   /** Why the last job failed, unless `fieldErrors` says so. */
   failure: unknown;
@@ -51,7 +51,9 @@ export function useToolForm<Id extends ToolId>(
   const { t } = useTranslation();
   const view = TOOL_VIEWS[toolId];
   const [firstInput] = inputs;
-  const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, firstInput);
+  const lockedInput = inputs.find((input) => input.awaitsPassword);
+  const readableInput = lockedInput ? undefined : firstInput;
+  const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, readableInput);
   const [typedName, setTypedName] = useState<string>();
   if (!firstInput && typedName !== undefined) setTypedName(undefined);
   const defaultName = formatFittedName(removeExtension(firstInput?.name ?? ''), (name) =>
@@ -63,16 +65,23 @@ export function useToolForm<Id extends ToolId>(
   if (!firstInput && !isStepOpen) setStepOpen(true);
 
   const inputError = findInputError(toolId, inputs);
-  const optionErrors = firstInput ? listOptionErrors(toolId, options, firstInput) : [];
-  const canSubmit = !isLoading && !inputError && optionErrors.length === 0;
-  const hintError =
-    inputError ?? optionErrors.find(({ field }) => !hasTypedText(options[field]))?.error;
+  const optionErrors = readableInput ? listOptionErrors(toolId, options, readableInput) : [];
+  const canSubmit = !isLoading && !lockedInput && !inputError && optionErrors.length === 0;
   const fieldErrors: FieldMessages<ToolOptions[Id]> = {};
   for (const { field, error } of optionErrors) {
     if (hasTypedText(options[field])) fieldErrors[field] = describeError(error, t);
   }
   const failedField = view.getFailedField?.(job.failure);
   if (failedField) fieldErrors[failedField] = describeError(job.failure, t);
+
+  function getHint(): string | undefined {
+    if (lockedInput) return t('tools.inputs.awaitsPassword', { name: lockedInput.name });
+    const missingValue = optionErrors.find(({ field }) => !hasTypedText(options[field]));
+    // The pages of a grid push its fields far out of view.
+    const error = inputError ?? (view.PageList ? optionErrors[0] : missingValue)?.error;
+    if (error) return describeError(error, t);
+    return optionErrors.length > 0 ? t('tools.checkFields') : undefined;
+  }
 
   function getOutputName({ partNumber, pageNumber }: OutputDescription): string {
     const baseName = sanitizeBaseName(typedName ?? '', outputKind) || defaultName;
@@ -84,7 +93,7 @@ export function useToolForm<Id extends ToolId>(
   return {
     options,
     fieldErrors,
-    hint: hintError && describeError(hintError, t),
+    hint: getHint(),
     failure: failedField ? undefined : job.failure,
     defaultName,
     outputName,
@@ -92,8 +101,8 @@ export function useToolForm<Id extends ToolId>(
     canSubmit,
     hasUnsavedWork:
       inputs.length > 1 || (inputs.length === 1 && (hasEdits || outputName !== defaultName)),
-    hasInputEdits,
-    isStepOpen,
+    hasInputEdits: hasInputEdits && !lockedInput,
+    isStepOpen: isStepOpen && !lockedInput,
     setStepOpen,
     changeOptions(changes) {
       updateOptions(changes);

@@ -12,7 +12,13 @@ import type { InputList, ListedInput } from '../../../jobs/InputList';
 import type { InputRules } from '../../../jobs/toolDefinition';
 import { SHADOWS } from '../../../theme/palette';
 import { usePalette } from '../../../theme/PaletteProvider';
-import { InputDetails, InputName, InputThumbnail, RemoveInputButton } from './inputCardParts';
+import {
+  EnterPasswordButton,
+  InputDetails,
+  InputName,
+  InputThumbnail,
+  RemoveInputButton,
+} from './inputCardParts';
 
 interface OrderedInputCardProps {
   input: ListedInput;
@@ -75,6 +81,7 @@ export function OrderedInputCard({
           <View style={styles.line}>
             <View style={styles.fill}>
               <InputDetails input={input} kind={kind} />
+              <EnterPasswordButton input={input} list={list} />
             </View>
             <IconButton
               icon={ArrowUp}

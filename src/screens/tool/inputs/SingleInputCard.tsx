@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/layout/Card';
 import {
+  EnterPasswordButton,
   InputDetails,
   InputName,
   InputThumbnail,
@@ -21,6 +22,7 @@ export function SingleInputCard({ input, list, hasEdits }: RemoveInputButtonProp
       <View style={styles.text}>
         <InputName input={input} />
         <InputDetails input={input} kind="pdf" />
+        <EnterPasswordButton input={input} list={list} />
       </View>
       <RemoveInputButton input={input} list={list} hasEdits={hasEdits} />
     </Card>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
+import { Button } from '../../../components/controls/Button';
 import { Icon } from '../../../components/display/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
 import { useConfirmation } from '../../../hooks/useConfirmation';
@@ -22,9 +23,12 @@ interface InputPartProps {
   kind: InputRules['kind'];
 }
 
-export interface RemoveInputButtonProps {
+interface InputButtonProps {
   input: ListedInput;
   list: InputList;
+}
+
+export interface RemoveInputButtonProps extends InputButtonProps {
   /** Work would be lost with the input, so the button asks first. */
   hasEdits?: boolean;
 }
@@ -107,7 +111,23 @@ export function RemoveInputButton({
   );
 }
 
+/** Shown only for an input that awaits its password. */
+export function EnterPasswordButton({ input, list }: InputButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    input.awaitsPassword && (
+      <Button
+        variant="text"
+        label={t('password.enter')}
+        onPress={() => list.unlockInput(input)}
+        style={styles.passwordButton}
+      />
+    )
+  );
+}
+
 const styles = StyleSheet.create({
+  passwordButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   thumbnail: {
     width: 44,
     height: 56,
