@@ -6,6 +6,8 @@ export const CACHE_KEYS = {
   launch: ['launch'],
   settings: ['settings'],
   notes: ['notes'],
+  firstNotes: ['firstNotes'],
+  noteVersions: ['noteVersions'],
   folders: ['folders'],
   files: ['files'],
   readingPositions: ['readingPositions'],

@@ -22,7 +22,7 @@ export function StackNavigator(): ReactNode {
       screenListeners={{ blur: () => Keyboard.dismiss() }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} getId={({ params }) => params.noteId} />
       <Stack.Screen name="Tool" component={ToolScreen} />
       <Stack.Screen
         name="Viewer"

@@ -14,7 +14,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** A `noteId` that is not stored yet starts a new note in `folderId`. */
-  Editor: { noteId: string; folderId?: string };
+  Editor: { noteId: string; folderId?: string; searchTerms?: string[] };
   Tool: { toolId: ToolId; inputs?: FileReference[] };
   /** With `isTemporary`, the viewer deletes the file when it closes. */
   Viewer: { file: FileReference; isTemporary?: boolean };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useEngine } from '../../hooks/EngineProvider';
+import { useFolders } from '../../hooks/folderData';
 import { CACHE_KEYS } from '../../hooks/queryCache';
 import { useDevice, useStorage } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
@@ -15,7 +16,6 @@ import { getNoteTitle } from '../../notes/getNoteTitle';
 import type { Note, OutputFile } from '../../records/records';
 import { createUniqueFileName, removeExtension, sanitizeBaseName } from '../../utils/fileNames';
 import { TimeSlicer } from '../../utils/TimeSlicer';
-import { AppText } from '../display/AppText';
 import { Button } from '../controls/Button';
 import { ChoiceGroup } from '../controls/ChoiceGroup';
 import { ErrorText } from '../display/ErrorText';
@@ -24,17 +24,17 @@ import { Sheet } from '../overlays/Sheet';
 import { TaskDialog } from '../overlays/TaskDialog';
 
 interface ExportSheetProps {
-  /** Several notes are exported as one PDF, in this order. */
+  /** Several notes are exported as one file, in this order. */
   notes: Note[];
   onClose(): void;
 }
 
 const NOTE_FILE_KINDS: NoteFileKind[] = ['pdf', 'txt', 'html', 'md'];
 
-/** Returns the note's title within the rules for file names, or an empty string. */
-function suggestBaseName(note: Note): string {
+/** Returns `title` within the rules for file names, or an empty string. */
+function suggestBaseName(title: string): string {
   // The longest extension leaves the least room.
-  const baseName = sanitizeBaseName(getNoteTitle(note), 'html');
+  const baseName = sanitizeBaseName(title, 'html');
   return baseName && removeExtension(createUniqueFileName(baseName, 'html', []));
 }
 
@@ -47,9 +47,12 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   const playHaptic = useHaptic();
   const { openFile, shareFile } = useFileOpener();
   const singleNote = notes.length === 1 ? notes[0] : undefined;
+  const commonFolder = useFolders().data?.find(({ id }) =>
+    notes.every(({ folderId }) => folderId === id),
+  );
   const defaultName = singleNote
-    ? suggestBaseName(singleNote) || t('noteExport.defaultName')
-    : t('noteExport.defaultNameForSeveral');
+    ? suggestBaseName(getNoteTitle(singleNote)) || t('noteExport.defaultName')
+    : suggestBaseName(commonFolder?.name ?? '') || t('noteExport.defaultNameForSeveral');
   const [kind, setKind] = useState<NoteFileKind>('pdf');
   const [typedName, setTypedName] = useState(defaultName);
   const [failure, setFailure] = useState<unknown>();
@@ -87,6 +90,12 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
     if (outcome.status === 'failed') setFailure(outcome.error);
   }
 
+  function getFormatHelp(): string {
+    const help = t(`noteExport.kinds.${kind}.help`);
+    if (singleNote) return help;
+    return kind === 'pdf' ? t('noteExport.helpForSeveral') : `${t('noteExport.oneFile')} ${help}`;
+  }
+
   function closeUnlessExporting(): void {
     if (!task) onClose();
   }
@@ -102,20 +111,16 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
       hasUserInput={typedName !== defaultName}
     >
       <View style={styles.form}>
-        {singleNote ? (
-          <ChoiceGroup<NoteFileKind>
-            label={t('noteExport.format')}
-            options={NOTE_FILE_KINDS.map((value) => ({
-              value,
-              label: t(`noteExport.kinds.${value}.label`),
-            }))}
-            value={kind}
-            onChange={setKind}
-            help={t(`noteExport.kinds.${kind}.help`)}
-          />
-        ) : (
-          <AppText color="secondaryText">{t('noteExport.helpForSeveral')}</AppText>
-        )}
+        <ChoiceGroup<NoteFileKind>
+          label={t('noteExport.format')}
+          options={NOTE_FILE_KINDS.map((value) => ({
+            value,
+            label: t(`noteExport.kinds.${value}.label`),
+          }))}
+          value={kind}
+          onChange={setKind}
+          help={getFormatHelp()}
+        />
         <FileNameField
           extension={kind}
           defaultValue={defaultName}

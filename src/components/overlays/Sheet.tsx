@@ -16,6 +16,8 @@ interface SheetProps extends DismissalProps {
   onClose(): void;
   /** Set when `children` is a virtualised list, which scrolls and pads itself. */
   hasOwnScroll?: boolean;
+  /** Keeps the sheet still while its content loads or changes. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function Sheet({
   onClose,
   hasUserInput,
   hasOwnScroll = false,
+  isFullHeight = false,
   children,
 }: SheetProps): ReactNode {
   const palette = usePalette();
@@ -38,7 +41,11 @@ export function Sheet({
       position="bottom"
       onClose={onClose}
       hasUserInput={hasUserInput}
-      panelStyle={[styles.panel, { paddingBottom: insets.bottom }]}
+      panelStyle={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { paddingBottom: insets.bottom },
+      ]}
     >
       <GestureDetector gesture={closeGesture}>
         <View collapsable={false}>
@@ -70,6 +77,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   panel: { maxWidth: 560, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  fullHeight: { flexGrow: 1 },
   handle: { width: 40, height: 5, marginTop: 8, borderRadius: 3, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
   title: { flex: 1, minWidth: 0, marginVertical: 8 },

@@ -17,7 +17,7 @@ import { assertPrintable } from './assertPrintable';
 export type NoteFileKind = Exclude<FileKind, 'zip'>;
 
 export interface NoteExportRequest {
-  /** Only a PDF can hold more than one. */
+  /** They go into one file, in this order. */
   notes: Note[];
   kind: NoteFileKind;
   /** As the user typed it. */
@@ -33,28 +33,44 @@ interface NoteExportContext {
 }
 
 const PAGE_MARGIN_POINTS = 56;
+const TEXT_NOTE_SEPARATOR = '\n====================\n\n';
+const MARKDOWN_NOTE_SEPARATOR = '\n---\n\n';
+
+async function formatDocuments(
+  documents: NoteDocument[],
+  formatDocument: (noteDocument: NoteDocument) => string,
+  slicer: TimeSlicer,
+): Promise<string[]> {
+  const texts: string[] = [];
+  for (const noteDocument of documents) {
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    texts.push(formatDocument(noteDocument));
+  }
+  return texts;
+}
 
 async function renderNotes(
-  { notes, kind }: NoteExportRequest,
+  { notes, kind, name }: NoteExportRequest,
   { storage, slicer }: NoteExportContext,
 ): Promise<string> {
   const { editorFontSize: fontSize } = await storage.getSettings();
   const documents: NoteDocument[] = [];
   for (const note of notes) documents.push(await loadNoteDocument(note, slicer));
-  if (kind === 'pdf') return exportHtml(documents, { pageTitle: '', fontSize });
-
-  const [note] = notes;
-  const [noteDocument] = documents;
-  if (!note || !noteDocument || notes.length > 1) {
-    throw new RangeError(`kind ${kind} takes one note, but notes.length is ${notes.length}`);
-  }
+  const singleNote = notes.length === 1 ? notes[0] : undefined;
   switch (kind) {
-    case 'txt':
-      return exportText(noteDocument);
-    case 'md':
-      return exportMarkdown(noteDocument);
+    case 'pdf':
+      return exportHtml(documents, { pageTitle: '', fontSize });
     case 'html':
-      return exportHtml(documents, { pageTitle: getNoteTitle(note), fontSize });
+      return exportHtml(documents, {
+        pageTitle: singleNote ? getNoteTitle(singleNote) : name,
+        fontSize,
+      });
+    case 'txt':
+      return (await formatDocuments(documents, exportText, slicer)).join(TEXT_NOTE_SEPARATOR);
+    case 'md':
+      return (await formatDocuments(documents, exportMarkdown, slicer)).join(
+        MARKDOWN_NOTE_SEPARATOR,
+      );
   }
 }
 

@@ -19,6 +19,7 @@ article + article { page-break-before: always; }
 @media screen {
   html { color-scheme: light dark; }
   body { max-width: 44rem; margin: 0 auto; padding: 1.5rem 1rem; }
+  article + article { margin-top: 2rem; padding-top: 2rem; border-top: 2px solid; }
 }`;
 
 function formatArticle({ title, tree }: NoteDocument): string {

@@ -43,6 +43,20 @@ test.each([
   expect(storage.fileSystem.getText(storage.getFileUri(file))).toContain(expectedContent);
 });
 
+test.each([
+  ['txt', 'Plan\n\n• é\n\n====================\n\nsecond\n'],
+  ['md', '# Plan\n\n- é\n\n---\n\nsecond\n'],
+  ['html', 'é</li></ul></article>\n<article class="deckle-note"><p>second</p></article>'],
+] as const)('writes several notes into one %s file, in order', async (kind, expectedContent) => {
+  const context = createContext();
+  const { storage } = context;
+  const notes = [note, buildNoteRecord({ title: '', bodyHtml: '<p>second</p>' })];
+
+  const file = await exportNotes({ notes, kind, name: 'Diary' }, context);
+
+  expect(storage.fileSystem.getText(storage.getFileUri(file))).toContain(expectedContent);
+});
+
 test("removes the printer's metadata and temporary file", async () => {
   const context = createContext();
   const { storage } = context;
