@@ -1,7 +1,8 @@
 // Lint checks Deckle's own code for what Hermes lacks. This test checks the dependencies too.
 
-import { buildSync } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import JSZip from 'jszip';
+import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 
 import { buildJpeg, buildPng, createQuadrants } from '../support/buildImages';
@@ -43,7 +44,16 @@ const HERMES_SETUP = `({ encodeUtf8, decodeUtf8 }) => {
 
 const bareContext = createContext({ setTimeout, clearTimeout, queueMicrotask, atob, btoa });
 
-function loadWorkload(): typeof nodeWorkload {
+// Metro prefers the `react-native` replacements of a package.json. esbuild knows only `browser`.
+const NATIVE_REPLACEMENTS: Plugin = {
+  name: 'native-replacements',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /@exodus.*\.browser\.js$/ }, ({ path }) => ({
+      contents: readFileSync(path.replace('.browser.js', '.native.js'), 'utf8'),
+    })),
+};
+
+async function loadWorkload(): Promise<typeof nodeWorkload> {
   runInContext(
     HERMES_SETUP,
     bareContext,
@@ -52,20 +62,24 @@ function loadWorkload(): typeof nodeWorkload {
     decodeUtf8: (bytes: Uint8Array) => new TextDecoder().decode(bytes),
   });
   // Packages resolve as they do under Metro, where no Node module exists.
-  const { outputFiles } = buildSync({
+  const { outputFiles } = await build({
     entryPoints: [require.resolve('./workload')],
     bundle: true,
     write: false,
     globalName: 'workload',
     platform: 'browser',
     mainFields: ['react-native', 'browser', 'main'],
+    plugins: [NATIVE_REPLACEMENTS],
     conditions: ['react-native'],
   });
   return runInContext(`${outputFiles[0]!.text}; workload`, bareContext);
 }
 
 describe('in a context with only what the phone provides', () => {
-  const workload = loadWorkload();
+  let workload: typeof nodeWorkload;
+  beforeAll(async () => {
+    workload = await loadWorkload();
+  });
   const pdf = readEncryptedPdf('r3-rc4-128-object-streams');
 
   it.each(['Buffer', 'crypto', 'WebAssembly', 'require', 'document'])('%s is undefined', (name) => {

@@ -12,7 +12,7 @@ const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 const BOUNDARY_CHARACTER = /[\s\p{P}]/u;
 // GitHub links such an address up to the next space, backslashes included, less final punctuation.
 const WEB_ADDRESS =
-  /(?:https?:\/\/|\bwww\.)(?:\([^\s<>()]*\)|[^\s<>()])*(?:\([^\s<>()]*\)|[^\s<>().,:;!?*_~'"\]])/gi;
+  /(?:https?:\/\/|www\.)(?:\([^\s<>()]*\)|[^\s<>()])*(?:\([^\s<>()]*\)|[^\s<>().,:;!?*_~'"\]])/gi;
 const ESCAPE_OR_DOLLAR_SIGN = /\\.|<https?:[^>]*>|(\$)/gi;
 
 interface Span {
