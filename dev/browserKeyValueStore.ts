@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, promisifyRequest, set, setMany } from 'idb-keyval';
 
 import type { KeyValueStore } from '../src/device/keyValueStore';
 import { mapQuotaError } from './mapQuotaError';
@@ -25,6 +25,7 @@ export const browserKeyValueStore: KeyValueStore = {
   getItem: async (key) => (await get<string>(key, store)) ?? null,
   multiGet,
   setItem: (key, value) => mapQuotaError(set(key, value, store)),
+  multiSet: (entries) => mapQuotaError(setMany(entries, store)),
   removeItem: (key) => del(key, store),
   multiRemove: (removedKeys) => delMany([...removedKeys], store),
 };

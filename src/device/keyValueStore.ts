@@ -5,6 +5,8 @@ export interface KeyValueStore {
   /** Rejects as a whole if any one value is unreadable. */
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
+  /** Not atomic on iOS, though each value is written whole. */
+  multiSet(entries: [key: string, value: string][]): Promise<void>;
   removeItem(key: string): Promise<void>;
   /** Not atomic on iOS. */
   multiRemove(keys: readonly string[]): Promise<void>;

@@ -23,3 +23,6 @@ export { splitPdf } from './tools/splitPdf';
 export { unlockAsImages } from './tools/unlockAsImages';
 export { unlockPdf } from './tools/unlockPdf';
 export { zipPdfs } from './tools/zipPdfs';
+
+// Backups
+export { decryptWithAge, encryptWithAge, unwrapAgeKey } from '../utils/ageCipher';

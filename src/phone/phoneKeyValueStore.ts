@@ -20,6 +20,10 @@ export const phoneKeyValueStore: KeyValueStore = {
     (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key, removePadding(value)]),
   setItem: (key, value) =>
     runNativeWrite(() => AsyncStorage.setItem(key, value.padEnd(MIN_VALUE_LENGTH))),
+  multiSet: (entries) =>
+    runNativeWrite(() =>
+      AsyncStorage.multiSet(entries.map(([key, value]) => [key, value.padEnd(MIN_VALUE_LENGTH)])),
+    ),
   removeItem: (key) => runNativeWrite(() => AsyncStorage.removeItem(key)),
   multiRemove: (keys) => runNativeWrite(() => AsyncStorage.multiRemove(keys)),
 };

@@ -87,6 +87,9 @@ export interface Settings {
   lastBackupAt: string | null;
   /** The creation time of the newest backup that has been off this phone. */
   sharedBackupAt: string | null;
+  /** The notes imported since the backup that was shared before them. */
+  recentImports: { lastImportAt: string; noteCount: number } | null;
+  backupReminderDismissedAt: string | null;
   /** Set while that transfer runs, so that the launch after a kill can report it. */
   unfinishedTransfer: (typeof RESUMABLE_TRANSFERS)[number] | null;
 }
@@ -99,5 +102,7 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   lastBackupAt: null,
   sharedBackupAt: null,
+  recentImports: null,
+  backupReminderDismissedAt: null,
   unfinishedTransfer: null,
 };

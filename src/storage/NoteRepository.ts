@@ -38,6 +38,11 @@ export class NoteRepository {
     await this.notes.writeRow(note);
   }
 
+  async saveNotes(notes: readonly Note[]): Promise<void> {
+    notes.forEach(assertNoteSize);
+    await this.notes.writeRows(notes);
+  }
+
   deleteNote(id: string): Promise<void> {
     return this.eraseNotes([id]);
   }

@@ -52,9 +52,12 @@ export class RecordTable<Row extends { id: string }> {
     return { rows, unreadableCount: keys.length - rows.length };
   }
 
-  /** Validates `row` first, so that nothing is acknowledged that could not be read back. */
   async writeRow(row: Row): Promise<void> {
-    await this.store.setItem(this.keyPrefix + row.id, JSON.stringify(v.parse(this.schema, row)));
+    await this.store.setItem(...this.encodeEntry(row));
+  }
+
+  async writeRows(rows: readonly Row[]): Promise<void> {
+    if (rows.length > 0) await this.store.multiSet(rows.map((row) => this.encodeEntry(row)));
   }
 
   deleteRow(id: string): Promise<void> {
@@ -63,6 +66,11 @@ export class RecordTable<Row extends { id: string }> {
 
   async deleteRows(ids: readonly string[]): Promise<void> {
     if (ids.length > 0) await this.store.multiRemove(ids.map((id) => this.keyPrefix + id));
+  }
+
+  /** Validates `row`, so that nothing is acknowledged that could not be read back. */
+  private encodeEntry(row: Row): [key: string, value: string] {
+    return [this.keyPrefix + row.id, JSON.stringify(v.parse(this.schema, row))];
   }
 
   private parseEntry([key, json]: Entry): Row | undefined {

@@ -72,6 +72,7 @@ export function createStorage({
     open: () => queue.enqueue(openStorage),
     getNotes: () => queue.enqueue(() => notes.getNotes()),
     saveNote: (note) => queue.enqueue(() => notes.saveNote(note)),
+    saveNotes: (batch) => queue.enqueue(() => notes.saveNotes(batch)),
     deleteNote: (id) => queue.enqueue(() => notes.deleteNote(id)),
     listNoteVersions: (noteId) => queue.enqueue(() => versions.listVersions(noteId)),
     getNoteVersion: (noteId, id) => queue.enqueue(() => versions.readVersion(noteId, id)),

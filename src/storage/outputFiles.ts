@@ -37,7 +37,7 @@ export function createOutputFiles(
       kind: draft.kind,
       source: draft.source,
       sourceNoteId: draft.sourceNoteId ?? null,
-      createdAt,
+      createdAt: draft.createdAt ?? createdAt,
     };
   });
 }

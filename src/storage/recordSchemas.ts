@@ -65,6 +65,11 @@ export const settingsSchema = v.object({
   language: v.fallback(v.picklist([...LANGUAGE_CODES, 'system']), DEFAULT_SETTINGS.language),
   lastBackupAt: v.fallback(v.nullable(timestampSchema), DEFAULT_SETTINGS.lastBackupAt),
   sharedBackupAt: v.fallback(v.nullable(timestampSchema), null),
+  recentImports: v.fallback(
+    v.nullable(v.object({ lastImportAt: timestampSchema, noteCount: v.number() })),
+    null,
+  ),
+  backupReminderDismissedAt: v.fallback(v.nullable(timestampSchema), null),
   unfinishedTransfer: v.fallback(v.nullable(v.picklist(RESUMABLE_TRANSFERS)), null),
 });
 

@@ -37,6 +37,8 @@ export interface OutputDraft {
   kind: FileKind;
   source: FileSource;
   sourceNoteId?: string;
+  /** Defaults to now. */
+  createdAt?: string;
 }
 
 export type OutputProducer = (
@@ -55,6 +57,8 @@ export interface Storage {
   getNotes(): Promise<NoteListing>;
   /** Inserts or replaces. Rejects with `StorageError('noteTooLarge')`. */
   saveNote(note: Note): Promise<void>;
+  /** Like `saveNote` for each, in one call to the store. After a failure, some may be saved. */
+  saveNotes(notes: readonly Note[]): Promise<void>;
   /** Erases the note and its versions permanently. */
   deleteNote(id: string): Promise<void>;
 

@@ -47,7 +47,7 @@ class Simulation {
     await this.launchApp();
     for (const action of actions) {
       let didSucceed = await this.attemptAction(action);
-      while (!didSucceed && action.isBulkDeletion) didSucceed = await this.attemptAction(action);
+      while (!didSucceed && action.isBulkAction) didSucceed = await this.attemptAction(action);
     }
     this.fault = undefined;
   }

@@ -24,8 +24,8 @@ export interface Model {
 
 export interface UserAction {
   description: string;
-  /** A bulk deletion may stop halfway. Every other action takes full effect or none. */
-  isBulkDeletion?: boolean;
+  /** A bulk action may stop halfway. Every other action takes full effect or none. */
+  isBulkAction?: boolean;
   /** Updates `model` only after `storage` has resolved. */
   run(storage: Storage, model: Model): Promise<void>;
 }
@@ -69,9 +69,19 @@ const saveNote = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserAction => 
   },
 }));
 
+const saveNotes = fc.array(fc.uuid(), { minLength: 2, maxLength: 3 }).map((ids): UserAction => ({
+  description: `save ${ids.length} notes`,
+  isBulkAction: true,
+  run: async (storage, model) => {
+    const notes = ids.map((id) => buildNoteRecord({ id }));
+    await storage.saveNotes(notes);
+    for (const note of notes) model.notes.set(note.id, note);
+  },
+}));
+
 const deleteNote = recordId.map((id): UserAction => ({
   description: `delete note ${id}`,
-  isBulkDeletion: true,
+  isBulkAction: true,
   run: async (storage, model) => {
     await storage.deleteNote(id);
     model.notes.delete(id);
@@ -89,7 +99,7 @@ const addNoteVersion = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserActi
 
 const clearNoteVersions = recordId.map((id): UserAction => ({
   description: `clear the versions of note ${id}`,
-  isBulkDeletion: true,
+  isBulkAction: true,
   run: async (storage, model) => {
     await storage.clearNoteVersions(id);
     model.versionTitles.get(id)?.splice(0);
@@ -230,7 +240,7 @@ const logError: UserAction = {
 
 const clearFiles: UserAction = {
   description: 'clear files',
-  isBulkDeletion: true,
+  isBulkAction: true,
   run: async (storage, model) => {
     await storage.clearFiles();
     for (const id of model.files.keys()) deleteFileDependents(model, id);
@@ -240,7 +250,7 @@ const clearFiles: UserAction = {
 
 const clearAllData: UserAction = {
   description: 'clear all data',
-  isBulkDeletion: true,
+  isBulkAction: true,
   run: async (storage, model) => {
     await storage.clearAllData();
     Object.assign(model, createEmptyModel());
@@ -256,6 +266,7 @@ export const userActionArbitrary = fc.oneof(
   { arbitrary: indexFile, weight: 4 },
   { arbitrary: readFile, weight: 3 },
   fc.constant(logError),
+  saveNotes,
   deleteNote,
   clearNoteVersions,
   saveFolder,

@@ -36,6 +36,10 @@ export class MemoryKeyValueStore implements KeyValueStore {
     this.values.set(key, value);
   }
 
+  async multiSet(entries: [string, string][]): Promise<void> {
+    for (const [key, value] of entries) await this.setItem(key, value);
+  }
+
   async removeItem(key: string): Promise<void> {
     await this.beforeWrite(key);
     this.values.delete(key);

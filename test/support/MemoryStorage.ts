@@ -71,6 +71,10 @@ export class MemoryStorage implements Storage {
     this.notes.set(note.id, { ...note });
   }
 
+  async saveNotes(notes: readonly Note[]): Promise<void> {
+    for (const note of notes) await this.saveNote(note);
+  }
+
   async deleteNote(id: string): Promise<void> {
     await this.versions.deleteVersions(id);
     this.notes.delete(id);
