@@ -24,12 +24,21 @@ async function createObjectUrl(uri: string, type: string): Promise<string> {
   return URL.createObjectURL(new Blob([await readBlob(uri)], { type }));
 }
 
-async function downloadFile(uri: string, mimeType: string): Promise<void> {
+function downloadObjectUrl(url: string, name: string): void {
   const link = document.createElement('a');
-  link.href = await createObjectUrl(uri, mimeType);
-  link.download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  link.href = url;
+  link.download = name;
   link.click();
-  URL.revokeObjectURL(link.href);
+  URL.revokeObjectURL(url);
+}
+
+async function downloadFile(uri: string, mimeType: string): Promise<void> {
+  const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  downloadObjectUrl(await createObjectUrl(uri, mimeType), name);
+}
+
+async function downloadText(text: string): Promise<void> {
+  downloadObjectUrl(URL.createObjectURL(new Blob([text])), 'Shared text.txt');
 }
 
 /** A new tab stands in for another app, and like a phone's apps it cannot show every type. */
@@ -43,6 +52,7 @@ export const browserDevice: Device = {
   pickers: browserPickers,
   externalApps: {
     shareFile: downloadFile,
+    shareText: downloadText,
     openFile: openInNewTab,
     openLink: async (url) => void open(url, '_blank', 'noopener'),
   },

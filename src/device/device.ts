@@ -30,6 +30,7 @@ export interface Pickers {
 /** If no app accepts, a method rejects with the `DeviceError` `noAppForFile` or `noAppForLink`. */
 export interface ExternalApps {
   shareFile(uri: string, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
   openFile(uri: string, mimeType: string): Promise<void>;
   openLink(url: string): Promise<void>;
 }

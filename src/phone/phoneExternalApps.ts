@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { ExternalApps } from '../device/device';
@@ -19,6 +19,10 @@ async function shareFile(uri: string, mimeType: string): Promise<void> {
   } catch (error) {
     throw new DeviceError('noAppForFile', {}, { cause: error });
   }
+}
+
+async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text });
 }
 
 async function openOnAndroid(uri: string, mimeType: string): Promise<void> {
@@ -54,4 +58,4 @@ async function openLink(url: string): Promise<void> {
   }
 }
 
-export const phoneExternalApps: ExternalApps = { shareFile, openFile, openLink };
+export const phoneExternalApps: ExternalApps = { shareFile, shareText, openFile, openLink };

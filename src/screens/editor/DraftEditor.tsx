@@ -5,11 +5,12 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { useHaptic } from '../../hooks/useHaptic';
 import type { SearchQuery } from '../../notes/findMatches';
 import { CONTENT_COLUMN } from '../../theme/metrics';
 import type { EditorStatus } from '../../webview/editor/messages';
 import { EditorConnection } from '../../webview/editor/EditorConnection';
-import { EditorMenu } from './EditorMenu';
+import { EditorMenu, type EditorSheet } from './EditorMenu';
 import { FindSheet } from './FindSheet';
 import { FormatToolbar } from './FormatToolbar';
 import { HistoryButtons } from './HistoryButtons';
@@ -21,14 +22,22 @@ import { TitleField } from './TitleField';
 import { useDraftValue, useNoteDraft } from './useNoteDraft';
 import { useSaveOnLeave } from './useSaveOnLeave';
 
+interface DraftEditorProps {
+  source: DraftSource;
+  /** The folded words of the search that led to this note. */
+  searchTerms?: string[];
+}
+
 const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
 // In a shorter window, such as a phone in landscape, the title and keyboard leave the body no room.
 const MIN_FULL_LAYOUT_HEIGHT = 500;
+// The find sheet's fields and buttons share a row only if each keeps a usable width.
+const MIN_COMPACT_FIND_WIDTH = 560;
 
 // Keeps the editor's HTML out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
-export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
+export function DraftEditor({ source, searchTerms }: DraftEditorProps): ReactNode {
   const { t } = useTranslation();
   const draft = useNoteDraft(source);
   const fields = useDraftValue(draft, 'fields');
@@ -37,8 +46,11 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
   const [status, setStatus] = useState<EditorStatus | null>(null);
   // null while the find sheet is closed.
   const [query, setQuery] = useState<SearchQuery | null>(null);
+  const [openSheet, setOpenSheet] = useState<EditorSheet | null>(null);
+  const playHaptic = useHaptic();
   const titleRef = useRef<TextInput>(null);
-  const isWindowShort = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const windowSize = useWindowDimensions();
+  const isWindowShort = windowSize.height < MIN_FULL_LAYOUT_HEIGHT;
   const isTitleVisible = !query && !(isWindowShort && status?.isFocused);
 
   // While the WebView can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
@@ -57,8 +69,21 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
     connection.sendRequest({ type: 'recordTitleEdit', oldTitle, newTitle });
   }
 
+  function changeSheet(sheet: EditorSheet | null): void {
+    // Keyboard.dismiss closes only the keyboard of a TextInput.
+    if (sheet) connection.blurBody();
+    setOpenSheet(sheet);
+  }
+
+  function togglePinned(): void {
+    playHaptic();
+    draft.setProperties({ pinned: !fields.pinned });
+  }
+
   function handleBodyLoad(): void {
     if (query) changeQuery(query);
+    else if (searchTerms?.length)
+      connection.sendRequest({ type: 'highlightTerms', terms: searchTerms });
     else if (draft.isEmpty() && !titleRef.current?.isFocused()) connection.focusBody();
   }
 
@@ -80,6 +105,9 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
             draft={draft}
             fields={fields}
             connection={connection}
+            openSheet={openSheet}
+            onSheetChange={changeSheet}
+            onTogglePin={togglePinned}
             onFind={() => changeQuery(query ?? EMPTY_QUERY)}
           />
         </>
@@ -90,7 +118,7 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
             connection={connection}
             query={query}
             status={status?.search ?? null}
-            isCompact={isWindowShort}
+            isCompact={isWindowShort && windowSize.width >= MIN_COMPACT_FIND_WIDTH}
             onQueryChange={changeQuery}
             onClose={() => changeQuery(null)}
           />
@@ -100,7 +128,9 @@ export function DraftEditor({ source }: { source: DraftSource }): ReactNode {
       }
     >
       <View style={styles.column}>
-        {isTitleVisible && <PropertyLabels {...fields} />}
+        {isTitleVisible && (
+          <PropertyLabels fields={fields} onOpenSheet={changeSheet} onUnpin={togglePinned} />
+        )}
         {isTitleVisible && (
           <TitleField
             ref={titleRef}

@@ -17,7 +17,7 @@ import type { DraftSource } from './NoteDraft';
 const MIN_PLACEHOLDER_HTML_LENGTH = 100_000;
 
 export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
-  const { noteId, folderId = null } = route.params;
+  const { noteId, folderId = null, searchTerms } = route.params;
   const { t } = useTranslation();
   const { data: listing, error, refetch } = useNoteListing();
   // Read once: the draft owns the note from then on, and must outlive a reset of the cache.
@@ -33,7 +33,7 @@ export function EditorScreen({ route }: RouteProps<'Editor'>): ReactNode {
     void parseNoteHtmlInSlices(record.note.bodyHtml, new TimeSlicer()).then(setTree);
   }, [record]);
 
-  if (record && tree) return <DraftEditor source={{ ...record, tree }} />;
+  if (record && tree) return <DraftEditor source={{ ...record, tree }} searchTerms={searchTerms} />;
   const hasPlaceholder = !record || record.note.bodyHtml.length >= MIN_PLACEHOLDER_HTML_LENGTH;
   return (
     <ScreenLayout kind="stack">

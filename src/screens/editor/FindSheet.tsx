@@ -22,7 +22,7 @@ import type { EditorConnection } from '../../webview/editor/EditorConnection';
 interface FindSheetProps {
   connection: EditorConnection;
   query: SearchQuery;
-  /** null while the page has no text to search for. */
+  /** null while there is no text to search for. */
   status: SearchStatus | null;
   /** Takes two rows instead of three, to leave room for the note in a short window. */
   isCompact: boolean;

@@ -1,8 +1,12 @@
 import type { NoteTree } from '../../notes/noteTree';
+import { parseNoteHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
+import type { NoteVersion } from '../../records/noteVersion';
 import type { Note } from '../../records/records';
 import { StorageError } from '../../storage/StorageError';
+import { logError } from '../../utils/errorLog/errorLog';
 import { ObservableState } from '../../utils/ObservableState';
+import { TimeSlicer } from '../../utils/TimeSlicer';
 import {
   applyLinePatch,
   areLinesEqual,
@@ -14,9 +18,11 @@ import {
   type LinePatch,
 } from '../../webview/editor/model/lines';
 import { Autosaver, type SaveStatus } from './Autosaver';
+import { VersionSelector } from './versions/VersionSelector';
 
 interface NoteWriter {
   saveNote(note: Note): Promise<void>;
+  addNoteVersion(noteId: string, version: NoteVersion): Promise<void>;
 }
 
 export interface DraftSource {
@@ -54,6 +60,7 @@ export class NoteDraft {
   private readonly initialNote: Note;
   private readonly initialLines: readonly Line[];
   private readonly store: ObservableState<DraftSnapshot>;
+  private readonly versions = new VersionSelector<DraftSnapshot & { updatedAt: string }>();
   private hasRecord: boolean;
   private updatedAt: string;
   private lastSavedNote: Note;
@@ -96,8 +103,11 @@ export class NoteDraft {
     return { ...fields, bodyHtml, bodyText, updatedAt: this.updatedAt };
   }
 
-  isEmpty(): boolean {
-    const { fields, lines } = this.getSnapshot();
+  getUpdatedAt(): string {
+    return this.updatedAt;
+  }
+
+  isEmpty({ fields, lines }: DraftSnapshot = this.getSnapshot()): boolean {
     return (
       fields.title.trim() === '' &&
       lines.every((line) => line.type === 'paragraph' && getLineText(line).trim() === '')
@@ -116,6 +126,15 @@ export class NoteDraft {
     const addsText =
       countVisibleCharacters(patch.insertedLines) > countVisibleCharacters(deletedLines);
     this.editContent({ lines: applyLinePatch(lines, patch) }, addsText);
+  }
+
+  /** Keeps the present text as a version first, and changes nothing if that fails. */
+  async restoreVersion({ title, bodyHtml }: NoteVersion): Promise<void> {
+    const tree = await parseNoteHtmlInSlices(bodyHtml, new TimeSlicer());
+    await this.autosaver.flushChanges();
+    if (!this.isEmpty()) await this.writer.addNoteVersion(this.initialNote.id, this.buildNote());
+    const lines = normalizeLines(flattenTree(tree));
+    this.editContent({ fields: { ...this.getSnapshot().fields, title }, lines }, true);
   }
 
   /** Organising a note does not change `updatedAt`. */
@@ -138,7 +157,9 @@ export class NoteDraft {
   }
 
   private editContent(changes: Partial<DraftSnapshot>, addsText: boolean): void {
+    const before = { ...this.getSnapshot(), updatedAt: this.updatedAt };
     this.store.updateState(changes);
+    this.versions.recordEdit(before, this.getSnapshot().lines);
     if (addsText) this.recoverableSnapshot = this.getSnapshot();
     this.updatedAt = this.hasInitialContent()
       ? this.initialNote.updatedAt
@@ -146,8 +167,18 @@ export class NoteDraft {
     this.autosaver.markChanged();
   }
 
+  private async writeVersions(): Promise<void> {
+    for (const state of this.versions.takeStates()) {
+      if (this.isEmpty(state)) continue;
+      const version = { ...this.buildNote(state), updatedAt: state.updatedAt };
+      await this.writer.addNoteVersion(this.initialNote.id, version);
+    }
+  }
+
   /** An empty note is never listed, so none remains if the app is killed. */
   private async writeNote(): Promise<void> {
+    // Before the save that overwrites their text, which goes ahead even if they fail.
+    await this.writeVersions().catch((error: unknown) => logError('mutation', error));
     if (!this.isEmpty()) await this.saveRecord(this.buildNote());
     else if (this.hasRecord) await this.moveToRecentlyDeleted();
   }

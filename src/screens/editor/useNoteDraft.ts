@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useSaveNotes } from '../../hooks/noteData';
+import { useStorage } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
 import { useNoteActions } from '../../hooks/useNoteActions';
 import { describeError } from '../../i18n/describeError';
@@ -20,10 +21,17 @@ export function useDraftValue<Key extends keyof DraftSnapshot>(
 /** Creates the draft and connects it to storage, the app's life cycle and the toasts. */
 export function useNoteDraft(source: DraftSource): NoteDraft {
   const { t } = useTranslation();
+  const storage = useStorage();
   const showToast = useShowToast();
   const { mutateAsync: saveNotes } = useSaveNotes();
   const { recoverNotes } = useNoteActions();
-  const [draft] = useState(() => new NoteDraft(source, { saveNote: (note) => saveNotes([note]) }));
+  const [draft] = useState(
+    () =>
+      new NoteDraft(source, {
+        saveNote: (note) => saveNotes([note]),
+        addNoteVersion: (noteId, version) => storage.addNoteVersion(noteId, version),
+      }),
+  );
   const saveStatus = useDraftValue(draft, 'saveStatus');
 
   const closeDraft = useEffectEvent(async () => {

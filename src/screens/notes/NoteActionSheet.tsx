@@ -1,8 +1,10 @@
+import Copy from 'lucide-react-native/icons/copy';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Share2 from 'lucide-react-native/icons/share-2';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -15,6 +17,7 @@ import type { MenuItem } from '../../components/controls/MenuRow';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
+import { useNoteCopyActions } from '../../hooks/useNoteCopyActions';
 import { getNoteTitle } from '../../notes/getNoteTitle';
 import type { Note } from '../../records/records';
 import { getCommonValue } from './noteSelectors';
@@ -42,6 +45,7 @@ export function NoteActionSheet({
 }: NoteActionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { setPinned, setColor, moveToFolder, deleteNotes } = useNoteActions();
+  const { duplicateAsNewNote, sendNoteText } = useNoteCopyActions();
   const ids = notes.map((note) => note.id);
   const [firstNote] = notes;
 
@@ -57,7 +61,8 @@ export function NoteActionSheet({
     if (await action) selection.endSelection();
   }
 
-  function buildMenuItems({ pinned }: Note): MenuItem[] {
+  function buildMenuItems(note: Note): MenuItem[] {
+    const { pinned } = note;
     return [
       {
         label: t(pinned ? 'notes.unpin' : 'notes.pin'),
@@ -66,6 +71,8 @@ export function NoteActionSheet({
       },
       { label: t('notes.color'), icon: Palette, onPress: () => openSheet('color') },
       { label: t('folders.moveToFolder'), icon: FolderInput, onPress: () => openSheet('folder') },
+      { label: t('notes.duplicate'), icon: Copy, onPress: () => duplicateAsNewNote(note) },
+      { label: t('notes.sendAsText'), icon: Share2, onPress: () => sendNoteText(note) },
       { label: t('notes.export'), icon: FileOutput, onPress: () => openSheet('export') },
       { label: t('common.select'), icon: SquareCheck, onPress: () => selection.selectIds(ids) },
       {

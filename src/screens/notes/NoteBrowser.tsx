@@ -7,6 +7,7 @@ import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
+import { IconButton } from '../../components/controls/IconButton';
 import {
   SelectableScreenLayout,
   type SelectionAction,
@@ -23,7 +24,13 @@ import { FilterBar } from './FilterBar';
 import { NewNoteButton } from './NewNoteButton';
 import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
 import { NoteList } from './NoteList';
-import { filterNotes, findNotesByIds, sortActiveNotes, type NoteFilter } from './noteSelectors';
+import {
+  filterNotes,
+  findNotesByIds,
+  sortActiveNotes,
+  sortOldestFirst,
+  type NoteFilter,
+} from './noteSelectors';
 import { SelectNotesButton } from './SelectNotesButton';
 import { UnreadableNotesWarning } from './UnreadableNotesWarning';
 
@@ -58,8 +65,12 @@ export const NoteBrowser = memo(function NoteBrowser({
   );
 
   const openNote = useCallback(
-    (noteId: string) => navigation.navigate('Editor', { noteId }),
-    [navigation],
+    (noteId: string) =>
+      navigation.navigate('Editor', {
+        noteId,
+        searchTerms: parseSearchTerms(search.getState().query),
+      }),
+    [navigation, search],
   );
   const openMenu = useCallback((noteId: string) => setSheet({ kind: 'menu', ids: [noteId] }), []);
 
@@ -88,7 +99,8 @@ export const NoteBrowser = memo(function NoteBrowser({
 
   function selectAllMatches(): void {
     const terms = parseSearchTerms(search.getState().query);
-    selectIds(searchNotes(filteredNotes, terms).map((note) => note.id));
+    // An export follows the order of selection.
+    selectIds(sortOldestFirst(searchNotes(filteredNotes, terms)).map((note) => note.id));
   }
 
   function startNote(): void {
@@ -117,7 +129,14 @@ export const NoteBrowser = memo(function NoteBrowser({
     <SelectableScreenLayout
       title={t('app.tabs.notes')}
       actions={
-        <SelectNotesButton notes={filteredNotes} search={search} onPress={() => selectIds([])} />
+        <>
+          <IconButton
+            icon={Trash}
+            label={t('recentlyDeleted.title')}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          />
+          <SelectNotesButton notes={filteredNotes} search={search} onPress={() => selectIds([])} />
+        </>
       }
       selection={selection}
       selectionActions={selectionActions}

@@ -21,6 +21,13 @@ export function sortActiveNotes(notes: Note[]): Note[] {
   ];
 }
 
+export function sortOldestFirst(notes: Note[]): Note[] {
+  return notes
+    .map((note) => ({ note, time: Date.parse(note.createdAt) }))
+    .sort((first, second) => first.time - second.time)
+    .map(({ note }) => note);
+}
+
 export function filterNotes(notes: Note[], { folderId, colorIndex }: NoteFilter): Note[] {
   return notes.filter(
     (note) =>
