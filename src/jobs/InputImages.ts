@@ -1,4 +1,6 @@
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
+import { runWithDocument } from '../pdf/runWithDocument';
+import type { PageLayout } from '../pdf/text/pageLayout';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import { encodeBase64 } from '../utils/base64';
@@ -14,18 +16,18 @@ const PHOTO_THUMBNAIL_QUALITY = 0.8;
 const coverQueue = new SerialQueue();
 
 /** Leaves no document open in the renderer. */
-export async function renderFirstPage(
+export function renderFirstPage(
   renderer: Renderer,
-  { source, password }: Omit<PdfInput, 'name'>,
+  input: Omit<PdfInput, 'name'>,
   maxEdgePixels: number,
   signal: AbortSignal,
 ): Promise<PageThumbnail> {
-  const document = await renderer.openDocument(source, password, signal);
-  try {
-    return await document.renderThumbnail(0, maxEdgePixels, signal);
-  } finally {
-    document.close();
-  }
+  return runWithDocument(
+    renderer,
+    input,
+    (document) => document.renderThumbnail(0, maxEdgePixels, signal),
+    signal,
+  );
 }
 
 /** Renders the thumbnails of one input. They are `data:` URIs, so none is left on disk. */
@@ -65,18 +67,26 @@ export class InputImages {
     signal: AbortSignal,
     region?: Rect,
   ): Promise<PageThumbnail> {
-    this.pendingDocument ??= this.openDocument().catch((error: unknown) => {
-      // The renderer restarts after a crash, so a later request may succeed.
-      this.pendingDocument = undefined;
-      throw error;
-    });
-    return (await this.pendingDocument).renderThumbnail(pageIndex, maxEdgePixels, signal, region);
+    return (await this.getDocument()).renderThumbnail(pageIndex, maxEdgePixels, signal, region);
+  }
+
+  async readPageLayout(pageIndex: number, signal: AbortSignal): Promise<PageLayout> {
+    return (await this.getDocument()).readPageLayout(pageIndex, signal);
   }
 
   close(): void {
     if (!this.pendingDocument) return;
     void attemptCleanup(this.pendingDocument.then((document) => document.close()));
     this.pendingDocument = undefined;
+  }
+
+  private getDocument(): Promise<RendererDocument> {
+    this.pendingDocument ??= this.openDocument().catch((error: unknown) => {
+      // The renderer restarts after a crash, so a later request may succeed.
+      this.pendingDocument = undefined;
+      throw error;
+    });
+    return this.pendingDocument;
   }
 
   private async openDocument(): Promise<RendererDocument> {

@@ -1,5 +1,6 @@
 import type { ByteSource } from '../utils/byteStreams';
 import type { Rect } from '../utils/geometry';
+import type { PageLayout, PageText } from './text/pageLayout';
 
 export interface PixelSize {
   widthPixels: number;
@@ -84,6 +85,8 @@ export interface RendererDocument extends DocumentSummary {
   readOverview(): Promise<DocumentOverview>;
   /** In display order, without the entries that lead to no page. */
   readOutline(): Promise<OutlineEntry[]>;
+  readPageText(pageIndex: number, signal?: AbortSignal): Promise<PageText>;
+  readPageLayout(pageIndex: number, signal?: AbortSignal): Promise<PageLayout>;
   close(): void;
 }
 

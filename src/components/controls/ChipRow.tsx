@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CONTENT_COLUMN, GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
-import { getOptionColors } from '../../theme/palette';
-import { usePalette } from '../../theme/PaletteProvider';
-import { AppText } from '../display/AppText';
+import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { Chip } from './Chip';
 import type { ChoiceProps } from './ChoiceGroup';
-import { Touchable } from './Touchable';
 
 /** A horizontally scrolling filter. `label` is its accessible name. */
 export function ChipRow<Value extends string>({
@@ -15,8 +12,6 @@ export function ChipRow<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
-  const palette = usePalette();
-
   return (
     <View role="radiogroup" aria-label={label} style={CONTENT_COLUMN}>
       <ScrollView
@@ -25,24 +20,15 @@ export function ChipRow<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={isSelected ? undefined : () => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, getOptionColors(palette, isSelected)]}>
-                <AppText variant="chip" color={isSelected ? 'accent' : 'text'} numberOfLines={1}>
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={option.value === value ? undefined : () => onChange(option.value)}
+          />
+        ))}
       </ScrollView>
     </View>
   );
@@ -50,13 +36,4 @@ export function ChipRow<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { gap: 8, paddingHorizontal: GUTTER },
-  target: { justifyContent: 'center', paddingVertical: 4 },
-  chip: {
-    minWidth: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    paddingHorizontal: 12,
-    paddingVertical: 7,
-    borderRadius: 999,
-    borderWidth: 1,
-  },
 });

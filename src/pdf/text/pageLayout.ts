@@ -39,6 +39,11 @@ export interface PageLayout {
   isSearchable: boolean;
 }
 
+export interface PageText extends Pick<PageLayout, 'isSearchable'> {
+  /** As `joinWords` returns it. */
+  text: string;
+}
+
 export function getLineHeight({ ascent, descent }: WordPlacement): number {
   return ascent + descent;
 }

@@ -66,6 +66,10 @@ export function createRemoteRenderer(channel: RendererChannel): Renderer {
           run((call) => call('renderPagePixels', handle, request), signal),
         readOverview: () => run((call) => call('readOverview', handle), undefined),
         readOutline: () => run((call) => call('readOutline', handle), undefined),
+        readPageText: (pageIndex, signal) =>
+          run((call) => call('readPageText', handle, { pageIndex }), signal),
+        readPageLayout: (pageIndex, signal) =>
+          run((call) => call('readPageLayout', handle, { pageIndex }), signal),
         close,
       };
     } catch (error) {

@@ -11,6 +11,7 @@ import type {
   TextMask,
   TextMaskRequest,
 } from '../../pdf/renderer';
+import type { PageLayout, PageText } from '../../pdf/text/pageLayout';
 import type { Rect } from '../../utils/geometry';
 import type { SourceHandle } from '../channel/remoteSources';
 
@@ -34,6 +35,8 @@ export type RendererMethods = {
   renderPagePixels(document: DocumentHandle, request: PagePixelsRequest): Promise<PageImage>;
   readOverview(document: DocumentHandle): Promise<DocumentOverview>;
   readOutline(document: DocumentHandle): Promise<OutlineEntry[]>;
+  readPageText(document: DocumentHandle, request: { pageIndex: number }): Promise<PageText>;
+  readPageLayout(document: DocumentHandle, request: { pageIndex: number }): Promise<PageLayout>;
   drawTextMask(request: TextMaskRequest): Promise<TextMask>;
   flattenImage(file: Uint8Array): Promise<EncodedImage | undefined>;
   resampleImage(file: Uint8Array, request: ResampleRequest): Promise<EncodedImage | undefined>;

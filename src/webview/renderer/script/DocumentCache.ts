@@ -4,7 +4,7 @@ import { RenderError } from '../../../pdf/RenderError';
 import { SerialQueue } from '../../../utils/SerialQueue';
 import { createRemoteSource, type SourceMethods } from '../../channel/remoteSources';
 import type { DocumentHandle } from '../messages';
-import { loadPdf, type LoadedPdf } from './loadPdf';
+import { loadPdf, type LoadedPdf, type LoadPurpose } from './loadPdf';
 
 // Shared by all caches, because a loss report covers whatever pdf.js does while it is open.
 const pdfJsQueue = new SerialQueue();
@@ -12,7 +12,10 @@ const pdfJsQueue = new SerialQueue();
 /** The pdf.js documents of one caller. A document is loaded by the first call that names it. */
 export class DocumentCache {
   private readonly readSource: SourceMethods['readSource'];
-  private readonly documents = new Map<number, LoadedPdf>();
+  private readonly documentsByPurpose: Record<LoadPurpose, Map<number, LoadedPdf>> = {
+    drawing: new Map(),
+    text: new Map(),
+  };
 
   constructor(readSource: SourceMethods['readSource']) {
     this.readSource = readSource;
@@ -20,13 +23,15 @@ export class DocumentCache {
 
   createDocumentMethod<Args extends unknown[], Result>(
     operation: (document: LoadedPdf, ...args: Args) => Promise<Result>,
+    purpose: LoadPurpose = 'drawing',
   ): (handle: DocumentHandle, ...args: Args) => Promise<Result> {
+    const documents = this.documentsByPurpose[purpose];
     return (handle, ...args) =>
       pdfJsQueue.enqueue(async () => {
         const document =
-          this.documents.get(handle.sourceId) ??
-          (await loadPdf(createRemoteSource(handle, this.readSource), handle.password));
-        this.documents.set(handle.sourceId, document);
+          documents.get(handle.sourceId) ??
+          (await loadPdf(createRemoteSource(handle, this.readSource), handle.password, purpose));
+        documents.set(handle.sourceId, document);
         return document.rejectOnReadFailure(operation(document, ...args));
       });
   }
@@ -34,6 +39,7 @@ export class DocumentCache {
   /** The method rejects with `RenderError('pageUndecodable')` if the page cannot be parsed. */
   createPageMethod<Request extends { pageIndex: number }, Result>(
     operation: (page: PDFPageProxy, request: Request) => Promise<Result>,
+    purpose?: LoadPurpose,
   ): (handle: DocumentHandle, request: Request) => Promise<Result> {
     return this.createDocumentMethod(async ({ pdf }, request: Request) => {
       const pageNumber = request.pageIndex + 1;
@@ -45,7 +51,7 @@ export class DocumentCache {
       } finally {
         page.cleanup();
       }
-    });
+    }, purpose);
   }
 
   closeDocument(sourceId: number): Promise<void> {
@@ -54,13 +60,17 @@ export class DocumentCache {
 
   closeAll(): Promise<void> {
     return pdfJsQueue.enqueue(async () => {
-      for (const sourceId of this.documents.keys()) this.destroyDocument(sourceId);
+      for (const documents of Object.values(this.documentsByPurpose)) {
+        for (const sourceId of documents.keys()) this.destroyDocument(sourceId);
+      }
     });
   }
 
   private destroyDocument(sourceId: number): void {
-    // Not awaited: after a read failure, pdf.js never finishes the work that `destroy` waits for.
-    void this.documents.get(sourceId)?.pdf.destroy();
-    this.documents.delete(sourceId);
+    for (const documents of Object.values(this.documentsByPurpose)) {
+      // Not awaited: after a read failure, pdf.js never finishes the work that `destroy` waits for.
+      void documents.get(sourceId)?.pdf.destroy();
+      documents.delete(sourceId);
+    }
   }
 }

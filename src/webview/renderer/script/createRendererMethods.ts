@@ -4,6 +4,7 @@ import { readOutline, readOverview } from './documentStructure';
 import { drawTextMask } from './drawTextMask';
 import { flattenImage, resampleImage } from './imageDecoding';
 import { renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
+import { readPageLayout, readPageText } from './pageText';
 
 export function createRendererMethods(documents: DocumentCache): RendererMethods {
   return {
@@ -14,6 +15,8 @@ export function createRendererMethods(documents: DocumentCache): RendererMethods
     renderPagePixels: documents.createPageMethod(renderPagePixels),
     readOverview: documents.createDocumentMethod(({ pdf }) => readOverview(pdf)),
     readOutline: documents.createDocumentMethod(({ pdf }) => readOutline(pdf)),
+    readPageText: documents.createPageMethod(readPageText, 'text'),
+    readPageLayout: documents.createPageMethod(readPageLayout, 'text'),
     drawTextMask,
     flattenImage,
     resampleImage,

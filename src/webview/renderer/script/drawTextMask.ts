@@ -1,6 +1,6 @@
 import type { TextMask, TextMaskRequest } from '../../../pdf/renderer';
 import { fitCanvasSize, runWithCanvas } from './canvas';
-import { deflateChunks } from './deflateChunks';
+import { deflateChunks } from '../../../pdf/image/deflateChunks';
 
 /** Distances from the start of the baseline to the edges of the mask, in pixels. */
 interface LineBounds {

@@ -1,6 +1,6 @@
 import type { EncodedImage, ResampleRequest } from '../../../pdf/renderer';
 import { encodeJpeg, fillWithWhite, fitCanvasSize, runWithCanvas } from './canvas';
-import { deflateChunks } from './deflateChunks';
+import { deflateChunks } from '../../../pdf/image/deflateChunks';
 
 // Reading in bands keeps the canvas within its limits for an image of any height.
 const BAND_HEIGHT_PIXELS = 256;

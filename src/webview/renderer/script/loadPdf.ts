@@ -20,6 +20,9 @@ export interface LoadedPdf {
   rejectOnReadFailure<Result>(work: Promise<Result>): Promise<Result>;
 }
 
+/** A document for text decodes no image, which is most of the work on a scan. */
+export type LoadPurpose = 'drawing' | 'text';
+
 const RANGE_CHUNK_BYTES = 32 * 1024;
 
 class CMapReaderFactory {
@@ -98,6 +101,7 @@ async function summarizeDocument(
 async function loadWithPassword(
   source: ByteSource,
   password: string | undefined,
+  purpose: LoadPurpose,
 ): Promise<LoadedPdf | undefined> {
   const range = new SourceTransport(source);
   const { rejectOnReadFailure } = range;
@@ -108,6 +112,7 @@ async function loadWithPassword(
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,
+    maxImageSize: purpose === 'text' ? 0 : undefined,
     // Android has no Helvetica or Times, so the standard fonts come from pdf.js's own files.
     useSystemFonts: false,
     useWorkerFetch: false,
@@ -125,9 +130,13 @@ async function loadWithPassword(
 }
 
 /** Rejects with `PdfError`: `passwordRequired`, `incorrectPassword` or `unreadable`. */
-export async function loadPdf(source: ByteSource, password?: string): Promise<LoadedPdf> {
+export async function loadPdf(
+  source: ByteSource,
+  password: string | undefined,
+  purpose: LoadPurpose,
+): Promise<LoadedPdf> {
   for (const passwordForm of password ? await listPasswordForms(password) : [undefined]) {
-    const document = await loadWithPassword(source, passwordForm);
+    const document = await loadWithPassword(source, passwordForm, purpose);
     if (document) return document;
   }
   throw new PdfError(password ? 'incorrectPassword' : 'passwordRequired');

@@ -12,19 +12,23 @@ const CONTENT_LOSS_PATTERNS = [
   /Filter ".*" is not supported/,
 ];
 const PAGE_LOSS_PATTERN = /invalid \/Pages tree \/Count|Skipping invalid first page/;
+const IMAGE_SKIP_PATTERN = /Image exceeded maximum allowed size/;
 
 interface LossReport {
   isContentLost: boolean;
   arePagesLost: boolean;
+  /** A document that was loaded for text skips every image. */
+  isImageSkipped: boolean;
 }
 
 /** Returns a report that is updated by each warning until the next call. */
 export function startLossReport(): LossReport {
-  const report = { isContentLost: false, arePagesLost: false };
+  const report = { isContentLost: false, arePagesLost: false, isImageSkipped: false };
   console.warn = (message: unknown) => {
     const text = String(message);
     report.isContentLost ||= CONTENT_LOSS_PATTERNS.some((pattern) => pattern.test(text));
     report.arePagesLost ||= PAGE_LOSS_PATTERN.test(text);
+    report.isImageSkipped ||= IMAGE_SKIP_PATTERN.test(text);
   };
   return report;
 }
