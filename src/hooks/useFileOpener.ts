@@ -40,7 +40,10 @@ export function useFileOpener(): FileOpener {
   return {
     openFile(file) {
       if (file.kind === 'pdf') {
-        navigation.navigate('Viewer', { file: createFileReference(storage, file) });
+        navigation.navigate('Viewer', {
+          file: createFileReference(storage, file),
+          fileId: file.id,
+        });
       } else {
         openInOtherApp(file);
       }

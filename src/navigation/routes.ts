@@ -17,7 +17,7 @@ export type StackRoutes = {
   Editor: { noteId: string; folderId?: string; searchTerms?: string[] };
   Tool: { toolId: ToolId; inputs?: FileReference[] };
   /** With `isTemporary`, the viewer deletes the file when it closes. */
-  Viewer: { file: FileReference; isTemporary?: boolean };
+  Viewer: { file: FileReference; isTemporary?: boolean; fileId?: string; query?: string };
   Folders: undefined;
   RecentlyDeleted: undefined;
   About: undefined;

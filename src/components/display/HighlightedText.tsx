@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
 
 import { splitAtMatches } from '../../notes/search/splitAtMatches';
-import { usePalette } from '../../theme/PaletteProvider';
-import { FONT_FAMILIES } from '../../theme/typography';
+import { MatchText } from './MatchText';
 
 interface HighlightedTextProps {
   text: string;
@@ -13,22 +11,7 @@ interface HighlightedTextProps {
 
 /** The content of an `AppText`, with the first match of each term marked. */
 export function HighlightedText({ text, terms }: HighlightedTextProps): ReactNode {
-  const palette = usePalette();
-  const matchStyle = [
-    styles.match,
-    { color: palette.warning, backgroundColor: palette.warningTint },
-  ];
   return splitAtMatches(text, terms).map((segment, index) =>
-    segment.isMatch ? (
-      <Text key={index} style={matchStyle}>
-        {segment.text}
-      </Text>
-    ) : (
-      segment.text
-    ),
+    segment.isMatch ? <MatchText key={index}>{segment.text}</MatchText> : segment.text,
   );
 }
-
-const styles = StyleSheet.create({
-  match: { fontFamily: FONT_FAMILIES.semiBold },
-});

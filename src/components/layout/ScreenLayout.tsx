@@ -17,6 +17,7 @@ interface ScreenLayoutProps {
   /** Replaces the Back button. */
   leadingAction?: ReactNode;
   actions?: ReactNode;
+  isHeaderHidden?: boolean;
   /** A bar that stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -31,6 +32,7 @@ export function ScreenLayout({
   title,
   leadingAction,
   actions,
+  isHeaderHidden = false,
   footer,
   children,
 }: ScreenLayoutProps): ReactNode {
@@ -53,7 +55,7 @@ export function ScreenLayout({
     >
       {/* Android is edge-to-edge, so it needs the padding behaviour just as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.header}>
+        <View style={[styles.header, isHeaderHidden && styles.hidden]}>
           {leadingButton}
           <View style={[styles.title, !leadingButton && styles.titleAtGutter]}>
             {title !== undefined && (
@@ -95,6 +97,7 @@ export function ScreenLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   header: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
