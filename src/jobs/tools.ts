@@ -39,7 +39,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   split: {
     inputs: ONE_MULTIPAGE_PDF,
     defaults: { page: '1' },
-    getInputDefaults: () => ({ keepsAttachments: false }),
+    getInputDefaults: () => ({ page: '1', keepsAttachments: false }),
     validate: ({ page }, { pageCount }) => ({ page: parseSplitPage(page, pageCount).error }),
     run([input], { page, keepsAttachments }, runOperation) {
       const firstPartPageCount = parseSplitPage(page, input.pageCount).value;
@@ -50,6 +50,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   rotate: {
     inputs: ONE_PDF,
     defaults: { pages: '', angle: 90 },
+    getInputDefaults: () => ({ pages: '' }),
     validate: ({ pages }, { pageCount }) => ({ pages: parseRotatedPages(pages, pageCount).error }),
     run([input], { pages, angle }, runOperation) {
       const pageIndexes = parseRotatedPages(pages, input.pageCount).value;
