@@ -41,6 +41,10 @@ async function downloadText(text: string): Promise<void> {
   downloadObjectUrl(URL.createObjectURL(new Blob([text])), 'Shared text.txt');
 }
 
+async function downloadFiles(uris: string[]): Promise<void> {
+  for (const uri of uris) await downloadFile(uri, 'application/octet-stream');
+}
+
 /** A new tab stands in for another app, and like a phone's apps it cannot show every type. */
 async function openInNewTab(uri: string, mimeType: string): Promise<void> {
   if (!mimeType.startsWith('text/')) throw new DeviceError('noAppForFile');
@@ -52,6 +56,7 @@ export const browserDevice: Device = {
   pickers: browserPickers,
   externalApps: {
     shareFile: downloadFile,
+    shareFiles: downloadFiles,
     shareText: downloadText,
     openFile: openInNewTab,
     openLink: async (url) => void open(url, '_blank', 'noopener'),

@@ -31,6 +31,8 @@ export interface Pickers {
 export interface ExternalApps {
   shareFile(uri: string, mimeType: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Hands over all of `uris` in one share sheet, each as its own file. */
+  shareFiles(uris: string[]): Promise<void>;
   openFile(uri: string, mimeType: string): Promise<void>;
   openLink(url: string): Promise<void>;
 }

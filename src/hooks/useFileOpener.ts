@@ -11,7 +11,8 @@ interface FileOpener {
   /** Opens a PDF in the viewer, and any other kind in another app. */
   openFile(file: OutputFile): void;
   openInOtherApp(file: OutputFile): void;
-  shareFile(file: OutputFile): void;
+  shareFile(file: OutputFile): Promise<void>;
+  shareFiles(files: OutputFile[]): Promise<void>;
 }
 
 export function useFileOpener(): FileOpener {
@@ -32,9 +33,11 @@ export function useFileOpener(): FileOpener {
     queryClient.setQueryData(CACHE_KEYS.settings, settings);
   }
 
-  async function shareFile(file: OutputFile): Promise<void> {
-    await externalApps.shareFile(storage.getFileUri(file), file.mimeType);
-    if (file.source === 'backup') await markBackupShared(file);
+  async function shareFiles(files: OutputFile[]): Promise<void> {
+    const onlyFile = files.length === 1 ? files[0] : undefined;
+    if (onlyFile) await externalApps.shareFile(storage.getFileUri(onlyFile), onlyFile.mimeType);
+    else await externalApps.shareFiles(files.map((file) => storage.getFileUri(file)));
+    for (const file of files) if (file.source === 'backup') await markBackupShared(file);
   }
 
   return {
@@ -49,6 +52,7 @@ export function useFileOpener(): FileOpener {
       }
     },
     openInOtherApp,
-    shareFile: (file) => shareFile(file).catch(showError),
+    shareFile: (file) => shareFiles([file]).catch(showError),
+    shareFiles: (files) => shareFiles(files).catch(showError),
   };
 }

@@ -68,3 +68,16 @@ if (IS_IOS) {
     });
   });
 }
+
+test('shareFiles delivers every file under its own name, also a second time', async () => {
+  const names = ['a (2)', '你好', '100% #1', '[draft]', 'Résumé'];
+  const uris: string[] = [];
+  for (const name of names) uris.push((await exportFile(name, 'txt'))[0]);
+
+  await phoneExternalApps.shareFiles(uris);
+  await phoneExternalApps.shareFiles(uris);
+
+  expect(receiveFile.mock.calls).toMatchObject(
+    [...names, ...names].map((name) => [{ name: `${name}.txt`, content: 'content' }]),
+  );
+});

@@ -34,6 +34,7 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
     externalApps: {
       shareFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
       shareText: jest.fn(async (_text: string) => {}),
+      shareFiles: jest.fn(async (_uris: string[]) => {}),
       openFile: jest.fn(async (_uri: string, _mimeType: string) => {}),
       openLink: jest.fn(async (_url: string) => {}),
     },

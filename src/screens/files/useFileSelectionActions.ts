@@ -1,10 +1,13 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Merge from 'lucide-react-native/icons/merge';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SelectionAction } from '../../components/layout/SelectableScreenLayout';
 import { useStorage } from '../../hooks/services';
+import { useFileOpener } from '../../hooks/useFileOpener';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useToolOpener } from '../../hooks/useToolOpener';
 import { createFileReference } from '../../storage/createFileReference';
@@ -19,7 +22,8 @@ export function useFileSelectionActions(
   const openTool = useToolOpener();
   const storage = useStorage();
   const { requestDeletion } = useFileDeletion();
-  const filesById = new Map(files.map((file) => [file.id, file]));
+  const { shareFiles } = useFileOpener();
+  const filesById = useMemo(() => new Map(files.map((file) => [file.id, file])), [files]);
   const selectedFiles = [...selection.ids].flatMap((id) => filesById.get(id) ?? []);
   const areAllPdfs = selectedFiles.every((file) => file.kind === 'pdf');
 
@@ -33,6 +37,7 @@ export function useFileSelectionActions(
   }
 
   return [
+    { label: t('common.share'), icon: Share2, onPress: () => shareFiles(selectedFiles) },
     {
       label: t('files.merge'),
       icon: Merge,

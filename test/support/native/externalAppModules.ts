@@ -1,4 +1,4 @@
-// The native halves of expo-sharing and react-native-blob-util.
+// The native halves of expo-sharing, react-native-share and react-native-blob-util.
 import fs from 'node:fs';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -20,6 +20,19 @@ export const sharingModule = {
   async shareAsync(uri: string, { mimeType }: { mimeType?: string }): Promise<void> {
     await setImmediate();
     deliverFile('share', parseFileUri(uri), mimeType);
+  },
+};
+
+export const multipleSharingModule = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+
+  async open({ urls }: { urls: string[] }) {
+    for (const diskPath of urls.map((url) => parseFileUri(url))) {
+      // On Android, a file outside the FileProvider's paths becomes a null URI.
+      if (IS_IOS || diskPath.startsWith(fakePhone.getPath('cache'))) deliverFile('share', diskPath);
+    }
+    return { success: true, message: '' };
   },
 };
 

@@ -85,6 +85,11 @@ class FileSystemFile extends FileSystemPath {
   }
 
   /** Afterwards this object refers to the target. */
+  async copy(target: FileSystemFile): Promise<void> {
+    await setImmediate();
+    fs.copyFileSync(this.diskPath, target.diskPath, fs.constants.COPYFILE_EXCL);
+  }
+
   async move(target: FileSystemFile): Promise<void> {
     await setImmediate();
     // Not existsSync: a phone's file system is case-sensitive, and the host's may not be.

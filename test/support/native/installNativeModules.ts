@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 
 import { asyncStorageModule } from './asyncStorageModule';
-import { blobUtilModule, sharingModule } from './externalAppModules';
+import { blobUtilModule, multipleSharingModule, sharingModule } from './externalAppModules';
 import { fakePhone } from './fakePhone';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule } from './imageManipulatorModule';
@@ -67,6 +67,7 @@ registerFakes(
 Object.assign(NativeModules, {
   ReactNativeBlobUtil: blobUtilModule,
   RNCAsyncStorage: asyncStorageModule,
+  RNShare: multipleSharingModule,
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
 });
 
