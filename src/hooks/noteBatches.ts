@@ -1,8 +1,8 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import type { Note } from '../records/records';
-import type { NoteListing } from '../storage/storage';
-import { CACHE_KEYS } from './queryCache';
+import { getNoteListingOptions } from './noteData';
+import { useStorage } from './services';
 import { useShowError } from './toasts';
 
 type BatchWriter = (notes: Note[]) => Promise<void>;
@@ -21,6 +21,7 @@ const MUTATION_KEY = ['noteBatch'];
  */
 export function useNoteBatch(): (ids: string[], writeNotes: BatchWriter) => Promise<boolean> {
   const queryClient = useQueryClient();
+  const storage = useStorage();
   const showError = useShowError();
   const { mutateAsync } = useMutation({
     mutationKey: MUTATION_KEY,
@@ -29,9 +30,9 @@ export function useNoteBatch(): (ids: string[], writeNotes: BatchWriter) => Prom
 
   return async (ids, writeNotes) => {
     const idSet = new Set(ids);
-    const listing = queryClient.getQueryData<NoteListing>(CACHE_KEYS.notes);
-    const notes = listing?.notes.filter((note) => idSet.has(note.id)) ?? [];
     try {
+      const listing = await queryClient.ensureQueryData(getNoteListingOptions(storage));
+      const notes = listing.notes.filter((note) => idSet.has(note.id));
       await mutateAsync({ notes, writeNotes });
       return notes.length > 0;
     } catch (error) {

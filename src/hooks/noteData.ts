@@ -2,13 +2,14 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type FetchQueryOptions,
   type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Note } from '../records/records';
-import type { NoteListing } from '../storage/storage';
+import type { NoteListing, Storage } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';
 
@@ -29,9 +30,12 @@ function patchCachedNotes(queryClient: QueryClient, removedIds: string[], added:
   }
 }
 
+export function getNoteListingOptions(storage: Storage): FetchQueryOptions<NoteListing> {
+  return { queryKey: CACHE_KEYS.notes, queryFn: () => storage.getNotes() };
+}
+
 export function useNoteListing(): UseQueryResult<NoteListing> {
-  const storage = useStorage();
-  return useQuery({ queryKey: CACHE_KEYS.notes, queryFn: () => storage.getNotes() });
+  return useQuery(getNoteListingOptions(useStorage()));
 }
 
 /** Stops at the first failure; the notes saved before it stay saved. */

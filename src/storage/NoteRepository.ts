@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type { KeyValueStore } from '../device/keyValueStore';
 import { attemptCleanup } from './attemptCleanup';
 import { findFolderNameError } from './findFolderNameError';
@@ -5,18 +7,20 @@ import { assertNoteSize, clearDanglingFolderId, isPastRetention } from './noteRu
 import type { NoteVersionRepository } from './NoteVersionRepository';
 import type { NoteVersion } from '../records/noteVersion';
 import type { Folder, Note } from '../records/records';
-import { folderSchema, noteSchema } from './recordSchemas';
+import { folderSchema, noteSchema, parseRecord } from './recordSchemas';
 import { RecordTable } from './RecordTable';
 import type { NoteListing } from './storage';
-import { FOLDER_KEY_PREFIX, NOTE_KEY_PREFIX } from './storageKeys';
+import { FIRST_NOTE_IDS_KEY, FOLDER_KEY_PREFIX, NOTE_KEY_PREFIX } from './storageKeys';
 
 /** Notes and their folders. Calls must not overlap. */
 export class NoteRepository {
+  private readonly store: KeyValueStore;
   private readonly notes: RecordTable<Note>;
   private readonly folders: RecordTable<Folder>;
   private readonly versions: NoteVersionRepository;
 
   constructor(store: KeyValueStore, versions: NoteVersionRepository) {
+    this.store = store;
     this.versions = versions;
     this.notes = new RecordTable(store, NOTE_KEY_PREFIX, noteSchema);
     this.folders = new RecordTable(store, FOLDER_KEY_PREFIX, folderSchema);
@@ -31,6 +35,18 @@ export class NoteRepository {
       .filter((note) => !expiredIds.has(note.id))
       .map((note) => clearDanglingFolderId(note, folderIds));
     return { notes, unreadableCount };
+  }
+
+  async getFirstNotes(): Promise<Note[]> {
+    const ids = parseRecord(v.array(v.string()), await this.readFirstNoteIdsJson()) ?? [];
+    const notes = await Promise.all(ids.map((id) => this.notes.readRow(id)));
+    return notes.filter((note) => note !== undefined);
+  }
+
+  async setFirstNoteIds(ids: string[]): Promise<void> {
+    const json = JSON.stringify(ids);
+    if (json !== (await this.readFirstNoteIdsJson()))
+      await this.store.setItem(FIRST_NOTE_IDS_KEY, json);
   }
 
   async saveNote(note: Note): Promise<void> {
@@ -65,6 +81,10 @@ export class NoteRepository {
   /** One atomic write: the folder's notes are not rewritten, but read as unfiled. */
   deleteFolder(id: string): Promise<void> {
     return this.folders.deleteRow(id);
+  }
+
+  private async readFirstNoteIdsJson(): Promise<string> {
+    return (await this.store.getItem(FIRST_NOTE_IDS_KEY)) ?? '[]';
   }
 
   /** The versions go first, so that an interruption leaves none that no note leads to. */

@@ -71,6 +71,8 @@ export function createStorage({
   return {
     open: () => queue.enqueue(openStorage),
     getNotes: () => queue.enqueue(() => notes.getNotes()),
+    getFirstNotes: () => queue.enqueue(() => notes.getFirstNotes()),
+    setFirstNoteIds: (ids) => queue.enqueue(() => notes.setFirstNoteIds(ids)),
     saveNote: (note) => queue.enqueue(() => notes.saveNote(note)),
     saveNotes: (batch) => queue.enqueue(() => notes.saveNotes(batch)),
     deleteNote: (id) => queue.enqueue(() => notes.deleteNote(id)),

@@ -55,6 +55,10 @@ export interface Storage {
 
   /** Erases deleted notes past their retention. A `folderId` without a folder reads as null. */
   getNotes(): Promise<NoteListing>;
+  /** Reads only those notes of `setFirstNoteIds` that still exist, as they are now. */
+  getFirstNotes(): Promise<Note[]>;
+  /** Records which notes are at the top of the list. */
+  setFirstNoteIds(ids: string[]): Promise<void>;
   /** Inserts or replaces. Rejects with `StorageError('noteTooLarge')`. */
   saveNote(note: Note): Promise<void>;
   /** Like `saveNote` for each, in one call to the store. After a failure, some may be saved. */

@@ -1,6 +1,7 @@
 // The keys of stored format 1. See docs/stored-format.md before changing any.
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SETTINGS_RECORD_KEY = 'settings';
+export const FIRST_NOTE_IDS_KEY = 'firstNoteIds';
 export const ERROR_LOG_KEY = 'errorLog';
 
 export const NOTE_KEY_PREFIX = 'note:';

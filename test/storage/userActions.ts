@@ -97,6 +97,14 @@ const addNoteVersion = fc.tuple(recordId, fc.uuid()).map(([id, title]): UserActi
   },
 }));
 
+const setFirstNoteIds = fc.uniqueArray(recordId).map((ids): UserAction => ({
+  description: `put notes ${ids.join(', ')} first`,
+  run: async (storage, model) => {
+    await storage.setFirstNoteIds(ids);
+    expect(await storage.getFirstNotes()).toEqual(ids.flatMap((id) => model.notes.get(id) ?? []));
+  },
+}));
+
 const clearNoteVersions = recordId.map((id): UserAction => ({
   description: `clear the versions of note ${id}`,
   isBulkAction: true,
@@ -269,6 +277,7 @@ export const userActionArbitrary = fc.oneof(
   saveNotes,
   deleteNote,
   clearNoteVersions,
+  setFirstNoteIds,
   saveFolder,
   deleteFolder,
   saveSignature,

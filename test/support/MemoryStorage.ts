@@ -48,6 +48,7 @@ export class MemoryStorage implements Storage {
     this.files.has(id),
   );
   errorLog: ErrorLogEntry[] = [];
+  private firstNoteIds: string[] = [];
   private readonly versions = new NoteVersionRepository(new MemoryFileSystem());
 
   constructor(fileSystem = new MemoryFileSystem()) {
@@ -64,6 +65,14 @@ export class MemoryStorage implements Storage {
     const folderIds = new Set(this.folders.keys());
     const notes = [...this.notes.values()].map((note) => clearDanglingFolderId(note, folderIds));
     return { notes, unreadableCount: 0 };
+  }
+
+  async getFirstNotes(): Promise<Note[]> {
+    return this.firstNoteIds.flatMap((id) => this.notes.get(id) ?? []);
+  }
+
+  async setFirstNoteIds(ids: string[]): Promise<void> {
+    this.firstNoteIds = ids;
   }
 
   async saveNote(note: Note): Promise<void> {
@@ -215,6 +224,7 @@ export class MemoryStorage implements Storage {
     this.signatures.clear();
     this.errorLog = [];
     await this.versions.deleteAllVersions();
+    this.firstNoteIds = [];
     this.notes.clear();
     this.folders.clear();
     this.settings = DEFAULT_SETTINGS;

@@ -11,9 +11,11 @@ interface EmptyStateProps {
   title: string;
   hint: string;
   action?: { label: string; onPress(): void };
+  /** Secondary actions, below `action`. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Icon icon={icon} size={64} color="secondaryText" strokeWidth={1.1} />
@@ -24,6 +26,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
         {hint}
       </AppText>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.spaced} />}
+      {children}
     </ScrollView>
   );
 }

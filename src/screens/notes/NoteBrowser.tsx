@@ -8,19 +8,25 @@ import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
+import { SkeletonCards } from '../../components/display/SkeletonCards';
 import {
   SelectableScreenLayout,
   type SelectionAction,
 } from '../../components/layout/SelectableScreenLayout';
+import { TransferDialogs } from '../../components/transfer/TransferDialogs';
 import { useDevice } from '../../hooks/services';
+import { useImportAction } from '../../hooks/useImportAction';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useNoteActions } from '../../hooks/useNoteActions';
+import { useRestoreAction } from '../../hooks/useRestoreAction';
+import { useTransferRunner } from '../../hooks/useTransferRunner';
 import { parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
 import type { Folder, Note } from '../../records/records';
 import type { NoteListing } from '../../storage/storage';
 import { ObservableState } from '../../utils/ObservableState';
 import { EmptyNoteList } from './EmptyNoteList';
 import { FilterBar } from './FilterBar';
+import { useFirstNotesRecording } from './firstNotes';
 import { NewNoteButton } from './NewNoteButton';
 import { NoteActionSheet, type NoteSheetRequest } from './NoteActionSheet';
 import { NoteList } from './NoteList';
@@ -36,12 +42,15 @@ import { UnreadableNotesWarning } from './UnreadableNotesWarning';
 
 interface NoteBrowserProps {
   listing: NoteListing;
+  /** False while `listing` holds only the first notes. */
+  isComplete: boolean;
   folders: Folder[];
 }
 
 /** The Notes tab once its data has loaded. */
 export const NoteBrowser = memo(function NoteBrowser({
   listing,
+  isComplete,
   folders,
 }: NoteBrowserProps): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +59,10 @@ export const NoteBrowser = memo(function NoteBrowser({
   const selection = useMultiSelection();
   const { isActive: isSelecting, selectIds } = selection;
   const { deleteNotes } = useNoteActions();
+  // Not in the empty state, which unmounts before a transfer has reported its result.
+  const transferRunner = useTransferRunner();
+  const restoreAction = useRestoreAction(transferRunner);
+  const importAction = useImportAction(transferRunner);
   const listRef = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<NoteSheetRequest | null>(null);
   const [filters, setFilters] = useState<NoteFilter>({});
@@ -59,6 +72,7 @@ export const NoteBrowser = memo(function NoteBrowser({
   if (wasFolderDeleted) setFilters({ ...filters, folderId: undefined });
 
   const activeNotes = useMemo(() => sortActiveNotes(listing.notes), [listing.notes]);
+  useFirstNotesRecording(activeNotes, isComplete);
   const filteredNotes = useMemo(
     () => filterNotes(activeNotes, { folderId, colorIndex }),
     [activeNotes, folderId, colorIndex],
@@ -135,7 +149,12 @@ export const NoteBrowser = memo(function NoteBrowser({
             label={t('recentlyDeleted.title')}
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
-          <SelectNotesButton notes={filteredNotes} search={search} onPress={() => selectIds([])} />
+          <SelectNotesButton
+            notes={filteredNotes}
+            search={search}
+            isDisabled={!isComplete}
+            onPress={() => selectIds([])}
+          />
         </>
       }
       selection={selection}
@@ -158,14 +177,20 @@ export const NoteBrowser = memo(function NoteBrowser({
         selectedIds={isSelecting ? selection.ids : undefined}
         onPress={isSelecting ? selection.toggleId : openNote}
         onOpenMenu={openMenu}
-        renderEmpty={(hasTerms) => (
-          <EmptyNoteList
-            hasNotes={activeNotes.length > 0}
-            isSearching={hasTerms || colorIndex !== undefined}
-            onCreate={startNote}
-            onClearFilters={clearFilters}
-          />
-        )}
+        renderEmpty={(hasTerms) =>
+          isComplete ? (
+            <EmptyNoteList
+              hasNotes={activeNotes.length > 0}
+              isSearching={hasTerms || colorIndex !== undefined}
+              onCreate={startNote}
+              onClearFilters={clearFilters}
+              restoreAction={restoreAction}
+              importAction={importAction}
+            />
+          ) : (
+            <SkeletonCards />
+          )
+        }
       />
       <NewNoteButton isHidden={isSelecting} onPress={startNote} />
       {sheet && (
@@ -176,6 +201,7 @@ export const NoteBrowser = memo(function NoteBrowser({
           onChange={setSheet}
         />
       )}
+      <TransferDialogs runner={transferRunner} />
     </SelectableScreenLayout>
   );
 });

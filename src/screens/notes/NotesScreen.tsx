@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/display/ErrorState';
@@ -7,18 +7,24 @@ import { SkeletonCards } from '../../components/display/SkeletonCards';
 import { useFolders } from '../../hooks/folderData';
 import { useNoteListing } from '../../hooks/noteData';
 import { BatchProgressDialog } from './BatchProgressDialog';
+import { useFirstNotes } from './firstNotes';
 import { NoteBrowser } from './NoteBrowser';
 import { useValueWhileFocused } from './useValueWhileFocused';
 
 function NotesLoader(): ReactNode {
   const { t } = useTranslation();
-  const notesQuery = useNoteListing();
+  // Storage answers in order, so the long read is requested last.
+  const firstNotes = useFirstNotes();
   const foldersQuery = useFolders();
+  const notesQuery = useNoteListing();
   // The editor's autosaves must not sort and render the list behind it.
-  const listing = useValueWhileFocused(notesQuery.data);
+  const fullListing = useValueWhileFocused(notesQuery.data);
+  const [isLaunching, setIsLaunching] = useState(true);
+  if (isLaunching && (fullListing || notesQuery.error)) setIsLaunching(false);
+  const listing = isLaunching ? firstNotes : fullListing;
 
   if (listing && foldersQuery.data) {
-    return <NoteBrowser listing={listing} folders={foldersQuery.data} />;
+    return <NoteBrowser listing={listing} isComplete={!isLaunching} folders={foldersQuery.data} />;
   }
 
   const error = notesQuery.error ?? foldersQuery.error;

@@ -10,11 +10,17 @@ import type { SearchStore } from './useNoteSearch';
 interface SelectNotesButtonProps {
   notes: Note[];
   search: SearchStore;
+  isDisabled: boolean;
   onPress(): void;
 }
 
 /** Hidden while none of `notes` matches the search. */
-export function SelectNotesButton({ notes, search, onPress }: SelectNotesButtonProps): ReactNode {
+export function SelectNotesButton({
+  notes,
+  search,
+  isDisabled,
+  onPress,
+}: SelectNotesButtonProps): ReactNode {
   const { t } = useTranslation();
   // Deferred, so that this second search does not delay the results of a keystroke.
   const query = useDeferredValue(useSyncExternalStore(search.subscribe, search.getState).query);
@@ -22,5 +28,14 @@ export function SelectNotesButton({ notes, search, onPress }: SelectNotesButtonP
     () => searchNotes(notes, parseSearchTerms(query), 1).length > 0,
     [notes, query],
   );
-  return hasMatch && <IconButton icon={SquareCheck} label={t('common.select')} onPress={onPress} />;
+  return (
+    hasMatch && (
+      <IconButton
+        icon={SquareCheck}
+        label={t('common.select')}
+        disabled={isDisabled}
+        onPress={onPress}
+      />
+    )
+  );
 }

@@ -10,8 +10,9 @@ import { AppText } from '../../../components/display/AppText';
 import { TransferDialogs } from '../../../components/transfer/TransferDialogs';
 import { useOutputFiles } from '../../../hooks/fileData';
 import { useSetting } from '../../../hooks/settingsData';
-import { useBackupRestore } from '../../../hooks/useBackupRestore';
 import { useFileOpener } from '../../../hooks/useFileOpener';
+import { useImportAction } from '../../../hooks/useImportAction';
+import { useRestoreAction } from '../../../hooks/useRestoreAction';
 import { useTransferRunner } from '../../../hooks/useTransferRunner';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';
@@ -19,8 +20,6 @@ import { SettingsCard } from '../SettingsCard';
 import { SettingsRow } from '../SettingsRow';
 import { listBackupStates } from './listBackupStates';
 import { useBackupAction } from './useBackupAction';
-import { useImportAction } from './useImportAction';
-import { usePickAction } from './usePickAction';
 
 export function TransferSection(): ReactNode {
   const { t } = useTranslation();
@@ -39,11 +38,7 @@ export function TransferSection(): ReactNode {
     .join(' ');
   const runner = useTransferRunner();
   const startBackup = useBackupAction(runner);
-  const restoreBackup = useBackupRestore(runner);
-  const restoreAction = usePickAction(
-    { multiple: false, loadModule: () => import('../../../transfer/backup/planRestore') },
-    ([file]) => restoreBackup(file),
-  );
+  const restoreAction = useRestoreAction(runner);
   const importAction = useImportAction(runner);
   // The picker can take seconds to copy a large file before any dialog opens.
   const isPicking = restoreAction.isPending || importAction.isPending;

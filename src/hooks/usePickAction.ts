@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { PickedFile } from '../../../device/device';
-import { useDevice } from '../../../hooks/services';
-import { useShowError } from '../../../hooks/toasts';
-import { attemptCleanup } from '../../../storage/attemptCleanup';
+import type { PickedFile } from '../device/device';
+import { useDevice } from './services';
+import { useShowError } from './toasts';
+import { attemptCleanup } from '../storage/attemptCleanup';
 
 // Providers label Markdown, JSON and ZIP files inconsistently, so any filter would hide valid ones.
 const ALL_MIME_TYPES = ['*/*'];

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../../hooks/toasts';
-import { useHaptic } from '../../../hooks/useHaptic';
-import { describeError } from '../../../i18n/describeError';
-import type { ImportReport } from '../../../transfer/import/importNotes';
+import { useShowToast } from './toasts';
+import { useHaptic } from './useHaptic';
+import { describeError } from '../i18n/describeError';
+import type { ImportReport } from '../transfer/import/importNotes';
 import { usePickAction, type PickAction } from './usePickAction';
-import type { TransferNotice, TransferRunner } from '../../../hooks/useTransferRunner';
+import type { TransferNotice, TransferRunner } from './useTransferRunner';
 
 const MAX_LISTED_FAILURES = 50;
 
@@ -34,7 +34,7 @@ export function useImportAction({ runTask, setNotice }: TransferRunner): PickAct
   const playHaptic = useHaptic();
 
   return usePickAction(
-    { multiple: true, loadModule: () => import('../../../transfer/import/importNotes') },
+    { multiple: true, loadModule: () => import('../transfer/import/importNotes') },
     async (files, { importNotes }) => {
       const report = await runTask('import', (context) => importNotes(files, context));
       if (!report) return;
