@@ -1,4 +1,3 @@
-import { isAscii } from 'node:buffer';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -70,19 +69,25 @@ async function writeDataPacks(): Promise<void> {
   }
 }
 
-function createHtml(script: Uint8Array): Uint8Array {
-  if (!isAscii(script))
-    throw new Error('the main script must be ASCII: the app reads it as Latin-1');
+/** The app reads the HTML as Latin-1. esbuild escapes everything but regular expressions. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[^\0-\x7f]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+function createHtml(script: string): Uint8Array {
   const head = `<meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`;
   return Buffer.from(
-    `<!doctype html><html><head>${head}</head><body><script>${Buffer.from(script)}</script></body></html>`,
+    `<!doctype html><html><head>${head}</head><body><script>${escapeNonAscii(script)}</script></body></html>`,
   );
 }
 
 function writeScriptPack(scripts: OutputFile[]): Promise<void> {
-  const files = scripts.map(({ path: scriptPath, contents }) => {
+  const files = scripts.map(({ path: scriptPath, contents, text }) => {
     const name = path.basename(scriptPath);
-    return name === 'main.js' ? ['main.html', createHtml(contents)] : [name, contents];
+    return name === 'main.js' ? ['main.html', createHtml(text)] : [name, contents];
   });
   return writeAssetPack('scripts', Object.fromEntries(files));
 }
