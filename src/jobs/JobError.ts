@@ -8,6 +8,7 @@ type JobErrorCode =
   | 'noPagesSelected'
   | 'notesTooLarge'
   | 'nothingFilledIn'
+  | 'nothingMarked'
   | 'numberOutOfRange'
   | 'outOfMemory'
   | 'pageOrderInvalid'

@@ -6,6 +6,7 @@ import type { FileKind, ToolId } from '../records/records';
 import type { OperationResult, RunOperation } from '../webview/engine/engine';
 import type { InspectionContext } from './inspectors';
 import type { InputFacts, JobInput } from './jobInput';
+import type { RedactionForm } from './redactionForm';
 
 type NoOptions = Record<never, never>;
 
@@ -24,12 +25,16 @@ export interface ToolOptions {
   unlock: { method: 'text' | 'images'; password: string };
   compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
   reorder: { pageIndexes: readonly number[] };
+  redact: RedactionForm;
+  toText: NoOptions;
   fillSign: { edits: FillEdits; isFinal: boolean };
 }
 
 /** What each tool reports beside its files. */
 interface ToolResults {
   compress: OperationResult<'compressPdf'>;
+  redact: OperationResult<'redactPdf'>;
+  toText: OperationResult<'convertToText'>;
 }
 
 export type ToolResult<Id extends ToolId> = Id extends keyof ToolResults

@@ -23,6 +23,7 @@ import {
   parseWatermarkText,
 } from './optionRules';
 import { listPageIndexes } from './pageRanges';
+import { EMPTY_REDACTION_FORM, listRedactedTerms } from './redactionForm';
 import type { InputRules, ToolDefinition, ToolOptions, ToolResult } from './toolDefinition';
 
 const ONE_PDF: InputRules = { kind: 'pdf', minCount: 1, maxCount: 1, inspect: inspectForEditing };
@@ -188,6 +189,27 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
         : { edits: new JobError('nothingFilledIn') },
     run: ([input], { edits, isFinal }, runOperation) =>
       runOperation('fillAndSign', input, { ...edits, isFinal }),
+  },
+
+  redact: {
+    inputs: ONE_PDF,
+    defaults: EMPTY_REDACTION_FORM,
+    getInputDefaults: () => EMPTY_REDACTION_FORM,
+    validate: (form) => ({
+      areas:
+        listRedactedTerms(form).length + form.areas.length === 0
+          ? new JobError('nothingMarked')
+          : undefined,
+    }),
+    run: ([input], form, runOperation) =>
+      runOperation('redactPdf', input, { ...form, terms: listRedactedTerms(form) }),
+  },
+
+  toText: {
+    inputs: ONE_PDF,
+    defaults: {},
+    getOutputKind: () => 'txt',
+    run: ([input], _options, runOperation) => runOperation('convertToText', input),
   },
 };
 

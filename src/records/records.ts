@@ -47,6 +47,8 @@ const TOOL_SOURCES = [
   'unlock',
   'compress',
   'reorder',
+  'redact',
+  'toText',
   'fillSign',
 ] as const;
 

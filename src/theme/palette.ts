@@ -15,6 +15,7 @@ const LIGHT_COLORS = {
   warning: '#92400e',
   warningTint: '#fef3c7',
   paper: '#ffffff',
+  redactionMark: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
@@ -40,6 +41,7 @@ export const DARK_PALETTE: Palette = {
   warning: '#fbbf24',
   warningTint: '#422006',
   paper: '#ffffff',
+  redactionMark: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   isDark: true,
 };

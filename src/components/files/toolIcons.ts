@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Eraser from 'lucide-react-native/icons/eraser';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileMinus from 'lucide-react-native/icons/file-minus';
+import FileType from 'lucide-react-native/icons/file-type';
 import Hash from 'lucide-react-native/icons/hash';
 import Images from 'lucide-react-native/icons/images';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -30,5 +32,7 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   unlock: LockOpen,
   compress: Shrink,
   reorder: ArrowDownUp,
+  redact: EyeOff,
+  toText: FileType,
   fillSign: Signature,
 };

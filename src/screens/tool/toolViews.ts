@@ -9,6 +9,7 @@ import type { ToolId } from '../../records/records';
 import { FillSignFields } from './fillSign/FillSignFields';
 import { FillSignStep } from './fillSign/FillSignStep';
 import { CompressionCard } from './job/CompressionCard';
+import { TextResult } from './job/TextResult';
 import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
 import { HeaderFooterFields } from './options/HeaderFooterFields';
@@ -22,6 +23,9 @@ import { RotateFields } from './options/RotateFields';
 import { SplitFields } from './options/SplitFields';
 import { UnlockFields } from './options/UnlockFields';
 import { WatermarkFields } from './options/WatermarkFields';
+import { RedactFields } from './redact/RedactFields';
+import { RedactionResult } from './redact/RedactionResult';
+import { RedactStep } from './redact/RedactStep';
 
 /** What the tool screen shows for one tool, beyond what it shows for all. */
 export interface ToolView<Id extends ToolId> {
@@ -67,4 +71,6 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   compress: { Fields: CompressFields, Result: CompressionCard },
   fillSign: { Step: FillSignStep, Fields: FillSignFields },
   reorder: { PageList: ReorderPagesList },
+  redact: { Fields: RedactFields, Step: RedactStep, Result: RedactionResult },
+  toText: { Result: TextResult },
 };
