@@ -10,6 +10,7 @@ import { RecoveryBoundary } from './components/layout/RecoveryBoundary';
 import { ToastHost } from './components/overlays/ToastHost';
 import { UnfinishedTransferDialog } from './components/transfer/UnfinishedTransferDialog';
 import type { Device } from './device/device';
+import { useFileIndexing } from './hooks/fileIndexData';
 import { createQueryClient } from './hooks/queryCache';
 import { EngineProvider } from './hooks/EngineProvider';
 import { DeviceContext, StorageContext, useDevice } from './hooks/services';
@@ -40,6 +41,11 @@ function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function FileIndexer(): ReactNode {
+  useFileIndexing();
+  return null;
+}
+
 function AppShell(): ReactNode {
   return (
     <GestureHandlerRootView>
@@ -52,6 +58,7 @@ function AppShell(): ReactNode {
                   <ModalHost>
                     <StackNavigator />
                     <UnfinishedTransferDialog />
+                    <FileIndexer />
                   </ModalHost>
                 </ThemedNavigationContainer>
               </RecoveryBoundary>

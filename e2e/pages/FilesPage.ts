@@ -2,6 +2,7 @@ import { AppPage } from './AppPage';
 
 export class FilesPage extends AppPage {
   readonly rows = this.page.getByRole('listitem');
+  readonly searchField = this.page.getByRole('searchbox', { name: 'Search files' });
 
   getRow(fileName: string) {
     return this.rows.filter({ has: this.page.getByText(fileName, { exact: true }) });

@@ -28,9 +28,9 @@ test('acceptance 11: Clear all leaves the empty state and an empty export folder
 
 test('files are listed newest first with size, date and source', async ({ filesPage }) => {
   await expect(filesPage.rows).toHaveText([
-    /^Packing\.txt8 B · .+ · Note export$/,
-    /^Receipts\.zip2\.5 KB · .+ · PDFs to ZIP$/,
-    /^Lease\.pdf[\d.]+ KB · .+ · Merge$/,
+    /Packing\.txt8 B\s.+ · Note export$/,
+    /^Receipts\.zip2\.5 KB\s.+ · PDFs to ZIP$/,
+    /^Lease\.pdf2 pages · [\d.]+ KB\s.+ · Merge$/,
   ]);
 });
 

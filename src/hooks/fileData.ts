@@ -10,9 +10,9 @@ import type { OutputFile } from '../records/records';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';
 
-export function useOutputFiles(): UseQueryResult<OutputFile[]> {
+export function useOutputFiles({ enabled = true } = {}): UseQueryResult<OutputFile[]> {
   const storage = useStorage();
-  return useQuery({ queryKey: CACHE_KEYS.files, queryFn: () => storage.listFiles() });
+  return useQuery({ queryKey: CACHE_KEYS.files, queryFn: () => storage.listFiles(), enabled });
 }
 
 /** Wraps any write that adds, changes or removes output files, and refreshes the list after it. */

@@ -10,6 +10,8 @@ export const CACHE_KEYS = {
   noteVersions: ['noteVersions'],
   folders: ['folders'],
   files: ['files'],
+  /** Prefix of what has been read from the content of the files. */
+  fileIndex: ['fileIndex'],
   readingPositions: ['readingPositions'],
   /** Prefix of what the viewer reads from an open PDF. */
   viewer: ['viewer'],

@@ -51,7 +51,8 @@ export function useUpdateSettings(): UseMutationResult<Settings, unknown, Partia
 export function useClearAllData(): UseMutationResult<void, unknown, void> {
   const storage = useStorage();
   const queryClient = useQueryClient();
-  const { notes, folders, files, images, readingPositions, signatures, settings } = CACHE_KEYS;
+  const { notes, folders, files, fileIndex, images, readingPositions, signatures, settings } =
+    CACHE_KEYS;
   return useMutation({
     mutationFn: () => storage.clearAllData(),
     onError: useShowError(),
@@ -59,7 +60,7 @@ export function useClearAllData(): UseMutationResult<void, unknown, void> {
     onSettled: async () => {
       queryClient.setQueryData(settings, await storage.getSettings());
       await Promise.all(
-        [notes, folders, files, images, readingPositions, signatures].map((queryKey) =>
+        [notes, folders, files, fileIndex, images, readingPositions, signatures].map((queryKey) =>
           queryClient.resetQueries({ queryKey }),
         ),
       );

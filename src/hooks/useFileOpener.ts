@@ -8,8 +8,8 @@ import { useDevice, useStorage } from './services';
 import { useShowError } from './toasts';
 
 interface FileOpener {
-  /** Opens a PDF in the viewer, and any other kind in another app. */
-  openFile(file: OutputFile): void;
+  /** Opens a PDF in the viewer, which then finds `query`, and any other kind in another app. */
+  openFile(file: OutputFile, query?: string): void;
   openInOtherApp(file: OutputFile): void;
   shareFile(file: OutputFile): Promise<void>;
   shareFiles(files: OutputFile[]): Promise<void>;
@@ -41,11 +41,12 @@ export function useFileOpener(): FileOpener {
   }
 
   return {
-    openFile(file) {
+    openFile(file, query) {
       if (file.kind === 'pdf') {
         navigation.navigate('Viewer', {
           file: createFileReference(storage, file),
           fileId: file.id,
+          query,
         });
       } else {
         openInOtherApp(file);

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -103,4 +103,9 @@ export function useTaskRunner(): TaskRunner {
   }
 
   return { task, runTask };
+}
+
+/** Whether any runner has a task. */
+export function useIsTaskRunning(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

@@ -4,6 +4,8 @@ export interface Formatters {
   /** The time for today, day and month for this year, and the full date otherwise. */
   formatDate(isoDate: string): string;
   formatDateTime(isoDate: string): string;
+  /** The month and the year. */
+  formatMonth(isoDate: string): string;
   /** In decimal units, as Android and iOS show sizes. */
   formatFileSize(byteCount: number): string;
 }
@@ -19,6 +21,7 @@ export function createFormatters({ language, t }: i18n): Formatters {
   const dayFormat = new Intl.DateTimeFormat(language, dayOptions);
   const dateFormat = new Intl.DateTimeFormat(language, dateOptions);
   const dateTimeFormat = new Intl.DateTimeFormat(language, { ...dateOptions, ...timeOptions });
+  const monthFormat = new Intl.DateTimeFormat(language, { month: 'long', year: 'numeric' });
 
   return {
     formatDate(isoDate) {
@@ -28,6 +31,7 @@ export function createFormatters({ language, t }: i18n): Formatters {
       return (date.getFullYear() === now.getFullYear() ? dayFormat : dateFormat).format(date);
     },
     formatDateTime: (isoDate) => dateTimeFormat.format(new Date(isoDate)),
+    formatMonth: (isoDate) => monthFormat.format(new Date(isoDate)),
     formatFileSize(byteCount) {
       let size = byteCount;
       let unit: 'bytes' | (typeof SIZE_UNITS)[number] = 'bytes';

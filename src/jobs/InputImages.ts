@@ -7,7 +7,7 @@ import { encodeBase64 } from '../utils/base64';
 import type { Rect } from '../utils/geometry';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
-import type { InputServices, JobInput } from './jobInput';
+import type { ImageServices, InputServices, JobInput } from './jobInput';
 import { readAsJpeg } from './openInput';
 
 const PHOTO_THUMBNAIL_QUALITY = 0.8;
@@ -30,6 +30,15 @@ export function renderFirstPage(
   );
 }
 
+export async function renderPhotoThumbnail(
+  uri: string,
+  maxEdgePixels: number,
+  services: ImageServices,
+): Promise<{ uri: string }> {
+  const jpeg = await readAsJpeg(uri, { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY }, services);
+  return { uri: `data:image/jpeg;base64,${encodeBase64(jpeg)}` };
+}
+
 /** Renders the thumbnails of one input. They are `data:` URIs, so none is left on disk. */
 export class InputImages {
   private readonly input: JobInput;
@@ -44,9 +53,7 @@ export class InputImages {
   renderPhoto(maxEdgePixels: number, signal: AbortSignal): Promise<{ uri: string }> {
     return coverQueue.enqueue(async () => {
       throwIfCancelled(signal);
-      const conversion = { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY };
-      const jpeg = await readAsJpeg(this.input.uri, conversion, this.services);
-      return { uri: `data:image/jpeg;base64,${encodeBase64(jpeg)}` };
+      return renderPhotoThumbnail(this.input.uri, maxEdgePixels, this.services);
     });
   }
 

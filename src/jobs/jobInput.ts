@@ -30,3 +30,5 @@ export interface InputServices {
   engine: Engine;
   renderer: Renderer;
 }
+
+export type ImageServices = Pick<InputServices, 'fileSystem' | 'imageConverter'>;

@@ -1,6 +1,6 @@
 import type { JpegConversion } from '../device/device';
 import { attemptCleanup } from '../storage/attemptCleanup';
-import type { InputServices, JobInput } from './jobInput';
+import type { ImageServices, InputServices, JobInput } from './jobInput';
 import type { OpenedInput } from './toolDefinition';
 
 const FULL_SIZE_CONVERSION: JpegConversion = { quality: 0.92 };
@@ -9,7 +9,7 @@ const FULL_SIZE_CONVERSION: JpegConversion = { quality: 0.92 };
 export async function readAsJpeg(
   uri: string,
   conversion: JpegConversion,
-  { fileSystem, imageConverter }: InputServices,
+  { fileSystem, imageConverter }: ImageServices,
 ): Promise<Uint8Array> {
   const jpegUri = await imageConverter.convertToJpeg(uri, conversion);
   try {

@@ -13,7 +13,7 @@ export interface FilePreview {
 /** A part of a file's text that is small enough for one record. */
 export interface TextChunk {
   fileId: string;
-  /** The page, or the character of a text file, at which the next chunk starts. Null in the last. */
+  /** The page, or the byte of a text file, at which the next chunk starts. Null in the last. */
   endOffset: number | null;
   text: string;
   /** The distinct folded words of `text`, separated by spaces. */

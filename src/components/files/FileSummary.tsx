@@ -1,52 +1,68 @@
-import type { LucideIcon } from 'lucide-react-native';
-import FileArchive from 'lucide-react-native/icons/file-archive';
-import FileCode from 'lucide-react-native/icons/file-code';
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import FileText from 'lucide-react-native/icons/file-text';
-import FileType from 'lucide-react-native/icons/file-type';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFilePreview, useMatchedChunk } from '../../hooks/fileIndexData';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import type { FileKind, OutputFile } from '../../records/records';
+import { findMatchingLine, type FileMatch } from '../../jobs/fileIndex/searchFiles';
 import { AppText } from '../display/AppText';
-import { IconTile } from '../display/IconTile';
+import { HighlightedText } from '../display/HighlightedText';
+import { FileThumbnail } from './FileThumbnail';
 
-const KIND_ICONS: Record<FileKind, LucideIcon> = {
-  pdf: FileText,
-  zip: FileArchive,
-  txt: FileType,
-  html: FileCode,
-  md: FilePenLine,
-};
+interface FileSummaryProps extends FileMatch {
+  /** Folded search terms to mark. */
+  terms?: string[];
+}
 
-/** An output file's icon, name, size, date and source. */
-export function FileSummary({ file }: { file: OutputFile }): ReactNode {
+function MatchingLine({ file, chunkId, terms }: Required<FileSummaryProps>): ReactNode {
+  const chunk = useMatchedChunk({ file, chunkId });
+  const line = chunk && findMatchingLine(chunk, terms);
+  return (
+    <AppText variant="help" numberOfLines={1} style={styles.line}>
+      {/* The space holds the row's height while the line is loading. */}
+      <HighlightedText text={line || '\u00a0'} terms={terms} />
+    </AppText>
+  );
+}
+
+/** An output file's thumbnail, name, length, size, date and source, and the line that matches. */
+export const FileSummary = memo(function FileSummary({
+  file,
+  chunkId,
+  terms = [],
+}: FileSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatFileSize } = useFormatters();
+  const preview = useFilePreview(file);
   const { source } = file;
   const sourceName =
     source === 'noteExport' || source === 'backup'
       ? t(`files.sources.${source}`)
       : t(`tools.names.${source}`);
+  const facts = [
+    preview?.status === 'locked' && t('tools.inputs.locked'),
+    preview?.pageCount !== undefined && t('tools.pageCount', { count: preview.pageCount }),
+    formatFileSize(file.sizeBytes),
+  ].filter((fact) => fact !== false);
 
   return (
     <View style={styles.row}>
-      <IconTile icon={KIND_ICONS[file.kind]} />
+      <FileThumbnail file={file} />
       <View style={styles.text}>
         <AppText variant="cardTitle" numberOfLines={2}>
-          {file.name}
+          <HighlightedText text={file.name} terms={terms} />
         </AppText>
         <AppText variant="help" color="secondaryText">
-          {[formatFileSize(file.sizeBytes), formatDate(file.createdAt), sourceName].join(' · ')}
+          {`${facts.join(' · ')}\n${formatDate(file.createdAt)} · ${sourceName}`}
         </AppText>
+        {chunkId !== undefined && <MatchingLine file={file} chunkId={chunkId} terms={terms} />}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 2 },
+  line: { marginTop: 2 },
 });

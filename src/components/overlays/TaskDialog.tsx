@@ -1,6 +1,7 @@
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { RunningTask } from '../../hooks/useTaskRunner';
 import { Button } from '../controls/Button';
 import { ProgressBar } from '../display/ProgressBar';
@@ -24,12 +25,7 @@ export function TaskDialog({ title, task, isIndeterminate = false }: TaskDialogP
     task.store.subscribe,
     task.store.getState,
   );
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(APPEARANCE_DELAY_MS);
 
   if (!isVisible) return null;
   return (

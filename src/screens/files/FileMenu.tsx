@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -15,6 +16,7 @@ import type { OutputFile } from '../../records/records';
 interface FileMenuProps {
   file: OutputFile;
   onUseInTool(): void;
+  onRestore(): void;
   onRename(): void;
   onSelect(): void;
   onDelete(): void;
@@ -24,6 +26,7 @@ interface FileMenuProps {
 export function FileMenu({
   file,
   onUseInTool,
+  onRestore,
   onRename,
   onSelect,
   onDelete,
@@ -32,10 +35,12 @@ export function FileMenu({
   const { t } = useTranslation();
   const { openInOtherApp, shareFile } = useFileOpener();
   const toolItem = { label: t('tools.useInAnotherTool'), icon: Wrench, onPress: onUseInTool };
+  const restoreItem = { label: t('files.restoreBackup'), icon: ArchiveRestore, onPress: onRestore };
   const items: MenuItem[] = [
     { label: t('common.share'), icon: Share2, onPress: () => shareFile(file) },
     { label: t('files.openInOtherApp'), icon: ExternalLink, onPress: () => openInOtherApp(file) },
     ...(file.kind === 'pdf' ? [toolItem] : []),
+    ...(file.source === 'backup' ? [restoreItem] : []),
     { label: t('common.rename'), icon: Pencil, onPress: onRename },
     { label: t('common.select'), icon: SquareCheck, onPress: onSelect },
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: onDelete },

@@ -1,46 +1,55 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/layout/Card';
 import { CheckboxIndicator } from '../../components/controls/CheckboxIndicator';
-import { FileSummary } from '../../components/files/FileSummary';
 import { RowMenuButton } from '../../components/controls/RowMenuButton';
 import { Touchable } from '../../components/controls/Touchable';
+import { FileSummary } from '../../components/files/FileSummary';
+import { Card } from '../../components/layout/Card';
+import { useMatchedChunk } from '../../hooks/fileIndexData';
 import { useFileOpener } from '../../hooks/useFileOpener';
-import type { MultiSelection } from '../../hooks/useMultiSelection';
+import { findQuotedText, type FileMatch } from '../../jobs/fileIndex/searchFiles';
 import type { OutputFile } from '../../records/records';
 import { usePalette } from '../../theme/PaletteProvider';
 import { SwipeActions, type OpenRowRef } from './SwipeActions';
 
-interface FileRowProps {
-  file: OutputFile;
-  selection: MultiSelection;
-  openRowRef: OpenRowRef;
-  onOpenMenu(): void;
-  onDelete(): void;
+export interface FileRowActions {
+  toggleId(fileId: string): void;
+  openMenu(file: OutputFile): void;
+  requestDeletion(files: OutputFile[]): void;
 }
 
-export function FileRow({
+interface FileRowProps extends FileMatch {
+  terms: string[];
+  /** Makes the row a checkbox, without a menu. */
+  isSelected: boolean | undefined;
+  openRowRef: OpenRowRef;
+  actions: FileRowActions;
+}
+
+export const FileRow = memo(function FileRow({
   file,
-  selection,
+  chunkId,
+  terms,
+  isSelected,
   openRowRef,
-  onOpenMenu,
-  onDelete,
+  actions,
 }: FileRowProps): ReactNode {
   const palette = usePalette();
   const { openFile, shareFile } = useFileOpener();
-  const isSelected = selection.ids.has(file.id);
+  const chunk = useMatchedChunk({ file, chunkId });
+  const summary = <FileSummary file={file} chunkId={chunkId} terms={terms} />;
 
-  if (selection.isActive) {
+  if (isSelected !== undefined) {
     return (
       <Card style={[styles.card, isSelected && { borderColor: palette.accent }]}>
         <Touchable
           role="checkbox"
           aria-checked={isSelected}
-          onPress={() => selection.toggleId(file.id)}
+          onPress={() => actions.toggleId(file.id)}
           style={styles.main}
         >
-          <FileSummary file={file} />
+          {summary}
           <CheckboxIndicator isChecked={isSelected} />
         </Touchable>
       </Card>
@@ -48,25 +57,38 @@ export function FileRow({
   }
 
   return (
-    <SwipeActions openRowRef={openRowRef} onShare={() => shareFile(file)} onDelete={onDelete}>
+    <SwipeActions
+      openRowRef={openRowRef}
+      onShare={() => shareFile(file)}
+      onDelete={() => actions.requestDeletion([file])}
+    >
       {(isRevealed) => (
         <Card style={styles.card}>
           <Touchable
-            onPress={isRevealed ? undefined : () => openFile(file)}
-            onLongPress={onOpenMenu}
+            onPress={
+              isRevealed ? undefined : () => openFile(file, chunk && findQuotedText(chunk, terms))
+            }
+            onLongPress={() => actions.openMenu(file)}
             style={[styles.main, styles.beforeMenu]}
           >
-            <FileSummary file={file} />
+            {summary}
           </Touchable>
-          <RowMenuButton onPress={onOpenMenu} />
+          <RowMenuButton onPress={() => actions.openMenu(file)} />
         </Card>
       )}
     </SwipeActions>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
   beforeMenu: { paddingRight: 0 },
 });

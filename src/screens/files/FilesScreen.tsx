@@ -2,57 +2,62 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Button } from '../../components/controls/Button';
-import { ChipRow } from '../../components/controls/ChipRow';
+import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/display/EmptyState';
 import { ErrorState } from '../../components/display/ErrorState';
-import { IconButton } from '../../components/controls/IconButton';
-import { SelectableScreenLayout } from '../../components/layout/SelectableScreenLayout';
 import { SkeletonCards } from '../../components/display/SkeletonCards';
+import { IndexingNotice, NoMatchingFiles } from '../../components/files/fileSearchStates';
 import { ToolPickerSheet } from '../../components/files/ToolPickerSheet';
+import { SelectableScreenLayout } from '../../components/layout/SelectableScreenLayout';
+import { TransferDialogs } from '../../components/transfer/TransferDialogs';
 import { useOutputFiles } from '../../hooks/fileData';
 import { useStorage } from '../../hooks/services';
+import { useBackupRestore } from '../../hooks/useBackupRestore';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
-import { createFileReference } from '../../storage/createFileReference';
+import { useTransferRunner } from '../../hooks/useTransferRunner';
 import type { OutputFile } from '../../records/records';
-import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
-import { FILE_FILTERS, filterFiles, type FileFilter } from './fileFilters';
+import { createFileReference } from '../../storage/createFileReference';
+import { FileList } from './FileList';
 import { FileMenu } from './FileMenu';
-import { FileRow } from './FileRow';
+import type { FileRowActions } from './FileRow';
+import { FileTotals } from './FileTotals';
+import { FileViewBar } from './FileViewBar';
 import { RenameFileDialog } from './RenameFileDialog';
 import { useFileDeletion } from './useFileDeletion';
 import { useFileSelectionActions } from './useFileSelectionActions';
+import { useFileView, type FileView } from './useFileView';
 
 interface FileOverlay {
   kind: 'menu' | 'rename' | 'toolPicker';
   file: OutputFile;
 }
 
+const NO_FILES: OutputFile[] = [];
+
 export function FilesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const storage = useStorage();
-  const { data: files = [], status, error, refetch } = useOutputFiles();
+  const { data: files = NO_FILES, status, error, refetch } = useOutputFiles();
+  const { view, search, additionCount, updateView } = useFileView(files);
   const { requestDeletion, requestClearAll } = useFileDeletion();
   const selection = useMultiSelection();
   const selectionActions = useFileSelectionActions(files, selection);
-  const [filter, setFilter] = useState<FileFilter>('all');
-  const openRowRef = useRef<SwipeableMethods>(null);
+  const transferRunner = useTransferRunner();
+  const restoreBackup = useBackupRestore(transferRunner);
   const [overlay, setOverlay] = useState<FileOverlay>();
-  const [fileCount, setFileCount] = useState(files.length);
-  const visibleFiles = filterFiles(files, filter);
-  const hasFiles = files.length > 0;
+  const { toggleId } = selection;
+  const rowActions = useMemo<FileRowActions>(
+    () => ({ toggleId, requestDeletion, openMenu: (file) => setOverlay({ kind: 'menu', file }) }),
+    [toggleId, requestDeletion],
+  );
+  const { matches } = search;
+  const isSearching = search.terms.length > 0;
+  const isFiltered = isSearching || view.filter !== 'all';
 
-  if (files.length !== fileCount) {
-    setFileCount(files.length);
-    // A leftover filter could hide the new file.
-    if (files.length > fileCount) setFilter('all');
-  }
   // Listing prunes the records whose file is missing.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
@@ -60,17 +65,14 @@ export function FilesScreen(): ReactNode {
     setOverlay(undefined);
   }
 
-  function changeFilter(newFilter: FileFilter): void {
-    setFilter(newFilter);
+  function changeView(changes: Partial<FileView>): void {
+    updateView(changes);
     // An action must not apply to files that are out of view.
-    if (selection.isActive) selection.selectIds([]);
+    if (selection.ids.size > 0 && changes.order === undefined) selection.selectIds([]);
   }
 
-  function renderContent(): ReactNode {
-    if (status === 'pending') return <SkeletonCards />;
-    if (status === 'error')
-      return <ErrorState title={t('files.loadFailedTitle')} error={error} onRetry={refetch} />;
-    if (!hasFiles) {
+  function renderEmptyState(): ReactNode {
+    if (files.length === 0) {
       return (
         <EmptyState
           icon={FolderOpen}
@@ -83,33 +85,44 @@ export function FilesScreen(): ReactNode {
         />
       );
     }
-    if (visibleFiles.length === 0) {
-      return (
-        <EmptyState
-          icon={FileSearch}
-          title={t('files.noMatchesTitle')}
-          hint={t('files.noMatchesHint')}
-          action={{ label: t('files.noMatchesAction'), onPress: () => changeFilter('all') }}
-        />
-      );
-    }
+    const action = {
+      label: t('files.noMatchesAction'),
+      onPress: () => changeView({ query: '', filter: 'all' }),
+    };
+    if (isSearching)
+      return search.isLoading ? <SkeletonCards /> : <NoMatchingFiles action={action} />;
     return (
-      <FlatList
-        role="list"
-        data={visibleFiles}
-        contentContainerStyle={styles.list}
-        renderItem={({ item: file }) => (
-          <View role="listitem" style={styles.item}>
-            <FileRow
-              file={file}
-              selection={selection}
-              openRowRef={openRowRef}
-              onOpenMenu={() => setOverlay({ kind: 'menu', file })}
-              onDelete={() => requestDeletion([file])}
-            />
-          </View>
-        )}
+      <EmptyState
+        icon={FileSearch}
+        title={t('files.noMatchesTitle')}
+        hint={t('files.noMatchesHint')}
+        action={action}
       />
+    );
+  }
+
+  function renderContent(): ReactNode {
+    if (status === 'pending') return <SkeletonCards />;
+    if (status === 'error') {
+      return <ErrorState title={t('files.loadFailedTitle')} error={error} onRetry={refetch} />;
+    }
+    if (matches.length === 0) return renderEmptyState();
+    return (
+      <>
+        <FileTotals
+          matches={matches}
+          onClearAll={
+            isFiltered || selection.isActive ? undefined : () => requestClearAll(files.length)
+          }
+        />
+        <FileList
+          key={additionCount}
+          view={view}
+          search={search}
+          selectedIds={selection.isActive ? selection.ids : undefined}
+          actions={rowActions}
+        />
+      </>
     );
   }
 
@@ -117,40 +130,26 @@ export function FilesScreen(): ReactNode {
     <SelectableScreenLayout
       title={t('app.tabs.files')}
       actions={
-        hasFiles && (
-          <>
-            {filter === 'all' && (
-              <Button
-                variant="text"
-                label={t('files.clearAll')}
-                onPress={() => requestClearAll(files.length)}
-              />
-            )}
-            <IconButton
-              icon={SquareCheck}
-              label={t('common.select')}
-              onPress={() => selection.selectIds([])}
-            />
-          </>
+        matches.length > 0 && (
+          <IconButton
+            icon={SquareCheck}
+            label={t('common.select')}
+            onPress={() => selection.selectIds([])}
+          />
         )
       }
       selection={selection}
       selectionActions={selectionActions}
-      onSelectAll={() => selection.selectIds(visibleFiles.map((file) => file.id))}
+      onSelectAll={() => selection.selectIds(matches.map(({ file }) => file.id))}
     >
-      {hasFiles && (
-        <ChipRow
-          label={t('files.filter.label')}
-          options={FILE_FILTERS.map((value) => ({ value, label: t(`files.filter.${value}`) }))}
-          value={filter}
-          onChange={changeFilter}
-        />
-      )}
+      {files.length > 0 && <FileViewBar view={view} onChange={changeView} />}
+      {isSearching && <IndexingNotice />}
       {renderContent()}
       {overlay?.kind === 'menu' && (
         <FileMenu
           file={overlay.file}
           onUseInTool={() => setOverlay({ ...overlay, kind: 'toolPicker' })}
+          onRestore={() => restoreBackup(createFileReference(storage, overlay.file))}
           onRename={() => setOverlay({ ...overlay, kind: 'rename' })}
           onSelect={() => selection.selectIds([overlay.file.id])}
           onDelete={() => requestDeletion([overlay.file])}
@@ -163,11 +162,7 @@ export function FilesScreen(): ReactNode {
       {overlay?.kind === 'toolPicker' && (
         <ToolPickerSheet file={createFileReference(storage, overlay.file)} onClose={closeOverlay} />
       )}
+      <TransferDialogs runner={transferRunner} />
     </SelectableScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  item: { marginBottom: CARD_GAP },
-});

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFileMutation } from '../../hooks/fileData';
@@ -18,12 +19,12 @@ export function useFileDeletion(): FileDeletion {
   const showError = useShowError();
   const requestConfirmation = useConfirmation();
   const clearing = useFileMutation<void, void>(() => storage.clearFiles());
-  const deletion = useFileMutation(async (files: OutputFile[]) => {
+  const { mutate: deleteFiles } = useFileMutation(async (files: OutputFile[]) => {
     for (const file of files) await storage.deleteFile(file.id);
   });
 
-  return {
-    async requestDeletion(files) {
+  const requestDeletion = useCallback(
+    async (files: OutputFile[]) => {
       const onlyFile = files.length === 1 ? files[0] : undefined;
       const isConfirmed = await requestConfirmation({
         title: onlyFile
@@ -33,9 +34,14 @@ export function useFileDeletion(): FileDeletion {
         acceptLabel: t('common.delete'),
         isDestructive: true,
       });
-      if (isConfirmed) deletion.mutate(files, { onError: showError });
+      if (isConfirmed) deleteFiles(files, { onError: showError });
       return isConfirmed;
     },
+    [deleteFiles, requestConfirmation, showError, t],
+  );
+
+  return {
+    requestDeletion,
     async requestClearAll(fileCount) {
       const isConfirmed = await requestConfirmation({
         title: t('files.clearAllTitle'),

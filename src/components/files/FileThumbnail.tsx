@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileCode from 'lucide-react-native/icons/file-code';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileType from 'lucide-react-native/icons/file-type';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useFilePreview } from '../../hooks/fileIndexData';
+import type { FileKind, OutputFile } from '../../records/records';
+import { usePalette } from '../../theme/PaletteProvider';
+import { Icon } from '../display/Icon';
+
+interface FileThumbnailProps {
+  file: OutputFile;
+  style?: StyleProp<ViewStyle>;
+}
+
+const KIND_ICONS: Record<FileKind, LucideIcon> = {
+  pdf: FileText,
+  zip: FileArchive,
+  txt: FileType,
+  html: FileCode,
+  md: FilePenLine,
+};
+
+function getTone({ kind, mimeType }: OutputFile): 'accent' | 'success' | 'warning' {
+  if (kind === 'zip') return 'warning';
+  return mimeType.startsWith('text/') ? 'success' : 'accent';
+}
+
+/** The first page of a PDF or the picture itself, and otherwise the icon of the file's kind. */
+export function FileThumbnail({ file, style }: FileThumbnailProps): ReactNode {
+  const palette = usePalette();
+  const preview = useFilePreview(file);
+  const tone = getTone(file);
+  const colors = { backgroundColor: palette[`${tone}Tint`], borderColor: palette.border };
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, colors, preview?.thumbnailUri && styles.bordered, style]}
+    >
+      {preview?.thumbnailUri ? (
+        <Image
+          source={{ uri: preview.thumbnailUri }}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon
+          icon={preview?.status === 'locked' ? Lock : KIND_ICONS[file.kind]}
+          size={22}
+          color={tone}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 46,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
+  bordered: { borderWidth: 1 },
+});

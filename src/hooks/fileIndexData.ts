@@ -1,0 +1,141 @@
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+
+import { hasPreview, indexFiles, type IndexContext } from '../jobs/fileIndex/indexFiles';
+import {
+  addToWordIndex,
+  searchFiles,
+  type FileMatch,
+  type WordIndex,
+} from '../jobs/fileIndex/searchFiles';
+import { parseSearchTerms, type NoteText } from '../notes/search/searchNotes';
+import type { FilePreview } from '../records/fileIndex';
+import type { OutputFile } from '../records/records';
+import { logError } from '../utils/errorLog/errorLog';
+import { SerialQueue } from '../utils/SerialQueue';
+import { useBackgroundRenderer } from './EngineProvider';
+import { useOutputFiles } from './fileData';
+import { CACHE_KEYS } from './queryCache';
+import { useDevice, useStorage } from './services';
+import { useHasElapsed } from './useHasElapsed';
+import { useIsTaskRunning } from './useTaskRunner';
+
+export interface FileSearch {
+  /** Folded. */
+  terms: string[];
+  matches: FileMatch[];
+  /** Only the names have been searched so far. */
+  isLoading: boolean;
+}
+
+const WORDS_KEY = [...CACHE_KEYS.fileIndex, 'words'];
+const PENDING_COUNT_KEY = [...CACHE_KEYS.fileIndex, 'pendingCount'];
+const EMPTY_INDEX: WordIndex = new Map();
+// Long enough to scroll back, and short enough that a long list does not fill the memory.
+const ROW_RETENTION_MS = 30_000;
+// The first screen, and then a list of files, are drawn before their background work starts.
+const INDEXING_DELAY_MS = 1000;
+const WORD_LOADING_DELAY_MS = 300;
+
+function getPreviewKey(fileId: string): string[] {
+  return [...CACHE_KEYS.fileIndex, 'preview', fileId];
+}
+
+function createCacheListeners(
+  queryClient: QueryClient,
+): Pick<IndexContext, 'onPreview' | 'onWords' | 'onPendingCount'> {
+  return {
+    onPreview: ({ id }) => void queryClient.resetQueries({ queryKey: getPreviewKey(id) }),
+    onWords: (chunk) =>
+      queryClient.setQueryData<WordIndex>(
+        WORDS_KEY,
+        (index) => index && addToWordIndex(index, [chunk]),
+      ),
+    onPendingCount: (fileCount) => queryClient.setQueryData(PENDING_COUNT_KEY, fileCount),
+  };
+}
+
+/** Reads each new file in the background, and pauses while the user waits for a task. */
+export function useFileIndexing(): void {
+  const storage = useStorage();
+  const { fileSystem, imageConverter } = useDevice();
+  const renderer = useBackgroundRenderer();
+  const queryClient = useQueryClient();
+  const isPaused = useIsTaskRunning();
+  const { data: files } = useOutputFiles({ enabled: useHasElapsed(INDEXING_DELAY_MS) });
+  const [queue] = useState(() => new SerialQueue());
+  const [postponedFileIds] = useState(() => new Set<string>());
+
+  useEffect(() => {
+    if (!files || isPaused) return undefined;
+    const controller = new AbortController();
+    const context: IndexContext = {
+      ...createCacheListeners(queryClient),
+      storage,
+      fileSystem,
+      imageConverter,
+      renderer,
+      postponedFileIds,
+      signal: controller.signal,
+    };
+    queue
+      .enqueue(() => indexFiles(files, context))
+      .catch((error: unknown) => logError('indexing', error));
+    return () => controller.abort();
+  }, [
+    files,
+    isPaused,
+    storage,
+    fileSystem,
+    imageConverter,
+    renderer,
+    queryClient,
+    queue,
+    postponedFileIds,
+  ]);
+}
+
+/** Returns the number of files that a search cannot yet see all of. */
+export function usePendingFileCount(): number {
+  return useQuery<number>({ queryKey: PENDING_COUNT_KEY, queryFn: skipToken }).data ?? 0;
+}
+
+/** Undefined until the file has been read, and for a kind of file that has no preview. */
+export function useFilePreview(file: OutputFile): FilePreview | undefined {
+  const storage = useStorage();
+  const { data } = useQuery({
+    queryKey: getPreviewKey(file.id),
+    queryFn: async () => (await storage.getFilePreview(file.id)) ?? null,
+    enabled: hasPreview(file),
+    gcTime: ROW_RETENTION_MS,
+  });
+  return data ?? undefined;
+}
+
+export function useFileSearch(files: OutputFile[], query: string): FileSearch {
+  const storage = useStorage();
+  const terms = useMemo(() => parseSearchTerms(query), [query]);
+  const hasTerms = terms.length > 0;
+  const words = useQuery({
+    queryKey: WORDS_KEY,
+    queryFn: async () => addToWordIndex(EMPTY_INDEX, await storage.listChunkWords()),
+    enabled: useHasElapsed(WORD_LOADING_DELAY_MS) || hasTerms,
+    // Without a query, a newly indexed file need not render the list.
+    notifyOnChangeProps: hasTerms ? ['data', 'status'] : [],
+  });
+  const index = (hasTerms && words.data) || EMPTY_INDEX;
+  const matches = useMemo(() => searchFiles(files, index, terms), [files, index, terms]);
+  return { terms, matches, isLoading: hasTerms && words.isPending };
+}
+
+/** Loads the text that a match quotes. Its title is the file's name. */
+export function useMatchedChunk({ file, chunkId }: FileMatch): NoteText | undefined {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: [...CACHE_KEYS.fileIndex, 'text', chunkId, file.name],
+    queryFn: chunkId
+      ? async () => ({ title: file.name, bodyText: await storage.getChunkText(chunkId) })
+      : skipToken,
+    gcTime: ROW_RETENTION_MS,
+  }).data;
+}

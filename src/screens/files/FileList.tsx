@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { AppText } from '../../components/display/AppText';
+import type { FileSearch } from '../../hooks/fileIndexData';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import type { FileMatch } from '../../jobs/fileIndex/searchFiles';
+import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { FileRow, type FileRowActions } from './FileRow';
+import type { OpenRowRef } from './SwipeActions';
+import type { FileView } from './useFileView';
+
+interface FileListProps {
+  view: FileView;
+  search: FileSearch;
+  /** Undefined outside selection mode. */
+  selectedIds: ReadonlySet<string> | undefined;
+  actions: FileRowActions;
+}
+
+// In screen heights. Each keystroke of a search renders every mounted row again.
+const WINDOW_SIZE = 5;
+const SEARCH_WINDOW_SIZE = 2;
+// Fills a phone's screen. These rows are never unmounted.
+const INITIAL_ROW_COUNT = 6;
+
+function getMonthNumber(match: FileMatch | undefined): number | undefined {
+  const date = match && new Date(match.file.createdAt);
+  return date && 12 * date.getFullYear() + date.getMonth();
+}
+
+export function FileList({
+  view,
+  search: { matches, terms },
+  selectedIds,
+  actions,
+}: FileListProps): ReactNode {
+  const { formatMonth } = useFormatters();
+  const listRef = useRef<FlatList<FileMatch>>(null);
+  const openRowRef: OpenRowRef = useRef(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  // The open row may now show another file.
+  useEffect(() => openRowRef.current?.close(), [matches]);
+
+  function renderRow({ item: match, index }: ListRenderItemInfo<FileMatch>): ReactElement {
+    const startsMonth =
+      view.order === 'date' && getMonthNumber(match) !== getMonthNumber(matches[index - 1]);
+    return (
+      <View role="listitem" style={styles.item}>
+        {startsMonth && (
+          <AppText
+            variant="listHeading"
+            color="secondaryText"
+            role="heading"
+            style={index > 0 && styles.laterHeading}
+          >
+            {formatMonth(match.file.createdAt)}
+          </AppText>
+        )}
+        <FileRow
+          {...match}
+          terms={terms}
+          isSelected={selectedIds?.has(match.file.id)}
+          openRowRef={openRowRef}
+          actions={actions}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      role="list"
+      data={matches}
+      // New results update the mounted rows, which costs far less than replacing them.
+      keyExtractor={(_match, index) => String(index)}
+      renderItem={renderRow}
+      windowSize={terms.length > 0 ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  item: { gap: 8, marginBottom: CARD_GAP },
+  laterHeading: { marginTop: 8 },
+});

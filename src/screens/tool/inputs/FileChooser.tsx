@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
+import { SearchField } from '../../../components/controls/SearchField';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Spinner } from '../../../components/display/Spinner';
+import { IndexingNotice, NoMatchingFiles } from '../../../components/files/fileSearchStates';
+import { FileSummary } from '../../../components/files/FileSummary';
+import { useFileSearch } from '../../../hooks/fileIndexData';
+import type { OutputFile } from '../../../records/records';
+import { GUTTER } from '../../../theme/metrics';
+
+interface FileChooserProps {
+  files: OutputFile[];
+  /** Makes each row a checkbox. */
+  selectedIds?: ReadonlySet<string>;
+  onPress(file: OutputFile): void;
+}
+
+// Room for the message that nothing matches.
+const MIN_SEARCH_HEIGHT = 340;
+const WINDOW_SIZE = 3;
+
+/** A searchable list of files for a sheet. */
+export function FileChooser({ files, selectedIds, onPress }: FileChooserProps): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [fullHeight, setFullHeight] = useState(0);
+  const { terms, matches, isLoading } = useFileSearch(files, query);
+  const isSearching = terms.length > 0;
+  const emptyState = isLoading ? (
+    <Spinner label={t('common.loading')} style={styles.spinner} />
+  ) : (
+    <NoMatchingFiles />
+  );
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => isSearching || setFullHeight(nativeEvent.layout.height)}
+      // The sheet would otherwise shrink with the results, and move the field at each keystroke.
+      style={[styles.chooser, isSearching && { height: Math.max(fullHeight, MIN_SEARCH_HEIGHT) }]}
+    >
+      <View style={styles.searchRow}>
+        <SearchField label={t('files.search')} query={query} onChange={setQuery} />
+      </View>
+      {isSearching && <IndexingNotice />}
+      {matches.length === 0 ? (
+        emptyState
+      ) : (
+        <FlatList
+          data={matches}
+          keyExtractor={(_match, index) => String(index)}
+          windowSize={WINDOW_SIZE}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          renderItem={({ item: match }) => (
+            <Touchable
+              role={selectedIds ? 'checkbox' : 'button'}
+              aria-checked={selectedIds?.has(match.file.id)}
+              onPress={() => onPress(match.file)}
+              style={styles.row}
+            >
+              <FileSummary {...match} terms={terms} />
+              {selectedIds && <CheckboxIndicator isChecked={selectedIds.has(match.file.id)} />}
+            </Touchable>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { flexShrink: 1 },
+  searchRow: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingBottom: 4 },
+  spinner: { flex: 1 },
+  list: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+});
