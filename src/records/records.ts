@@ -52,7 +52,7 @@ const TOOL_SOURCES = [
   'fillSign',
 ] as const;
 
-export const FILE_SOURCES = [...TOOL_SOURCES, 'noteExport', 'backup'] as const;
+export const FILE_SOURCES = [...TOOL_SOURCES, 'noteExport', 'backup', 'kept'] as const;
 
 export type FileKind = (typeof FILE_KINDS)[number];
 export type ToolId = (typeof TOOL_SOURCES)[number];

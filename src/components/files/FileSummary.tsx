@@ -36,7 +36,7 @@ export const FileSummary = memo(function FileSummary({
   const preview = useFilePreview(file);
   const { source } = file;
   const sourceName =
-    source === 'noteExport' || source === 'backup'
+    source === 'noteExport' || source === 'backup' || source === 'kept'
       ? t(`files.sources.${source}`)
       : t(`tools.names.${source}`);
   const facts = [

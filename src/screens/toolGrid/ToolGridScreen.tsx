@@ -15,6 +15,7 @@ import { useToolOpener } from '../../hooks/useToolOpener';
 import { TOOL_IDS } from '../../jobs/tools';
 import { MIME_TYPES, type ToolId } from '../../records/records';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { RecentPdfs } from './RecentPdfs';
 import { ToolTile } from './ToolTile';
 
 const MORE_TOOL_IDS: ToolId[] = ['compress', 'reorder'];
@@ -51,6 +52,7 @@ export function ToolGridScreen(): ReactNode {
   return (
     <ScreenLayout kind="tab" title={t('app.tabs.tools')}>
       <ScrollView>
+        <RecentPdfs />
         <View onLayout={onLayout}>
           <View style={styles.grid}>
             <ToolTile
