@@ -39,12 +39,13 @@ export interface DraftSnapshot {
   saveStatus: SaveStatus;
 }
 
-function countVisibleCharacters(lines: readonly Line[]): number {
-  return lines.reduce(
-    (count, line) =>
-      count + (line.type === 'paragraph' ? getLineText(line).replace(/\s+/g, '').length : 1),
-    0,
-  );
+function getVisibleText(lines: readonly Line[]): string {
+  const texts = lines.map((line) => (line.type === 'paragraph' ? getLineText(line) : '-'));
+  return texts.join('').replace(/\s+/g, '');
+}
+
+function isTextAdded(oldText: string, newText: string): boolean {
+  return newText !== oldText && newText.length >= oldText.length;
 }
 
 /**
@@ -116,15 +117,14 @@ export class NoteDraft {
 
   setTitle(title: string): void {
     const { fields } = this.getSnapshot();
-    const addsText = title.trim().length > fields.title.trim().length;
+    const addsText = isTextAdded(fields.title.trim(), title.trim());
     this.editContent({ fields: { ...fields, title } }, addsText);
   }
 
   patchLines(patch: LinePatch): void {
     const { lines } = this.getSnapshot();
     const deletedLines = lines.slice(patch.startIndex, patch.startIndex + patch.deleteCount);
-    const addsText =
-      countVisibleCharacters(patch.insertedLines) > countVisibleCharacters(deletedLines);
+    const addsText = isTextAdded(getVisibleText(deletedLines), getVisibleText(patch.insertedLines));
     this.editContent({ lines: applyLinePatch(lines, patch) }, addsText);
   }
 
