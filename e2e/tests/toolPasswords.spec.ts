@@ -96,19 +96,45 @@ test('Unlock refuses a file that is not locked', async ({ toolPage }) => {
   await expect(toolPage.errors).toContainText("This PDF isn't locked");
 });
 
-test('Merge asks for a password with retry, and says that the result has none', async ({
-  toolPage,
-}) => {
+test('Merge asks for a password with retry, and keeps it on the result', async ({ toolPage }) => {
   await toolPage.openTool('Merge');
   await toolPage.chooseFiles([LOCKED_UPLOAD, createPdfUpload('A', 1)]);
   await toolPage.submitPassword('wrong');
   await expect(toolPage.errors).toHaveText('Incorrect password');
   await toolPage.submitPassword(USER_PASSWORD);
-  await expect(toolPage.warnings).toContainText(['The result will have no password']);
   await toolPage.runTool('Merge');
 
-  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
-    ...(await readLockedTexts()),
-    'A 1',
-  ]);
+  const { bytes } = await toolPage.shareResult();
+  expect(toText(bytes)).toContain('/Encrypt');
+  expect(await readPageTexts(bytes, USER_PASSWORD)).toEqual([...(await readLockedTexts()), 'A 1']);
+});
+
+test('Protect needs the same password twice, unless it is shown', async ({ toolPage }) => {
+  await toolPage.openToolWith('Protect', [createPdfUpload('A', 1)]);
+  await toolPage.getField('New password').fill('green door');
+  await toolPage.getField('Repeat the password').fill('green floor');
+  await expect(toolPage.errors).toHaveText("The passwords don't match");
+  await expect(toolPage.getButton('Protect')).toBeDisabled();
+
+  await toolPage.getButton('Show password').click();
+  await toolPage.runTool('Protect');
+
+  const { bytes } = await toolPage.shareResult();
+  expect(toText(bytes)).toContain('/Encrypt');
+  expect(await readPageTexts(bytes, 'green door')).toEqual(['A 1']);
+});
+
+test('the next tool does not ask for the password, and can drop it', async ({ page, toolPage }) => {
+  await toolPage.openTool('Remove Metadata');
+  await toolPage.chooseFiles([LOCKED_UPLOAD]);
+  await toolPage.submitPassword(USER_PASSWORD);
+  await toolPage.runTool('Remove Metadata');
+
+  await toolPage.useResultIn('Rotate');
+  await page.getByRole('switch', { name: 'Keep the password' }).uncheck();
+  await toolPage.runTool('Rotate');
+
+  expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(
+    await readLockedTexts(),
+  );
 });

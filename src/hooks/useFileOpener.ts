@@ -9,7 +9,7 @@ import { useShowError } from './toasts';
 
 interface FileOpener {
   /** Opens a PDF in the viewer, which then finds `query`, and any other kind in another app. */
-  openFile(file: OutputFile, query?: string): void;
+  openFile(file: OutputFile, query?: string, password?: string): void;
   openInOtherApp(file: OutputFile): void;
   shareFile(file: OutputFile): Promise<void>;
   shareFiles(files: OutputFile[]): Promise<void>;
@@ -41,10 +41,10 @@ export function useFileOpener(): FileOpener {
   }
 
   return {
-    openFile(file, query) {
+    openFile(file, query, password) {
       if (file.kind === 'pdf') {
         navigation.navigate('Viewer', {
-          file: createFileReference(storage, file),
+          file: { ...createFileReference(storage, file), password },
           fileId: file.id,
           query,
         });

@@ -18,10 +18,7 @@ export interface InputFacts {
 }
 
 /** An inspected input. It is kept in memory only, because it can hold a password. */
-export interface JobInput extends FileReference, InputFacts {
-  /** The user has turned off "Keep the password". */
-  dropsLock?: boolean;
-}
+export interface JobInput extends FileReference, InputFacts {}
 
 /** What reading and drawing an input needs from the platform. */
 export interface InputServices {

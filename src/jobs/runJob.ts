@@ -11,6 +11,7 @@ import type { InputServices, JobInput } from './jobInput';
 import { listOptionErrors } from './listOptionErrors';
 import { mapOutOfMemoryError } from './mapOutOfMemoryError';
 import { openInput } from './openInput';
+import { getOutputPassword } from './outputLock';
 import type { OpenedInput, ToolOptions, ToolResult } from './toolDefinition';
 import { TOOLS } from './tools';
 
@@ -18,6 +19,8 @@ export interface JobRequest<Id extends ToolId> {
   toolId: Id;
   inputs: readonly JobInput[];
   options: ToolOptions[Id];
+  /** The outputs get neither the inputs' password nor their restrictions. */
+  dropsLock?: boolean;
   getOutputName(output: OutputDescription): string;
   signal?: AbortSignal;
   /** `fraction` rises from 0 to 1. */
@@ -31,6 +34,8 @@ export interface JobServices extends InputServices {
 export interface JobResult<Id extends ToolId = ToolId> {
   files: OutputFile[];
   summary: ToolResult<Id>;
+  /** Opens `files`, so that the next tool need not ask for it. */
+  password?: string;
 }
 
 function assertValidRequest<Id extends ToolId>({ toolId, inputs, options }: JobRequest<Id>): void {
@@ -49,9 +54,11 @@ export async function runJob<Id extends ToolId>(
   services: JobServices,
 ): Promise<JobResult<Id>> {
   assertValidRequest(request);
-  const { toolId, options, signal, onProgress } = request;
+  const { toolId, options, dropsLock, signal, onProgress } = request;
   try {
-    const inputs = await Promise.all(request.inputs.map((input) => openInput(input, services)));
+    const inputs: OpenedInput[] = await Promise.all(
+      request.inputs.map(async (input) => ({ ...(await openInput(input, services)), dropsLock })),
+    );
     let summary!: ToolResult<Id>;
     const files = await services.storage.addFiles(async (createFile) => {
       const runOperation = bindOperationOptions(services.engine, {
@@ -67,7 +74,7 @@ export async function runJob<Id extends ToolId>(
       summary = await TOOLS[toolId].run(inputs as [OpenedInput], options, runOperation);
       throwIfCancelled(signal);
     });
-    return { files, summary };
+    return { files, summary, password: getOutputPassword(request) };
   } catch (error) {
     throwIfCancelled(signal);
     // A tool that takes several inputs names the one at fault itself.

@@ -22,6 +22,7 @@ export interface ToolOptions {
   imagesToPdf: { pageSize: 'a4' | 'letter' | 'fit'; quality: 'original' | ImageQuality };
   zip: NoOptions;
   removeMetadata: AttachmentOptions;
+  protect: { password: string; confirmation: string; isShown: boolean };
   unlock: { method: 'text' | 'images'; password: string };
   compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
   reorder: { pageIndexes: readonly number[] };
@@ -64,6 +65,8 @@ export interface ToolDefinition<Options, Result> {
   defaults: Options;
   /** Omitted for a tool that writes PDFs. */
   getOutputKind?(options: Options): FileKind;
+  /** For a tool that replaces its input's password. Undefined means that it removes it. */
+  getNewPassword?(options: Options): string | undefined;
   /** The options that are reset whenever the first input changes. */
   getInputDefaults?(input: JobInput): Partial<Options>;
   /** `input` is the first input. */

@@ -24,6 +24,7 @@ import {
 } from './optionRules';
 import { listPageIndexes } from './pageRanges';
 import { EMPTY_REDACTION_FORM, listRedactedTerms } from './redactionForm';
+import { findConfirmationError, findNewPasswordError } from './passwordRules';
 import type { InputRules, ToolDefinition, ToolOptions, ToolResult } from './toolDefinition';
 
 const ONE_PDF: InputRules = { kind: 'pdf', minCount: 1, maxCount: 1, inspect: inspectForEditing };
@@ -136,6 +137,18 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     run: ([input], options, runOperation) => runOperation('removeMetadata', input, options),
   },
 
+  protect: {
+    inputs: { ...ONE_PDF, acceptsPlaceholder: true },
+    defaults: { password: '', confirmation: '', isShown: false },
+    getInputDefaults: () => ({ password: '', confirmation: '' }),
+    getNewPassword: ({ password }) => password,
+    validate: ({ password, confirmation, isShown }) => ({
+      password: findNewPasswordError(password),
+      confirmation: isShown ? undefined : findConfirmationError(password, confirmation),
+    }),
+    run: ([input], { password }, runOperation) => runOperation('protectPdf', input, { password }),
+  },
+
   unlock: {
     inputs: {
       ...ONE_PDF,
@@ -145,6 +158,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     },
     defaults: { method: 'text', password: '' },
     getInputDefaults: (input) => ({ method: input.isRenderOnly ? 'images' : 'text', password: '' }),
+    getNewPassword: () => undefined,
     validate: ({ method, password }, input) => ({
       password:
         input.lock === 'needsPassword' && !password ? new PdfError('passwordRequired') : undefined,

@@ -16,6 +16,7 @@ export { convertImagesToPdf } from './tools/convertImagesToPdf';
 export { fillAndSign } from './tools/fillAndSign';
 export { convertToText } from './tools/convertToText';
 export { mergePdfs } from './tools/mergePdfs';
+export { protectPdf } from './tools/protectPdf';
 export { redactPdf } from './tools/redactPdf';
 export { removeMetadata } from './tools/removeMetadata';
 export { removePages } from './tools/removePages';

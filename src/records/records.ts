@@ -47,6 +47,7 @@ const TOOL_SOURCES = [
   'unlock',
   'compress',
   'reorder',
+  'protect',
   'redact',
   'toText',
   'fillSign',

@@ -7,6 +7,7 @@ import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileType from 'lucide-react-native/icons/file-type';
 import Hash from 'lucide-react-native/icons/hash';
 import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Merge from 'lucide-react-native/icons/merge';
 import PanelTopBottomDashed from 'lucide-react-native/icons/panel-top-bottom-dashed';
@@ -29,6 +30,7 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   imagesToPdf: Images,
   zip: FileArchive,
   removeMetadata: Eraser,
+  protect: Lock,
   unlock: LockOpen,
   compress: Shrink,
   reorder: ArrowDownUp,

@@ -13,12 +13,11 @@ import { readPdfFile, type PdfFile } from './readPdfFile';
 
 /** Rejects if damage has taken a page's content, images or fonts, which would leave it blank. */
 function checkPageContents(pages: readonly PdfPage[], { loader, isXrefRebuilt }: PdfFile): void {
-  // An object in an object stream is not known to be malformed until it is looked up.
-  if (!isXrefRebuilt && loader.malformedRefs.size === 0 && !loader.hasObjectStreams()) return;
+  if (!isXrefRebuilt && !loader.mayHaveMalformedObjects()) return;
   // In an intact file, a reference to an object that does not exist is a valid null.
   function isLost(value: PDFObject | undefined): boolean {
     if (!(value instanceof PDFRef) || loader.context.lookup(value)) return false;
-    return isXrefRebuilt || loader.malformedRefs.has(value);
+    return isXrefRebuilt || loader.isMalformed(value);
   }
 
   const checkedResources = new Set<PDFDict | undefined>();
@@ -79,7 +78,7 @@ export async function loadDocument(
  * `input.source` must remain readable until the document has been written.
  */
 export async function openPdf(
-  input: PdfInput & { dropsLock?: boolean },
+  input: PdfInput,
   context: ProgressContext,
   pdfContext = new LazyContext(),
 ): Promise<PdfDocument> {

@@ -11,6 +11,7 @@ import { createOptionsProps } from './createOptionsProps';
 import { InputSection } from './inputs/InputSection';
 import { OrderedInputList } from './inputs/OrderedInputList';
 import type { InputListProps } from './inputs/useInputList';
+import { KeepLockCard } from './KeepLockCard';
 import { Notice } from './Notice';
 import { OutputNameSection } from './OutputNameSection';
 import { toolStyles } from './toolStyles';
@@ -54,6 +55,13 @@ export function ToolForm<Id extends ToolId>({
   const settingSections = (
     <>
       {Fields && !firstInput.awaitsPassword && <Fields {...optionsProps} />}
+      {form.lockedInput && (
+        <KeepLockCard
+          lockedInput={form.lockedInput}
+          keepsLock={form.keepsLock}
+          onChange={form.setKeepsLock}
+        />
+      )}
       <OutputNameSection
         name={form.outputName}
         defaultName={form.defaultName}

@@ -16,6 +16,7 @@ import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
 import type { OptionsProps, PageListProps, StepProps } from './options/optionsProps';
 import { PageNumbersFields } from './options/PageNumbersFields';
+import { ProtectFields } from './options/ProtectFields';
 import { RemoveMetadataSummary } from './options/RemoveMetadataSummary';
 import { RemovePagesList } from './options/RemovePagesList';
 import { ReorderPagesList } from './options/ReorderPagesList';
@@ -57,6 +58,7 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   imagesToPdf: { Fields: ImagesToPdfFields },
   zip: {},
   removeMetadata: { Fields: RemoveMetadataSummary },
+  protect: { Fields: ProtectFields },
   unlock: {
     Fields: UnlockFields,
     getFailedField: (failure) =>

@@ -5,7 +5,9 @@ import { describeError } from '../../i18n/describeError';
 import { getOutputKind } from '../../jobs/getOutputKind';
 import type { InputListState } from '../../jobs/InputList';
 import { findInputError } from '../../jobs/inputRules';
+import type { JobInput } from '../../jobs/jobInput';
 import { listOptionErrors } from '../../jobs/listOptionErrors';
+import { findLockedInput } from '../../jobs/outputLock';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import type { OutputDescription } from '../../pdf/toolContext';
 import type { FileKind, ToolId } from '../../records/records';
@@ -25,6 +27,9 @@ export interface ToolFormState<Options> {
   defaultName: string;
   outputName: string;
   outputKind: FileKind;
+  /** The input whose lock the result has if `keepsLock` is true. */
+  lockedInput: JobInput | undefined;
+  keepsLock: boolean;
   canSubmit: boolean;
   /** Leaving the screen would lose a list of inputs, changed options or a typed name. */
   hasUnsavedWork: boolean;
@@ -32,6 +37,7 @@ export interface ToolFormState<Options> {
   hasInputEdits: boolean;
   /** Applies to a tool that has a full-screen step. */
   isStepOpen: boolean;
+  setKeepsLock(keepsLock: boolean): void;
   setStepOpen(isOpen: boolean): void;
   changeOptions(changes: Partial<Options>): void;
   changeOutputName(name: string): void;
@@ -51,8 +57,8 @@ export function useToolForm<Id extends ToolId>(
   const { t } = useTranslation();
   const view = TOOL_VIEWS[toolId];
   const [firstInput] = inputs;
-  const lockedInput = inputs.find((input) => input.awaitsPassword);
-  const readableInput = lockedInput ? undefined : firstInput;
+  const waitingInput = inputs.find((input) => input.awaitsPassword);
+  const readableInput = waitingInput ? undefined : firstInput;
   const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, readableInput);
   const [typedName, setTypedName] = useState<string>();
   if (!firstInput && typedName !== undefined) setTypedName(undefined);
@@ -61,12 +67,15 @@ export function useToolForm<Id extends ToolId>(
   );
   const outputName = typedName ?? defaultName;
   const outputKind = getOutputKind(toolId, options);
+  const [keepsLock, setKeepsLock] = useState(true);
+  const lockedInput = findLockedInput({ toolId, inputs, options });
+  if (!lockedInput && !keepsLock) setKeepsLock(true);
   const [isStepOpen, setStepOpen] = useState(true);
   if (!firstInput && !isStepOpen) setStepOpen(true);
 
   const inputError = findInputError(toolId, inputs);
   const optionErrors = readableInput ? listOptionErrors(toolId, options, readableInput) : [];
-  const canSubmit = !isLoading && !lockedInput && !inputError && optionErrors.length === 0;
+  const canSubmit = !isLoading && !waitingInput && !inputError && optionErrors.length === 0;
   const fieldErrors: FieldMessages<ToolOptions[Id]> = {};
   for (const { field, error } of optionErrors) {
     if (hasTypedText(options[field])) fieldErrors[field] = describeError(error, t);
@@ -75,7 +84,7 @@ export function useToolForm<Id extends ToolId>(
   if (failedField) fieldErrors[failedField] = describeError(job.failure, t);
 
   function getHint(): string | undefined {
-    if (lockedInput) return t('tools.inputs.awaitsPassword', { name: lockedInput.name });
+    if (waitingInput) return t('tools.inputs.awaitsPassword', { name: waitingInput.name });
     const missingValue = optionErrors.find(({ field }) => !hasTypedText(options[field]));
     // The pages of a grid push its fields far out of view.
     const error = inputError ?? (view.PageList ? optionErrors[0] : missingValue)?.error;
@@ -98,11 +107,14 @@ export function useToolForm<Id extends ToolId>(
     defaultName,
     outputName,
     outputKind,
+    lockedInput,
+    keepsLock,
     canSubmit,
     hasUnsavedWork:
       inputs.length > 1 || (inputs.length === 1 && (hasEdits || outputName !== defaultName)),
-    hasInputEdits: hasInputEdits && !lockedInput,
-    isStepOpen: isStepOpen && !lockedInput,
+    hasInputEdits: hasInputEdits && !waitingInput,
+    isStepOpen: isStepOpen && !waitingInput,
+    setKeepsLock,
     setStepOpen,
     changeOptions(changes) {
       updateOptions(changes);
@@ -114,7 +126,13 @@ export function useToolForm<Id extends ToolId>(
       updateOptions(changes);
       // A failure is shown on the form.
       setStepOpen(false);
-      job.startJob({ toolId, inputs, options: { ...options, ...changes }, getOutputName });
+      job.startJob({
+        toolId,
+        inputs,
+        dropsLock: !keepsLock,
+        options: { ...options, ...changes },
+        getOutputName,
+      });
     },
   };
 }

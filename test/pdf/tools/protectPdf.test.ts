@@ -106,3 +106,9 @@ test('a stream with a leftover Identity crypt filter is encrypted like any other
   });
   expect(toText(await protectBytes(input))).not.toMatch(/Secret|\/Crypt/);
 });
+
+test('a password of only invisible characters is refused', async () => {
+  await expect(protectBytes(STATEMENT, '\u200d')).rejects.toMatchObject({
+    code: 'passwordRequired',
+  });
+});

@@ -21,7 +21,7 @@ function encodeUtf8Password(password: string): Uint8Array {
   return new TextEncoder().encode(password).subarray(0, MAX_UTF8_PASSWORD_LENGTH);
 }
 
-function applySaslPrep(password: string): string {
+export function applySaslPrep(password: string): string {
   return password.replace(NON_ASCII_SPACES, ' ').replace(IGNORED_CHARACTERS, '').normalize('NFKC');
 }
 

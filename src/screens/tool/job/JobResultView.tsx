@@ -33,7 +33,7 @@ export function JobResultView<Id extends ToolId>({
       <StatusHeader icon={Check} tone="success" title={t('tools.result.title')} message={message} />
       {Result && <Result {...result} />}
       {result.files.map((file) => (
-        <ResultFileCard key={file.id} file={file} />
+        <ResultFileCard key={file.id} file={file} password={result.password} />
       ))}
       <Button variant="text" label={t('tools.result.startAgain')} onPress={onStartAgain} />
     </ScrollView>

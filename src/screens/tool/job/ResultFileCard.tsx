@@ -15,7 +15,12 @@ import { createFileReference } from '../../../storage/createFileReference';
 import type { OutputFile } from '../../../records/records';
 import { toolStyles } from '../toolStyles';
 
-export function ResultFileCard({ file }: { file: OutputFile }): ReactNode {
+interface ResultFileCardProps {
+  file: OutputFile;
+  password: string | undefined;
+}
+
+export function ResultFileCard({ file, password }: ResultFileCardProps): ReactNode {
   const { t } = useTranslation();
   const storage = useStorage();
   const { openFile, shareFile } = useFileOpener();
@@ -29,7 +34,7 @@ export function ResultFileCard({ file }: { file: OutputFile }): ReactNode {
           variant="secondary"
           icon={Eye}
           label={t('common.open')}
-          onPress={() => openFile(file)}
+          onPress={() => openFile(file, undefined, password)}
           style={toolStyles.rowButton}
         />
         <Button
@@ -50,7 +55,7 @@ export function ResultFileCard({ file }: { file: OutputFile }): ReactNode {
       </View>
       {isPickingTool && (
         <ToolPickerSheet
-          file={createFileReference(storage, file)}
+          file={{ ...createFileReference(storage, file), password }}
           onClose={() => setIsPickingTool(false)}
         />
       )}
