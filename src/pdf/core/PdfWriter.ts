@@ -20,7 +20,7 @@ export interface WriteOptions {
 
 interface PendingObject {
   objectNumber: number;
-  /** Undefined if the context defers `ref`. It is then parsed only while it is written. */
+  /** Undefined if the context defers `ref`. Its text is then copied, unparsed. */
   object: PDFObject | undefined;
   ref?: PDFRef;
 }
@@ -125,23 +125,24 @@ export class PdfWriter {
     const stack: PendingObject[] = [];
     while (pendingObjects.length + stack.length > 0) {
       while (pendingObjects.length > 0) stack.push(pendingObjects.pop()!);
-      const { objectNumber, object: loadedObject, ref } = stack.pop()!;
-      const object = loadedObject ?? this.document.context.peekObject(ref!) ?? PDFNull;
+      const { objectNumber, object, ref } = stack.pop()!;
       if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
-      else this.writeObject(objectNumber, object);
+      else this.writeObject(objectNumber, object, ref);
       onWritten(ref);
       if (file.needsFlush()) await file.flush();
     }
   }
 
-  private writeObject(objectNumber: number, object: PDFObject): void {
-    const { usesObjectStreams, lock, catalog } = this.document;
+  private writeObject(objectNumber: number, object: PDFObject | undefined, ref?: PDFRef): void {
+    const { context, usesObjectStreams, lock, catalog } = this.document;
     // Some versions of Adobe Reader cannot open an encrypted file whose catalog is compressed.
-    if (usesObjectStreams && !(lock && object === catalog)) {
-      this.file.addCompressedObject(objectNumber, serializeObject(object, this.plaintextOptions));
-    } else {
-      this.file.addUncompressedObject(objectNumber, serializeObject(object, this.serializeOptions));
-    }
+    const isCompressed = usesObjectStreams && !(lock && object === catalog);
+    const options = isCompressed ? this.plaintextOptions : this.serializeOptions;
+    const body = isCompressed ? this.file.beginCompressedObject(objectNumber) : undefined;
+    if (body && !object && context.copyDeferredObject(ref!, body, options.getObjectNumber)) return;
+    const text = serializeObject(object ?? context.peekObject(ref!) ?? PDFNull, options);
+    if (body) body.appendText(text);
+    else this.file.addUncompressedObject(objectNumber, text);
   }
 
   private async writeStream(objectNumber: number, original: PDFStream): Promise<void> {

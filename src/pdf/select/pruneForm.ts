@@ -62,8 +62,13 @@ export function pruneForm(selection: PageSelection): void {
     return combineCoverage(isOnKeptPage ? 'kept' : 'removed', kidsCoverage);
   }
 
-  const mixedFields = pruneTree(selection, index.fields, 'Parent', getCoverage);
-  for (const { dict } of mixedFields.values()) {
+  const mixedFields = pruneTree(
+    selection,
+    index.fields,
+    ({ dict }) => dict.get(PDFName.Parent),
+    getCoverage,
+  );
+  for (const { dict } of mixedFields) {
     pruneButtonGroup(selection, dict);
     editor.removeOmittedElements(dict, 'Kids');
   }

@@ -1,6 +1,5 @@
-import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject } from 'pdf-lib/cjs';
+import { PDFArray, PDFDict, PDFNull, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
-import type { TreeNode } from '../catalog/flattenTree';
 import { buildLookupTree, NAME_TREE, NUMBER_TREE, type TreeEntry } from '../catalog/lookupTrees';
 import { getOneOrMany } from '../core/pdfObjects';
 import {
@@ -10,12 +9,12 @@ import {
   type PageSelection,
 } from './pageSelection';
 import { pruneTree } from './pruneTree';
-import { isMarkedContentId, type StructureTree } from './readStructureTree';
-
-const OBJECT = PDFName.of('Obj');
-/** The entries that repeat or describe the content of an element. */
-const TEXT_KEYS = ['ActualText', 'AF', 'Alt', 'E', 'Phoneme', 'T'].map((key) => PDFName.of(key));
-const PAGE_BOUND_KEYS = [PDFName.of('Pg'), OBJECT, PDFName.of('MCID'), ...TEXT_KEYS];
+import {
+  ELEMENT_TEXT_KEYS,
+  isMarkedContentId,
+  type StructureNode,
+  type StructureTree,
+} from './readStructureTree';
 
 /** The text of an element that spans kept and removed pages cannot be divided, so it is deleted. */
 function trimElement(
@@ -27,38 +26,34 @@ function trimElement(
     isMarkedContentId(child) ? !isOwnPageRemoved : !editor.isOmitted(child),
   );
   editor.setEntry(element, 'K', context.obj(keptChildren));
-  editor.deleteEntries(element, ...TEXT_KEYS);
+  editor.deleteEntries(element, ...ELEMENT_TEXT_KEYS);
   for (const entry of getOneOrMany(element, 'A')) {
     const attributes = context.lookup(entry);
     if (attributes instanceof PDFDict) editor.deleteEntries(attributes, 'Summary');
   }
 }
 
-function pruneElements(
-  selection: PageSelection,
-  { nodes, pageRefs, hasMarkedContent }: StructureTree,
-): void {
+function pruneElements(selection: PageSelection, { nodes }: StructureTree): void {
   const { editor } = selection;
   const keptAnnotations = new Set(selection.keptAnnotations.map(({ entry }) => entry));
 
   function getCoverage(
-    { dict }: TreeNode,
+    { object, pageRef, hasMarkedContent, isPageBound }: StructureNode,
     childrenCoverage: Coverage,
-    nodeIndex: number,
   ): Coverage {
-    const object = dict.get(OBJECT);
     if (object && editor.isOmitted(object)) return 'removed';
     if (object && keptAnnotations.has(object)) return 'kept';
-    const pageCoverage = getPageCoverage(selection, pageRefs[nodeIndex]);
-    if (hasMarkedContent[nodeIndex]) return combineCoverage(pageCoverage, childrenCoverage);
+    const pageCoverage = getPageCoverage(selection, pageRef);
+    if (hasMarkedContent) return combineCoverage(pageCoverage, childrenCoverage);
     if (childrenCoverage !== 'unknown') return childrenCoverage;
     // An empty element with no page of its own, such as a blank table cell, follows its parent.
-    return PAGE_BOUND_KEYS.some((key) => dict.has(key)) ? pageCoverage : 'unknown';
+    return isPageBound ? pageCoverage : 'unknown';
   }
 
-  const mixedNodes = pruneTree(selection, nodes, 'P', getCoverage);
-  for (const [nodeIndex, { dict }] of mixedNodes) {
-    trimElement(selection, dict, getPageCoverage(selection, pageRefs[nodeIndex]) === 'removed');
+  const mixedNodes = pruneTree(selection, nodes, (node) => node.parentEntry, getCoverage);
+  for (const { entry, pageRef } of mixedNodes) {
+    const dict = selection.context.lookup(entry, PDFDict);
+    trimElement(selection, dict, getPageCoverage(selection, pageRef) === 'removed');
   }
 }
 
@@ -88,11 +83,10 @@ export function pruneStructureTree(selection: PageSelection, tree: StructureTree
   pruneElements(selection, tree);
   editor.removeOmittedElements(root, 'K');
 
-  const keptElements = new Set<PDFObject>();
-  for (const { entry } of tree.nodes) {
-    if (!editor.isOmitted(entry)) keptElements.add(entry);
-  }
-  const isKept = (element: PDFObject): boolean => keptElements.has(element);
+  const isKept = (element: PDFObject): boolean =>
+    element instanceof PDFRef &&
+    tree.nodesByRef.get(element) !== undefined &&
+    !editor.isOmitted(element);
   for (const element of tree.referringElements) {
     editor.setEntry(element, 'Ref', context.obj(getOneOrMany(element, 'Ref').filter(isKept)));
   }

@@ -5,7 +5,7 @@ import { LazyContext } from '../../../src/pdf/core/LazyContext';
 function deferOneObject() {
   const context = new LazyContext();
   const ref = context.nextRef();
-  context.deferObject(ref, () => context.obj([1]));
+  context.deferObject(ref, { parseObjectAt: () => context.obj([1]), copyObjectAt: () => false }, 0);
   return { context, ref };
 }
 

@@ -5,7 +5,6 @@ import { InputStream } from '../InputStream';
 import { BufferedSource } from '../../../utils/BufferedSource';
 import { ObjectParser } from './ObjectParser';
 import type { ObjectId, RefTable } from './RefTable';
-import { TokenParser } from './TokenParser';
 
 interface IndirectObject extends ObjectId {
   /** Undefined if the body is malformed. */
@@ -140,7 +139,7 @@ export class FileParser {
     if (length < 0 || end > limit || !Number.isInteger(length)) return undefined;
     const view =
       this.file.peek(end, LOOKAHEAD_LENGTH) ?? (await this.file.read(end, LOOKAHEAD_LENGTH));
-    const parser = new TokenParser(view, this.refs);
+    const parser = new ObjectParser(view, this.refs);
     return parser.readKeyword('endstream') || parser.readKeyword('endobj') ? length : undefined;
   }
 

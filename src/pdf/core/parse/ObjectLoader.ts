@@ -3,39 +3,25 @@ import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFObject } from 'p
 import { createProgressCounter } from '../../../utils/progress';
 import { PdfError } from '../../PdfError';
 import type { ObjectDecryptor } from '../encryption/ObjectDecryptor';
-import type { LazyContext, ReadObject } from '../LazyContext';
+import type { LazyContext } from '../LazyContext';
 import type { FileParser } from './FileParser';
 import type { FileLayout } from './getFileLayout';
+import type { NumberMap } from './NumberMap';
 import { ObjectStream } from './ObjectStream';
 import type { UncompressedEntry, Xref, XrefEntry } from './readXref';
-import type { RefTable } from './RefTable';
 
 const OBJECT_STREAM_KEYS = ['N', 'First', 'Filter', 'DecodeParms'].map((key) => PDFName.of(key));
-
-/** Not a method, because the reader would then keep the loader's tables in memory. */
-function createObjectReader(
-  objectStream: ObjectStream | undefined,
-  refs: RefTable,
-  malformedRefs: Set<PDFRef>,
-): ReadObject {
-  return (ref) => {
-    const object = objectStream?.readObject(refs.getObjectId(ref)!.objectNumber);
-    if (!object) malformedRefs.add(ref);
-    return object;
-  };
-}
 
 /** Parses a file's indirect objects into its context, on demand or all at once. */
 export class ObjectLoader {
   readonly context: LazyContext;
   readonly trailer: PDFDict;
-  /** The objects that the file lists but that could not be parsed. */
-  readonly malformedRefs = new Set<PDFRef>();
   /** Applies to the objects that are loaded after it is set. */
   decryptor: ObjectDecryptor | undefined;
   private readonly parser: FileParser;
-  private readonly entries: Map<number, XrefEntry>;
+  private readonly entries: NumberMap<XrefEntry>;
   private readonly layout: FileLayout;
+  private readonly malformedRefs = new Set<PDFRef>();
   private readonly objectStreamCache = new Map<number, ObjectStream | undefined>();
 
   constructor(parser: FileParser, { entries, trailer }: Xref, layout: FileLayout) {
@@ -50,6 +36,18 @@ export class ObjectLoader {
     return this.layout.membersByStream.size > 0;
   }
 
+  /** Whether the file lists the object, but it could not be parsed. */
+  isMalformed(ref: PDFRef): boolean {
+    return (
+      !this.context.lookup(ref) && (this.malformedRefs.has(ref) || this.context.isDeferred(ref))
+    );
+  }
+
+  /** An object in an object stream is not known to be malformed until it is looked up. */
+  mayHaveMalformedObjects(): boolean {
+    return this.malformedRefs.size > 0 || this.hasObjectStreams();
+  }
+
   getRefs(): PDFRef[] {
     return this.parser.refs.getRefs();
   }
@@ -59,7 +57,7 @@ export class ObjectLoader {
     const objectStream = await this.openObjectStream(objectNumber);
     // Its objects are unknown, so older definitions of them would pass for the current ones.
     if (!objectStream) throw new PdfError('unreadable', { reason: 'malformed object stream' });
-    const members = [...objectStream.getObjectNumbers()];
+    const members = objectStream.objectNumbers;
     this.layout.membersByStream.set(objectNumber, members);
     for (const memberNumber of members) {
       const entry = this.entries.get(memberNumber);
@@ -96,16 +94,32 @@ export class ObjectLoader {
       advanceProgress();
     }
     for (const [streamNumber, members] of this.layout.membersByStream) {
-      const objectStream = await this.openObjectStream(streamNumber);
-      const readObject = createObjectReader(objectStream, refs, this.malformedRefs);
-      for (const objectNumber of members) {
-        const entry = this.entries.get(objectNumber);
-        const isCurrent = entry?.type === 'compressed' && entry.objectStreamNumber === streamNumber;
-        const ref = refs.getRef(objectNumber, 0);
-        if (isCurrent && !this.context.lookup(ref)) this.context.deferObject(ref, readObject);
-        advanceProgress();
-      }
+      this.deferMembers(streamNumber, await this.openObjectStream(streamNumber), members);
       this.objectStreamCache.delete(streamNumber);
+      members.forEach(advanceProgress);
+    }
+  }
+
+  private deferMembers(
+    streamNumber: number,
+    objectStream: ObjectStream | undefined,
+    members: readonly number[],
+  ): void {
+    const { context } = this;
+    const getUnloadedRef = (objectNumber: number): PDFRef | undefined => {
+      const entry = this.entries.get(objectNumber);
+      if (entry?.type !== 'compressed' || entry.objectStreamNumber !== streamNumber)
+        return undefined;
+      const ref = this.parser.refs.getRef(objectNumber, 0);
+      return context.isDeferred(ref) || !context.lookup(ref) ? ref : undefined;
+    };
+    objectStream?.objectNumbers.forEach((objectNumber, index) => {
+      const ref = getUnloadedRef(objectNumber);
+      if (ref) context.deferObject(ref, objectStream, index);
+    });
+    for (const objectNumber of members) {
+      const ref = getUnloadedRef(objectNumber);
+      if (ref && !context.isDeferred(ref)) this.malformedRefs.add(ref);
     }
   }
 

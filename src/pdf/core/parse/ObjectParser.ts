@@ -1,9 +1,16 @@
-import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib/cjs';
+import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
-import { PdfError } from '../../PdfError';
 import { checkNestingDepth } from '../limits';
 import { TokenParser } from './TokenParser';
 
+/** A reference, and the range of bytes that spells it. */
+export interface RefToken {
+  ref: PDFRef;
+  start: number;
+  end: number;
+}
+
+const SLASH = 0x2f;
 const LESS_THAN = 0x3c;
 const GREATER_THAN = 0x3e;
 const LEFT_BRACKET = 0x5b;
@@ -18,38 +25,77 @@ export class ObjectParser extends TokenParser {
     try {
       return this.readValue(1);
     } catch (error) {
-      // `instanceof` does not work on pdf-lib's errors, so the others are listed.
-      if (error instanceof PdfError || error instanceof RangeError) throw error;
-      return undefined;
+      if (error instanceof SyntaxError) return undefined;
+      throw error;
     } finally {
       this.findToken();
     }
   }
 
+  /**
+   * Consumes one object without building it, and returns its references. Returns undefined unless
+   * its text is well-formed, and so can be copied to an output.
+   */
+  scanObject(): RefToken[] | undefined {
+    const tokens: RefToken[] = [];
+    try {
+      this.scanValue(tokens, 1);
+    } catch (error) {
+      if (error instanceof SyntaxError) return undefined;
+      throw error;
+    }
+    return this.hasRepairedToken ? undefined : tokens;
+  }
+
+  private scanValue(tokens: RefToken[], depth: number): void {
+    const byte = this.findToken();
+    const start = this.offset;
+    if (byte === SLASH) {
+      this.offset++;
+      this.skipRegularBytes();
+    } else if (byte === LEFT_BRACKET) {
+      checkNestingDepth(depth);
+      this.offset++;
+      while (this.findToken() !== RIGHT_BRACKET) this.scanValue(tokens, depth + 1);
+      this.offset++;
+    } else if (byte === LESS_THAN && this.readKeyword('<<')) {
+      checkNestingDepth(depth);
+      while (this.findToken() === SLASH) {
+        this.offset++;
+        this.skipRegularBytes();
+        this.scanValue(tokens, depth + 1);
+      }
+      this.closeDict();
+    } else {
+      const ref = this.parseScalar(byte);
+      if (ref instanceof PDFRef) tokens.push({ ref, start, end: this.offset });
+    }
+  }
+
   private readValue(depth: number): PDFObject {
-    const offset = this.findToken();
-    const byte = this.buffer[offset]!;
+    const byte = this.findToken();
     if (byte === LEFT_BRACKET) return this.readArray(depth);
-    if (byte === LESS_THAN && this.buffer[offset + 1] === LESS_THAN) return this.readDict(depth);
+    if (byte === LESS_THAN && this.getByte(this.offset + 1) === LESS_THAN)
+      return this.readDict(depth);
     return this.parseScalar(byte);
   }
 
   private readArray(depth: number): PDFArray {
     checkNestingDepth(depth);
-    const array = PDFArray.withContext(this.context);
-    this.bytes.next();
-    while (this.buffer[this.findToken()] !== RIGHT_BRACKET) array.push(this.readValue(depth + 1));
-    this.bytes.next();
+    const array = PDFArray.withContext(this.refs.context);
+    this.offset++;
+    while (this.findToken() !== RIGHT_BRACKET) array.push(this.readValue(depth + 1));
+    this.offset++;
     return array;
   }
 
   /** Skips an object that is not a key, and a last key that has no value. */
   private readDict(depth: number): PDFDict {
     checkNestingDepth(depth);
-    const dict = PDFDict.withContext(this.context);
-    this.bytes.moveTo(this.getOffset() + '<<'.length);
+    const dict = PDFDict.withContext(this.refs.context);
+    this.offset += '<<'.length;
     let key: PDFName | undefined;
-    while (this.buffer[this.findToken()] !== GREATER_THAN) {
+    while (this.findToken() !== GREATER_THAN) {
       const object = this.readValue(depth + 1);
       if (key) {
         dict.set(key, object);
@@ -58,8 +104,11 @@ export class ObjectParser extends TokenParser {
         key = object;
       }
     }
-    this.bytes.next();
-    this.bytes.assertNext(GREATER_THAN);
+    this.closeDict();
     return dict;
+  }
+
+  private closeDict(): void {
+    if (!this.readKeyword('>>')) throw new SyntaxError(`expected ">>" at offset ${this.offset}`);
   }
 }

@@ -1,6 +1,7 @@
 import type { PDFRef } from 'pdf-lib/cjs';
 
 import type { LazyContext } from '../LazyContext';
+import { NumberMap } from './NumberMap';
 
 /** Identifies an indirect object within one file. */
 export interface ObjectId {
@@ -16,8 +17,8 @@ const GENERATION_FACTOR = 2 ** 32;
  */
 export class RefTable {
   readonly context: LazyContext;
-  private readonly refsByKey = new Map<number, PDFRef>();
-  /** Indexed by a reference's number minus `firstRefNumber`. A second Map would double the cost. */
+  private readonly refsByKey = new NumberMap<PDFRef>();
+  /** Indexed by a reference's number minus `firstRefNumber`. */
   private readonly keys: number[] = [];
   private readonly firstRefNumber: number;
 
@@ -38,7 +39,9 @@ export class RefTable {
   }
 
   getRefs(): PDFRef[] {
-    return [...this.refsByKey.values()];
+    const refs: PDFRef[] = [];
+    this.refsByKey.forEach((ref) => refs.push(ref));
+    return refs;
   }
 
   getObjectId(ref: PDFRef): ObjectId | undefined {

@@ -1,24 +1,20 @@
 import {
-  ByteStream,
   PDFBool,
   PDFHexString,
-  PDFName,
   PDFNull,
   PDFNumber,
-  PDFObjectParser,
   PDFString,
   type PDFObject,
   type PDFRef,
 } from 'pdf-lib/cjs';
 
 import { decodeLatin1 } from '../../../utils/latin1';
-import * as byteClasses from './byteClasses';
+import { END_OF_DATA, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } from './byteClasses';
+import { internName, matchesText } from './internName';
 import type { RefTable } from './RefTable';
 
-// Read once, because Metro turns each use of an imported constant into a getter call.
-const { CHARACTERS, IS_DIGIT, IS_NUMERIC, IS_REGULAR, IS_WHITESPACE } = byteClasses;
-
-const SPACE = 0x20;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 const PERCENT = 0x25;
 const LEFT_PARENTHESIS = 0x28;
 const RIGHT_PARENTHESIS = 0x29;
@@ -39,102 +35,106 @@ function parseMalformedNumber(token: string): PDFNumber {
   return PDFNumber.of(Math.max(-limit, Math.min(limit, value)));
 }
 
-/**
- * pdf-lib's parser for single tokens, with the tolerance that PDF readers have for malformed ones,
- * and loops that index the bytes directly, since a call for each byte is slow without a JIT.
- */
-export class TokenParser extends PDFObjectParser {
-  protected readonly buffer: Uint8Array;
-  private readonly refs: RefTable;
+/** Parses single tokens into pdf-lib's objects, with the tolerance that PDF readers have. */
+export class TokenParser {
+  protected offset: number;
+  /** A malformed token has been read as a well-formed one. */
+  protected hasRepairedToken = false;
+  private readonly bytes: Uint8Array;
+  private readonly end: number;
+  protected readonly refs: RefTable;
 
-  constructor(buffer: Uint8Array, refs: RefTable) {
-    super(ByteStream.of(buffer), refs.context);
-    this.buffer = buffer;
+  constructor(bytes: Uint8Array, refs: RefTable, start = 0, end = bytes.length) {
+    this.bytes = bytes;
     this.refs = refs;
+    this.offset = start;
+    this.end = end;
   }
 
   getOffset(): number {
-    return this.bytes.offset();
+    return this.offset;
   }
 
   /** Consumes the next token if it starts with a digit. */
   readUnsignedInteger(): number | undefined {
-    const { buffer } = this;
-    let offset = this.findToken();
-    let byte = buffer[offset]!;
+    let byte = this.findToken();
     if (!IS_DIGIT[byte]) return undefined;
     let value = 0;
     do {
       value = value * 10 + byte - ZERO;
-      byte = buffer[++offset]!;
+      byte = this.getByte(++this.offset);
     } while (IS_DIGIT[byte]);
-    this.bytes.moveTo(offset);
     return value;
   }
 
   /** Consumes `keyword` if it comes next. */
   readKeyword(keyword: string): boolean {
-    const offset = this.findToken();
-    for (let index = 0; index < keyword.length; index++) {
-      if (CHARACTERS[this.buffer[offset + index]!] !== keyword[index]) return false;
-    }
-    this.bytes.moveTo(offset + keyword.length);
+    this.findToken();
+    const keywordEnd = this.offset + keyword.length;
+    if (keywordEnd > this.end || !matchesText(this.bytes, this.offset, keyword)) return false;
+    this.offset = keywordEnd;
     return true;
+  }
+
+  protected getByte(offset: number): number {
+    return offset < this.end ? this.bytes[offset]! : END_OF_DATA;
+  }
+
+  /** Skips whitespace and comments, and returns the byte after them. */
+  protected findToken(): number {
+    for (let isInComment = false; ; this.offset++) {
+      const byte = this.getByte(this.offset);
+      if (byte === PERCENT) isInComment = true;
+      else if (byte === LINE_FEED || byte === CARRIAGE_RETURN) isInComment = false;
+      else if (byte === END_OF_DATA || !(isInComment || IS_WHITESPACE[byte])) return byte;
+    }
   }
 
   /** Parses any object but an array or a dictionary. The current offset holds `firstByte`. */
   protected parseScalar(firstByte: number): PDFObject {
-    if (firstByte === SLASH) return this.parseName();
+    if (firstByte === SLASH) return internName(this.bytes, ++this.offset, this.skipRegularBytes());
     if (IS_NUMERIC[firstByte]) return this.parseNumberOrRef();
     if (firstByte === LEFT_PARENTHESIS) return this.parseString();
     return firstByte === LESS_THAN ? this.parseHexString() : this.parseKeyword();
   }
 
-  protected override skipWhitespaceAndComments(): void {
-    this.findToken();
+  /** Returns the offset after them. */
+  protected skipRegularBytes(): number {
+    while (IS_REGULAR[this.getByte(this.offset)]) this.offset++;
+    return this.offset;
   }
 
-  protected override parseName(): PDFName {
-    return PDFName.of(this.readToken(this.bytes.offset() + 1));
-  }
-
-  protected override parseNumberOrRef(): PDFNumber | PDFRef {
-    const { buffer, bytes } = this;
-    const start = bytes.offset();
+  private parseNumberOrRef(): PDFNumber | PDFRef {
+    const start = this.offset;
     const integer = this.readUnsignedInteger();
-    const end = bytes.offset();
-    if (integer === undefined || IS_REGULAR[buffer[end]!] || integer > Number.MAX_SAFE_INTEGER) {
-      return this.parseNumberToken(start);
-    }
-    // Nearly every reference is spelled this way, and tagged files consist mostly of references.
+    const end = this.offset;
     if (
-      buffer[end + 3] === LETTER_R &&
-      buffer[end + 2] === SPACE &&
-      buffer[end + 1] === ZERO &&
-      buffer[end] === SPACE
+      integer === undefined ||
+      IS_REGULAR[this.getByte(end)] ||
+      integer > Number.MAX_SAFE_INTEGER
     ) {
-      bytes.moveTo(end + 4);
-      return this.refs.getRef(integer, 0);
+      this.offset = start;
+      return this.parseNumberToken();
     }
     const generation = this.readUnsignedInteger();
-    if (generation !== undefined) {
-      this.skipWhitespaceAndComments();
-      if (bytes.next() === LETTER_R) return this.refs.getRef(integer, generation);
+    if (generation !== undefined && this.findToken() === LETTER_R) {
+      this.offset++;
+      return this.refs.getRef(integer, generation);
     }
-    bytes.moveTo(end);
+    this.offset = end;
     return PDFNumber.of(integer);
   }
 
-  protected override parseHexString(): PDFHexString {
-    const end = this.buffer.indexOf(GREATER_THAN, this.bytes.offset());
-    return PDFHexString.of(this.readStringBody(end < 0 ? this.buffer.length : end));
+  private parseHexString(): PDFHexString {
+    let end = this.offset;
+    while (end < this.end && this.bytes[end] !== GREATER_THAN) end++;
+    return PDFHexString.of(this.readStringBody(end));
   }
 
-  protected override parseString(): PDFString {
-    const { buffer } = this;
-    let end = this.bytes.offset();
-    for (let depth = 0, { length } = buffer; end < length; end++) {
-      const byte = buffer[end];
+  private parseString(): PDFString {
+    let end = this.offset;
+    for (let depth = 0; end < this.end; end++) {
+      const byte = this.bytes[end];
       if (byte === BACKSLASH) end++;
       else if (byte === LEFT_PARENTHESIS) depth++;
       else if (byte === RIGHT_PARENTHESIS && --depth === 0) break;
@@ -144,19 +144,18 @@ export class TokenParser extends PDFObjectParser {
 
   /** Consumes a string whose closing delimiter is at `end`, and returns the text inside. */
   private readStringBody(end: number): string {
-    const { buffer, bytes } = this;
-    const start = bytes.offset();
-    bytes.moveTo(Math.min(end + 1, buffer.length));
-    if (end >= buffer.length) throw new SyntaxError(`unterminated string at offset ${start}`);
-    return decodeLatin1(buffer.subarray(start + 1, end));
+    const start = this.offset;
+    this.offset = Math.min(end + 1, this.end);
+    if (end >= this.end) throw new SyntaxError(`unterminated string at offset ${start}`);
+    return decodeLatin1(this.bytes.subarray(start + 1, end));
   }
 
   /** Keeps the token's text, so that a real number is written back with the same digits. */
-  private parseNumberToken(start: number): PDFNumber {
-    const token = this.readToken(start);
-    return WELL_FORMED_NUMBER.test(token)
-      ? PDFNumber.of(Number(token), token)
-      : parseMalformedNumber(token);
+  private parseNumberToken(): PDFNumber {
+    const token = this.readToken();
+    if (WELL_FORMED_NUMBER.test(token)) return PDFNumber.of(Number(token), token);
+    this.hasRepairedToken = true;
+    return parseMalformedNumber(token);
   }
 
   /** An unknown keyword, such as the `nan` that some producers print, is read as null. */
@@ -164,35 +163,15 @@ export class TokenParser extends PDFObjectParser {
     if (this.readKeyword('null')) return PDFNull;
     if (this.readKeyword('true')) return PDFBool.True;
     if (this.readKeyword('false')) return PDFBool.False;
-    const token = this.readToken(this.bytes.offset());
+    const token = this.readToken();
     if (token === '' || STRUCTURE_KEYWORDS.has(token)) {
       throw new SyntaxError(`expected an object, found "${token}"`);
     }
+    this.hasRepairedToken = true;
     return PDFNull;
   }
 
-  /** Skips whitespace and comments, and returns the offset after them. */
-  protected findToken(): number {
-    const { buffer, bytes } = this;
-    let offset = bytes.offset();
-    // No byte above the percent sign is whitespace or starts a comment.
-    if (buffer[offset]! > PERCENT) return offset;
-    do {
-      offset = bytes.offset();
-      while (IS_WHITESPACE[buffer[offset]!]) offset++;
-      bytes.moveTo(offset);
-    } while (buffer[offset] === PERCENT && this.skipComment());
-    return offset;
-  }
-
-  private readToken(start: number): string {
-    const { buffer } = this;
-    let token = '';
-    let offset = start;
-    for (let byte = buffer[offset]!; IS_REGULAR[byte]; byte = buffer[++offset]!) {
-      token += CHARACTERS[byte];
-    }
-    this.bytes.moveTo(offset);
-    return token;
+  private readToken(): string {
+    return decodeLatin1(this.bytes.subarray(this.offset, this.skipRegularBytes()));
   }
 }

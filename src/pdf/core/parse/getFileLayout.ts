@@ -12,8 +12,7 @@ export interface FileLayout {
 export function getFileLayout({ entries }: Xref, { file }: FileParser): FileLayout {
   const entriesByOffset = new Map<number, UncompressedEntry>();
   const membersByStream = new Map<number, number[]>();
-  for (const objectNumber of entries.keys()) {
-    const entry = entries.get(objectNumber)!;
+  entries.forEach((entry, objectNumber) => {
     if (entry.type === 'uncompressed') {
       if (entriesByOffset.has(entry.offset)) {
         throw new PdfError('unreadable', { reason: `two objects at offset ${entry.offset}` });
@@ -24,7 +23,7 @@ export function getFileLayout({ entries }: Xref, { file }: FileParser): FileLayo
       if (members) members.push(objectNumber);
       else membersByStream.set(entry.objectStreamNumber, [objectNumber]);
     }
-  }
+  });
 
   const offsets = new Float64Array([...entriesByOffset.keys()]).sort();
   const limitsByEntry = new Map<UncompressedEntry, number>();

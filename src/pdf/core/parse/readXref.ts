@@ -4,6 +4,7 @@ import { PdfError } from '../../PdfError';
 import { decodeStream } from '../decodeStream';
 import { getArray, getElements, getNumber } from '../pdfObjects';
 import type { FileParser } from './FileParser';
+import { NumberMap } from './NumberMap';
 import type { ObjectParser } from './ObjectParser';
 import type { ObjectId } from './RefTable';
 
@@ -21,7 +22,7 @@ export type XrefEntry = UncompressedEntry | CompressedEntry | { type: 'free' };
 
 /** The current revision's objects, by object number, and its trailer. */
 export interface Xref {
-  entries: Map<number, XrefEntry>;
+  entries: NumberMap<XrefEntry>;
   trailer: PDFDict;
 }
 
@@ -63,7 +64,7 @@ function getIntegers(dict: PDFDict, key: string): number[] {
 
 /** Reads the sections from the newest to the oldest, so the first entry for an object wins. */
 class XrefReader {
-  readonly entries = new Map<number, XrefEntry>();
+  readonly entries = new NumberMap<XrefEntry>();
   private readonly parser: FileParser;
   private readonly headerOffset: number;
   private readonly fileSize: number;
@@ -89,7 +90,7 @@ class XrefReader {
   }
 
   private addEntry(objectNumber: number, entry: XrefEntry): void {
-    if (!this.entries.has(objectNumber)) this.entries.set(objectNumber, entry);
+    if (!this.entries.get(objectNumber)) this.entries.set(objectNumber, entry);
   }
 
   private addUncompressedEntry(objectNumber: number, offset: number, generation: number): void {

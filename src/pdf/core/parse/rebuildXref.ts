@@ -3,6 +3,7 @@ import { PDFDict, PDFName, PDFStream } from 'pdf-lib/cjs';
 import { PdfError } from '../../PdfError';
 import { getName } from '../pdfObjects';
 import type { FileParser } from './FileParser';
+import { NumberMap } from './NumberMap';
 import type { UncompressedEntry, Xref, XrefEntry } from './readXref';
 
 export interface RebuiltXref extends Xref {
@@ -41,7 +42,7 @@ function copyTrailerEntries(source: PDFDict | undefined, target: PDFDict): void 
 /** Scans a file whose cross-reference sections are unusable. The last definition of an object wins. */
 export async function rebuildXref(parser: FileParser, headerOffset: number): Promise<RebuiltXref> {
   const { file } = parser;
-  const entries = new Map<number, XrefEntry>();
+  const entries = new NumberMap<XrefEntry>();
   const trailer = PDFDict.withContext(parser.refs.context);
   const objectStreams: UncompressedEntry[] = [];
 

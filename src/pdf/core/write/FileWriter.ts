@@ -1,4 +1,5 @@
-import type { OutputSink } from '../../../utils/byteStreams';
+import { ByteBuilder } from '../../../utils/ByteBuilder';
+import { concatBytes, type OutputSink } from '../../../utils/byteStreams';
 import { encodeLatin1 } from '../../../utils/latin1';
 import type { Encryptor } from '../encryption/createEncryptor';
 import { deflateBytes } from '../flate';
@@ -6,24 +7,8 @@ import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
 import { BufferedSink } from '../../../utils/BufferedSink';
 
-/** The three fields of a cross-reference stream entry. */
-interface Location {
-  type: number;
-  /** The byte offset, or the number of the object stream. */
-  position: number;
-  /** The generation, or the index in the object stream. */
-  index: number;
-}
-
-interface PendingObjectStream {
-  objectNumber: number;
-  objectCount: number;
-  header: string;
-  body: string;
-}
-
 const LocationType = { Free: 0, Uncompressed: 1, Compressed: 2 };
-const FREE_LOCATION: Location = { type: LocationType.Free, position: 0, index: 255 };
+const FREE_GENERATION = 255;
 const MIN_OBJECT_STREAM_VERSION = '1.5';
 // An index must fit the one byte that the cross-reference stream gives it.
 const MAX_OBJECTS_PER_STREAM = 255;
@@ -36,9 +21,20 @@ export class FileWriter {
   private readonly sink: BufferedSink;
   private readonly usesObjectStreams: boolean;
   private readonly encryptor: Encryptor | undefined;
-  /** By object number. */
-  private readonly locations = [FREE_LOCATION];
-  private objectStream: PendingObjectStream | undefined;
+  /** The three fields of each cross-reference entry, by object number. */
+  private readonly locations = {
+    types: [LocationType.Free],
+    /** The byte offset, or the number of the object stream. */
+    positions: [0],
+    /** The generation, or the index in the object stream. */
+    indexes: [FREE_GENERATION],
+  };
+  private readonly objectStream = {
+    objectNumber: 0,
+    objectCount: 0,
+    header: new ByteBuilder(),
+    body: new ByteBuilder(),
+  };
 
   constructor(
     { version, usesObjectStreams }: PdfDocument,
@@ -55,7 +51,9 @@ export class FileWriter {
   }
 
   allocateObjectNumber(): number {
-    return this.locations.push(FREE_LOCATION) - 1;
+    const objectNumber = this.locations.types.length;
+    this.setLocation(objectNumber, LocationType.Free, 0, FREE_GENERATION);
+    return objectNumber;
   }
 
   /** After adding an object or a stream, the caller must `flush` if this is true. */
@@ -68,22 +66,25 @@ export class FileWriter {
     this.sink.appendText(`${text}\nendobj\n`);
   }
 
-  /** Only for a document that `usesObjectStreams`. The strings in `text` must be plaintext. */
-  addCompressedObject(objectNumber: number, text: string): void {
-    this.objectStream ??= {
-      objectNumber: this.allocateObjectNumber(),
-      objectCount: 0,
-      header: '',
-      body: '',
-    };
+  /**
+   * Only for a document that `usesObjectStreams`. The caller appends the object's text, with
+   * plaintext strings, to the result.
+   */
+  beginCompressedObject(objectNumber: number): ByteBuilder {
     const stream = this.objectStream;
-    this.locations[objectNumber] = {
-      type: LocationType.Compressed,
-      position: stream.objectNumber,
-      index: stream.objectCount++,
-    };
-    stream.header += `${objectNumber} ${stream.body.length} `;
-    stream.body += `${text}\n`;
+    if (stream.objectCount === 0) stream.objectNumber = this.allocateObjectNumber();
+    else stream.body.appendText('\n');
+    this.setLocation(
+      objectNumber,
+      LocationType.Compressed,
+      stream.objectNumber,
+      stream.objectCount++,
+    );
+    stream.header.appendInteger(objectNumber);
+    stream.header.appendText(' ');
+    stream.header.appendInteger(stream.body.length);
+    stream.header.appendText(' ');
+    return stream.body;
   }
 
   /** `entries` are those of the stream's dictionary, without /Length. `data` is written as it is. */
@@ -109,9 +110,14 @@ export class FileWriter {
     await this.sink.flush();
   }
 
+  private setLocation(objectNumber: number, type: number, position: number, index: number): void {
+    this.locations.types[objectNumber] = type;
+    this.locations.positions[objectNumber] = position;
+    this.locations.indexes[objectNumber] = index;
+  }
+
   private markLocation(objectNumber: number): void {
-    const position = this.sink.offset;
-    this.locations[objectNumber] = { type: LocationType.Uncompressed, position, index: 0 };
+    this.setLocation(objectNumber, LocationType.Uncompressed, this.sink.offset, 0);
   }
 
   private beginObject(objectNumber: number): void {
@@ -120,49 +126,48 @@ export class FileWriter {
   }
 
   private isObjectStreamFull(): boolean {
-    if (!this.objectStream) return false;
     const { objectCount, body } = this.objectStream;
     return objectCount >= MAX_OBJECTS_PER_STREAM || body.length >= MAX_OBJECT_STREAM_LENGTH;
   }
 
   private closeObjectStream(): void {
-    if (!this.objectStream) return;
     const { objectNumber, objectCount, header, body } = this.objectStream;
-    this.objectStream = undefined;
+    if (objectCount === 0) return;
+    this.objectStream.objectCount = 0;
+    body.appendText('\n');
     const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
-    const bytes = deflateBytes(encodeLatin1(header + body));
+    const bytes = deflateBytes(concatBytes([header.takeBytes(), body.takeBytes()]));
     this.addStream(objectNumber, entries, this.encryptor?.encryptBytes(bytes) ?? bytes);
   }
 
   private async addXrefTable(trailerEntries: string): Promise<void> {
-    const { locations, sink } = this;
-    sink.appendText(`xref\n0 ${locations.length}\n0000000000 65535 f \n`);
-    for (const { position } of locations.slice(1)) {
+    const { sink } = this;
+    const { positions } = this.locations;
+    sink.appendText(`xref\n0 ${positions.length}\n0000000000 65535 f \n`);
+    for (const position of positions.slice(1)) {
       sink.appendText(`${String(position).padStart(10, '0')} 00000 n \n`);
       if (sink.isFull()) await sink.flush();
     }
-    sink.appendText(`trailer\n<</Size ${locations.length}${trailerEntries}>>\n`);
+    sink.appendText(`trailer\n<</Size ${positions.length}${trailerEntries}>>\n`);
   }
 
   private addXrefStream(trailerEntries: string): void {
-    const { locations } = this;
+    const { types, positions, indexes } = this.locations;
     const objectNumber = this.allocateObjectNumber();
     this.markLocation(objectNumber);
     // Rows hold bytewise differences (PNG's Up filter), which deflate many times faster and smaller.
-    const bytes = new Uint8Array(locations.length * (1 + XREF_ENTRY_LENGTH));
-    let offset = 0;
-    let previous: Location = { type: 0, position: 0, index: 0 };
-    for (const location of locations) {
+    const bytes = new Uint8Array(positions.length * (1 + XREF_ENTRY_LENGTH));
+    for (let row = 0, offset = 0; row < positions.length; row++) {
       bytes[offset++] = PNG_UP_FILTER;
-      bytes[offset++] = location.type - previous.type;
+      bytes[offset++] = types[row]! - (row > 0 ? types[row - 1]! : 0);
+      const previousPosition = row > 0 ? positions[row - 1]! : 0;
       for (let shift = 24; shift >= 0; shift -= 8) {
-        bytes[offset++] = (location.position >>> shift) - (previous.position >>> shift);
+        bytes[offset++] = (positions[row]! >>> shift) - (previousPosition >>> shift);
       }
-      bytes[offset++] = location.index - previous.index;
-      previous = location;
+      bytes[offset++] = indexes[row]! - (row > 0 ? indexes[row - 1]! : 0);
     }
     const filterEntries = `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${XREF_ENTRY_LENGTH}>>`;
-    const entries = `/Type/XRef/W[1 4 1]/Size ${locations.length}${trailerEntries}${filterEntries}`;
+    const entries = `/Type/XRef/W[1 4 1]/Size ${positions.length}${trailerEntries}${filterEntries}`;
     this.addStream(objectNumber, entries, deflateBytes(bytes));
   }
 }
