@@ -19,6 +19,22 @@ export class SettingsTabPage extends AppPage {
     await this.getButton(name).click();
   }
 
+  /** Fills in the backup form, and returns the button that starts the backup. */
+  async prepareBackup(password?: string) {
+    await this.openRow('Back up now');
+    if (password === undefined) {
+      await this.getSwitch('Protect with a password').click();
+      return this.getButton('Back up without a password');
+    }
+    await this.dialog.getByLabel('New password').fill(password);
+    await this.dialog.getByLabel('Repeat the password').fill(password);
+    return this.getButton('Back up', this.dialog);
+  }
+
+  async createBackup(password?: string) {
+    await (await this.prepareBackup(password)).click();
+  }
+
   async pressInFolderMenu(folderName: string, itemName: string) {
     await this.getButton('More options', this.folderRows.filter({ hasText: folderName })).click();
     await this.pressInDialog(itemName);

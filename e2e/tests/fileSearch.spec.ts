@@ -78,7 +78,7 @@ test('Share hands over each selected file', async ({ page, filesPage }) => {
 
 test('a backup is restored from its menu', async ({ filesPage, notesPage, settingsPage }) => {
   await notesPage.seedNotes([{ title: 'Diary' }]);
-  await settingsPage.openRow('Back up now');
+  await settingsPage.createBackup();
   await expect(settingsPage.toast).toBeVisible();
   await notesPage.openTab('Notes');
   await notesPage.deleteNote('Diary');

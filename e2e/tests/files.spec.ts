@@ -206,7 +206,7 @@ test('Go to Files shows the new file, whatever filter was on', async ({
 });
 
 test('a toast stays above the selection bar', async ({ filesPage, settingsPage }) => {
-  await settingsPage.openRow('Back up now');
+  await settingsPage.createBackup();
   await filesPage.open();
   await filesPage.selectFiles([]);
 

@@ -58,9 +58,7 @@ test('a second tap does not open the note behind a dialog', async ({ notesPage }
 });
 
 test('a second tap does not make another backup', async ({ settingsPage, filesPage }) => {
-  await settingsPage.openTab('Settings');
-
-  await tapTwice(settingsPage.getButton('Back up now'), settingsPage.toast);
+  await tapTwice(await settingsPage.prepareBackup(), settingsPage.toast);
 
   await filesPage.open();
   await expect(filesPage.rows).toHaveCount(1);

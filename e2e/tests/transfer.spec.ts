@@ -21,8 +21,8 @@ async function pickInRow(
   await settingsPage.pickFiles(settingsPage.getButton(rowName), uploads);
 }
 
-async function shareNewBackup(settingsPage: SettingsTabPage) {
-  await settingsPage.openRow('Back up now');
+async function shareNewBackup(settingsPage: SettingsTabPage, password?: string) {
+  await settingsPage.createBackup(password);
   return settingsPage.receiveSharedFile(settingsPage.getButton('Share', settingsPage.toast));
 }
 
@@ -67,12 +67,66 @@ test('backup, share, Clear all data and restore give back every field of 1,000 n
   await expect(notesPage.cards.first()).toBeVisible();
 });
 
+test('a backup with a password gives back notes and files, but only for that password', async ({
+  page,
+  settingsPage,
+  filesPage,
+}) => {
+  await page.evaluate(() =>
+    globalThis.deckle.storage.addFiles(async (createFile) => {
+      const sink = await createFile({ name: 'Letter', kind: 'txt', source: 'noteExport' });
+      await sink.write(new TextEncoder().encode('Dear'));
+    }),
+  );
+  await settingsPage.seedStorage({ notes: [buildNoteRecord()] });
+  const backup = await shareNewBackup(settingsPage, 'green meadow');
+  await settingsPage.clearAllData();
+
+  await pickInRow(settingsPage, 'Restore a backup', { [backup.name]: backup.bytes });
+  await settingsPage.submitPassword('green meadows');
+  await expect(settingsPage.dialog).toContainText('Incorrect password');
+  await settingsPage.submitPassword('green meadow');
+  await expect(settingsPage.dialog).toContainText('1 note will be added.');
+  await settingsPage.pressInDialog('Restore');
+
+  await expect(settingsPage.toast).toContainText('Backup restored');
+  await filesPage.open();
+  await expect(filesPage.rows).toContainText(['Letter.txt']);
+  expect(backup.name).toMatch(/\.zip\.age$/);
+});
+
+test('a backup does not start without a password unless that is chosen', async ({
+  settingsPage,
+}) => {
+  await settingsPage.openRow('Back up now');
+
+  await settingsPage.pressInDialog('Back up');
+
+  await expect(settingsPage.dialog).toContainText('Choose a password');
+  await settingsPage.expectAccessible();
+});
+
+test('Notes mentions many notes until a backup of them is shared', async ({
+  page,
+  settingsPage,
+}) => {
+  await settingsPage.seedStorage({ notes: Array.from({ length: 12 }, () => buildNoteRecord()) });
+  const reminder = page.getByRole('button', { name: "12 notes aren't in a shared backup." });
+  await reminder.click();
+  await expect(settingsPage.getButton('Back up now')).toBeInViewport();
+
+  await shareNewBackup(settingsPage);
+
+  await settingsPage.openTab('Notes');
+  await expect(reminder).toBeHidden();
+});
+
 test('a backup is listed in Files, and Settings shows its time', async ({ page, settingsPage }) => {
   await page.clock.setFixedTime('2026-03-04T10:15:00Z');
   await settingsPage.openTab('Settings');
   await expect(page.getByText('No backup yet')).toBeVisible();
 
-  await settingsPage.openRow('Back up now');
+  await settingsPage.createBackup();
 
   await expect(page.getByText('Last backup: 4 Mar 2026, 10:15')).toBeVisible();
   await settingsPage.openTab('Files');
@@ -84,7 +138,7 @@ test('Settings says whether a backup is only on the phone, gone or shared', asyn
   filesPage,
 }) => {
   const row = settingsPage.getButton('Back up now');
-  await settingsPage.openRow('Back up now');
+  await settingsPage.createBackup();
   await expect(row).toContainText('It is only on this phone.');
 
   await filesPage.open();
@@ -103,7 +157,7 @@ test('the toasts of Clear all data and of a restore are in the language that res
   settingsPage,
 }) => {
   await page.evaluate(() => globalThis.deckle.storage.updateSettings({ language: 'de' }));
-  await settingsPage.openRow('Back up now');
+  await settingsPage.createBackup();
   const backup = await settingsPage.receiveSharedFile(
     settingsPage.toast.getByRole('button').first(),
   );
@@ -124,9 +178,9 @@ test.describe('during an import', () => {
   test.beforeEach(async ({ page, settingsPage }) => {
     const gate = await page.evaluateHandle(() => {
       const { storage } = globalThis.deckle;
-      const { saveNote } = storage;
+      const { saveNotes } = storage;
       const { promise, resolve } = Promise.withResolvers<void>();
-      storage.saveNote = (note) => promise.then(() => saveNote(note));
+      storage.saveNotes = (notes) => promise.then(() => saveNotes(notes));
       return { resolve };
     });
     releaseWrites = () => gate.evaluate(({ resolve }) => resolve());

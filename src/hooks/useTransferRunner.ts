@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEngine } from './EngineProvider';
 import { CACHE_KEYS } from './queryCache';
 import { useDevice, useStorage } from './services';
 import { useShowToast } from './toasts';
@@ -15,7 +16,7 @@ import { TimeSlicer } from '../utils/TimeSlicer';
 const CHANGED_QUERY_KEYS = {
   backup: [CACHE_KEYS.files],
   check: [],
-  restore: [CACHE_KEYS.notes, CACHE_KEYS.folders],
+  restore: [CACHE_KEYS.notes, CACHE_KEYS.folders, CACHE_KEYS.files],
   import: [CACHE_KEYS.notes, CACHE_KEYS.folders],
 };
 
@@ -28,10 +29,18 @@ export interface TransferNotice {
   errorLines: string[];
 }
 
+interface PasswordRequest {
+  fileName: string;
+  onSubmit(password: string): Promise<void>;
+  onCancel(): void;
+}
+
 export interface TransferRunner {
   progress: { title: string; task: RunningTask } | undefined;
   notice: TransferNotice | null;
   setNotice(notice: TransferNotice | null): void;
+  passwordRequest: PasswordRequest | null;
+  setPasswordRequest(request: PasswordRequest | null): void;
   /** Resolves with undefined if a task is running, or after reporting a failure or cancellation. */
   runTask<Result>(name: TaskName, task: TransferTask<Result>): Promise<Result | undefined>;
 }
@@ -41,11 +50,13 @@ export function useTransferRunner(): TransferRunner {
   const { t } = useTranslation();
   const storage = useStorage();
   const device = useDevice();
+  const engine = useEngine();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const runner = useTaskRunner();
   const [title, setTitle] = useState('');
   const [notice, setNotice] = useState<TransferNotice | null>(null);
+  const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
 
   async function finishTask(): Promise<void> {
     const settings = await storage.getSettings();
@@ -62,7 +73,7 @@ export function useTransferRunner(): TransferRunner {
         setTitle(t(`transfer.tasks.${name}.running`));
         const unfinishedTransfer = RESUMABLE_TRANSFERS.find((transfer) => transfer === name);
         if (unfinishedTransfer) await storage.updateSettings({ unfinishedTransfer });
-        const context = { storage, device, slicer: new TimeSlicer(signal), reportProgress };
+        const context = { storage, device, engine, slicer: new TimeSlicer(signal), reportProgress };
         return task(context).finally(() => attemptCleanup(finishTask()));
       },
       changedKeys: CHANGED_QUERY_KEYS[name],
@@ -79,5 +90,12 @@ export function useTransferRunner(): TransferRunner {
     return outcome.status === 'done' ? outcome.result : undefined;
   }
 
-  return { progress: runner.task && { title, task: runner.task }, notice, setNotice, runTask };
+  return {
+    progress: runner.task && { title, task: runner.task },
+    notice,
+    setNotice,
+    passwordRequest,
+    setPasswordRequest,
+    runTask,
+  };
 }

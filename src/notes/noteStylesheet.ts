@@ -18,7 +18,7 @@ export function getSizeClass(size: TextSize): string {
   return `size-${size}`;
 }
 
-const SIZE_RULES = TEXT_SIZES.map(
+export const SIZE_RULES = TEXT_SIZES.map(
   (size) => `.${getSizeClass(size)} { font-size: ${TEXT_SIZE_SCALES[size]}rem; }`,
 ).join('\n');
 

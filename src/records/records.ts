@@ -31,7 +31,7 @@ export interface Folder {
   sortOrder: number;
 }
 
-export const FILE_KINDS = ['pdf', 'zip', 'txt', 'html', 'md'] as const;
+export const FILE_KINDS = ['pdf', 'zip', 'txt', 'html', 'md', 'age'] as const;
 
 const TOOL_SOURCES = [
   'merge',
@@ -65,6 +65,7 @@ export const MIME_TYPES: Record<FileKind, string> = {
   txt: 'text/plain',
   html: 'text/html',
   md: 'text/markdown',
+  age: 'application/octet-stream',
 };
 
 export interface OutputFile {

@@ -6,6 +6,7 @@ type TransferErrorCode =
   | 'backupTooManyNotes'
   | 'backupTooNew'
   | 'fileTooLarge'
+  | 'incorrectPassword'
   | 'nestingTooDeep'
   | 'noKeepNotes'
   | 'notBackup'

@@ -1,4 +1,4 @@
-// The entry point of the bundle that bareContext.test.ts runs. It must not import Node modules.
+// The entry point of the bundle that bareContext.build.test.ts runs. It must not import Node modules.
 
 import { countText } from '../../src/notes/countText';
 import { exportHtml } from '../../src/notes/export/exportHtml';
@@ -8,37 +8,25 @@ import { findMatches } from '../../src/notes/findMatches';
 import { parseForeignHtml } from '../../src/notes/foreign/parseForeignHtml';
 import { parseSearchTerms, searchNotes } from '../../src/notes/search/searchNotes';
 import { serializeNoteBody } from '../../src/notes/serializeNote';
-import { convertImagesToPdf } from '../../src/pdf/tools/convertImagesToPdf';
-import { inspectPdf } from '../../src/pdf/inspectPdf';
-import { zipPdfs } from '../../src/pdf/tools/zipPdfs';
 import { readNoteFile } from '../../src/transfer/import/importFormats';
+import { readText } from '../../src/transfer/inputFile';
+import { encodeZip } from '../../src/transfer/zip/encodeZip';
+import { listZipFiles } from '../../src/transfer/zip/listZipFiles';
+import { createMemorySink } from '../../src/utils/byteStreams';
 import { TimeSlicer } from '../../src/utils/TimeSlicer';
-import { PDF_TOOLS } from '../support/pdfTools';
-import { createPdfInput, runTool } from '../support/runTool';
 
 // Arguments are copied into this context's Uint8Array, because libraries test with `instanceof`.
 
-export async function runPdfTool(
-  name: string,
-  pdf: Uint8Array,
-  password?: string,
-): Promise<Uint8Array[]> {
-  const input = createPdfInput(new Uint8Array(pdf), { password });
-  const inspection = await inspectPdf(input);
-  const tool = PDF_TOOLS.find((candidate) => candidate.name === name)!;
-  return (await runTool((context) => tool.run({ ...input, ...inspection }, context))).outputs;
-}
-
-export async function convertImage(image: Uint8Array): Promise<Uint8Array> {
-  const convertToJpeg = () => Promise.reject(new Error('image needs no conversion'));
-  const inputs = [{ ...createPdfInput(new Uint8Array(image)), convertToJpeg }];
-  const options = { pageSize: 'a4', quality: 'original' } as const;
-  return (await runTool((context) => convertImagesToPdf(inputs, options, context))).output;
-}
-
-export async function zipPdf(pdf: Uint8Array, name: string): Promise<Uint8Array> {
-  const input = createPdfInput(new Uint8Array(pdf), { name });
-  return (await runTool((context) => zipPdfs([input], context))).output;
+/** Writes `text` to an archive and reads it back. */
+export async function archiveText(path: string, text: string): Promise<string[]> {
+  const slicer = new TimeSlicer();
+  const entry = { path, modifiedAt: '2026-01-01T00:00:00Z', weight: 1, content: () => text };
+  const sink = createMemorySink();
+  for await (const chunk of await encodeZip([entry], { slicer, reportProgress: () => {} })) {
+    await sink.write(chunk);
+  }
+  const [file] = await listZipFiles({ name: 'a.zip', source: await sink.reopen(), slicer });
+  return [file!.name, await readText(file!, Infinity)];
 }
 
 export async function importNote(name: string, content: Uint8Array): Promise<string[]> {

@@ -3,16 +3,25 @@ import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
 
 import type { PickedFile } from '../../src/device/device';
+import type { BackupOptions } from '../../src/transfer/backup/createBackup';
 import { TimeSlicer } from '../../src/utils/TimeSlicer';
+import type { Engine } from '../../src/webview/engine/engine';
 import { MemoryStorage } from './MemoryStorage';
 
 export type FileContents = Record<string, Uint8Array | string>;
 
 export const BACKUP_NAMES = {
   archive: 'Deckle backup',
+  files: 'Files',
   notes: 'Notes',
   recentlyDeleted: 'Recently deleted',
   untitled: 'Untitled',
+};
+
+export const UNENCRYPTED_BACKUP: BackupOptions = { password: null, includesFiles: true };
+
+const MISSING_ENGINE: Engine = {
+  runOperation: (name) => Promise.reject(new Error(`${name} needs the engine`)),
 };
 
 /** Returns a `TransferContext` over an empty storage. */
@@ -22,6 +31,7 @@ export function createTransferContext(signal?: AbortSignal) {
   return {
     storage,
     device: { fileSystem, createId: (): string => randomUUID() },
+    engine: MISSING_ENGINE,
     slicer: new TimeSlicer(signal),
     reportProgress: (_fraction: number) => {},
     pickFile: (name: string, content: Uint8Array | string): PickedFile => ({

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCode from 'lucide-react-native/icons/file-code';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileType from 'lucide-react-native/icons/file-type';
@@ -24,10 +25,11 @@ const KIND_ICONS: Record<FileKind, LucideIcon> = {
   txt: FileType,
   html: FileCode,
   md: FilePenLine,
+  age: FileLock,
 };
 
 function getTone({ kind, mimeType }: OutputFile): 'accent' | 'success' | 'warning' {
-  if (kind === 'zip') return 'warning';
+  if (kind === 'zip' || kind === 'age') return 'warning';
   return mimeType.startsWith('text/') ? 'success' : 'accent';
 }
 

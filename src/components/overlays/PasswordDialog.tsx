@@ -5,19 +5,26 @@ import { PromptDialog } from './PromptDialog';
 import { usePasswordField } from '../controls/usePasswordField';
 
 interface PasswordDialogProps {
+  /** Defaults to the title for a PDF. */
+  title?: string;
   fileName: string;
-  /** Reject with `PdfError('incorrectPassword')` to let the user retry. */
+  /** A rejection is shown beside the field, and the user can retry. */
   onSubmit(password: string): Promise<unknown>;
   onCancel(): void;
 }
 
-export function PasswordDialog({ fileName, onSubmit, onCancel }: PasswordDialogProps): ReactNode {
+export function PasswordDialog({
+  title,
+  fileName,
+  onSubmit,
+  onCancel,
+}: PasswordDialogProps): ReactNode {
   const { t } = useTranslation();
   const passwordField = usePasswordField();
 
   return (
     <PromptDialog
-      title={t('password.title')}
+      title={title ?? t('password.title')}
       message={t('password.message', { name: fileName })}
       field={passwordField}
       submitLabel={t('password.submit')}

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../display/AppText';
 import { Button } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
+import { PasswordDialog } from '../overlays/PasswordDialog';
 import { TaskDialog } from '../overlays/TaskDialog';
 import type { TransferRunner } from '../../hooks/useTransferRunner';
 
 export function TransferDialogs({ runner }: { runner: TransferRunner }): ReactNode {
   const { t } = useTranslation();
-  const { progress, notice, setNotice } = runner;
+  const { progress, notice, setNotice, passwordRequest } = runner;
 
   if (progress) return <TaskDialog {...progress} />;
+  if (passwordRequest)
+    return <PasswordDialog title={t('transfer.restore.passwordTitle')} {...passwordRequest} />;
   if (!notice) return null;
   return (
     <Dialog

@@ -14,7 +14,7 @@ import { throwIfCancelled, type TimeSlicer } from '../../utils/TimeSlicer';
 import type { Engine } from '../../webview/engine/engine';
 import { assertPrintable } from './assertPrintable';
 
-export type NoteFileKind = Exclude<FileKind, 'zip'>;
+export type NoteFileKind = Extract<FileKind, 'pdf' | 'txt' | 'html' | 'md'>;
 
 export interface NoteExportRequest {
   /** They go into one file, in this order. */

@@ -12,7 +12,7 @@ const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 const BOUNDARY_CHARACTER = /[\s\p{P}]/u;
 // GitHub links such an address up to the next space, backslashes included, less final punctuation.
 const WEB_ADDRESS =
-  /(?:https?:\/\/|www\.)(?:\([^\s<>()]*\)|[^\s<>()])*(?:\([^\s<>()]*\)|[^\s<>().,:;!?*_~'"\]])/gi;
+  /(?:https?:\/\/|www\.)(?:\([^\s<>\\`()]*\)|[^\s<>\\`()])*(?:\([^\s<>\\`()]*\)|[^\s<>\\`().,:;!?*_~'"\]])/gi;
 const ESCAPE_OR_DOLLAR_SIGN = /\\.|<https?:[^>]*>|(\$)/gi;
 
 interface Span {
@@ -65,17 +65,17 @@ function escapeText(text: string): string {
 /** An explicit link needs no escapes in its address, and does not run on into what follows it. */
 function formatAddress(address: string): string {
   if (!/^www/i.test(address)) return `<${address}>`;
-  return `[${escapeText(address)}](<http://${address.replaceAll('\\', '\\\\')}>)`;
+  return `[${escapeText(address)}](<http://${address}>)`;
 }
 
-function formatSpan({ text, delimiter }: Span): string {
+function formatText(text: string): string {
   let source = '';
   let offset = 0;
   for (const { 0: address, index } of text.matchAll(WEB_ADDRESS)) {
     source += escapeText(text.slice(offset, index)).replace(/!$/, '\\!') + formatAddress(address);
     offset = index + address.length;
   }
-  return delimiter + source + escapeText(text.slice(offset)) + delimiter;
+  return source + escapeText(text.slice(offset));
 }
 
 /** Between dollar signs, import and GitHub would read escapes and emphasis as part of a formula. */
@@ -87,10 +87,11 @@ function escapeDollarSigns(line: string): string {
 
 /** Returns one line of Markdown that is parsed as inline content only. */
 export function formatMarkdownLine(runs: TextRun[]): string {
-  const parts = splitIntoSpans(runs).map((span, index, spans) => {
+  const spans = splitIntoSpans(runs).map((span) => ({ ...span, text: formatText(span.text) }));
+  const parts = spans.map((span, index) => {
     const previousSpan = spans[index - 1];
     const separator = previousSpan && needsSeparator(previousSpan, span) ? MARKDOWN_SEPARATOR : '';
-    return separator + formatSpan(span);
+    return separator + span.delimiter + span.text + span.delimiter;
   });
   const line = escapeDollarSigns(parts.join('').trimEnd());
   // Literal indentation would be dropped or start a code block.

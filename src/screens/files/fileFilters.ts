@@ -7,6 +7,7 @@ export type FileFilter = (typeof FILE_FILTERS)[number];
 const FILTER_BY_KIND: Record<FileKind, FileFilter> = {
   pdf: 'pdf',
   zip: 'zip',
+  age: 'zip',
   txt: 'text',
   html: 'text',
   md: 'text',

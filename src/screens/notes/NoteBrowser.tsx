@@ -24,6 +24,7 @@ import { parseSearchTerms, searchNotes } from '../../notes/search/searchNotes';
 import type { Folder, Note } from '../../records/records';
 import type { NoteListing } from '../../storage/storage';
 import { ObservableState } from '../../utils/ObservableState';
+import { BackupReminder } from './BackupReminder';
 import { EmptyNoteList } from './EmptyNoteList';
 import { FilterBar } from './FilterBar';
 import { useFirstNotesRecording } from './firstNotes';
@@ -169,6 +170,7 @@ export const NoteBrowser = memo(function NoteBrowser({
         onQueryChange={changeQuery}
       />
       {listing.unreadableCount > 0 && <UnreadableNotesWarning count={listing.unreadableCount} />}
+      <BackupReminder activeNotes={activeNotes} />
       <NoteList
         listRef={listRef}
         notes={filteredNotes}

@@ -34,6 +34,7 @@ export function SettingsTabScreen(): ReactNode {
   return (
     <ScreenLayout kind="tab" title={t('app.tabs.settings')}>
       <ScrollView contentContainerStyle={styles.content}>
+        <TransferSection />
         <SettingsCard title={t('settings.editor')}>
           <ChoiceGroup
             label={t('settings.fontSize')}
@@ -80,7 +81,6 @@ export function SettingsTabScreen(): ReactNode {
             help={t('settings.hapticsHelp')}
           />
         </SettingsCard>
-        <TransferSection />
         <SettingsCard title={t('settings.privacy')}>
           <SettingsRow
             icon={ShieldCheck}

@@ -1,17 +1,31 @@
 import type { Note, OutputFile } from '../../records/records';
-import { BufferedSink } from '../../utils/BufferedSink';
-import { withRangeCopy, type ByteSink } from '../../utils/byteStreams';
+import type { ReopenableSink } from '../../utils/byteStreams';
 import { logError } from '../../utils/errorLog/errorLog';
 import { requireValue } from '../../utils/requireValue';
-import { writeZip, type ZipEntry } from '../../utils/writeZip';
+import { splitIntoBatches } from '../noteBatches';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
-import { BACKUP_FORMAT_VERSION, MANIFEST_FILE_NAME, type BackupManifest } from './backupFormat';
+import { encodeZip, type ArchiveEntry } from '../zip/encodeZip';
+import {
+  BACKUP_FORMAT_VERSION,
+  MANIFEST_FILE_NAME,
+  type BackupFile,
+  type BackupManifest,
+  type BackupNote,
+} from './backupFormat';
+import { listBackupFiles } from './listBackupFiles';
 import { listReadableCopies, type CopyNames } from './listReadableCopies';
 
 interface BackupNames extends CopyNames {
   /** The date is appended to this. */
   archive: string;
+  files: string;
+}
+
+export interface BackupOptions {
+  /** null leaves the archive unencrypted. */
+  password: string | null;
+  includesFiles: boolean;
 }
 
 interface BackupResult {
@@ -20,30 +34,16 @@ interface BackupResult {
   unreadableCount: number;
 }
 
-// Each note takes one of a ZIP's 65,535 entries. The rest hold 550 MB of note files or more.
+// Restore holds all notes, and the archive's directory, in memory.
 const MAX_NOTE_COUNT = 60_000;
-// Each note file is encoded and decoded in one step, which must fit in a time slice.
-const BATCH_CHARACTER_COUNT = 100_000;
-const RECORD_OVERHEAD_CHARACTERS = 250;
 
-function splitIntoBatches(notes: Note[]): Note[][] {
-  const batches: Note[][] = [];
-  let batch: Note[] = [];
-  let characterCount = 0;
-  for (const note of notes) {
-    if (batch.length === 0) batches.push(batch);
-    batch.push(note);
-    characterCount += note.bodyHtml.length + note.bodyText.length + RECORD_OVERHEAD_CHARACTERS;
-    if (characterCount >= BATCH_CHARACTER_COUNT) {
-      batch = [];
-      characterCount = 0;
-    }
-  }
-  return batches;
+function convertNote({ bodyText, ...note }: Note): BackupNote {
+  return note;
 }
 
-function createJsonEntry(path: string, value: unknown): ZipEntry {
-  return { path, readBytes: () => new TextEncoder().encode(JSON.stringify(value)) };
+function convertFile(file: OutputFile, directory: string): BackupFile {
+  const { name, sizeBytes, kind, source, sourceNoteId, createdAt } = file;
+  return { path: `${directory}/${name}`, name, sizeBytes, kind, source, sourceNoteId, createdAt };
 }
 
 function formatLocalDay(date: Date): string {
@@ -51,63 +51,101 @@ function formatLocalDay(date: Date): string {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-/** The ZIP writer emits three small chunks for each entry, and each write is a native call. */
-async function writeBufferedZip(
-  entries: ZipEntry[],
-  sink: ByteSink,
-  context: TransferContext,
-): Promise<void> {
-  const bufferedSink = new BufferedSink(withRangeCopy(sink));
-  async function write(chunk: Uint8Array): Promise<void> {
-    bufferedSink.appendData(chunk.slice());
-    if (bufferedSink.isFull()) await bufferedSink.flush();
+async function listEntries(
+  { notes, files, createdAt }: { notes: Note[]; files: OutputFile[]; createdAt: string },
+  names: BackupNames,
+  { storage, device, slicer }: TransferContext,
+): Promise<ArchiveEntry[]> {
+  const folders = await storage.getFolders();
+  const { editorFontSize, showCounts, haptics, theme, language } = await storage.getSettings();
+  const noteEntries = splitIntoBatches(notes).map((batch, index) => ({
+    path: `data/notes-${index + 1}.json`,
+    modifiedAt: createdAt,
+    weight: batch.reduce((total, note) => total + note.bodyHtml.length, 0),
+    content: () => JSON.stringify(batch.map(convertNote)),
+  }));
+  const manifest: BackupManifest = {
+    formatVersion: BACKUP_FORMAT_VERSION,
+    createdAt,
+    settings: { editorFontSize, showCounts, haptics, theme, language },
+    folders,
+    noteFiles: noteEntries.map((entry) => entry.path),
+    files: [],
+  };
+  const fileEntries: ArchiveEntry[] = [];
+  for (const file of files) {
+    const content = await device.fileSystem.openSource(storage.getFileUri(file));
+    const record = convertFile({ ...file, sizeBytes: content.size }, names.files);
+    manifest.files.push(record);
+    fileEntries.push({
+      path: record.path,
+      modifiedAt: file.createdAt,
+      weight: content.size,
+      content,
+    });
+    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }
-  await writeZip(entries, { write }, context);
-  await bufferedSink.flush();
+  return [
+    {
+      path: MANIFEST_FILE_NAME,
+      modifiedAt: createdAt,
+      weight: 1,
+      content: () => JSON.stringify(manifest),
+    },
+    ...noteEntries,
+    ...(await listReadableCopies(notes, { folders, names, slicer })),
+    ...fileEntries,
+  ];
 }
 
-/** Writes all notes, folders and settings to one ZIP in Files, and records the time. */
+async function writeArchive(
+  entries: ArchiveEntry[],
+  password: string | null,
+  sink: ReopenableSink,
+  context: TransferContext,
+): Promise<void> {
+  const chunks = await encodeZip(entries, context);
+  if (password === null) {
+    for await (const chunk of chunks) await sink.write(chunk);
+    return;
+  }
+  // The worker pulls the chunks, so that no unencrypted copy is ever written.
+  const readChunk = async (): Promise<Uint8Array> =>
+    (await chunks.next()).value ?? new Uint8Array();
+  await context.engine.runOperation('encryptWithAge', [readChunk, password], {
+    signal: context.slicer.signal,
+    createOutput: async () => sink,
+  });
+}
+
+/** Writes all notes, folders and settings to one archive in Files, and records the time. */
 export async function createBackup(
   names: BackupNames,
+  { password, includesFiles }: BackupOptions,
   context: TransferContext,
 ): Promise<BackupResult> {
-  const { storage, slicer } = context;
+  const { storage } = context;
   const now = new Date();
+  const createdAt = now.toISOString();
   const { notes, unreadableCount } = await storage.getNotes();
   if (notes.length > MAX_NOTE_COUNT) {
     throw new TransferError('backupTooManyNotes', { limit: MAX_NOTE_COUNT });
   }
-  const folders = await storage.getFolders();
-  const { editorFontSize, showCounts, haptics, theme, language } = await storage.getSettings();
-  const settings = { editorFontSize, showCounts, haptics, theme, language };
+  const files = includesFiles ? listBackupFiles(await storage.listFiles()) : [];
+  const entries = await listEntries({ notes, files, createdAt }, names, context);
 
-  const noteEntries = splitIntoBatches(notes).map((batch, index) =>
-    createJsonEntry(`data/notes-${index + 1}.json`, batch),
-  );
-  const manifest: BackupManifest = {
-    formatVersion: BACKUP_FORMAT_VERSION,
-    createdAt: now.toISOString(),
-    settings,
-    folders,
-    noteFiles: noteEntries.map((entry) => entry.path),
-  };
-  const fontSize = settings.editorFontSize;
-  const entries = [createJsonEntry(MANIFEST_FILE_NAME, manifest)].concat(
-    noteEntries,
-    await listReadableCopies(notes, { folders, fontSize, names, slicer }),
-  );
-
-  const name = `${names.archive} ${formatLocalDay(now)}`;
+  const name = `${names.archive} ${formatLocalDay(now)}.zip`;
   const [file] = await storage.addFiles(async (createFile) => {
-    await writeBufferedZip(
-      entries,
-      await createFile({ name, kind: 'zip', source: 'backup' }),
-      context,
-    );
+    const sink = await createFile({
+      name,
+      kind: password === null ? 'zip' : 'age',
+      source: 'backup',
+    });
+    await writeArchive(entries, password, sink, context);
   });
   // The backup exists by now, and Settings also finds it by its file.
   await storage
-    .updateSettings({ lastBackupAt: manifest.createdAt })
+    .updateSettings({ lastBackupAt: createdAt })
     .catch((error: unknown) => logError('task', error));
   return { file: requireValue(file, 'backup file'), unreadableCount };
 }

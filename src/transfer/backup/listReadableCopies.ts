@@ -1,10 +1,9 @@
-import { exportHtml } from '../../notes/export/exportHtml';
-import { loadNoteDocument } from '../../notes/export/loadNoteDocument';
 import { getNoteTitle } from '../../notes/getNoteTitle';
 import type { Folder, Note } from '../../records/records';
 import { createFileNamer, foldName, sanitizeBaseName } from '../../utils/fileNames';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
-import type { ZipEntry } from '../../utils/writeZip';
+import type { ArchiveEntry } from '../zip/encodeZip';
+import { formatReadableCopy } from './formatReadableCopy';
 
 /** Names inside the archive, in the user's language. */
 export interface CopyNames {
@@ -15,7 +14,6 @@ export interface CopyNames {
 
 interface CopyOptions {
   folders: Folder[];
-  fontSize: number;
   names: CopyNames;
   slicer: TimeSlicer;
 }
@@ -23,8 +21,8 @@ interface CopyOptions {
 /** Returns one HTML entry for each note, in a directory named after its folder. */
 export async function listReadableCopies(
   notes: Note[],
-  { folders, fontSize, names, slicer }: CopyOptions,
-): Promise<ZipEntry[]> {
+  { folders, names, slicer }: CopyOptions,
+): Promise<ArchiveEntry[]> {
   const folderDirectories = new Map<string | null, string>(
     folders.map(({ id, name }) => [
       id,
@@ -45,15 +43,14 @@ export async function listReadableCopies(
     return `${directory}/${createFileName(title)}`;
   }
 
-  const entries: ZipEntry[] = [];
+  const entries: ArchiveEntry[] = [];
   for (const note of notes) {
-    const pageTitle = getNoteTitle(note) || names.untitled;
+    const title = getNoteTitle(note) || names.untitled;
     entries.push({
-      path: createPath(note, pageTitle),
-      readBytes: async () => {
-        const html = exportHtml([await loadNoteDocument(note, slicer)], { pageTitle, fontSize });
-        return new TextEncoder().encode(html);
-      },
+      path: createPath(note, title),
+      modifiedAt: note.updatedAt,
+      weight: note.bodyHtml.length,
+      content: () => formatReadableCopy(note, title),
     });
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
   }

@@ -1,16 +1,20 @@
-import { scaleProgress } from '../../utils/progress';
 import type { PickedFile } from '../../device/device';
 import { parseNoteHtmlInSlices } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
 import { assertNoteSize, isPastRetention } from '../../storage/noteRules';
 import type { Folder, Note, Settings } from '../../records/records';
 import type { NoteListing } from '../../storage/storage';
+import { scaleProgress } from '../../utils/progress';
 import { NoteMatcher } from '../NoteMatcher';
-import { advanceProgress, type TransferContext } from '../transferContext';
+import { advanceProgress, createProgressMeter, type TransferContext } from '../transferContext';
+import type { BackupNote } from './backupFormat';
+import { decryptBackup, type Decryption } from './decryptBackup';
+import { planFiles } from './planFiles';
 import { planFolders } from './planFolders';
-import { readBackup } from './readBackup';
+import { readBackup, type ArchivedFile } from './readBackup';
 
 const READ_PROGRESS_SHARE = 0.3;
+const RECORDS_PROGRESS_SHARE = 0.4;
 
 interface NotePlan {
   /** The records to save. */
@@ -22,6 +26,7 @@ interface NotePlan {
 export interface RestorePlan extends NotePlan {
   backupCreatedAt: string;
   folders: Folder[];
+  files: ArchivedFile[];
   /** Local notes that go back to a folder which was deleted after the backup. */
   refiledNotes: Note[];
   /** null if the backup's settings equal the current ones. */
@@ -29,7 +34,7 @@ export interface RestorePlan extends NotePlan {
 }
 
 /** A backup is a foreign file, so its HTML is cleaned like any other. */
-async function cleanNote(note: Note, { slicer }: TransferContext): Promise<Note> {
+async function cleanNote(note: BackupNote, { slicer }: TransferContext): Promise<Note> {
   const tree = await parseNoteHtmlInSlices(note.bodyHtml, slicer);
   const cleanedNote = { ...note, ...serializeNoteBody(tree) };
   assertNoteSize(cleanedNote);
@@ -37,7 +42,7 @@ async function cleanNote(note: Note, { slicer }: TransferContext): Promise<Note>
 }
 
 /** Returns the local notes, by id, that the backup has with the same id, title and body. */
-function findUnchangedNotes(backupNotes: Note[], localNotes: Note[]): Map<string, Note> {
+function findUnchangedNotes(backupNotes: BackupNote[], localNotes: Note[]): Map<string, Note> {
   const backupNotesById = new Map(backupNotes.map((note) => [note.id, note]));
   const unchangedNotes = localNotes.filter(({ id, title, bodyHtml }) => {
     const backupNote = backupNotesById.get(id);
@@ -47,7 +52,7 @@ function findUnchangedNotes(backupNotes: Note[], localNotes: Note[]): Map<string
 }
 
 /** Gives each unfiled local note the folder of its counterpart in `backupNotes`. */
-function refileNotes(backupNotes: Note[], localNotes: Note[]): Note[] {
+function refileNotes(backupNotes: BackupNote[], localNotes: Note[]): Note[] {
   const folderIdsByNoteId = new Map(backupNotes.map((note) => [note.id, note.folderId]));
   return localNotes.flatMap((note) => {
     const folderId = folderIdsByNoteId.get(note.id);
@@ -58,7 +63,7 @@ function refileNotes(backupNotes: Note[], localNotes: Note[]): Note[] {
 }
 
 async function planNotes(
-  backupNotes: Note[],
+  backupNotes: BackupNote[],
   { notes: localNotes, unreadableCount }: NoteListing,
   context: TransferContext,
 ): Promise<NotePlan> {
@@ -69,7 +74,9 @@ async function planNotes(
 
   for (const [index, backupNote] of backupNotes.entries()) {
     const unchangedNote = unchangedNotes.get(backupNote.id);
-    const note = unchangedNote ? backupNote : await cleanNote(backupNote, context);
+    const note = unchangedNote
+      ? { ...unchangedNote, ...backupNote }
+      : await cleanNote(backupNote, context);
     const match = unchangedNote ?? matcher.takeMatch(note);
     if (!match) {
       const isSecondVersion = localIds.has(note.id);
@@ -85,17 +92,13 @@ async function planNotes(
   return plan;
 }
 
-/** Works out what restoring `file` would add, without changing anything. */
-export async function planRestore(
-  file: PickedFile,
-  context: TransferContext,
-): Promise<RestorePlan> {
+async function planRecords(file: PickedFile, context: TransferContext): Promise<RestorePlan> {
   const { storage } = context;
   const backup = await readBackup(file, scaleProgress(context, 0, READ_PROGRESS_SHARE));
   const localFolders = await storage.getFolders();
   const localFolderIds = new Set(localFolders.map((folder) => folder.id));
   const { addedFolders, folderIds } = planFolders(backup.folders, localFolders);
-  const mapFolderId = (note: Note): Note => ({
+  const mapFolderId = (note: BackupNote): BackupNote => ({
     ...note,
     folderId: folderIds.get(note.folderId ?? '') ?? null,
   });
@@ -117,7 +120,33 @@ export async function planRestore(
     )),
     backupCreatedAt: backup.createdAt,
     folders: addedFolders,
+    files: planFiles(backup.files, await storage.listFiles()),
     refiledNotes: refileNotes(notesOfMissingFolders.map(mapFolderId), listing.notes),
     settings: hasSameSettings ? null : backup.settings,
   };
+}
+
+async function verifyFiles(files: ArchivedFile[], context: TransferContext): Promise<void> {
+  const totalBytes = files.reduce((total, file) => total + file.sizeBytes, 0);
+  const finishWork = createProgressMeter(context, totalBytes);
+  for (const { entry } of files) await entry.copyTo({ write: (chunk) => finishWork(chunk.length) });
+}
+
+/** Verifies `file` and works out what restoring it would add, without changing anything. */
+export async function planRestore(
+  file: PickedFile,
+  context: TransferContext,
+  decryption?: Decryption,
+): Promise<RestorePlan> {
+  if (decryption) {
+    const recordsStart = 1 - RECORDS_PROGRESS_SHARE;
+    await decryptBackup(file, decryption, scaleProgress(context, 0, recordsStart));
+    return planRecords(
+      { ...file, uri: decryption.temporaryUri },
+      scaleProgress(context, recordsStart, 1),
+    );
+  }
+  const plan = await planRecords(file, scaleProgress(context, 0, RECORDS_PROGRESS_SHARE));
+  await verifyFiles(plan.files, scaleProgress(context, RECORDS_PROGRESS_SHARE, 1));
+  return plan;
 }

@@ -10,16 +10,19 @@ import {
 } from '../../records/records';
 import { foldName } from '../../utils/fileNames';
 import { truncateText } from '../../utils/truncateText';
+import { BATCH_CHARACTER_COUNT, estimateRecordLength } from '../noteBatches';
 import { NoteMatcher } from '../NoteMatcher';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
 import { collapseWhitespace, createTooLongError, type ImportedNote } from './importedNote';
 
-/** Saves imported notes, and creates the folders that they name. */
+/** Saves imported notes in batches, and creates the folders that they name. */
 export class ImportWriter {
   private readonly context: TransferContext;
   private readonly folders: Folder[];
   private readonly existingNotes: NoteMatcher;
+  private readonly batch: Note[] = [];
+  private batchLength = 0;
 
   constructor(context: TransferContext, notes: Note[], folders: Folder[]) {
     this.context = context;
@@ -27,8 +30,8 @@ export class ImportWriter {
     this.existingNotes = new NoteMatcher(notes.filter((note) => note.deletedAt === null));
   }
 
-  /** Resolves with false, and saves nothing, if the note was present before this import. */
-  async saveNote(imported: ImportedNote, fileName: string): Promise<boolean> {
+  /** Resolves with false, and adds nothing, if the note was present before this import. */
+  async addNote(imported: ImportedNote, fileName: string): Promise<boolean> {
     const note = this.createRecord(imported);
     if (note.title === '' && note.bodyText.trim() === '') {
       throw new TransferError('noText', { name: fileName });
@@ -41,8 +44,15 @@ export class ImportWriter {
     const createdAt = imported.createdAt ?? imported.updatedAt;
     if (this.existingNotes.takeMatch({ ...note, createdAt })) return false;
     const folderId = await this.resolveFolderId(imported.folderName ?? '');
-    await this.context.storage.saveNote({ ...note, folderId });
+    this.batch.push({ ...note, folderId });
+    this.batchLength += estimateRecordLength(note);
+    if (this.batchLength >= BATCH_CHARACTER_COUNT) await this.saveBatch();
     return true;
+  }
+
+  async saveBatch(): Promise<void> {
+    this.batchLength = 0;
+    await this.context.storage.saveNotes(this.batch.splice(0));
   }
 
   private createRecord(imported: ImportedNote): Note {

@@ -1,5 +1,8 @@
 import type { PickedFile } from '../../device/device';
+import { attemptCleanup } from '../../storage/attemptCleanup';
 import { removeExtension } from '../../utils/fileNames';
+import { isEncryptedBackup } from '../backup/backupFormat';
+import { countUnsharedImports } from '../backup/backupReminder';
 import { HTML_EXTENSION, type InputFile } from '../inputFile';
 import { advanceProgress, type TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
@@ -26,6 +29,7 @@ async function listNoteFiles(
   { device, slicer }: TransferContext,
 ): Promise<InputFile[]> {
   const source = await device.fileSystem.openSource(uri);
+  if (await isEncryptedBackup(source)) throw new TransferError('backupNotImportable', { name });
   if (ZIP_EXTENSION.test(name)) return listKeepFiles({ name, source, slicer });
   return [{ name, size: source.size, readBytes: () => source.read(0, source.size) }];
 }
@@ -43,6 +47,13 @@ async function removeKeepHtmlCopies(
     if (!jsonFile || !(await isKeepNoteFile(jsonFile, slicer))) keptFiles.push(file);
   }
   return keptFiles;
+}
+
+async function recordImport(importedCount: number, { storage }: TransferContext): Promise<void> {
+  const noteCount = countUnsharedImports(await storage.getSettings()) + importedCount;
+  await storage.updateSettings({
+    recentImports: { lastImportAt: new Date().toISOString(), noteCount },
+  });
 }
 
 /**
@@ -74,7 +85,7 @@ export async function importNotes(
     if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
     if (note.isTrashed) {
       report.trashedCount += 1;
-    } else if (await writer.saveNote(note, file.name)) {
+    } else if (await writer.addNote(note, file.name)) {
       report.importedCount += 1;
       if (note.hasAttachments) report.withAttachmentsCount += 1;
     } else {
@@ -88,9 +99,14 @@ export async function importNotes(
     await advanceProgress(context, 0);
   }
   const files = await removeKeepHtmlCopies(fileGroups.flat(), context);
-  for (const [index, file] of files.entries()) {
-    await importNoteFile(file).catch(recordFailure);
-    await advanceProgress(context, (index + 1) / files.length);
+  try {
+    for (const [index, file] of files.entries()) {
+      await importNoteFile(file).catch(recordFailure);
+      await advanceProgress(context, (index + 1) / files.length);
+    }
+  } finally {
+    await writer.saveBatch();
+    if (report.importedCount > 0) await attemptCleanup(recordImport(report.importedCount, context));
   }
   return report;
 }

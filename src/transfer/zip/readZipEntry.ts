@@ -1,55 +1,61 @@
 import { Inflate } from 'pako';
 
+import type { ByteSink } from '../../utils/byteStreams';
 import { updateCrc32 } from '../../utils/crc32';
 import { TransferError } from '../TransferError';
 import { readView, type ZipEntryHeader, type ZipInput } from './zipDirectory';
+import { LOCAL_HEADER_LENGTH } from './zipRecords';
 
-const LOCAL_HEADER_LENGTH = 30;
 const METHOD_STORED = 0;
 const METHOD_DEFLATED = 8;
-const CHUNK_LENGTH = 16 * 1024;
+const STORED_CHUNK_LENGTH = 256 * 1024;
+// A chunk can inflate to a thousand times its length.
+const DEFLATED_CHUNK_LENGTH = 16 * 1024;
 
-async function readCompressedData(
-  { source }: ZipInput,
-  header: ZipEntryHeader,
-): Promise<Uint8Array> {
-  const { localHeaderOffset, compressedSize } = header;
-  const localHeader = await readView(source, localHeaderOffset, LOCAL_HEADER_LENGTH);
+async function findDataOffset({ source }: ZipInput, header: ZipEntryHeader): Promise<number> {
+  const localHeader = await readView(source, header.localHeaderOffset, LOCAL_HEADER_LENGTH);
   const variableLength = localHeader.getUint16(26, true) + localHeader.getUint16(28, true);
-  const dataOffset = localHeaderOffset + LOCAL_HEADER_LENGTH + variableLength;
-  const { buffer, byteOffset } = await readView(source, dataOffset, compressedSize);
-  return new Uint8Array(buffer, byteOffset, compressedSize);
+  return header.localHeaderOffset + LOCAL_HEADER_LENGTH + variableLength;
 }
 
-/** Resolves with the verified content. Rejects with a RangeError if it lies outside the archive. */
-export async function readZipEntry(input: ZipInput, header: ZipEntryHeader): Promise<Uint8Array> {
-  const { name, slicer } = input;
+/**
+ * Writes the content to `sink` in chunks that `sink` may keep, and then verifies it. Rejects with a
+ * RangeError if it lies outside the archive.
+ */
+export async function copyZipEntry(
+  input: ZipInput,
+  header: ZipEntryHeader,
+  sink: ByteSink,
+): Promise<void> {
+  const { name, source, slicer } = input;
+  const { method, size, compressedSize } = header;
   if (header.isEncrypted) throw new TransferError('zipEncrypted', { name });
-  if (header.method !== METHOD_STORED && header.method !== METHOD_DEFLATED) {
+  if (method !== METHOD_STORED && method !== METHOD_DEFLATED) {
     throw new TransferError('zipMethodUnsupported', { name });
   }
 
-  const content = new Uint8Array(header.size);
+  const contentChunks: Uint8Array[] = [];
+  const chunkSize = Math.min(size + 1, STORED_CHUNK_LENGTH);
+  const inflater = method === METHOD_DEFLATED ? new Inflate({ raw: true, chunkSize }) : null;
+  if (inflater) inflater.onData = (chunk: Uint8Array) => contentChunks.push(chunk);
+  const chunkLength = inflater ? DEFLATED_CHUNK_LENGTH : STORED_CHUNK_LENGTH;
+  const dataOffset = await findDataOffset(input, header);
   let contentLength = 0;
   let crc = 0;
-  function appendContent(chunk: Uint8Array): void {
-    if (contentLength + chunk.length > header.size) throw new TransferError('zipDamaged', { name });
-    content.set(chunk, contentLength);
-    contentLength += chunk.length;
-    crc = updateCrc32(crc, chunk);
-  }
-  const inflater = header.method === METHOD_DEFLATED ? new Inflate({ raw: true }) : null;
-  if (inflater) inflater.onData = appendContent;
 
-  const data = await readCompressedData(input, header);
-  for (let offset = 0; offset < data.length; offset += CHUNK_LENGTH) {
-    const chunk = data.subarray(offset, offset + CHUNK_LENGTH);
-    if (inflater) inflater.push(chunk, offset + CHUNK_LENGTH >= data.length);
-    else appendContent(chunk);
-    if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+  for (let start = 0; start < compressedSize; start += chunkLength) {
+    const length = Math.min(chunkLength, compressedSize - start);
+    const { buffer, byteOffset } = await readView(source, dataOffset + start, length);
+    const data = new Uint8Array(buffer, byteOffset, length);
+    if (inflater) inflater.push(data, start + length === compressedSize);
+    else contentChunks.push(data);
+    for (const chunk of contentChunks.splice(0)) {
+      contentLength += chunk.length;
+      if (contentLength > size) throw new TransferError('zipDamaged', { name });
+      crc = updateCrc32(crc, chunk);
+      await sink.write(chunk);
+      if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
+    }
   }
-  if (contentLength !== header.size || crc !== header.crc) {
-    throw new TransferError('zipDamaged', { name });
-  }
-  return content;
+  if (contentLength !== size || crc !== header.crc) throw new TransferError('zipDamaged', { name });
 }

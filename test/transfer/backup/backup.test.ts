@@ -8,12 +8,17 @@ import { createBackup } from '../../../src/transfer/backup/createBackup';
 import { planRestore } from '../../../src/transfer/backup/planRestore';
 import format1Contents from '../../fixtures/backup-format-1.json';
 import { generateLibrary, sortById } from '../../support/generateLibrary';
-import { buildFolderRecord, buildNoteRecord } from '../../support/recordBuilders';
-import { BACKUP_NAMES, buildZip, createTransferContext } from '../../support/transferHelpers';
+import { addOutputFile, buildFolderRecord, buildNoteRecord } from '../../support/recordBuilders';
+import {
+  BACKUP_NAMES,
+  buildZip,
+  createTransferContext,
+  UNENCRYPTED_BACKUP,
+} from '../../support/transferHelpers';
 
 type Context = ReturnType<typeof createTransferContext>;
 
-const EMPTY_PLAN = { notes: [], refiledNotes: [], folders: [], settings: null };
+const EMPTY_PLAN = { notes: [], refiledNotes: [], folders: [], files: [], settings: null };
 const EDITED_BODY = { bodyHtml: '<p>Edited</p>', bodyText: 'Edited' };
 
 function createContext(notes: Note[] = [], folders: Folder[] = []): Context {
@@ -23,8 +28,8 @@ function createContext(notes: Note[] = [], folders: Folder[] = []): Context {
   return context;
 }
 
-async function createBackupBytes(context: Context): Promise<Buffer> {
-  const { file } = await createBackup(BACKUP_NAMES, context);
+async function createBackupBytes(context: Context, options = UNENCRYPTED_BACKUP): Promise<Buffer> {
+  const { file } = await createBackup(BACKUP_NAMES, options, context);
   return Buffer.from(context.storage.fileSystem.getBytes(context.storage.getFileUri(file)));
 }
 
@@ -36,6 +41,15 @@ async function restoreBytes(bytes: Uint8Array, context: Context) {
 
 function listNotes({ storage }: Context): Note[] {
   return [...storage.notes.values()];
+}
+
+/** Returns each file with its content, and without the id that a restore renews. */
+async function readFiles({ storage }: Context) {
+  return (await storage.listFiles()).map((file) => ({
+    ...file,
+    id: undefined,
+    content: storage.fileSystem.getText(storage.getFileUri(file)),
+  }));
 }
 
 /** Rezips a backup with one entry's text changed, or removed if `edit` returns null. */
@@ -53,7 +67,7 @@ describe('createBackup', () => {
   test('rejects more than 60,000 notes, and writes no file', async () => {
     const context = createContext(Array.from({ length: 60_001 }, () => buildNoteRecord()));
 
-    await expect(createBackup(BACKUP_NAMES, context)).rejects.toMatchObject({
+    await expect(createBackup(BACKUP_NAMES, UNENCRYPTED_BACKUP, context)).rejects.toMatchObject({
       code: 'backupTooManyNotes',
       params: { limit: 60_000 },
     });
@@ -83,7 +97,7 @@ describe('createBackup', () => {
     const context = createContext([buildNoteRecord()]);
     jest.spyOn(context.storage, 'updateSettings').mockRejectedValue(new Error('write failed'));
 
-    const { file } = await createBackup(BACKUP_NAMES, context);
+    const { file } = await createBackup(BACKUP_NAMES, UNENCRYPTED_BACKUP, context);
 
     expect(await context.storage.listFiles()).toEqual([file]);
   });
@@ -95,6 +109,91 @@ describe('createBackup', () => {
     await expect(createBackupBytes(context)).rejects.toMatchObject({ code: 'diskFull' });
     expect(await context.storage.listFiles()).toEqual([]);
     expect(context.storage.settings.lastBackupAt).toBeNull();
+  });
+});
+
+describe('the files in Files', () => {
+  async function createSource(): Promise<Context> {
+    const source = createContext([buildNoteRecord()]);
+    const createdAt = '2026-02-01T10:00:00.000Z';
+    await addOutputFile(source.storage, { name: 'Zürich part 1', createdAt }, 'first content');
+    await addOutputFile(source.storage, { name: 'Zürich part 2', createdAt }, 'other content');
+    await addOutputFile(
+      source.storage,
+      { kind: 'md', source: 'noteExport', sourceNoteId: 'a' },
+      'long '.repeat(150_000),
+    );
+    await addOutputFile(source.storage, { name: 'Empty', kind: 'txt' }, '');
+    return source;
+  }
+
+  test('are restored with their names, dates, sources and content', async () => {
+    const source = await createSource();
+    const expectedFiles = await readFiles(source);
+    const target = createContext();
+
+    await restoreBytes(await createBackupBytes(source), target);
+
+    expect(await readFiles(target)).toEqual(expectedFiles);
+  });
+
+  test('can be left out', async () => {
+    const bytes = await createBackupBytes(await createSource(), {
+      password: null,
+      includesFiles: false,
+    });
+
+    expect(bytes.includes('part 1')).toBe(false);
+    expect(await restoreBytes(bytes, createContext())).toMatchObject({ notes: [{}], files: [] });
+  });
+
+  test('do not include earlier backups', async () => {
+    const source = createContext([buildNoteRecord()]);
+    const firstBytes = await createBackupBytes(source);
+
+    expect(await createBackupBytes(source)).toHaveLength(firstBytes.length);
+  });
+
+  test('are not added again, even after a rename', async () => {
+    const source = await createSource();
+    const [file] = await source.storage.listFiles();
+    const bytes = await createBackupBytes(source);
+    await source.storage.renameFile(file!.id, 'Renamed');
+
+    expect(await restoreBytes(bytes, source)).toMatchObject(EMPTY_PLAN);
+  });
+
+  test('include the deleted one of two outputs of equal size', async () => {
+    const source = await createSource();
+    const bytes = await createBackupBytes(source);
+    const files = await source.storage.listFiles();
+    await source.storage.deleteFile(files.find(({ name }) => name === 'Zürich part 1.pdf')!.id);
+
+    expect((await restoreBytes(bytes, source)).files).toMatchObject([
+      { name: 'Zürich part 1.pdf' },
+    ]);
+  });
+
+  test('never replace a local file of the same name', async () => {
+    const target = createContext();
+    await addOutputFile(target.storage, { name: 'Empty', kind: 'txt' }, 'local');
+
+    await restoreBytes(await createBackupBytes(await createSource()), target);
+
+    const contents = (await readFiles(target)).map(({ name, content }) => [name, content]);
+    expect(Object.fromEntries(contents)).toMatchObject({
+      'Empty.txt': 'local',
+      'Empty (2).txt': '',
+    });
+  });
+
+  test('are verified before anything is restored', async () => {
+    const bytes = await createBackupBytes(await createSource());
+    bytes.write('X', bytes.indexOf('other content'));
+    const target = createContext();
+
+    await expect(restoreBytes(bytes, target)).rejects.toMatchObject({ code: 'zipDamaged' });
+    expect([target.storage.notes.size, target.storage.files.size]).toEqual([0, 0]);
   });
 });
 
@@ -275,7 +374,7 @@ describe('restore', () => {
     [
       'a newer format',
       'backupTooNew',
-      (bytes) => editEntry(bytes, 'deckle-backup.json', () => '{"formatVersion":2}'),
+      (bytes) => editEntry(bytes, 'deckle-backup.json', () => '{"formatVersion":99}'),
     ],
   ])('rejects %s as %s and changes nothing', async (_name, code, corruptBytes) => {
     const source = createContext([buildNoteRecord()], [buildFolderRecord()]);

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -18,6 +18,7 @@ import { useFormatters } from '../../../i18n/LocaleProvider';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { SettingsCard } from '../SettingsCard';
 import { SettingsRow } from '../SettingsRow';
+import { BackupSheet } from './BackupSheet';
 import { listBackupStates } from './listBackupStates';
 import { useBackupAction } from './useBackupAction';
 
@@ -36,6 +37,7 @@ export function TransferSection(): ReactNode {
       t(`transfer.backup.${location}`, { date: formatDateTime(createdAt) }),
     )
     .join(' ');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const runner = useTransferRunner();
   const startBackup = useBackupAction(runner);
   const restoreAction = useRestoreAction(runner);
@@ -55,7 +57,7 @@ export function TransferSection(): ReactNode {
         help={files && (backupSummary || t('transfer.backup.never'))}
         accessory={null}
         disabled={isPicking}
-        onPress={startBackup}
+        onPress={() => setIsSheetOpen(true)}
       />
       {localBackup && (
         <SettingsRow
@@ -81,6 +83,16 @@ export function TransferSection(): ReactNode {
         disabled={isPicking}
         onPress={importAction.start}
       />
+      {isSheetOpen && (
+        <BackupSheet
+          files={files ?? []}
+          onSubmit={(options) => {
+            setIsSheetOpen(false);
+            void startBackup(options);
+          }}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
       <TransferDialogs runner={runner} />
     </SettingsCard>
   );
