@@ -62,7 +62,13 @@ export class PagePreviewer {
     const source = await this.runInMemory(signal, (runOperation) =>
       runOperation('extractPage', input, { pageIndex }),
     );
-    return { ...input, source, password: undefined, encryptionKey: undefined };
+    return {
+      ...input,
+      source,
+      previewPageIndex: pageIndex,
+      password: undefined,
+      encryptionKey: undefined,
+    };
   }
 
   private async runInMemory(

@@ -35,14 +35,14 @@ export function parseSplitPage(text: string, pageCount: number): ParseResult<num
   return { value, error: new JobError('splitPageOutOfRange', { max: range.max }) };
 }
 
-function parseSelectedPages(text: string, pageCount: number): ParseResult<number[]> {
+export function parseSelectedPages(text: string, pageCount: number): ParseResult<number[]> {
   const result = parsePageRanges(text, pageCount);
   if (result.error || result.value.length > 0) return result;
   return { value: [], error: new JobError('noPagesSelected') };
 }
 
 /** Blank text selects every page. */
-export function parseRotatedPages(text: string, pageCount: number): ParseResult<number[]> {
+export function parsePagesOrAll(text: string, pageCount: number): ParseResult<number[]> {
   return text.trim() ? parseSelectedPages(text, pageCount) : { value: listPageIndexes(pageCount) };
 }
 

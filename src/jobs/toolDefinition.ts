@@ -1,7 +1,9 @@
 import type { AttachmentOptions } from '../pdf/attachments/optionalAttachments';
 import type { FillEdits } from '../pdf/fill/fillModel';
 import type { ImageQuality } from '../pdf/image/imageQuality';
+import type { MarginPositions } from '../pdf/stamp/marginLayout';
 import type { PdfInput } from '../pdf/toolContext';
+import type { ImageFormatOptions } from '../pdf/tools/convertToImages';
 import type { FileKind, ToolId } from '../records/records';
 import type { OperationResult, RunOperation } from '../webview/engine/engine';
 import type { InspectionContext } from './inspectors';
@@ -17,8 +19,8 @@ export interface ToolOptions {
   rotate: { pages: string; angle: 90 | 180 | 270 };
   removePages: AttachmentOptions & { pages: string };
   watermark: { text: string; opacity: string; size: 'small' | 'medium' | 'large' };
-  pageNumbers: { format: 'n' | 'n / total'; start: string };
-  headerFooter: { header: string; footer: string };
+  pageNumbers: { format: 'n' | 'n / total'; start: string; positions?: MarginPositions };
+  headerFooter: { header: string; footer: string; positions?: MarginPositions };
   imagesToPdf: { pageSize: 'a4' | 'letter' | 'fit'; quality: 'original' | ImageQuality };
   zip: NoOptions;
   removeMetadata: AttachmentOptions;
@@ -26,6 +28,8 @@ export interface ToolOptions {
   unlock: { method: 'text' | 'images'; password: string };
   compress: { goal: 'quality' | 'size'; quality: ImageQuality; targetMegabytes: string };
   reorder: { pageIndexes: readonly number[] };
+  extractPages: AttachmentOptions & { pages: string };
+  toImages: ImageFormatOptions & { pages: string };
   redact: RedactionForm;
   toText: NoOptions;
   fillSign: { edits: FillEdits; isFinal: boolean };
@@ -57,6 +61,8 @@ export interface InputRules {
 }
 
 export interface OpenedInput extends JobInput, PdfInput {
+  /** In a preview, `source` has only this page, and the facts are those of the whole file. */
+  previewPageIndex?: number;
   convertToJpeg(): Promise<Uint8Array>;
 }
 

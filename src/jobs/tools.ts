@@ -15,8 +15,9 @@ import {
   findUnlockMethodError,
   parseHeaderFooterText,
   parseOpacityPercent,
+  parsePagesOrAll,
   parseRemovedPages,
-  parseRotatedPages,
+  parseSelectedPages,
   parseSplitPage,
   parseStartNumber,
   parseTargetSize,
@@ -53,9 +54,9 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     inputs: ONE_PDF,
     defaults: { pages: '', angle: 90 },
     getInputDefaults: () => ({ pages: '' }),
-    validate: ({ pages }, { pageCount }) => ({ pages: parseRotatedPages(pages, pageCount).error }),
+    validate: ({ pages }, { pageCount }) => ({ pages: parsePagesOrAll(pages, pageCount).error }),
     run([input], { pages, angle }, runOperation) {
-      const pageIndexes = parseRotatedPages(pages, input.pageCount).value;
+      const pageIndexes = parsePagesOrAll(pages, input.pageCount).value;
       return runOperation('rotatePages', input, { pageIndexes, angle });
     },
   },
@@ -88,18 +89,23 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   pageNumbers: {
     inputs: ONE_PDF,
     defaults: { format: 'n', start: '1' },
+    getInputDefaults: () => ({ positions: undefined }),
     validate: ({ start }) => ({ start: parseStartNumber(start).error }),
-    run([input], { format, start }, runOperation) {
-      const startNumber = parseStartNumber(start).value;
-      // In a preview, `input.source` has one page and `input.pageCount` is that of the whole file.
-      const lastNumber = startNumber + input.pageCount - 1;
-      return runOperation('addPageNumbers', input, { format, startNumber, lastNumber });
+    run([input], { format, start, positions }, runOperation) {
+      const firstNumber = parseStartNumber(start).value;
+      return runOperation('addPageNumbers', input, {
+        format,
+        startNumber: firstNumber + (input.previewPageIndex ?? 0),
+        lastNumber: firstNumber + input.pageCount - 1,
+        position: positions?.Footer,
+      });
     },
   },
 
   headerFooter: {
     inputs: ONE_PDF,
     defaults: { header: '', footer: '' },
+    getInputDefaults: () => ({ positions: undefined }),
     validate: ({ header, footer }) => ({
       header: findHeaderError(header, footer),
       footer: parseHeaderFooterText(footer).error,
@@ -107,7 +113,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     run([input], options, runOperation) {
       const header = parseHeaderFooterText(options.header).value;
       const footer = parseHeaderFooterText(options.footer).value;
-      return runOperation('addHeaderFooter', input, { header, footer });
+      return runOperation('addHeaderFooter', input, { ...options, header, footer });
     },
   },
 
@@ -191,6 +197,29 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
       pageIndexes: findPageOrderError(pageIndexes, pageCount),
     }),
     run: ([input], options, runOperation) => runOperation('reorderPages', input, options),
+  },
+
+  extractPages: {
+    inputs: ONE_MULTIPAGE_PDF,
+    defaults: { pages: '' },
+    getInputDefaults: () => ({ pages: '', keepsAttachments: false }),
+    validate: ({ pages }, { pageCount }) => ({ pages: parseSelectedPages(pages, pageCount).error }),
+    run([input], { pages, keepsAttachments }, runOperation) {
+      const pageIndexes = parseSelectedPages(pages, input.pageCount).value;
+      return runOperation('extractPages', input, { pageIndexes, keepsAttachments });
+    },
+  },
+
+  toImages: {
+    inputs: ONE_PDF,
+    getOutputKind: ({ format }) => format,
+    defaults: { pages: '', format: 'jpg', dotsPerInch: 200 },
+    getInputDefaults: () => ({ pages: '' }),
+    validate: ({ pages }, { pageCount }) => ({ pages: parsePagesOrAll(pages, pageCount).error }),
+    run([input], { pages, format, dotsPerInch }, runOperation) {
+      const pageIndexes = parsePagesOrAll(pages, input.pageCount).value;
+      return runOperation('convertToImages', input, { pageIndexes, format, dotsPerInch });
+    },
   },
 
   fillSign: {

@@ -5,6 +5,7 @@ export { extractPage } from './extractPage';
 export { readFillableDocument } from './fill/readFillableDocument';
 export { inspectPdf } from './inspectPdf';
 export { listUnpagedAttachments } from './select/selectPages';
+export { countEarlierMarginLines, measureMarginText } from './stamp/marginQueries';
 export { listUncleanableAttachments } from './tools/removeMetadata';
 
 // Tools
@@ -15,6 +16,8 @@ export { compressPdf } from './tools/compressPdf';
 export { convertImagesToPdf } from './tools/convertImagesToPdf';
 export { fillAndSign } from './tools/fillAndSign';
 export { convertToText } from './tools/convertToText';
+export { convertToImages } from './tools/convertToImages';
+export { extractPages } from './tools/extractPages';
 export { mergePdfs } from './tools/mergePdfs';
 export { protectPdf } from './tools/protectPdf';
 export { redactPdf } from './tools/redactPdf';

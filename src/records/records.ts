@@ -31,7 +31,7 @@ export interface Folder {
   sortOrder: number;
 }
 
-export const FILE_KINDS = ['pdf', 'zip', 'txt', 'html', 'md', 'age'] as const;
+export const FILE_KINDS = ['pdf', 'zip', 'txt', 'html', 'md', 'jpg', 'png', 'age'] as const;
 
 const TOOL_SOURCES = [
   'merge',
@@ -47,6 +47,8 @@ const TOOL_SOURCES = [
   'unlock',
   'compress',
   'reorder',
+  'extractPages',
+  'toImages',
   'protect',
   'redact',
   'toText',
@@ -65,6 +67,8 @@ export const MIME_TYPES: Record<FileKind, string> = {
   txt: 'text/plain',
   html: 'text/html',
   md: 'text/markdown',
+  jpg: 'image/jpeg',
+  png: 'image/png',
   age: 'application/octet-stream',
 };
 

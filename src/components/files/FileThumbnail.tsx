@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileLock from 'lucide-react-native/icons/file-lock';
+import FileImage from 'lucide-react-native/icons/file-image';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileType from 'lucide-react-native/icons/file-type';
@@ -25,6 +26,8 @@ const KIND_ICONS: Record<FileKind, LucideIcon> = {
   txt: FileType,
   html: FileCode,
   md: FilePenLine,
+  jpg: FileImage,
+  png: FileImage,
   age: FileLock,
 };
 

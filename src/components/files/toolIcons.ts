@@ -3,8 +3,10 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Eraser from 'lucide-react-native/icons/eraser';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileImage from 'lucide-react-native/icons/file-image';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileType from 'lucide-react-native/icons/file-type';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Hash from 'lucide-react-native/icons/hash';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
@@ -34,6 +36,8 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   unlock: LockOpen,
   compress: Shrink,
   reorder: ArrowDownUp,
+  extractPages: FileOutput,
+  toImages: FileImage,
   redact: EyeOff,
   toText: FileType,
   fillSign: Signature,

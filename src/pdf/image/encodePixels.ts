@@ -1,5 +1,6 @@
 import type { EncodedImage } from '../renderer';
 import { deflateChunks } from './deflateChunks';
+import { encodeImageFile, toPixels } from './offscreenCanvas';
 import { createRgbImage, type PdfImage } from './pdfImage';
 
 const RGBA_LENGTH = 4;
@@ -39,16 +40,11 @@ async function encodeLosslessImage(pixels: EncodedImage): Promise<PdfImage> {
 }
 
 async function encodeJpegImage(pixels: EncodedImage): Promise<PdfImage> {
-  const { bytes, widthPixels, heightPixels } = pixels;
-  const canvas = new OffscreenCanvas(widthPixels, heightPixels);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error(`cannot allocate a ${widthPixels}x${heightPixels} canvas`);
-  const data = new Uint8ClampedArray(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length);
-  context.putImageData(new ImageData(data, widthPixels), 0, 0);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  // WebKit counts a canvas against its memory limit until it is resized or collected.
-  canvas.width = 0;
-  return createRgbImage({ ...pixels, bytes: new Uint8Array(await jpeg.arrayBuffer()) }, 'jpeg');
+  const bytes = await encodeImageFile(toPixels(pixels), {
+    type: 'image/jpeg',
+    quality: JPEG_QUALITY,
+  });
+  return createRgbImage({ ...pixels, bytes }, 'jpeg');
 }
 
 /** Encodes opaque RGBA rows without loss, or as a JPEG if that is smaller. */

@@ -9,6 +9,9 @@ export interface MarginPosition {
   inset: number;
 }
 
+/** A margin without one has the default position. */
+export type MarginPositions = Partial<Record<MarginKind, MarginPosition>>;
+
 interface MarginLineLayout {
   fontSize: number;
   baseline: number;

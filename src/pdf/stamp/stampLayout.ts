@@ -8,6 +8,7 @@ import {
   getDefaultPosition,
   layOutMarginLine,
   LINE_HEIGHT_EM,
+  MARGIN_FONT_SIZE,
   type MarginKind,
   type MarginPosition,
 } from './marginLayout';
@@ -16,6 +17,11 @@ import type { Stamp, StampTarget } from './PageStamper';
 type ArtifactKind = MarginKind | 'Watermark';
 
 export const MARGIN_OUTLINE_WIDTH_EM = 0.08;
+export const MARGIN_TEXT_STYLE = {
+  opacity: 1,
+  outlineWidthEm: MARGIN_OUTLINE_WIDTH_EM,
+  nominalFontSize: MARGIN_FONT_SIZE,
+};
 const MARGIN_GRAY = 0;
 const WATERMARK_GRAY = 0.4;
 // One box around a diagonal line would be mostly empty.

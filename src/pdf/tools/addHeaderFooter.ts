@@ -1,9 +1,9 @@
 import { editPdf } from '../core/editPdf';
 import { addSharedText } from '../stamp/addSharedText';
 import type { TextLine } from '../stamp/helvetica';
-import { MARGIN_FONT_SIZE, type MarginKind, type MarginPosition } from '../stamp/marginLayout';
+import type { MarginKind, MarginPositions } from '../stamp/marginLayout';
 import type { Stamp, StampTarget } from '../stamp/PageStamper';
-import { drawMarginLine, MARGIN_OUTLINE_WIDTH_EM } from '../stamp/stampLayout';
+import { drawMarginLine, MARGIN_TEXT_STYLE } from '../stamp/stampLayout';
 import { stampPages } from '../stamp/stampPages';
 import type { PdfInput, ToolContext } from '../toolContext';
 
@@ -11,14 +11,8 @@ import type { PdfInput, ToolContext } from '../toolContext';
 export interface HeaderFooterOptions {
   header: string;
   footer: string;
-  positions?: Partial<Record<MarginKind, MarginPosition>>;
+  positions?: MarginPositions;
 }
-
-const TEXT_STYLE = {
-  opacity: 1,
-  outlineWidthEm: MARGIN_OUTLINE_WIDTH_EM,
-  nominalFontSize: MARGIN_FONT_SIZE,
-};
 
 export function addHeaderFooter(
   input: PdfInput,
@@ -29,7 +23,10 @@ export function addHeaderFooter(
     const lines: { kind: MarginKind; line: TextLine }[] = [];
     async function addLine(kind: MarginKind, text: string): Promise<void> {
       if (text.trim() === '') return;
-      lines.push({ kind, line: await addSharedText(document, text, TEXT_STYLE, editContext) });
+      lines.push({
+        kind,
+        line: await addSharedText(document, text, MARGIN_TEXT_STYLE, editContext),
+      });
     }
     await addLine('Header', header);
     await addLine('Footer', footer);

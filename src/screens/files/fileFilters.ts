@@ -1,6 +1,6 @@
 import type { FileKind, OutputFile } from '../../records/records';
 
-export const FILE_FILTERS = ['all', 'pdf', 'zip', 'text'] as const;
+export const FILE_FILTERS = ['all', 'pdf', 'zip', 'text', 'images'] as const;
 
 export type FileFilter = (typeof FILE_FILTERS)[number];
 
@@ -11,6 +11,8 @@ const FILTER_BY_KIND: Record<FileKind, FileFilter> = {
   txt: 'text',
   html: 'text',
   md: 'text',
+  jpg: 'images',
+  png: 'images',
 };
 
 export function filterFiles(files: OutputFile[], filter: FileFilter): OutputFile[] {

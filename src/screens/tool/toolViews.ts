@@ -16,12 +16,18 @@ import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
 import type { OptionsProps, PageListProps, StepProps } from './options/optionsProps';
 import { PageNumbersFields } from './options/PageNumbersFields';
+import {
+  ExtractPagesList,
+  RemovePagesList,
+  RotatePagesList,
+  ToImagesPagesList,
+} from './options/pageRangeLists';
 import { ProtectFields } from './options/ProtectFields';
 import { RemoveMetadataSummary } from './options/RemoveMetadataSummary';
-import { RemovePagesList } from './options/RemovePagesList';
 import { ReorderPagesList } from './options/ReorderPagesList';
 import { RotateFields } from './options/RotateFields';
 import { SplitFields } from './options/SplitFields';
+import { ToImagesFields } from './options/ToImagesFields';
 import { UnlockFields } from './options/UnlockFields';
 import { WatermarkFields } from './options/WatermarkFields';
 import { RedactFields } from './redact/RedactFields';
@@ -50,7 +56,7 @@ export interface ToolView<Id extends ToolId> {
 export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   merge: {},
   split: { Fields: SplitFields },
-  rotate: { Fields: RotateFields },
+  rotate: { Fields: RotateFields, PageList: RotatePagesList },
   removePages: { Fields: AttachmentSwitch, PageList: RemovePagesList },
   watermark: { Fields: WatermarkFields },
   pageNumbers: { Fields: PageNumbersFields },
@@ -73,6 +79,8 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   compress: { Fields: CompressFields, Result: CompressionCard },
   fillSign: { Step: FillSignStep, Fields: FillSignFields },
   reorder: { PageList: ReorderPagesList },
+  extractPages: { Fields: AttachmentSwitch, PageList: ExtractPagesList },
+  toImages: { Fields: ToImagesFields, PageList: ToImagesPagesList },
   redact: { Fields: RedactFields, Step: RedactStep, Result: RedactionResult },
   toText: { Result: TextResult },
 };

@@ -11,13 +11,21 @@ import { useJobServices } from './useJobServices';
 export function useInputQuery<Result>(
   input: ListedInput,
   key: readonly unknown[],
-  query: (input: OpenedInput, runOperation: RunOperation) => Promise<Result> | Result,
+  query: (
+    input: OpenedInput,
+    runOperation: RunOperation,
+    signal: AbortSignal,
+  ) => Promise<Result> | Result,
 ): UseQueryResult<Result> {
   const services = useJobServices();
   return useQuery({
     queryKey: [...CACHE_KEYS.inputFacts, input.id, ...key],
     queryFn: async ({ signal }) =>
-      query(await openInput(input, services), bindOperationOptions(services.engine, { signal })),
+      query(
+        await openInput(input, services),
+        bindOperationOptions(services.engine, { signal }),
+        signal,
+      ),
     gcTime: 0,
   });
 }

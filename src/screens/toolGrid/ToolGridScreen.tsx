@@ -18,7 +18,7 @@ import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { RecentPdfs } from './RecentPdfs';
 import { ToolTile } from './ToolTile';
 
-const MORE_TOOL_IDS: ToolId[] = ['compress', 'reorder'];
+const MORE_TOOL_IDS: ToolId[] = ['compress', 'reorder', 'extractPages', 'toImages'];
 const MAIN_TOOL_IDS = TOOL_IDS.filter((toolId) => !MORE_TOOL_IDS.includes(toolId));
 const MIN_TILE_WIDTH = 130;
 const MAX_COLUMN_COUNT = 4;

@@ -2,26 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components/controls/TextField';
-import { LivePreview } from '../pages/LivePreview';
+import { MarginPreview } from '../pages/MarginPreview';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 
-export function HeaderFooterFields({
-  input,
-  options,
-  errors,
-  isValid,
-  onChange,
-}: OptionsProps<'headerFooter'>): ReactNode {
+export function HeaderFooterFields(props: OptionsProps<'headerFooter'>): ReactNode {
+  const { options, errors, onChange } = props;
   const { t } = useTranslation();
+  const texts = [
+    { kind: 'Header', text: options.header.trim() },
+    { kind: 'Footer', text: options.footer.trim() },
+  ] as const;
+
   return (
     <OptionsCard>
-      <LivePreview
-        toolId="headerFooter"
-        input={input}
-        options={isValid ? options : undefined}
-        edges={['top', 'bottom']}
-      />
+      <MarginPreview {...props} toolId="headerFooter" texts={texts} />
       <TextField
         label={t('tools.headerFooter.header')}
         returnKeyType="done"

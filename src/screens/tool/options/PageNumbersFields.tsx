@@ -3,32 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import { parseStartNumber, START_NUMBER_RANGE } from '../../../jobs/optionRules';
-import { LivePreview } from '../pages/LivePreview';
+import { MarginPreview } from '../pages/MarginPreview';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { StepperField } from './StepperField';
 
-export function PageNumbersFields({
-  input,
-  options,
-  errors,
-  isValid,
-  onChange,
-}: OptionsProps<'pageNumbers'>): ReactNode {
+export function PageNumbersFields(props: OptionsProps<'pageNumbers'>): ReactNode {
+  const { input, options, errors, onChange } = props;
   const { t } = useTranslation();
   const formats = [
     { value: 'n', label: t('tools.pageNumbers.numberOnly') },
     { value: 'n / total', label: t('tools.pageNumbers.numberAndTotal') },
   ] as const;
+  const startNumber = parseStartNumber(options.start).value;
+  const lastNumber = startNumber + input.pageCount - 1;
+  const text = options.format === 'n' ? `${lastNumber}` : `${lastNumber} / ${lastNumber}`;
 
   return (
     <OptionsCard>
-      <LivePreview
-        toolId="pageNumbers"
-        input={input}
-        options={isValid ? options : undefined}
-        edges={['bottom']}
-      />
+      <MarginPreview {...props} toolId="pageNumbers" texts={[{ kind: 'Footer', text }]} />
       <ChoiceGroup
         label={t('tools.pageNumbers.format')}
         options={formats}
@@ -38,7 +31,7 @@ export function PageNumbersFields({
       <StepperField
         label={t('tools.pageNumbers.start')}
         text={options.start}
-        value={parseStartNumber(options.start).value}
+        value={startNumber}
         range={START_NUMBER_RANGE}
         error={errors.start}
         onChangeText={(start) => onChange({ start })}

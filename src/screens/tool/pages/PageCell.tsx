@@ -1,8 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Line, Svg } from 'react-native-svg';
 
 import { AppText } from '../../../components/display/AppText';
+import { Icon } from '../../../components/display/Icon';
 import { Card } from '../../../components/layout/Card';
 import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -18,7 +21,9 @@ interface PageCellProps {
   width: number;
   height: number;
   isSelected: boolean;
-  isDimmed: boolean;
+  isCrossedOut: boolean;
+  /** Clockwise, in degrees. */
+  rotation: number;
   onPress(): void;
 }
 
@@ -49,14 +54,19 @@ export function PageCell({
   width,
   height,
   isSelected,
-  isDimmed,
+  isCrossedOut,
+  rotation,
   onPress,
 }: PageCellProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const numbers = { page: pageIndex + 1, position: positionIndex + 1 };
   const isMoved = pageIndex !== positionIndex;
-  const selectedColors = { backgroundColor: palette.accentTint, borderColor: palette.accent };
+  const selectedColors = isCrossedOut
+    ? { borderColor: palette.danger }
+    : { backgroundColor: palette.accentTint, borderColor: palette.accent };
+  const box = getPageBox(width);
+  const unrotatedBox = rotation % 180 === 0 ? box : { width: box.height, height: box.width };
 
   return (
     <Touchable
@@ -67,14 +77,36 @@ export function PageCell({
       style={{ width, height }}
     >
       <Card style={[styles.card, isSelected && selectedColors]}>
-        <View style={isDimmed && styles.dimmed}>
-          <MemoizedInputPage input={input} pageIndex={pageIndex} {...getPageBox(width)} />
+        <View style={[styles.centered, box]}>
+          <View
+            style={[{ transform: [{ rotate: `${rotation}deg` }] }, isCrossedOut && styles.dimmed]}
+          >
+            <MemoizedInputPage input={input} pageIndex={pageIndex} {...unrotatedBox} />
+          </View>
+          {isCrossedOut && (
+            <Svg
+              {...box}
+              stroke={palette.danger}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              style={StyleSheet.absoluteFill}
+            >
+              <Line x1="12%" y1="12%" x2="88%" y2="88%" />
+              <Line x1="88%" y1="12%" x2="12%" y2="88%" />
+            </Svg>
+          )}
         </View>
         <View style={styles.caption}>
           <AppText variant="chip" style={styles.number}>
             {numbers.position}
           </AppText>
-          <CheckboxIndicator isChecked={isSelected} />
+          {isCrossedOut ? (
+            <View style={[styles.centered, styles.cross, { backgroundColor: palette.dangerFill }]}>
+              <Icon icon={X} size={16} color="onFill" strokeWidth={3} />
+            </View>
+          ) : (
+            <CheckboxIndicator isChecked={isSelected} />
+          )}
         </View>
         {isMoved && (
           <AppText
@@ -107,6 +139,8 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: 'hidden',
   },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  cross: { width: 22, height: 22, borderRadius: 6 },
   dimmed: { opacity: 0.35 },
   caption: { flexDirection: 'row', alignItems: 'center' },
   number: { flex: 1, paddingLeft: 4 },

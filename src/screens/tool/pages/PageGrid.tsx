@@ -14,10 +14,13 @@ interface PageGridProps {
   /** In display order. */
   pageIndexes: readonly number[];
   selectedIndexes: ReadonlySet<number>;
-  dimsSelection?: boolean;
+  /** The selected pages are to be removed. */
+  crossesOutSelection?: boolean;
   header: ReactNode;
   /** Shown below the grid while any page is selected. */
   selectionBar: ReactNode;
+  /** Returns the clockwise angle, in degrees, by which to turn a page's thumbnail. */
+  getRotation?(pageIndex: number): number;
   onToggle(pageIndex: number): void;
 }
 
@@ -32,9 +35,10 @@ export function PageGrid({
   input,
   pageIndexes,
   selectedIndexes,
-  dimsSelection = false,
+  crossesOutSelection = false,
   header,
   selectionBar,
+  getRotation,
   onToggle,
 }: PageGridProps): ReactNode {
   const palette = usePalette();
@@ -59,7 +63,8 @@ export function PageGrid({
             width={cellWidth}
             height={cellHeight}
             isSelected={selectedIndexes.has(pageIndex)}
-            isDimmed={dimsSelection && selectedIndexes.has(pageIndex)}
+            isCrossedOut={crossesOutSelection && selectedIndexes.has(pageIndex)}
+            rotation={getRotation?.(pageIndex) ?? 0}
             onPress={() => onToggle(pageIndex)}
           />
         )}

@@ -1,0 +1,86 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useEngine } from '../../../hooks/EngineProvider';
+import { CACHE_KEYS } from '../../../hooks/queryCache';
+import type { ListedInput } from '../../../jobs/InputList';
+import type { MarginKind, MarginPositions } from '../../../pdf/stamp/marginLayout';
+import {
+  findFreePosition,
+  findTakenPage,
+  getPageMargins,
+  type MarginLine,
+  type PageMargins,
+} from '../../../pdf/stamp/marginSearch';
+import { useInputQuery } from '../useInputQuery';
+
+export interface MarginText {
+  kind: MarginKind;
+  text: string;
+}
+
+interface MarginConflicts {
+  /** The first page on which a line would print over text, or would have before it was moved. */
+  pageIndex?: number;
+  isTaken?: boolean;
+  /** Set if the lines that print over text can be moved. */
+  freePositions?: MarginPositions;
+}
+
+function findConflicts(
+  pages: readonly PageMargins[],
+  lines: readonly MarginLine[],
+  positions: MarginPositions = {},
+): MarginConflicts {
+  const findFirstPage = (tried: MarginPositions): number | undefined =>
+    lines
+      .map((line) => findTakenPage(pages, line, tried[line.kind]))
+      .filter((pageIndex) => pageIndex >= 0)
+      .sort((first, second) => first - second)[0];
+
+  const pageIndex = findFirstPage(positions);
+  if (pageIndex === undefined) return { pageIndex: findFirstPage({}) };
+  let freePositions: MarginPositions | undefined;
+  for (const line of lines) {
+    if (findTakenPage(pages, line, positions[line.kind]) < 0) continue;
+    const position = findFreePosition(pages, line);
+    if (position) freePositions = { ...positions, ...freePositions, [line.kind]: position };
+  }
+  return { pageIndex, isTaken: true, freePositions };
+}
+
+/** Reads the margins of every page once, and checks `texts` at `positions` against them. */
+export function useMarginConflicts(
+  input: ListedInput,
+  texts: readonly MarginText[],
+  positions: MarginPositions | undefined,
+): MarginConflicts & { isChecking: boolean } {
+  const engine = useEngine();
+  const margins = useInputQuery(input, ['margins'], async (openedInput, runOperation, signal) => {
+    const pages: PageMargins[] = [];
+    for (let pageIndex = 0; pageIndex < input.pageCount; pageIndex++) {
+      pages.push(getPageMargins(await input.images.readPageLayout(pageIndex, signal)));
+    }
+    if (pages.every(({ wordBounds }) => wordBounds.length === 0)) return pages;
+    const counts = await runOperation('countEarlierMarginLines', openedInput);
+    return pages.map((page, pageIndex) => ({ ...page, earlierLineCounts: counts[pageIndex] }));
+  });
+
+  // Without a signal: a measurement takes less time than the restart of a cancelled worker.
+  const measureLine = async ({ kind, text }: MarginText): Promise<MarginLine> => ({
+    kind,
+    widthEm: await engine.runOperation('measureMarginText', [text]),
+  });
+  const { data: lines } = useQuery({
+    queryKey: [...CACHE_KEYS.inputFacts, 'marginLines', texts],
+    queryFn: () => Promise.all(texts.filter(({ text }) => text !== '').map(measureLine)),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+  const conflicts = useMemo(
+    () => findConflicts(margins.data ?? [], lines ?? [], positions),
+    [margins.data, lines, positions],
+  );
+  return { ...conflicts, isChecking: margins.isPending };
+}
