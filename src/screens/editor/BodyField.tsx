@@ -5,7 +5,7 @@ import { useDevice } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { EDITOR_HTML } from '../../webview/editor/editorHtml';
-import type { EditorStatus } from '../../webview/editor/messages';
+import type { EditorEvent, EditorStatus } from '../../webview/editor/messages';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import type { NoteDraft } from './NoteDraft';
 import { useEditorAppearance } from './useEditorAppearance';
@@ -49,11 +49,8 @@ export function BodyField({
     onLoad();
   }
 
-  function handleMessage(message: string): void {
-    const event = connection.receiveMessage(message);
+  function handleEvent(event: EditorEvent): void {
     switch (event.type) {
-      case 'ready':
-        return loadDraft();
       case 'linesChanged':
         return draft.patchLines(event.patch);
       case 'titleChanged':
@@ -76,7 +73,7 @@ export function BodyField({
       ref={setHost}
       html={EDITOR_HTML}
       title={t('editor.frameLabel')}
-      onMessage={handleMessage}
+      onMessage={(message) => connection.receiveMessage(message, { onReady: loadDraft, onEvent: handleEvent })}
       onCrash={handleCrash}
     />
   );

@@ -6,6 +6,7 @@ export type Methods = Record<string, (...args: never[]) => unknown>;
 /** A call without an `id` gets no reply. */
 type CallMessage = { type: 'call'; id?: number; method: string; args: unknown[] };
 
+/** pell reads the editor's channel too, so no `type` may be one of its own. */
 export type ChannelMessage =
   | CallMessage
   | { type: 'ready' }

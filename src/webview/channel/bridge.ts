@@ -10,16 +10,6 @@ interface BridgeGlobals {
 
 const bridgeGlobals = globalThis as unknown as BridgeGlobals;
 
-/** Page side: registers the only receiver of the host's messages. */
-export function listenToHost(listener: (message: string) => void): void {
-  bridgeGlobals.receiveHostMessage = listener;
-}
-
-/** Page side. */
-export function postToHost(message: string): void {
-  bridgeGlobals.ReactNativeWebView.postMessage(message);
-}
-
 /** In a WebView: returns its side of the channel to the app. */
 export function connectToApp<Local extends Methods, Remote extends Methods>(
   methods: Local,

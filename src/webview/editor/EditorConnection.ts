@@ -1,40 +1,49 @@
 import type { WebViewHostHandle } from '../../device/webViewHost';
-import type { EditorEvent, EditorRequest } from './messages';
+import { logError } from '../../utils/errorLog/errorLog';
+import { Endpoint } from '../channel/Endpoint';
+import { decodeError } from '../channel/errorCodec';
+import { decodeMessage, encodeMessage } from '../channel/messageCodec';
+import type { EditorEvent, EditorHostMethods, EditorMethods, EditorRequest } from './messages';
 import type { FormatCommand } from './model/formatCommands';
 
 const FLUSH_TIMEOUT_MS = 3000;
 
-/** The host's end of the message channel to the editor page. */
+interface EditorListener {
+  onReady(): void;
+  onEvent(event: EditorEvent): void;
+}
+
+/** The app's side of the channel to the editor's WebView. */
 export class EditorConnection {
   private host: WebViewHostHandle | null = null;
   private isReady = false;
-  private lastRequestId = 0;
-  private readonly pendingFlushes = new Map<number, () => void>();
+  private listener: EditorListener | undefined;
+  private endpoint = this.createEndpoint();
 
   readonly setHost = (host: WebViewHostHandle | null): void => {
     this.host = host;
   };
 
-  receiveMessage(message: string): EditorEvent {
-    const event = JSON.parse(message) as EditorEvent;
-    if (event.type === 'ready') this.isReady = true;
-    if (event.type === 'flushed') this.pendingFlushes.get(event.requestId)?.();
-    return event;
+  receiveMessage(message: string, listener: EditorListener): void {
+    this.listener = listener;
+    this.endpoint.receiveMessage(decodeMessage(message));
   }
 
-  /** Requests are dropped until a new page reports `ready`. */
+  /** Requests are dropped until a new WebView is ready. */
   handleCrash(): void {
     this.isReady = false;
-    this.pendingFlushes.forEach((settleFlush) => settleFlush());
+    logError('editorCrash');
+    this.endpoint.close(new Error('the web process ended'));
+    this.endpoint = this.createEndpoint();
   }
 
   sendRequest(request: EditorRequest): void {
-    if (this.isReady) this.host?.postMessage(JSON.stringify(request));
+    if (this.isReady) this.endpoint.notify('handleRequest', request);
   }
 
   focusBody(): void {
     if (!this.isReady) return;
-    // The page goes first: native focus alone would put the caret at the start of the note.
+    // The WebView goes first: native focus alone would put the caret at the start of the note.
     this.sendRequest({ type: 'setFocus', isFocused: true });
     this.host?.requestFocus();
   }
@@ -48,20 +57,30 @@ export class EditorConnection {
     this.focusBody();
   }
 
-  /** Resolves when every edit made so far has been received, or the page cannot answer. */
+  /** Resolves when every edit made so far has been received, or the WebView cannot answer. */
   flushEdits(): Promise<void> {
     if (!this.isReady) return Promise.resolve();
-    this.lastRequestId += 1;
-    const requestId = this.lastRequestId;
     return new Promise((resolve) => {
+      const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
       const settleFlush = (): void => {
         clearTimeout(timer);
-        this.pendingFlushes.delete(requestId);
         resolve();
       };
-      const timer = setTimeout(settleFlush, FLUSH_TIMEOUT_MS);
-      this.pendingFlushes.set(requestId, settleFlush);
-      this.sendRequest({ type: 'flushEdits', requestId });
+      this.endpoint.callMethod('flushEdits').then(settleFlush, settleFlush);
+    });
+  }
+
+  private createEndpoint(): Endpoint<EditorHostMethods, EditorMethods> {
+    return new Endpoint<EditorHostMethods, EditorMethods>({
+      methods: {
+        handleEvent: (event) => this.listener?.onEvent(event),
+        reportError: (error) => logError('editorScript', decodeError(error)),
+      },
+      sendMessage: (message) => this.host?.postMessage(encodeMessage(message)),
+      onReady: () => {
+        this.isReady = true;
+        this.listener?.onReady();
+      },
     });
   }
 }

@@ -1,5 +1,5 @@
-// Both directions carry JSON. pell reads the same channel, so no `type` may be one of its own.
 import type { SearchQuery } from '../../notes/findMatches';
+import type { EncodedError } from '../channel/errorCodec';
 import type { ActiveFormat, FormatCommand } from './model/formatCommands';
 import type { Line, LinePatch } from './model/lines';
 
@@ -49,15 +49,23 @@ export type EditorRequest =
   /** null ends the search. */
   | { type: 'setSearch'; query: SearchQuery | null }
   | { type: 'stepMatch'; step: 1 | -1 }
-  | { type: 'replaceMatches'; scope: ReplaceScope; replacement: string }
-  /** Messages keep their order, so every earlier edit precedes the `flushed` reply. */
-  | { type: 'flushEdits'; requestId: number };
+  | { type: 'replaceMatches'; scope: ReplaceScope; replacement: string };
 
 export type EditorEvent =
-  | { type: 'ready' }
   | { type: 'linesChanged'; patch: LinePatch }
   /** By Undo or Redo. */
   | { type: 'titleChanged'; title: string }
   | { type: 'statusChanged'; status: EditorStatus }
-  | { type: 'editRejected'; reason: RejectionReason }
-  | { type: 'flushed'; requestId: number };
+  | { type: 'editRejected'; reason: RejectionReason };
+
+/** What the editor's WebView offers the app. */
+export type EditorMethods = {
+  handleRequest(request: EditorRequest): void;
+  /** Does nothing. Messages keep their order, so every earlier edit precedes the reply. */
+  flushEdits(): void;
+};
+
+export type EditorHostMethods = {
+  handleEvent(event: EditorEvent): void;
+  reportError(error: EncodedError): void;
+};

@@ -8,6 +8,7 @@ import { AppState, Dimensions } from 'react-native';
 import { App } from '../../../src/App';
 import type { WebViewHostProps } from '../../../src/device/webViewHost';
 import { EditorScreen } from '../../../src/screens/editor/EditorScreen';
+import type { ChannelMessage } from '../../../src/webview/channel/Endpoint';
 import type { EditorEvent, EditorRequest } from '../../../src/webview/editor/messages';
 import { getActiveFormat } from '../../../src/webview/editor/model/formatCommands';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -26,7 +27,7 @@ function interceptBackAction(handler: () => void) {
 
 function ScriptedHost({ ref }: WebViewHostProps) {
   useImperativeHandle(ref, () => ({
-    postMessage: (message) => receiveRequest(JSON.parse(message)),
+    postMessage: (message) => JSON.parse(message).args.forEach((request: EditorRequest) => receiveRequest(request)),
     requestFocus: () => {},
   }));
   return null;
@@ -36,8 +37,12 @@ function getHostProps() {
   return screen.UNSAFE_getByType(ScriptedHost).props as WebViewHostProps;
 }
 
-async function postEvent(event: EditorEvent) {
-  await act(async () => getHostProps().onMessage(JSON.stringify(event)));
+async function postMessage(message: ChannelMessage) {
+  await act(async () => getHostProps().onMessage(JSON.stringify(message)));
+}
+
+function postEvent(event: EditorEvent) {
+  return postMessage({ type: 'call', method: 'handleEvent', args: [event] });
 }
 
 function postFirstLine(text: string) {
@@ -101,7 +106,7 @@ it('keeps the body when the title is edited before the page has loaded', async (
 
 it('saves in the background, where no timer fires', async () => {
   const { getStoredNotes } = await openStoredNote();
-  await postEvent({ type: 'ready' });
+  await postMessage({ type: 'ready' });
 
   await postFirstLine('abc');
   await enterBackground();
@@ -111,11 +116,11 @@ it('saves in the background, where no timer fires', async () => {
 
 it('loads the unsaved text into the page that replaces a crashed one', async () => {
   await openStoredNote();
-  await postEvent({ type: 'ready' });
+  await postMessage({ type: 'ready' });
   await postFirstLine('unsaved');
 
   act(() => getHostProps().onCrash());
-  await postEvent({ type: 'ready' });
+  await postMessage({ type: 'ready' });
 
   expect(receiveRequest).toHaveBeenLastCalledWith(
     expect.objectContaining({ type: 'loadLines', lines: parseLines('unsaved') }),
@@ -124,7 +129,7 @@ it('loads the unsaved text into the page that replaces a crashed one', async () 
 
 it('saves and leaves if the page crashes instead of answering', async () => {
   const { getStoredNotes } = await openStoredNote();
-  await postEvent({ type: 'ready' });
+  await postMessage({ type: 'ready' });
   await postFirstLine('abc');
   const { onCrash } = getHostProps();
 

@@ -12,6 +12,8 @@ import type { FormatCommand } from '../../../src/webview/editor/model/formatComm
 import { applyLinePatch, type Line } from '../../../src/webview/editor/model/lines';
 import type { ClipboardContent } from '../../../src/webview/editor/model/NoteClipboard';
 import { createDeliveryScript } from '../../../src/webview/channel/bridge';
+import { decodeError } from '../../../src/webview/channel/errorCodec';
+import { decodeMessage, encodeMessage } from '../../../src/webview/channel/messageCodec';
 import {
   formatCaretState,
   formatLines,
@@ -68,7 +70,8 @@ class EditorWebView {
   }
 
   async sendRequest(request: EditorRequest) {
-    await this.runScript(createDeliveryScript(JSON.stringify(request)));
+    const message = encodeMessage({ type: 'call', method: 'handleRequest', args: [request] });
+    await this.runScript(createDeliveryScript(message));
   }
 
   applyFormat(command: FormatCommand) {
@@ -119,7 +122,11 @@ class EditorWebView {
     const { value, messages } = await this.window.evaluate<{ value: Value; messages: string[] }>(
       `injected.runAction(() => { ${script} })`,
     );
-    for (const message of messages) this.handleEvent(JSON.parse(message));
+    for (const message of messages.map(decodeMessage)) {
+      if (message.type !== 'call') continue;
+      if (message.method === 'reportError') throw decodeError(message.args[0] as never);
+      this.handleEvent(message.args[0] as EditorEvent);
+    }
     return value;
   }
 

@@ -1,6 +1,5 @@
 import { serializeNoteBody } from '../../../notes/serializeNote';
 import { countUtf8Bytes } from '../../../utils/countUtf8Bytes';
-import { postToHost } from '../../channel/bridge';
 import type {
   EditorEvent,
   EditorRequest,
@@ -21,10 +20,6 @@ import { HighlightLayer } from './HighlightLayer';
 import { LineRenderer } from './LineRenderer';
 import { isRangeInViewport } from './scrollToRange';
 
-export function postEvent(event: EditorEvent): void {
-  postToHost(JSON.stringify(event));
-}
-
 function measureBodyBytes({ lines }: EditorState): number {
   return countUtf8Bytes(JSON.stringify(serializeNoteBody(buildTree(lines))));
 }
@@ -36,14 +31,16 @@ export class EditorController {
   private readonly history = new UndoHistory();
   private readonly highlights: HighlightLayer;
   private readonly root: HTMLElement;
+  private readonly postEvent: (event: EditorEvent) => void;
   private readonly cursor = new MatchCursor();
   private maxBodyBytes = 0;
   private reportedLines: readonly Line[] = [];
   private reportedStatusJson = '';
 
-  constructor(root: HTMLElement, scroller: Element) {
+  constructor(root: HTMLElement, scroller: Element, postEvent: (event: EditorEvent) => void) {
     const renderer = new LineRenderer(root);
     this.root = root;
+    this.postEvent = postEvent;
     this.editor = new BodyEditor(renderer, scroller, this.history, () => this.reportChanges());
     this.highlights = new HighlightLayer(renderer, this.cursor);
   }
@@ -85,8 +82,6 @@ export class EditorController {
         return this.showCurrentMatch();
       case 'replaceMatches':
         return this.replaceInScope(request.scope, request.replacement);
-      case 'flushEdits':
-        return postEvent({ type: 'flushed', requestId: request.requestId });
     }
   }
 
@@ -111,7 +106,7 @@ export class EditorController {
 
   stepHistory(direction: HistoryDirection): void {
     const value = direction === 'undo' ? this.history.undoStep() : this.history.redoStep();
-    if (value && value.field !== 'body') postEvent({ type: 'titleChanged', title: value.title });
+    if (value && value.field !== 'body') this.postEvent({ type: 'titleChanged', title: value.title });
     if (value && value.field !== 'title') this.restoreBody(value.state);
     this.reportChanges();
   }
@@ -138,14 +133,14 @@ export class EditorController {
 
   pasteContent(content: ClipboardContent): void {
     const nextState = this.clipboard.pasteContent(this.editor.getState(), content);
-    if (!nextState) postEvent({ type: 'editRejected', reason: 'noText' });
+    if (!nextState) this.postEvent({ type: 'editRejected', reason: 'noText' });
     else if (this.checkSize(measureBodyBytes(nextState))) this.editor.applyEdit(nextState);
   }
 
   /** Returns false, and tells the host, if a body of `byteCount` bytes could not be stored. */
   private checkSize(byteCount: number): boolean {
     if (byteCount <= this.maxBodyBytes) return true;
-    postEvent({ type: 'editRejected', reason: 'tooLarge' });
+    this.postEvent({ type: 'editRejected', reason: 'tooLarge' });
     return false;
   }
 
@@ -186,7 +181,7 @@ export class EditorController {
     const state = this.editor.getState();
     const patch = diffLines(this.reportedLines, state.lines);
     this.reportedLines = state.lines;
-    if (patch) postEvent({ type: 'linesChanged', patch });
+    if (patch) this.postEvent({ type: 'linesChanged', patch });
 
     updatePlaceholder(this.root, state.lines);
     this.cursor.setLines(state.lines);
@@ -200,7 +195,7 @@ export class EditorController {
       search: this.cursor.getStatus(),
     };
     const statusJson = JSON.stringify(status);
-    if (statusJson !== this.reportedStatusJson) postEvent({ type: 'statusChanged', status });
+    if (statusJson !== this.reportedStatusJson) this.postEvent({ type: 'statusChanged', status });
     this.reportedStatusJson = statusJson;
   }
 }

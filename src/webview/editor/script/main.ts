@@ -1,10 +1,11 @@
 // Runs after pell's script, which has created the editable element.
 import { NOTE_BODY_CLASS } from '../../../notes/noteStylesheet';
-import { listenToHost } from '../../channel/bridge';
-import type { EditorRequest, HistoryDirection } from '../messages';
+import { connectToApp } from '../../channel/bridge';
+import { encodeError } from '../../channel/errorCodec';
+import type { EditorHostMethods, EditorMethods, HistoryDirection } from '../messages';
 import { isCollapsed } from '../model/editorState';
 import { readPosition } from './domPositions';
-import { EditorController, postEvent } from './EditorController';
+import { EditorController } from './EditorController';
 import { getInputDirection, getShortcutDirection } from './historyInput';
 import { handleBeforeInput, handleCompositionStart, handleKeyDown } from './keyboardInput';
 import { readTransferData, writeTransferData } from './transferData';
@@ -28,7 +29,11 @@ function getPellElement(id: string): HTMLElement {
 
 const root = getPellElement('content');
 const scroller = getPellElement('editor');
-const controller = new EditorController(root, scroller);
+const app = connectToApp<EditorMethods, EditorHostMethods>({
+  handleRequest: (request) => controller.handleRequest(request),
+  flushEdits: () => {},
+});
+const controller: EditorController = new EditorController(root, scroller, (event) => app.notify('handleEvent', event));
 const { editor } = controller;
 
 function captureEvent<Type extends keyof DocumentEventMap>(
@@ -97,6 +102,6 @@ captureEvent('drop', handleDrop);
 captureEvent('dragstart', (event) => event.preventDefault());
 scroller.addEventListener('scroll', () => controller.handleScroll());
 window.addEventListener('resize', () => controller.handleResize());
+window.addEventListener('error', ({ error }) => app.notify('reportError', encodeError(error)));
 
-listenToHost((message) => controller.handleRequest(JSON.parse(message) as EditorRequest));
-postEvent({ type: 'ready' });
+app.signalReady();
