@@ -1,6 +1,6 @@
 import { createMemorySource, type ByteSource } from '../../../src/utils/byteStreams';
 import { buildPdf, formatStream, toBytes } from '../../support/buildPdf';
-import { QUADRANT_GRAYS } from '../../support/buildImages';
+import { buildJpeg, createQuadrants, QUADRANT_GRAYS } from '../../support/buildImages';
 import { buildImagePdf, buildSinglePagePdf } from '../../support/buildSinglePagePdf';
 import {
   measureInkMargins,
@@ -55,6 +55,47 @@ test('decodes JPEG 2000 with the bundled wasm', async () => {
   const pdf = buildImagePdf(JPEG_2000, `${GRAY_IMAGE_ENTRIES}/Filter/JPXDecode`);
 
   expect(readQuadrantGrays(await renderPixels(renderer, pdf))).toEqual(QUADRANT_GRAYS);
+});
+
+test('draws a JPEG scan', async () => {
+  const raster = createQuadrants();
+  const entries = `/Width ${raster.width}/Height ${raster.height}/BitsPerComponent 8`;
+  const pdf = buildImagePdf(buildJpeg(raster), `${entries}/ColorSpace/DeviceRGB/Filter/DCTDecode`);
+
+  expect(readQuadrantGrays(await renderPixels(renderer, pdf))).toEqual(QUADRANT_GRAYS);
+});
+
+test('draws a fax scan', async () => {
+  // In Group 4: a row of 8 white and 8 black pixels, and 15 repetitions of it.
+  const data = Uint8Array.of(0x33, 0x17, 0xff, 0xff, 0xff, 0xf0, 0x01, 0x00, 0x10);
+  const pdf = buildImagePdf(
+    data,
+    '/Width 16/Height 16/BitsPerComponent 1/ColorSpace/DeviceGray/Filter/CCITTFaxDecode/DecodeParms<</K -1/Columns 16>>',
+  );
+
+  expect(readQuadrantGrays(await renderPixels(renderer, pdf))).toEqual([255, 0, 255, 0]);
+});
+
+const INVERTING_FUNCTION = '<</FunctionType 2/Domain[0 1]/N 1/C0[1]/C1[0]>>';
+
+test.each([
+  ['luminosity', '/S/Luminosity', [255, 255, 170, 170]],
+  ['luminosity with a backdrop', '/S/Luminosity/BC[1]', [0, 0, 170, 170]],
+  ['inverted luminosity', `/S/Luminosity/BC[0]/TR${INVERTING_FUNCTION}`, [0, 0, 85, 85]],
+  ['alpha', '/S/Alpha', [255, 255, 0, 0]],
+])('draws black through a soft mask of %s', async (_description, maskEntries, expectedGrays) => {
+  const pdf = buildSinglePagePdf({
+    pageEntries: `/MediaBox[0 0 100 100]/Resources<</ExtGState<</G<</SMask<<${maskEntries}/G 5 0 R>>>>>>>>`,
+    content: '/G gs 0 0 100 100 re f',
+    objects: [
+      formatStream(
+        '0.333 g 0 0 100 50 re f',
+        '/Subtype/Form/BBox[0 0 100 100]/Group<</S/Transparency/CS/DeviceGray>>',
+      ),
+    ],
+  });
+
+  expect(readQuadrantGrays(await renderPixels(renderer, pdf))).toEqual(expectedGrays);
 });
 
 test.each([

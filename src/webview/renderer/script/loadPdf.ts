@@ -11,6 +11,7 @@ import type { DocumentSummary } from '../../../pdf/renderer';
 import type { ByteSource } from '../../../utils/byteStreams';
 import { decodeLatin1 } from '../../../utils/latin1';
 import { readAsset } from '../../engine/script/app';
+import { FilterFactory } from './softMaskFilters';
 import { startLossReport } from './startLossReport';
 
 export interface LoadedPdf {
@@ -116,6 +117,7 @@ async function loadWithPassword(
     // Android has no Helvetica or Times, so the standard fonts come from pdf.js's own files.
     useSystemFonts: false,
     useWorkerFetch: false,
+    FilterFactory,
     CMapReaderFactory,
     StandardFontDataFactory: DataFileFactory,
     WasmFactory: DataFileFactory,
