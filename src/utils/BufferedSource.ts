@@ -1,13 +1,19 @@
 import type { ByteSource } from './byteStreams';
 import { decodeLatin1, encodeLatin1 } from './latin1';
 
-const READ_AHEAD_LENGTH = 64 * 1024;
+// A read after a jump is short, since the rest is often a stream that is never needed. Each
+// further read in sequence is longer, since the round trip then costs more than the bytes.
+const MIN_READ_AHEAD_LENGTH = 8 * 1024;
+const MAX_READ_AHEAD_LENGTH = 512 * 1024;
+const READ_AHEAD_GROWTH = 4;
+const MIN_JUMP_LENGTH = 64 * 1024;
 
-/** Serves the parser's many small reads from one buffer, since each read is a native call. */
+/** Serves the parser's many small reads from one buffer, since each read is a round trip. */
 export class BufferedSource {
   readonly source: ByteSource;
   private buffer: Uint8Array = new Uint8Array(0);
   private bufferOffset = 0;
+  private readAheadLength = MIN_READ_AHEAD_LENGTH;
 
   constructor(source: ByteSource) {
     this.source = source;
@@ -31,7 +37,12 @@ export class BufferedSource {
     const view = this.peek(offset, minLength);
     if (view) return view;
     if (offset >= this.source.size) return new Uint8Array(0);
-    const length = Math.min(Math.max(minLength, READ_AHEAD_LENGTH), this.source.size - offset);
+    const skippedLength = offset - (this.bufferOffset + this.buffer.length);
+    const isSequential = offset >= this.bufferOffset && skippedLength < MIN_JUMP_LENGTH;
+    this.readAheadLength = isSequential
+      ? Math.min(READ_AHEAD_GROWTH * this.readAheadLength, MAX_READ_AHEAD_LENGTH)
+      : MIN_READ_AHEAD_LENGTH;
+    const length = Math.min(Math.max(minLength, this.readAheadLength), this.source.size - offset);
     this.buffer = await this.source.read(offset, length);
     this.bufferOffset = offset;
     return this.buffer;
