@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const APP_SOURCE = /^\/(index\.ts$|package\.json$|src\/|assets\/)/;
 const BROWSER_PACKAGE = /\/node_modules\/(react-native-web|react-dom|idb-keyval)\//;
+const ENGINE_PACKAGE = /\/node_modules\/(pdf-lib|pdfjs-dist|jszip|tesseract\.js-core)\//;
 
 /** Returns the path of every module in the bundle, relative to the repository root. */
 function listBundledPaths(platform: string): string[] {
@@ -23,6 +24,10 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     );
 
     expect(ownPaths.filter((source) => !APP_SOURCE.test(source))).toEqual([]);
+  });
+
+  test("holds none of the hidden WebView's libraries", () => {
+    expect(listBundledPaths(platform).filter((source) => ENGINE_PACKAGE.test(source))).toEqual([]);
   });
 
   test("holds none of the browser preview's packages", () => {

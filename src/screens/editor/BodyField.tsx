@@ -73,7 +73,9 @@ export function BodyField({
       ref={setHost}
       html={EDITOR_HTML}
       title={t('editor.frameLabel')}
-      onMessage={(message) => connection.receiveMessage(message, { onReady: loadDraft, onEvent: handleEvent })}
+      onMessage={(message) =>
+        connection.receiveMessage(message, { onReady: loadDraft, onEvent: handleEvent })
+      }
       onCrash={handleCrash}
     />
   );

@@ -27,7 +27,8 @@ function interceptBackAction(handler: () => void) {
 
 function ScriptedHost({ ref }: WebViewHostProps) {
   useImperativeHandle(ref, () => ({
-    postMessage: (message) => JSON.parse(message).args.forEach((request: EditorRequest) => receiveRequest(request)),
+    postMessage: (message) =>
+      JSON.parse(message).args.forEach((request: EditorRequest) => receiveRequest(request)),
     requestFocus: () => {},
   }));
   return null;

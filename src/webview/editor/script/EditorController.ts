@@ -106,7 +106,8 @@ export class EditorController {
 
   stepHistory(direction: HistoryDirection): void {
     const value = direction === 'undo' ? this.history.undoStep() : this.history.redoStep();
-    if (value && value.field !== 'body') this.postEvent({ type: 'titleChanged', title: value.title });
+    if (value && value.field !== 'body')
+      this.postEvent({ type: 'titleChanged', title: value.title });
     if (value && value.field !== 'title') this.restoreBody(value.state);
     this.reportChanges();
   }

@@ -33,7 +33,9 @@ const app = connectToApp<EditorMethods, EditorHostMethods>({
   handleRequest: (request) => controller.handleRequest(request),
   flushEdits: () => {},
 });
-const controller: EditorController = new EditorController(root, scroller, (event) => app.notify('handleEvent', event));
+const controller: EditorController = new EditorController(root, scroller, (event) =>
+  app.notify('handleEvent', event),
+);
 const { editor } = controller;
 
 function captureEvent<Type extends keyof DocumentEventMap>(
