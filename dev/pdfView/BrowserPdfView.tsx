@@ -4,6 +4,7 @@ import {
   useImperativeHandle,
   useRef,
   useState,
+  type MouseEvent,
   type ReactNode,
 } from 'react';
 
@@ -13,6 +14,7 @@ import { PdfError } from '../../src/pdf/PdfError';
 import type { RendererDocument } from '../../src/pdf/renderer';
 import { browserFileSystem } from '../browserFileSystem';
 import { PageImage } from './PageImage';
+import { useLinkLookup } from './useLinkLookup';
 import { usePinchZoom } from './usePinchZoom';
 
 // Every page is fitted into a slot of A4's proportions, so that no page has to be measured.
@@ -26,9 +28,12 @@ export function BrowserPdfView({
   ref,
   uri,
   password,
+  initialPageNumber,
   onLoad,
   onPageChange,
   onFailure,
+  onTap,
+  onExternalLink,
 }: PdfViewProps): ReactNode {
   const renderer = useRenderer();
   const scrollerRef = useRef<HTMLDivElement>(null);
@@ -37,12 +42,21 @@ export function BrowserPdfView({
   const [pdf, setPdf] = useState<RendererDocument>();
   const [currentIndex, setCurrentIndex] = useState(0);
   const pageCount = pdf?.pageCount ?? 1;
+  const findLink = useLinkLookup(uri, password);
   usePinchZoom(scrollerRef);
+
+  function changePage(pageIndex: number): void {
+    setCurrentIndex(pageIndex);
+    onPageChange(pageIndex + 1);
+  }
 
   const openDocument = useEffectEvent(async () => {
     try {
       const opened = await renderer.openDocument(await browserFileSystem.openSource(uri), password);
       setPdf(opened);
+      const pageIndex = Math.min(initialPageNumber, opened.pageCount) - 1;
+      positionRef.current.topFraction = pageIndex / opened.pageCount;
+      changePage(pageIndex);
       onLoad(opened.pageCount);
       return opened;
     } catch (error) {
@@ -56,7 +70,7 @@ export function BrowserPdfView({
     return () => void opening.then((opened) => opened?.close());
   }, []);
 
-  // The content's height follows the width, and the browser keeps the offset in pixels.
+  // The content's height follows the width and the page count, and the browser keeps the offset in pixels.
   useEffect(() => {
     const scroller = scrollerRef.current!;
     const observer = new ResizeObserver(() => {
@@ -66,22 +80,24 @@ export function BrowserPdfView({
     });
     observer.observe(scroller);
     return () => observer.disconnect();
-  }, []);
+  }, [pdf]);
 
-  function changePage(pageIndex: number): void {
-    setCurrentIndex(pageIndex);
-    onPageChange(pageIndex + 1);
+  function goToPage(pageNumber: number): void {
+    const scroller = scrollerRef.current!;
+    scroller.scrollTop = (scroller.scrollHeight * (pageNumber - 1)) / pageCount;
+    positionRef.current.topFraction = (pageNumber - 1) / pageCount;
+    jumpOffsetRef.current = scroller.scrollTop;
+    changePage(pageNumber - 1);
   }
 
-  useImperativeHandle(ref, () => ({
-    goToPage(pageNumber) {
-      const scroller = scrollerRef.current!;
-      scroller.scrollTop = (scroller.scrollHeight * (pageNumber - 1)) / pageCount;
-      positionRef.current.topFraction = (pageNumber - 1) / pageCount;
-      jumpOffsetRef.current = scroller.scrollTop;
-      changePage(pageNumber - 1);
-    },
-  }));
+  useImperativeHandle(ref, () => ({ goToPage }));
+
+  async function handleClick(event: MouseEvent): Promise<void> {
+    const link = await findLink(event);
+    if (typeof link === 'string') onExternalLink(link);
+    else if (link) goToPage(link);
+    else onTap();
+  }
 
   function handleScroll(): void {
     const { scrollTop, scrollHeight, clientHeight, clientWidth } = scrollerRef.current!;
@@ -109,6 +125,7 @@ export function BrowserPdfView({
       aria-label="PDF"
       tabIndex={0}
       onScroll={handleScroll}
+      onClick={handleClick}
       style={SCROLLER_STYLE}
     >
       <div style={{ position: 'relative', aspectRatio: `1 / ${pageCount * SLOT_HEIGHT_TO_WIDTH}` }}>

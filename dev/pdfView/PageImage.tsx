@@ -25,24 +25,31 @@ export function PageImage({ pdf, pageIndex }: PageImageProps): ReactNode {
   const heightPercent = 100 / pdf.pageCount;
   return (
     uri && (
-      <img
-        src={uri}
-        alt={`Page ${pageIndex + 1}`}
-        style={{
-          ...IMAGE_STYLE,
-          top: `${pageIndex * heightPercent}%`,
-          height: `${heightPercent}%`,
-        }}
-      />
+      <div
+        style={{ ...SLOT_STYLE, top: `${pageIndex * heightPercent}%`, height: `${heightPercent}%` }}
+      >
+        <img
+          src={uri}
+          alt={`Page ${pageIndex + 1}`}
+          data-page-index={pageIndex}
+          style={IMAGE_STYLE}
+        />
+      </div>
     )
   );
 }
 
-const IMAGE_STYLE = {
+const SLOT_STYLE = {
   position: 'absolute',
+  display: 'flex',
+  alignItems: 'center',
+  justifyContent: 'center',
   width: '100%',
   padding: '4px 8px',
   boxSizing: 'border-box',
-  objectFit: 'contain',
-  filter: 'drop-shadow(0 0 1.5px rgba(0, 0, 0, 0.35))',
 } as const;
+const IMAGE_STYLE = {
+  maxWidth: '100%',
+  maxHeight: '100%',
+  boxShadow: '0 0 3px rgba(0, 0, 0, 0.35)',
+};

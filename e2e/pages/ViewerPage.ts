@@ -1,8 +1,14 @@
-import { AppPage } from './AppPage';
+import { AppPage, type UploadFile } from './AppPage';
 
 export class ViewerPage extends AppPage {
-  readonly indicator = this.page.getByText(/^Page [\d,]+ of [\d,]+$/);
+  readonly indicator = this.page
+    .getByText(/^Page (\S+ \()?[\d,]+ of [\d,]+\)?$/)
+    .filter({ visible: true });
   readonly document = this.page.getByRole('document', { name: 'PDF' });
+  readonly findField = this.page.getByRole('searchbox', { name: 'Find in this PDF' });
+  readonly matches = this.dialog.getByRole('button', { name: /^Page / });
+  readonly textViewSwitch = this.page.getByRole('switch', { name: 'Text view' });
+  readonly textView = this.page.getByTitle('Text view').contentFrame().getByRole('main');
 
   getPageImage(pageNumber: number) {
     return this.document.getByRole('img', { name: `Page ${pageNumber}`, exact: true });
@@ -13,19 +19,8 @@ export class ViewerPage extends AppPage {
     await this.getButton('Go').click();
   }
 
-  /** Moves two fingers apart until their distance has grown by `factor`. */
-  async pinchOpen(factor: number) {
-    const session = await this.page.context().newCDPSession(this.page);
-    const createTouches = (radius: number) => [
-      { id: 0, x: 195 - radius, y: 300 },
-      { id: 1, x: 195 + radius, y: 300 },
-    ];
-    for (const [type, touchPoints] of [
-      ['touchStart', createTouches(50)],
-      ['touchMove', createTouches(50 * factor)],
-      ['touchEnd', []],
-    ]) {
-      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    }
+  async openPickedFile(file: UploadFile) {
+    await this.openTab('PDF Tools');
+    await this.pickFiles(this.getButton('View'), [file]);
   }
 }

@@ -16,7 +16,7 @@ export type StackRoutes = {
   /** A `noteId` that is not stored yet starts a new note in `folderId`. */
   Editor: { noteId: string; folderId?: string; searchTerms?: string[] };
   Tool: { toolId: ToolId; inputs?: FileReference[] };
-  /** With `isTemporary`, the viewer deletes the file when it closes. */
+  /** `fileId` is the file's id in Files; a temporary file is deleted on closing. `query` opens Find. */
   Viewer: { file: FileReference; isTemporary?: boolean; fileId?: string; query?: string };
   Folders: undefined;
   RecentlyDeleted: undefined;

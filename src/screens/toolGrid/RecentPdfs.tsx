@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
-import { IconTile } from '../../components/display/IconTile';
+import { FileThumbnail } from '../../components/files/FileThumbnail';
 import { Card } from '../../components/layout/Card';
 import { useOutputFiles } from '../../hooks/fileData';
 import { CACHE_KEYS } from '../../hooks/queryCache';
@@ -32,7 +31,7 @@ function RecentCard({ file, position }: RecentPdf): ReactNode {
   return (
     <Touchable onPress={() => openFile(file)} style={[styles.item, { width }]}>
       <Card style={styles.card}>
-        <IconTile icon={FileText} />
+        <FileThumbnail file={file} />
         <View style={styles.text}>
           <AppText variant="label" numberOfLines={2}>
             {file.name}
@@ -88,6 +87,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: GUTTER },
   row: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: 2 },
   item: { flexGrow: 1 },
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8 },
   text: { flex: 1, gap: 2 },
 });

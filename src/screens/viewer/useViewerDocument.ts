@@ -12,30 +12,30 @@ interface LoadAttempt {
 
 interface ViewerDocument {
   status: 'loading' | 'loaded' | PdfViewFailure;
-  pageNumber: number;
+  /** 0 until the document has loaded. */
   pageCount: number;
   /** The view tries a password only at mount, so each attempt has its own key. */
   viewKey: number;
-  viewProps: Omit<PdfViewProps, 'ref' | 'uri'>;
+  viewProps: Pick<PdfViewProps, 'password' | 'onLoad' | 'onFailure'>;
   /** Settles when the view has tried `password`. */
   submitPassword(password: string): Promise<void>;
 }
 
-/** Tracks what the device's PDF view reports, across password attempts. */
-export function useViewerDocument(): ViewerDocument {
+/** Tracks the loading of the device's PDF view, across password attempts. */
+export function useViewerDocument(knownPassword: string | undefined): ViewerDocument {
   const [status, setStatus] = useState<ViewerDocument['status']>('loading');
-  const [attempt, setAttempt] = useState<LoadAttempt>({ attemptNumber: 0 });
-  const [pageNumber, setPageNumber] = useState(1);
+  const [attempt, setAttempt] = useState<LoadAttempt>({
+    attemptNumber: 0,
+    password: knownPassword,
+  });
   const [pageCount, setPageCount] = useState(0);
 
   return {
     status,
-    pageNumber,
     pageCount,
     viewKey: attempt.attemptNumber,
     viewProps: {
       password: attempt.password,
-      onPageChange: setPageNumber,
       onLoad(loadedPageCount) {
         setPageCount(loadedPageCount);
         setStatus('loaded');

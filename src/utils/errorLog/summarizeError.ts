@@ -18,8 +18,10 @@ const MAX_FRAME_COUNT = 10;
 
 // From the messages of Hermes, V8, JavaScriptCore, React, Expo's modules and the two systems.
 const KNOWN_PHRASES = [
-  'Cannot read propert',
-  'Cannot set propert',
+  'Cannot read',
+  'Cannot set',
+  'of undefined',
+  'of null',
   'Cannot convert',
   'is not a function',
   'is not a constructor',

@@ -14,9 +14,15 @@ interface NativePdfViewProps {
 }
 
 export class NativePdfView extends Component<NativePdfViewProps> {
+  pageNumber = 1;
   private pageCount = 0;
 
-  override async componentDidMount(): Promise<void> {
+  override componentDidMount(): void {
+    void this.loadDocument();
+  }
+
+  /** Also follows any change of a native prop. Android then keeps its page, and iOS does not. */
+  async loadDocument(): Promise<void> {
     const { path, password = '' } = this.props;
     try {
       // iOS decodes the path, although the JavaScript component already has.
@@ -30,10 +36,22 @@ export class NativePdfView extends Component<NativePdfViewProps> {
       return;
     }
     this.emitMessage(`loadComplete|${this.pageCount}|595|842|[]`);
-    this.setNativePage(1);
+    this.scrollToPage(IS_IOS ? 1 : this.pageNumber);
   }
 
+  /** A command runs on the UI thread, after the events that are already on their way. */
   setNativePage(pageNumber: number): void {
+    void Promise.resolve().then(() => this.scrollToPage(pageNumber));
+  }
+
+  /** Both platforms also report it as a plain tap. */
+  tapLink(address: string): void {
+    this.emitMessage(`pageSingleTap|${this.pageNumber}|0|0`);
+    this.emitMessage(`linkPressed|${address}`);
+  }
+
+  scrollToPage(pageNumber: number): void {
+    this.pageNumber = pageNumber;
     this.emitMessage(`pageChanged|${pageNumber}|${this.pageCount}`);
   }
 

@@ -4,12 +4,16 @@ import type { DocumentOverview, OutlineEntry } from '../../../pdf/renderer';
 
 type OutlineNode = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>[number];
 
+/** A signature or a push button alone does not make a form. */
+async function hasFillableField(pdf: PDFDocumentProxy): Promise<boolean> {
+  const fields: { type?: string; editable?: boolean }[] = Object.values(
+    (await pdf.getFieldObjects()) ?? {},
+  ).flat();
+  return fields.some(({ type, editable }) => editable && type !== 'button');
+}
+
 export async function readOverview(pdf: PDFDocumentProxy): Promise<DocumentOverview> {
-  const { info } = await pdf.getMetadata();
-  return {
-    pageLabels: (await pdf.getPageLabels()) ?? [],
-    hasForm: 'IsAcroFormPresent' in info && info.IsAcroFormPresent === true,
-  };
+  return { pageLabels: (await pdf.getPageLabels()) ?? [], hasForm: await hasFillableField(pdf) };
 }
 
 async function findPageIndex(pdf: PDFDocumentProxy, { dest }: OutlineNode): Promise<number | null> {
