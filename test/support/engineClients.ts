@@ -8,6 +8,7 @@ import { createMemorySource } from '../../src/utils/byteStreams';
 import { EngineClient } from '../../src/webview/engine/EngineClient';
 import type { StartWebView } from '../../src/webview/engine/WebViewConnection';
 import { WEBVIEW_ENGINE } from './webViewEngine';
+import { assertBrowserSuite } from './assertBrowserSuite';
 
 export const startWebView: StartWebView =
   WEBVIEW_ENGINE === 'webkit' ? startWebKitWebView : startChromiumWebView;
@@ -19,6 +20,7 @@ export async function openAssetPack(name: AssetPackName) {
 
 /** Returns a client of the hidden WebView as it ships, which is stopped after the test file. */
 export function setUpEngine(): EngineClient {
+  assertBrowserSuite();
   const client = new EngineClient(startWebView, openAssetPack);
   afterAll(() => client.stop());
   return client;
