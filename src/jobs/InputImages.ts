@@ -12,7 +12,7 @@ import { readAsJpeg } from './openInput';
 
 const PHOTO_THUMBNAIL_QUALITY = 0.8;
 
-// One photo or PDF is decoded at a time, and a request that still waits here can be cancelled.
+// One PDF is decoded at a time, and a request that still waits here can be cancelled.
 const coverQueue = new SerialQueue();
 
 /** Leaves no document open in the renderer. */
@@ -48,13 +48,6 @@ export class InputImages {
   constructor(input: JobInput, services: InputServices) {
     this.input = input;
     this.services = services;
-  }
-
-  renderPhoto(maxEdgePixels: number, signal: AbortSignal): Promise<{ uri: string }> {
-    return coverQueue.enqueue(async () => {
-      throwIfCancelled(signal);
-      return renderPhotoThumbnail(this.input.uri, maxEdgePixels, this.services);
-    });
   }
 
   /** For lists of many PDFs, which must not all stay open in the renderer. */

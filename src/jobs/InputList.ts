@@ -17,6 +17,8 @@ export interface ListedInput extends JobInput {
   images: InputImages;
   /** Its password prompt was dismissed. No job starts until `unlockInput` has succeeded. */
   awaitsPassword: boolean;
+  /** It proved unreadable after it was listed. No job starts until it is removed. */
+  isDamaged?: boolean;
 }
 
 export interface InputRejection {
@@ -90,6 +92,13 @@ export class InputList {
       );
       this.store.updateState({ inputs });
     });
+  }
+
+  markDamaged({ id }: ListedInput): void {
+    const inputs = this.getState().inputs.map((input) =>
+      input.id === id ? { ...input, isDamaged: true } : input,
+    );
+    this.store.updateState({ inputs });
   }
 
   moveInput(fromIndex: number, toIndex: number): void {

@@ -8,6 +8,7 @@ import type { FileKind, ToolId } from '../records/records';
 import type { OperationResult, RunOperation } from '../webview/engine/engine';
 import type { InspectionContext } from './inspectors';
 import type { InputFacts, JobInput } from './jobInput';
+import type { PhotoOptions } from './photoOptions';
 import type { RedactionForm } from './redactionForm';
 
 type NoOptions = Record<never, never>;
@@ -21,7 +22,7 @@ export interface ToolOptions {
   watermark: { text: string; opacity: string; size: 'small' | 'medium' | 'large' };
   pageNumbers: { format: 'n' | 'n / total'; start: string; positions?: MarginPositions };
   headerFooter: { header: string; footer: string; positions?: MarginPositions };
-  imagesToPdf: { pageSize: 'a4' | 'letter' | 'fit'; quality: 'original' | ImageQuality };
+  imagesToPdf: PhotoOptions;
   zip: NoOptions;
   removeMetadata: AttachmentOptions;
   protect: { password: string; confirmation: string; isShown: boolean };

@@ -24,6 +24,7 @@ import {
   parseWatermarkText,
 } from './optionRules';
 import { listPageIndexes } from './pageRanges';
+import { DEFAULT_PHOTO_OPTIONS, getPageOptions, getPhotoEdit } from './photoOptions';
 import { EMPTY_REDACTION_FORM, listRedactedTerms } from './redactionForm';
 import { findConfirmationError, findNewPasswordError } from './passwordRules';
 import type { InputRules, ToolDefinition, ToolOptions, ToolResult } from './toolDefinition';
@@ -119,8 +120,11 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
 
   imagesToPdf: {
     inputs: { kind: 'image', minCount: 1, maxCount: 100, inspect: inspectImage },
-    defaults: { pageSize: 'a4', quality: 'original' },
-    run: (inputs, options, runOperation) => runOperation('convertImagesToPdf', inputs, options),
+    defaults: DEFAULT_PHOTO_OPTIONS,
+    run(inputs, options, runOperation) {
+      const edits = inputs.map((input) => getPhotoEdit(options, input));
+      return runOperation('convertImagesToPdf', inputs, { ...getPageOptions(options), edits });
+    },
   },
 
   zip: {

@@ -4,8 +4,10 @@
 export { extractPage } from './extractPage';
 export { readFillableDocument } from './fill/readFillableDocument';
 export { inspectPdf } from './inspectPdf';
+export { inspectPhoto, renderPhotoPreview } from './scan/photoQueries';
 export { listUnpagedAttachments } from './select/selectPages';
 export { countEarlierMarginLines, measureMarginText } from './stamp/marginQueries';
+export { measurePhotoPage } from './tools/convertImagesToPdf';
 export { listUncleanableAttachments } from './tools/removeMetadata';
 
 // Tools

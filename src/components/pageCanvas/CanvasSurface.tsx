@@ -22,6 +22,7 @@ import { DraggableBox, FixedBox } from './boxViews';
 import type { CanvasHandle, CanvasProps } from './canvasProps';
 import { CornerOverlay } from './CornerOverlay';
 import { DetailImage } from './DetailImage';
+import { Magnifier } from './Magnifier';
 import { ScaledLayer } from './ScaledLayer';
 import { SelectionFrame } from './SelectionFrame';
 import { MIN_DRAG_DISTANCE, useDragGesture } from './useDragGesture';
@@ -149,6 +150,14 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
           preview={preview}
         />
         {corners && <CornerOverlay corners={corners} viewport={viewport} preview={preview} />}
+        {corners && (
+          <Magnifier
+            imageUri={image.uri}
+            pageSize={pageSize}
+            preview={preview}
+            viewport={viewport}
+          />
+        )}
       </View>
     </GestureDetector>
   );

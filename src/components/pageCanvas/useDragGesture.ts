@@ -15,6 +15,7 @@ export interface DragPreview {
   boxId?: string;
   rect?: Rect;
   cornerPoints?: Point[];
+  draggedCorner?: Point;
 }
 
 export const MIN_DRAG_DISTANCE = 6;
@@ -65,7 +66,8 @@ export function useDragGesture(
     const offset = { x: point.x - start.x, y: point.y - start.y };
     if (dragTarget.kind === 'corner') {
       const cornerPoints = moveCorner(parts.cornerPoints, dragTarget.index, offset);
-      if (cornerPoints) preview.set({ cornerPoints });
+      if (cornerPoints)
+        preview.set({ cornerPoints, draggedCorner: cornerPoints[dragTarget.index] });
     } else if (dragTarget.kind === 'newBox') {
       const rect = spanRect(start, point);
       const minEdge = Math.min(rect.width * placement.width, rect.height * placement.height);

@@ -1,5 +1,6 @@
 import { POINTS_PER_INCH, type Size } from '../pageSizes';
 import type { PixelSize, ResampleRequest } from '../renderer';
+import { RenderError } from '../RenderError';
 
 export type ImageQuality = 'high' | 'medium' | 'low';
 
@@ -16,10 +17,16 @@ export const QUALITY_LEVELS: Record<ImageQuality, QualityLevel> = {
 };
 
 // The renderer needs 4 bytes for each pixel of an image that it decodes.
-export const MAX_DECODED_MEGAPIXELS = 120;
+const MAX_DECODED_MEGAPIXELS = 120;
 
 export function isTooLargeToDecode({ widthPixels, heightPixels }: PixelSize): boolean {
   return widthPixels * heightPixels > MAX_DECODED_MEGAPIXELS * 1e6;
+}
+
+export function assertDecodable(image: PixelSize, name: string): void {
+  if (isTooLargeToDecode(image)) {
+    throw new RenderError('imageTooLarge', { name, megapixels: MAX_DECODED_MEGAPIXELS });
+  }
 }
 
 /** Returns the lower of the two resolutions at which `image` covers `area`. */

@@ -53,3 +53,13 @@ export async function encodeImageFile(
   const file = await runWithPixels(pixels, (canvas) => canvas.convertToBlob(options));
   return new Uint8Array(await file.arrayBuffer());
 }
+
+export function resizePixels(pixels: Pixels, { width, height }: ImageSize): Promise<Pixels> {
+  return runWithPixels(pixels, (source) =>
+    runWithOffscreenCanvas({ width, height }, (context) => {
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(source, 0, 0, width, height);
+      return context.getImageData(0, 0, width, height);
+    }),
+  );
+}

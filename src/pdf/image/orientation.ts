@@ -21,6 +21,17 @@ const MATRICES_BY_ORIENTATION: Record<number, Matrix> = {
   8: [0, 1, -1, 0, 1, 0],
 };
 
+const ORIENTATIONS_AFTER_TURN: Record<number, number> = {
+  1: 6,
+  6: 3,
+  3: 8,
+  8: 1,
+  2: 7,
+  7: 4,
+  4: 5,
+  5: 2,
+};
+
 /** Reads the orientation from EXIF's TIFF structure. Missing or malformed data means upright. */
 export function readOrientation(tiff: Uint8Array | undefined): number {
   if (!tiff || tiff.length < TIFF_HEADER_BYTES) return UPRIGHT;
@@ -41,6 +52,12 @@ export function readOrientation(tiff: Uint8Array | undefined): number {
     return orientation in MATRICES_BY_ORIENTATION ? orientation : UPRIGHT;
   }
   return UPRIGHT;
+}
+
+/** Returns the orientation that shows the upright image turned clockwise. */
+export function turnOrientation(orientation: number, quarterTurns: number): number {
+  if (quarterTurns === 0) return orientation;
+  return turnOrientation(ORIENTATIONS_AFTER_TURN[orientation]!, quarterTurns - 1);
 }
 
 export function getOrientationMatrix(orientation = UPRIGHT): Matrix {

@@ -22,6 +22,8 @@ interface ToolFormProps<Id extends ToolId> extends InputListProps {
   toolId: Id;
   firstInput: ListedInput;
   form: ToolFormState<ToolOptions[Id]>;
+  lastEditedIndex: number;
+  onEditInput(index: number): void;
 }
 
 /** Inputs, options and output name. A tool's virtualised list, if it has one, scrolls them all. */
@@ -30,10 +32,11 @@ export function ToolForm<Id extends ToolId>({
   inputList,
   firstInput,
   form,
+  ...gridProps
 }: ToolFormProps<Id>): ReactNode {
   const { t } = useTranslation();
   const tool = TOOLS[toolId];
-  const { Fields, PageList, getRetry }: ToolView<Id> = TOOL_VIEWS[toolId];
+  const { Fields, PageList, InputGrid, getRetry }: ToolView<Id> = TOOL_VIEWS[toolId];
   const optionsProps = createOptionsProps<Id>(firstInput, form);
   const retry = getRetry?.(form.failure, form.options);
 
@@ -71,14 +74,20 @@ export function ToolForm<Id extends ToolId>({
     </>
   );
 
-  if (tool.inputs.maxCount > 1) {
+  if (InputGrid) {
     return (
-      <OrderedInputList
-        toolId={toolId}
+      <InputGrid
+        {...optionsProps}
+        {...gridProps}
         inputList={inputList}
         header={inputSections}
         footer={settingSections}
       />
+    );
+  }
+  if (tool.inputs.maxCount > 1) {
+    return (
+      <OrderedInputList inputList={inputList} header={inputSections} footer={settingSections} />
     );
   }
   const sections = (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PasswordDialog } from '../../components/overlays/PasswordDialog';
@@ -13,6 +13,7 @@ import { useJob } from './job/useJob';
 import { createDiscardQuestion, createStopQuestion } from './leaveQuestions';
 import { ToolFooter } from './ToolFooter';
 import { ToolForm } from './ToolForm';
+import { ToolInputEditor } from './ToolInputEditor';
 import { ToolIntroduction } from './ToolIntroduction';
 import { ToolStep } from './ToolStep';
 import { TOOL_VIEWS } from './toolViews';
@@ -25,6 +26,8 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   const inputList = useInputList(toolId, route.params.inputs);
   const job = useJob(inputList);
   const form = useToolForm(toolId, inputList, job);
+  const [inputEditor, setInputEditor] = useState({ index: 0, isOpen: false });
+  const editInput = (index: number): void => setInputEditor({ index, isOpen: true });
   const title = t(`tools.names.${toolId}`);
   const {
     inputs: [firstInput],
@@ -64,6 +67,20 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     return <ToolStep toolId={toolId} firstInput={firstInput} form={form} />;
   }
 
+  if (inputEditor.isOpen && firstInput) {
+    return (
+      <ToolInputEditor
+        toolId={toolId}
+        inputList={inputList}
+        index={inputEditor.index}
+        options={form.options}
+        onChange={form.changeOptions}
+        onEditInput={editInput}
+        onClose={() => setInputEditor({ ...inputEditor, isOpen: false })}
+      />
+    );
+  }
+
   const footer = firstInput && (
     <ToolFooter
       label={title}
@@ -75,7 +92,14 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   return (
     <ScreenLayout kind="stack" title={title} footer={footer}>
       {firstInput ? (
-        <ToolForm toolId={toolId} inputList={inputList} firstInput={firstInput} form={form} />
+        <ToolForm
+          toolId={toolId}
+          inputList={inputList}
+          firstInput={firstInput}
+          form={form}
+          lastEditedIndex={inputEditor.index}
+          onEditInput={editInput}
+        />
       ) : (
         <ToolIntroduction toolId={toolId} inputList={inputList} />
       )}

@@ -14,7 +14,13 @@ import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
 import { HeaderFooterFields } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
-import type { OptionsProps, PageListProps, StepProps } from './options/optionsProps';
+import type {
+  InputEditorProps,
+  InputGridProps,
+  OptionsProps,
+  PageListProps,
+  StepProps,
+} from './options/optionsProps';
 import { PageNumbersFields } from './options/PageNumbersFields';
 import {
   ExtractPagesList,
@@ -30,6 +36,8 @@ import { SplitFields } from './options/SplitFields';
 import { ToImagesFields } from './options/ToImagesFields';
 import { UnlockFields } from './options/UnlockFields';
 import { WatermarkFields } from './options/WatermarkFields';
+import { PhotoEditor } from './photos/PhotoEditor';
+import { PhotoGrid } from './photos/PhotoGrid';
 import { RedactFields } from './redact/RedactFields';
 import { RedactionResult } from './redact/RedactionResult';
 import { RedactStep } from './redact/RedactStep';
@@ -38,6 +46,10 @@ import { RedactStep } from './redact/RedactStep';
 export interface ToolView<Id extends ToolId> {
   Fields?: ComponentType<OptionsProps<Id>>;
   PageList?: ComponentType<PageListProps<Id>>;
+  /** Replaces the list of a tool's several inputs. */
+  InputGrid?: ComponentType<InputGridProps<Id>>;
+  /** Replaces the whole screen while one of several inputs is edited. */
+  InputEditor?: ComponentType<InputEditorProps<Id>>;
   /** Replaces the whole screen. It opens as soon as there is an input. */
   Step?: ComponentType<StepProps<Id>>;
   /** Shown above the files of a successful job. */
@@ -61,7 +73,7 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   watermark: { Fields: WatermarkFields },
   pageNumbers: { Fields: PageNumbersFields },
   headerFooter: { Fields: HeaderFooterFields },
-  imagesToPdf: { Fields: ImagesToPdfFields },
+  imagesToPdf: { Fields: ImagesToPdfFields, InputGrid: PhotoGrid, InputEditor: PhotoEditor },
   zip: {},
   removeMetadata: { Fields: RemoveMetadataSummary },
   protect: { Fields: ProtectFields },

@@ -58,6 +58,7 @@ export function useToolForm<Id extends ToolId>(
   const view = TOOL_VIEWS[toolId];
   const [firstInput] = inputs;
   const waitingInput = inputs.find((input) => input.awaitsPassword);
+  const damagedInput = inputs.find((input) => input.isDamaged);
   const readableInput = waitingInput ? undefined : firstInput;
   const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, readableInput);
   const [typedName, setTypedName] = useState<string>();
@@ -75,7 +76,8 @@ export function useToolForm<Id extends ToolId>(
 
   const inputError = findInputError(toolId, inputs);
   const optionErrors = readableInput ? listOptionErrors(toolId, options, readableInput) : [];
-  const canSubmit = !isLoading && !waitingInput && !inputError && optionErrors.length === 0;
+  const canSubmit =
+    !isLoading && !damagedInput && !waitingInput && !inputError && optionErrors.length === 0;
   const fieldErrors: FieldMessages<ToolOptions[Id]> = {};
   for (const { field, error } of optionErrors) {
     if (hasTypedText(options[field])) fieldErrors[field] = describeError(error, t);
@@ -85,6 +87,7 @@ export function useToolForm<Id extends ToolId>(
 
   function getHint(): string | undefined {
     if (waitingInput) return t('tools.inputs.awaitsPassword', { name: waitingInput.name });
+    if (damagedInput) return t('renderErrors.imageUnreadable', { name: damagedInput.name });
     const missingValue = optionErrors.find(({ field }) => !hasTypedText(options[field]));
     // The pages of a grid push its fields far out of view.
     const error = inputError ?? (view.PageList ? optionErrors[0] : missingValue)?.error;

@@ -9,7 +9,6 @@ import { Card } from '../../../components/layout/Card';
 import { Icon } from '../../../components/display/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
-import type { InputRules } from '../../../jobs/toolDefinition';
 import { SHADOWS } from '../../../theme/palette';
 import { usePalette } from '../../../theme/PaletteProvider';
 import {
@@ -22,7 +21,6 @@ import {
 
 interface OrderedInputCardProps {
   input: ListedInput;
-  kind: InputRules['kind'];
   list: InputList;
   index: number;
   isLast: boolean;
@@ -35,7 +33,6 @@ const DRAG_DELAY_MS = 200;
 
 export function OrderedInputCard({
   input,
-  kind,
   list,
   index,
   isLast,
@@ -47,7 +44,6 @@ export function OrderedInputCard({
   const palette = usePalette();
 
   function renderImage(maxEdgePixels: number, signal: AbortSignal): Promise<{ uri: string }> {
-    if (kind === 'image') return input.images.renderPhoto(maxEdgePixels, signal);
     return input.images.renderCover(maxEdgePixels, signal);
   }
 
@@ -66,11 +62,7 @@ export function OrderedInputCard({
         style={[styles.card, isDragged && [styles.dragged, { borderColor: palette.accent }]]}
       >
         <Icon icon={GripVertical} size={18} color="secondaryText" />
-        <InputThumbnail
-          input={input}
-          kind={kind}
-          renderImage={isInView ? renderImage : undefined}
-        />
+        <InputThumbnail input={input} renderImage={isInView ? renderImage : undefined} />
         <View style={styles.lines}>
           <View style={styles.line}>
             <View style={styles.fill}>
@@ -80,7 +72,7 @@ export function OrderedInputCard({
           </View>
           <View style={styles.line}>
             <View style={styles.fill}>
-              <InputDetails input={input} kind={kind} />
+              <InputDetails input={input} />
               <EnterPasswordButton input={input} list={list} />
             </View>
             <IconButton

@@ -5,12 +5,11 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 
 import { AppText } from '../../../components/display/AppText';
 import type { ListedInput } from '../../../jobs/InputList';
-import { TOOLS } from '../../../jobs/tools';
 import { toolStyles } from '../toolStyles';
 import { OrderedInputCard } from './OrderedInputCard';
 import type { InputListProps } from './useInputList';
 
-interface OrderedInputListProps extends InputListProps {
+interface OrderedInputListProps extends Pick<InputListProps, 'inputList'> {
   header: ReactNode;
   footer: ReactNode;
 }
@@ -26,7 +25,6 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 const MemoizedInputCard = memo(OrderedInputCard);
 
 export function OrderedInputList({
-  toolId,
   inputList: { list, inputs },
   header,
   footer,
@@ -34,13 +32,11 @@ export function OrderedInputList({
   const { t } = useTranslation();
   const [isDragging, setIsDragging] = useState(false);
   const [viewableIds, setViewableIds] = useState<string[]>([]);
-  const { kind } = TOOLS[toolId].inputs;
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<ListedInput>) => (
       <MemoizedInputCard
         input={item}
-        kind={kind}
         list={list}
         index={inputs.indexOf(item)}
         isLast={item === inputs.at(-1)}
@@ -49,7 +45,7 @@ export function OrderedInputList({
         onDragStart={drag}
       />
     ),
-    [inputs, kind, list, viewableIds],
+    [inputs, list, viewableIds],
   );
 
   return (

@@ -16,12 +16,11 @@ export function SingleInputCard({ input, list, hasEdits }: RemoveInputButtonProp
     <Card role="group" aria-label={input.name} style={styles.card}>
       <InputThumbnail
         input={input}
-        kind="pdf"
         renderImage={(maxEdgePixels, signal) => input.images.renderPage(0, maxEdgePixels, signal)}
       />
       <View style={styles.text}>
         <InputName input={input} />
-        <InputDetails input={input} kind="pdf" />
+        <InputDetails input={input} />
         <EnterPasswordButton input={input} list={list} />
       </View>
       <RemoveInputButton input={input} list={list} hasEdits={hasEdits} />

@@ -1,5 +1,4 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -13,14 +12,12 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { InputList, ListedInput } from '../../../jobs/InputList';
-import type { InputRules } from '../../../jobs/toolDefinition';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { createDiscardQuestion } from '../leaveQuestions';
 import { useRenderedImage, type RenderImage } from '../../../hooks/useRenderedImage';
 
 interface InputPartProps {
   input: ListedInput;
-  kind: InputRules['kind'];
 }
 
 interface InputButtonProps {
@@ -38,7 +35,6 @@ const THUMBNAIL_EDGE = 80;
 
 export function InputThumbnail({
   input,
-  kind,
   renderImage,
 }: InputPartProps & { renderImage: RenderImage<{ uri: string }> | undefined }): ReactNode {
   const palette = usePalette();
@@ -48,7 +44,6 @@ export function InputThumbnail({
     THUMBNAIL_EDGE,
     isLocked ? undefined : renderImage,
   );
-  const kindIcon = kind === 'pdf' ? FileText : ImageIcon;
 
   return (
     <View
@@ -58,7 +53,7 @@ export function InputThumbnail({
       {image ? (
         <Image source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon icon={isLocked ? Lock : kindIcon} size={20} color="secondaryText" />
+        <Icon icon={isLocked ? Lock : FileText} size={20} color="secondaryText" />
       )}
     </View>
   );
@@ -72,7 +67,7 @@ export function InputName({ input }: { input: ListedInput }): ReactNode {
   );
 }
 
-export function InputDetails({ input, kind }: InputPartProps): ReactNode {
+export function InputDetails({ input }: InputPartProps): ReactNode {
   const { t } = useTranslation();
   const size = useFormatters().formatFileSize(input.sizeBytes);
   const pages =
@@ -81,7 +76,7 @@ export function InputDetails({ input, kind }: InputPartProps): ReactNode {
       : t('tools.pageCount', { count: input.pageCount });
   return (
     <AppText variant="help" color="secondaryText">
-      {kind === 'pdf' ? `${pages} · ${size}` : size}
+      {`${pages} · ${size}`}
     </AppText>
   );
 }

@@ -2,17 +2,36 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { QualityChoice } from './QualityChoice';
 
 const PAGE_SIZES = ['a4', 'letter', 'fit'] as const;
+const SCAN_COLORS = ['color', 'gray', 'blackAndWhite'] as const;
 const QUALITIES = ['original', 'high', 'medium', 'low'] as const;
 
 export function ImagesToPdfFields({ options, onChange }: OptionsProps<'imagesToPdf'>): ReactNode {
   const { t } = useTranslation();
   return (
     <OptionsCard>
+      <SwitchRow
+        label={t('tools.photos.scan')}
+        help={t('tools.photos.scanHelp')}
+        value={options.isScan}
+        onChange={(isScan) => onChange({ isScan })}
+      />
+      {options.isScan && (
+        <ChoiceGroup
+          label={t('tools.photos.colors')}
+          options={SCAN_COLORS.map((value) => ({
+            value,
+            label: t(`tools.photos.scanColors.${value}`),
+          }))}
+          value={options.scanColor}
+          onChange={(scanColor) => onChange({ scanColor })}
+        />
+      )}
       <ChoiceGroup
         label={t('tools.imagesToPdf.pageSize')}
         options={PAGE_SIZES.map((value) => ({

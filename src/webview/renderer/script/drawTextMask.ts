@@ -1,5 +1,6 @@
+import { fitCanvasSize } from '../../../pdf/image/fitCanvasSize';
 import type { TextMask, TextMaskRequest } from '../../../pdf/renderer';
-import { fitCanvasSize, runWithCanvas } from './canvas';
+import { runWithCanvas } from './canvas';
 import { deflateChunks } from '../../../pdf/image/deflateChunks';
 
 /** Distances from the start of the baseline to the edges of the mask, in pixels. */

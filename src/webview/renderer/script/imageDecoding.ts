@@ -1,5 +1,6 @@
+import { fitCanvasSize } from '../../../pdf/image/fitCanvasSize';
 import type { EncodedImage, ResampleRequest } from '../../../pdf/renderer';
-import { encodeJpeg, fillWithWhite, fitCanvasSize, runWithCanvas } from './canvas';
+import { encodeJpeg, fillWithWhite, runWithCanvas } from './canvas';
 import { deflateChunks } from '../../../pdf/image/deflateChunks';
 
 // Reading in bands keeps the canvas within its limits for an image of any height.

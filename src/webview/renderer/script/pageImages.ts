@@ -1,5 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { fitCanvasSize } from '../../../pdf/image/fitCanvasSize';
 import { POINTS_PER_INCH } from '../../../pdf/pageSizes';
 import type {
   PageImage,
@@ -10,7 +11,7 @@ import type {
 import { RenderError } from '../../../pdf/RenderError';
 import { UNIT_RECT } from '../../../utils/geometry';
 import type { ThumbnailRequest } from '../messages';
-import { encodeJpeg, encodeJpegUri, fitCanvasSize, runWithCanvas } from './canvas';
+import { encodeJpeg, encodeJpegUri, runWithCanvas } from './canvas';
 import { startLossReport } from './startLossReport';
 
 const THUMBNAIL_JPEG_QUALITY = 0.85;
