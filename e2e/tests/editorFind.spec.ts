@@ -110,6 +110,16 @@ test('the current match fits in what a keyboard leaves in landscape', async ({
   await expect(editorPage.currentHighlight).toBeInViewport({ ratio: 1 });
 });
 
+test('the fields keep their width in a short, narrow window', async ({ editorPage, page }) => {
+  await editorPage.openSeededNote({ bodyHtml: '<p>cat</p>' });
+  await page.setViewportSize({ width: 390, height: 480 });
+  await editorPage.startSearch('cat');
+
+  const box = await editorPage.findSheet.getByRole('textbox', { name: 'Find' }).boundingBox();
+
+  expect(box!.width).toBeGreaterThan(150);
+});
+
 test('closing the sheet removes the highlights and changes nothing', async ({ editorPage }) => {
   const note = await editorPage.openSeededNote({ bodyHtml: '<p>cat</p>' });
   await editorPage.startSearch('cat');

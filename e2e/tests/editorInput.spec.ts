@@ -217,3 +217,16 @@ test('Enter in the title moves to the body', async ({ editorPage }) => {
   await expect(editorPage.body).toBeFocused();
   await expect(editorPage.title).toHaveValue('Trip');
 });
+
+test('Undo after typing in the body and then the title takes back the title', async ({
+  editorPage,
+}) => {
+  await editorPage.openNewNote();
+  await editorPage.typeText('body');
+  await editorPage.title.fill('Trip');
+
+  await editorPage.getButton('Undo').click();
+
+  await expect(editorPage.title).toHaveValue('');
+  await editorPage.expectBodyHtml('<p>body</p>');
+});

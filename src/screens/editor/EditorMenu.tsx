@@ -71,6 +71,12 @@ export function EditorMenu({
     navigation.goBack();
   }
 
+  async function openHistory(): Promise<void> {
+    // Versions are written with the next save.
+    await draft.autosaver.flushChanges();
+    onSheetChange('history');
+  }
+
   function formatDates(): string {
     return [
       t('editor.createdAt', { date: formatDateTime(fields.createdAt) }),
@@ -97,7 +103,7 @@ export function EditorMenu({
     },
     ...(draft.isEmpty() ? [] : copyItems),
     { icon: FileOutput, label: t('notes.export'), onPress: () => onSheetChange('export') },
-    { icon: History, label: t('versions.title'), onPress: () => onSheetChange('history') },
+    { icon: History, label: t('versions.title'), onPress: openHistory },
     { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: deleteDraft },
   ];
 

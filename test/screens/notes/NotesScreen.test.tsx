@@ -36,6 +36,49 @@ test('skeleton cards show until the notes have loaded', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
+test('the first notes show while the rest load, and a search does not yet report none', async () => {
+  await storage.setFirstNoteIds([NOTE.id]);
+  jest.spyOn(storage, 'getNotes').mockReturnValue(new Promise(() => {}));
+  renderApp();
+  await screen.findByText('Soup');
+
+  fireEvent.changeText(screen.getByLabelText('Search notes'), 'stew');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('Duplicate stores an unpinned copy with the same body and colour', async () => {
+  storage.notes.set(NOTE.id, { ...NOTE, pinned: true, colorIndex: 2 });
+  renderApp();
+
+  await pressButtons('More options', 'Duplicate');
+  await screen.findByText('Soup (copy)');
+
+  expect([...storage.notes.values()]).toMatchObject([
+    { title: 'Soup', pinned: true },
+    { bodyHtml: NOTE.bodyHtml, colorIndex: 2, pinned: false },
+  ]);
+});
+
+test('Send as text shares the title and the list markers', async () => {
+  storage.notes.set(NOTE.id, { ...NOTE, bodyHtml: '<ul><li>leeks</li></ul>' });
+  renderApp();
+
+  await pressButtons('More options', 'Send as text');
+
+  await waitFor(() =>
+    expect(device.externalApps.shareText).toHaveBeenCalledWith('Soup\n\n• leeks'),
+  );
+});
+
+test('Recently deleted opens from the list', async () => {
+  renderApp();
+
+  await pressControl('Recently deleted');
+
+  expect(await screen.findByText('No deleted notes')).toBeOnTheScreen();
+});
+
 test('a failed read is shown as an error that can be retried, not as an empty list', async () => {
   jest.spyOn(storage, 'getNotes').mockRejectedValueOnce(new Error('read failed'));
   renderApp();
