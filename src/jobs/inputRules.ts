@@ -49,10 +49,15 @@ export function listInputWarnings(toolId: ToolId, inputs: readonly JobInput[]): 
   // Only a PDF can keep a password.
   const convertedInputs = TOOLS[toolId].getOutputKind ? changedInputs : [];
   const copiedInputs = isArchive ? inputs : [];
+  // Most official forms have usage rights, which Fill & Sign removes without harm.
+  const signedInputs = changedInputs.filter(
+    ({ isSigned, hasOnlyUsageRights }) =>
+      isSigned && !(hasOnlyUsageRights && toolId === 'fillSign'),
+  );
   const warnings: InputWarning[] = [
     { code: 'largeFile', inputs: inputs.filter(({ sizeBytes }) => sizeBytes > LARGE_FILE_BYTES) },
     { code: 'largeTotal', inputs: sumInputBytes(inputs) > LARGE_TOTAL_BYTES ? inputs : [] },
-    { code: 'signed', inputs: changedInputs.filter(({ isSigned }) => isSigned) },
+    { code: 'signed', inputs: signedInputs },
     {
       code: 'passwordRemoved',
       inputs: convertedInputs.filter(({ lock }) => lock === 'openedWithPassword'),

@@ -10,6 +10,7 @@ export interface InputFacts {
   /** 1 for an image, and 0 while `lock` is `needsPassword`. */
   pageCount: number;
   isSigned?: boolean;
+  hasOnlyUsageRights?: boolean;
   hasAttachments?: boolean;
   placeholder?: Placeholder;
   /** The engine cannot read the file, but the renderer can. */

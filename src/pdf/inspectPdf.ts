@@ -16,6 +16,8 @@ export type PdfInspection =
       lock: 'none' | 'opensWithoutPassword' | 'openedWithPassword';
       pageCount: number;
       isSigned: boolean;
+      /** The only signature is the one with which a form's publisher enables it in Acrobat Reader. */
+      hasOnlyUsageRights: boolean;
       /** Files are attached to the document as a whole. */
       hasAttachments: boolean;
       placeholder?: Placeholder;
@@ -84,9 +86,7 @@ async function countPages(loader: ObjectLoader): Promise<number | undefined> {
   return pageCount > 0 && pageCount === (await loadCount(loader, root)) ? pageCount : undefined;
 }
 
-/** Looks for a certification or usage-rights signature, and for a signed field. */
-async function hasSignature(loader: ObjectLoader, catalog?: PDFDict): Promise<boolean> {
-  if ((await loadDict(loader, catalog, 'Perms'))?.keys().length) return true;
+async function hasSignedField(loader: ObjectLoader, catalog?: PDFDict): Promise<boolean> {
   const form = await loadDict(loader, catalog, 'AcroForm');
   const fields = new Set(await loadElements(loader, form, 'Fields'));
   for (const value of fields) {
@@ -96,6 +96,17 @@ async function hasSignature(loader: ObjectLoader, catalog?: PDFDict): Promise<bo
     (await loadElements(loader, field, 'Kids'))?.forEach((kid) => fields.add(kid));
   }
   return false;
+}
+
+async function inspectSignatures(
+  loader: ObjectLoader,
+  catalog?: PDFDict,
+): Promise<{ isSigned: boolean; hasOnlyUsageRights: boolean }> {
+  const permissionKeys = (await loadDict(loader, catalog, 'Perms'))?.keys() ?? [];
+  const hasSigner =
+    permissionKeys.includes(PDFName.of('DocMDP')) || (await hasSignedField(loader, catalog));
+  const isSigned = hasSigner || permissionKeys.length > 0;
+  return { isSigned, hasOnlyUsageRights: isSigned && !hasSigner };
 }
 
 async function hasAttachments(loader: ObjectLoader, catalog?: PDFDict): Promise<boolean> {
@@ -132,7 +143,7 @@ export async function inspectPdf(input: PdfInput): Promise<PdfInspection> {
       return {
         lock: encryptionKey ? encryptedLock : 'none',
         pageCount,
-        isSigned: await hasSignature(loader, catalog),
+        ...(await inspectSignatures(loader, catalog)),
         hasAttachments: await hasAttachments(loader, catalog),
         placeholder: await findPlaceholder(loader, catalog),
         encryptionKey,

@@ -31,6 +31,8 @@ test.each<[ToolId, number, Partial<JobInput>, string[]]>([
   ['rotate', 1, { isSigned: true }, ['signed']],
   ['rotate', 1, { lock: 'openedWithPassword' }, []],
   ['rotate', 1, { lock: 'opensWithoutPassword' }, []],
+  ['fillSign', 1, { isSigned: true }, ['signed']],
+  ['fillSign', 1, { isSigned: true, hasOnlyUsageRights: true }, []],
   ['zip', 1, { isSigned: true }, []],
   ['zip', 1, { lock: 'needsPassword' }, ['passwordKept']],
 ])('%s with %d inputs of %j warns of %j', (toolId, count, fields, expectedCodes) => {

@@ -3,6 +3,8 @@ import { addPageNumbers } from '../../src/pdf/tools/addPageNumbers';
 import { addWatermark } from '../../src/pdf/tools/addWatermark';
 import { compressPdf } from '../../src/pdf/tools/compressPdf';
 import { extractPage } from '../../src/pdf/extractPage';
+import { MARK_INKS } from '../../src/pdf/fill/markInks';
+import { fillAndSign } from '../../src/pdf/tools/fillAndSign';
 import { mergePdfs } from '../../src/pdf/tools/mergePdfs';
 import { removeMetadata } from '../../src/pdf/tools/removeMetadata';
 import { removePages } from '../../src/pdf/tools/removePages';
@@ -20,6 +22,14 @@ export interface PdfTool {
 }
 
 const ALL_PAGES = [[1, 2, 3]];
+const TICK = {
+  id: 'tick',
+  kind: 'tick',
+  ink: MARK_INKS.tick,
+  color: 'black',
+  pageIndex: 0,
+  rect: { x: 0.5, y: 0.5, width: 0.02, height: 0.02 },
+} as const;
 
 /** Each tool that parses a PDF, with options for an input of three pages. */
 export const PDF_TOOLS: readonly PdfTool[] = [
@@ -78,6 +88,12 @@ export const PDF_TOOLS: readonly PdfTool[] = [
   {
     name: 'removeMetadata',
     run: (input, context) => removeMetadata(input, {}, context),
+    outputPages: ALL_PAGES,
+  },
+  {
+    name: 'fillSign',
+    run: (input, context) =>
+      fillAndSign(input, { fieldChanges: [], items: [TICK], isFinal: true }, context),
     outputPages: ALL_PAGES,
   },
   { name: 'unlock', run: unlockPdf, outputPages: ALL_PAGES },

@@ -28,6 +28,7 @@ export interface FormWidget {
   alignment: TextAlignment;
   /** The value that ticks this check box or radio button. */
   onState?: string;
+  isRadioButton?: boolean;
 }
 
 export interface FormField {

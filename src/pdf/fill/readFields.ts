@@ -115,7 +115,7 @@ function getButtonLabel({ lineage }: DocumentWidget, state: string): string {
   return readOptions(lineage)[kidIndex]?.label || decodeStateName(state);
 }
 
-/** Also gives each of `widgets` its `onState`. */
+/** Also sets `onState` and `isRadioButton` on each of `widgets`. */
 function readButtonGroup(widgets: Widgets): Pick<FormField, 'kind' | 'value' | 'options'> {
   const { lineage } = widgets[0];
   const isRadio = hasFieldFlag(lineage, 'radio');
@@ -127,6 +127,7 @@ function readButtonGroup(widgets: Widgets): Pick<FormField, 'kind' | 'value' | '
     const [dict] = widget.lineage;
     const state = findOnState(dict) ?? (isRadio ? String(index) : checkboxState);
     widget.onState = state;
+    widget.isRadioButton = isRadio;
     optionsByState.set(state, { value: state, label: getButtonLabel(widget, state) });
     if ((getName(dict, 'AS') ?? fieldState) === state) value = [state];
   }

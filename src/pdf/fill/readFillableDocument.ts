@@ -58,7 +58,7 @@ export async function readFillableDocument(
   const document = await openPdf(input, context);
   const fields = (await readFields(document)).flatMap(toFillableField);
   return {
-    fields: labelFields(sortInTabOrder(fields, document.pages)),
+    fields: await labelFields(sortInTabOrder(fields, document.pages), input, context.renderer),
     pageSizes: document.pages.map(getPageFrame).map(({ width, height }) => ({ width, height })),
     characterWidths: listCharacterWidths(),
   };

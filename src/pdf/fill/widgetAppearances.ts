@@ -81,7 +81,7 @@ function writeButtonAppearance(widget: DocumentWidget, onState: string, isOn: bo
   const { width, height } = widget.size;
   const edge = Math.min(width, height);
   const [left, bottom] = [(width - edge) / 2, (height - edge) / 2];
-  const ink = hasFieldFlag(widget.lineage, 'radio') ? MARK_INKS.dot : MARK_INKS.tick;
+  const ink = widget.isRadioButton ? MARK_INKS.dot : MARK_INKS.tick;
   const mark = drawInk(ink, { left, bottom, right: left + edge, top: bottom + edge });
   const frame = drawFrame(widget);
   const states = {

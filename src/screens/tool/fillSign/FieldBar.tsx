@@ -43,6 +43,7 @@ export function FieldBar({ editor, field, value, onOpenSheet }: FieldBarProps): 
   const submitProps = {
     returnKeyType: nextField ? 'next' : 'done',
     submitBehavior: 'submit',
+    blurOnSubmit: false,
     onSubmitEditing: () => moveToField(nextField),
   } as const;
 

@@ -105,6 +105,8 @@ export const FieldControl = memo(function FieldControl({
   }
   return (
     <TextField
+      // A multi-line input is another native view, which the ref has to follow.
+      key={String(kind === 'multiline')}
       label={label}
       value={formatFieldValue(field, value)}
       multiline={kind === 'multiline'}

@@ -5,17 +5,15 @@ import {
   type FillEdits,
   type FormField,
   type FormWidget,
-  type InkItem,
   type PlacedItem,
   type TextItem,
 } from '../../../pdf/fill/fillModel';
-import { getDefaultHeight, getItemHeight, placeInk, placeText } from '../../../pdf/fill/itemLayout';
-import { PAPER_SIZES, type Size } from '../../../pdf/pageSizes';
 import type { Ink } from '../../../records/signature';
 import type { Point } from '../../../utils/geometry';
 import { ObservableState } from '../../../utils/ObservableState';
 import {
   getFieldValue,
+  listChangedPages,
   putItem,
   recordEdit,
   redoEdit,
@@ -24,9 +22,7 @@ import {
   undoEdit,
   type EditHistory,
 } from './editHistory';
-
-/** What the next tap on the page adds. */
-export type ItemTemplate = Pick<TextItem, 'kind' | 'text'> | Pick<InkItem, 'kind' | 'ink'>;
+import { createFieldSignature, createItem, setItemText, type ItemTemplate } from './placedItems';
 
 export type Selection =
   | { kind: 'field'; field: FormField; widget: FormWidget }
@@ -38,9 +34,6 @@ export interface FillEditorState {
   selection?: Selection;
   template?: ItemTemplate;
 }
-
-// A signature may reach over its line, which is often no taller than a line of text.
-const SIGNATURE_FIELD_OVERHANG = 1.4;
 
 /** The state and the commands of the Fill & Sign screen. */
 export class FillEditor extends ObservableState<FillEditorState> {
@@ -112,47 +105,17 @@ export class FillEditor extends ObservableState<FillEditorState> {
     this.applyEdit(setFieldValue(this.getEdits(), field, newValue));
   }
 
-  /** The new item takes the size and colour of the last one of its kind. */
   addItem(template: ItemTemplate, point: Point): void {
-    const { pageIndex } = this.getState();
-    const pageSize = this.getPageSize(pageIndex);
-    const previousItem = this.getEdits().items.findLast(({ kind }) => kind === template.kind);
-    const height = previousItem
-      ? getItemHeight(previousItem, this.getPageSize(previousItem.pageIndex))
-      : getDefaultHeight(template.kind, pageSize);
-    const base = { id: this.createId(), pageIndex, color: previousItem?.color ?? 'black' };
-    if (template.kind === 'text') {
-      const origin = { x: point.x, y: point.y - height / pageSize.height / 2 };
-      const request = { text: template.text, origin, lineHeight: height };
-      this.insertItem({
-        ...base,
-        ...template,
-        ...placeText(request, pageSize, this.document.characterWidths),
-      });
-    } else {
-      const rect = placeInk(template.ink, { center: point, height }, pageSize);
-      this.insertItem({ ...base, ...template, rect });
-    }
+    const target = { id: this.createId(), pageIndex: this.getState().pageIndex, point };
+    this.insertItem(createItem(template, target, this.getEdits().items, this.document));
     // Ticks and crosses usually come several at a time.
     const isRepeated = template.kind === 'tick' || template.kind === 'cross';
     this.updateState({ template: isRepeated ? template : undefined });
   }
 
-  signField({ pageIndex, rect }: FormWidget, ink: Ink): void {
-    const pageSize = this.getPageSize(pageIndex);
-    const fieldHeight = rect.height * pageSize.height;
-    const minHeight = Math.min(
-      fieldHeight * SIGNATURE_FIELD_OVERHANG,
-      getDefaultHeight('signature', pageSize),
-    );
-    const area = {
-      center: { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 },
-      height: Math.max(fieldHeight, minHeight),
-      maxWidth: rect.width * pageSize.width,
-    };
-    const placement = { id: this.createId(), pageIndex, rect: placeInk(ink, area, pageSize) };
-    this.insertItem({ ...placement, kind: 'signature', ink, color: 'black' });
-    this.updateState({ pageIndex });
+  signField(widget: FormWidget, ink: Ink): void {
+    this.insertItem(createFieldSignature(this.createId(), widget, ink, this.document));
+    this.updateState({ pageIndex: widget.pageIndex });
   }
 
   updateItem(item: PlacedItem, changes: Partial<Pick<PlacedItem, 'rect' | 'color'>>): void {
@@ -162,10 +125,10 @@ export class FillEditor extends ObservableState<FillEditorState> {
   }
 
   typeInItem(item: TextItem, text: string): void {
-    const pageSize = this.getPageSize(item.pageIndex);
-    const request = { text, origin: item.rect, lineHeight: getItemHeight(item, pageSize) };
-    const layout = placeText(request, pageSize, this.document.characterWidths);
-    this.applyEdit(putItem(this.getEdits(), { ...item, ...layout }), `item:${item.id}`);
+    this.applyEdit(
+      putItem(this.getEdits(), setItemText(item, text, this.document)),
+      `item:${item.id}`,
+    );
   }
 
   deleteItem(itemId: string): void {
@@ -174,17 +137,22 @@ export class FillEditor extends ObservableState<FillEditorState> {
   }
 
   undoEdit(): void {
-    this.updateState({ history: undoEdit(this.getState().history) });
-    this.dropMissingSelection();
+    this.restoreHistory(undoEdit(this.getState().history));
   }
 
   redoEdit(): void {
-    this.updateState({ history: redoEdit(this.getState().history) });
-    this.dropMissingSelection();
+    this.restoreHistory(redoEdit(this.getState().history));
   }
 
-  private getPageSize(pageIndex: number): Size {
-    return this.document.pageSizes[pageIndex] ?? PAPER_SIZES.letter;
+  /** Turns to the page that changes, so that Undo never acts out of sight. */
+  private restoreHistory(history: EditHistory): void {
+    const pageIndexes = listChangedPages(this.getEdits(), history.present, this.document.fields);
+    this.updateState({ history });
+    this.dropMissingSelection();
+    const [pageIndex] = pageIndexes;
+    if (pageIndex !== undefined && !pageIndexes.includes(this.getState().pageIndex)) {
+      this.updateState({ pageIndex, selection: undefined });
+    }
   }
 
   private applyEdit(edits: FillEdits, groupKey?: string): void {

@@ -1,3 +1,4 @@
+import { useFonts } from 'expo-font';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,17 @@ import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import type { StepProps } from '../options/optionsProps';
 import { toolStyles } from '../toolStyles';
 import { FillWorkspace } from './FillWorkspace';
+import { PREVIEW_FONT_ASSETS } from './TextLayoutView';
 import { useFillableDocument } from './useFillableDocument';
 
 export function FillSignStep(props: StepProps<'fillSign'>): ReactNode {
   const { input, onClose } = props;
   const { t } = useTranslation();
   const { data: document, error, refetch } = useFillableDocument(input);
-  if (document) return <FillWorkspace key={input.id} {...props} document={document} />;
+  const [isFontLoaded, fontError] = useFonts(PREVIEW_FONT_ASSETS);
+  if (document && (isFontLoaded || fontError)) {
+    return <FillWorkspace key={input.id} {...props} document={document} />;
+  }
 
   return (
     <ScreenLayout

@@ -16,7 +16,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { MARK_INKS } from '../../../pdf/fill/markInks';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { barStyles } from './barStyles';
-import type { FillEditor, FillEditorState, ItemTemplate } from './FillEditor';
+import type { FillEditor, FillEditorState } from './FillEditor';
+import type { ItemTemplate } from './placedItems';
 
 interface ItemToolbarProps {
   editor: FillEditor;

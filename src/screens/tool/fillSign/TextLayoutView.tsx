@@ -1,3 +1,4 @@
+import { Arimo_400Regular } from '@expo-google-fonts/arimo/400Regular';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -13,7 +14,9 @@ interface TextLayoutViewProps {
   rotation?: number;
 }
 
-// The phone's font may run wider or taller than Helvetica, and must not wrap or be cut off.
+/** Arimo has Helvetica's widths, and Android has no Helvetica. */
+export const PREVIEW_FONT_ASSETS = { Arimo_400Regular };
+// Other scripts may run wider or taller than estimated, and must not wrap or be cut off.
 const OVERFLOW_FRACTION = 0.5;
 // Android throws on a font size that rounds to nothing.
 const MIN_FONT_SIZE = 1;
@@ -75,5 +78,5 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'none' },
   line: { position: 'absolute', left: 0, right: 0 },
   highlighted: { backgroundColor: HIGHLIGHT_COLOR },
-  text: { position: 'absolute', fontFamily: 'Helvetica' },
+  text: { position: 'absolute', fontFamily: 'Arimo_400Regular' },
 });

@@ -57,3 +57,20 @@ export function putItem(edits: FillEdits, item: PlacedItem): FillEdits {
 export function removeItem(edits: FillEdits, itemId: string): FillEdits {
   return { ...edits, items: edits.items.filter(({ id }) => id !== itemId) };
 }
+
+function listDifferences<Entry>(first: readonly Entry[], second: readonly Entry[]): Entry[] {
+  return [...first, ...second].filter((entry) => !first.includes(entry) || !second.includes(entry));
+}
+
+export function listChangedPages(
+  before: FillEdits,
+  after: FillEdits,
+  fields: readonly FormField[],
+): number[] {
+  const widgets = listDifferences(before.fieldChanges, after.fieldChanges).flatMap(
+    ({ fieldId }) => fields.find(({ id }) => id === fieldId)?.widgets ?? [],
+  );
+  return [...widgets, ...listDifferences(before.items, after.items)].map(
+    ({ pageIndex }) => pageIndex,
+  );
+}

@@ -42,12 +42,9 @@ function renderValue(
       <TextLayoutView layout={layout} color={INK_COLORS.black} size={size} rotation={rotation} />
     );
   }
+  const ink = widget.isRadioButton ? MARK_INKS.dot : MARK_INKS.tick;
   const edge = Math.min(size.width, size.height);
-  return (
-    value.includes(onState) && (
-      <InkView ink={MARK_INKS.tick} color={INK_COLORS.black} width={edge} />
-    )
-  );
+  return value.includes(onState) && <InkView ink={ink} color={INK_COLORS.black} width={edge} />;
 }
 
 /** The page's picture shows the field's value in the file, so only a new `value` is drawn. */
@@ -71,7 +68,11 @@ export function createFieldBox(
     label: getWidgetLabel(field, widget, value),
     role: field.kind === 'radio' ? 'radio' : undefined,
     isChecked: onState === undefined ? undefined : value.includes(onState),
-    style: [styles.field, isChanged && showsOldValue && styles.opaque],
+    style: [
+      styles.field,
+      isChanged && showsOldValue && styles.opaque,
+      widget.isRadioButton && styles.round,
+    ],
     renderContent: isChanged
       ? (size) => renderValue(field, widget, value, widths, size)
       : undefined,
@@ -103,5 +104,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: 'rgba(37, 99, 235, 0.14)',
   },
-  opaque: { backgroundColor: '#e0e9fc' },
+  // It covers the field's own border too.
+  opaque: { backgroundColor: '#e0e9fc', boxShadow: '0 0 0 0.5px #6b7280' },
+  round: { borderRadius: '50%' },
 });
