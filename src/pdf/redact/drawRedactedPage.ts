@@ -8,14 +8,14 @@ import { registerImage } from '../image/pdfImage';
 import type { RendererDocument } from '../renderer';
 import type { InvisibleTextWriter } from '../textLayer/InvisibleTextWriter';
 import { getCoreBounds, isTouchedByMark } from './marks';
-import { hasInk, paintMark } from './pagePixels';
+import { isConcealed, paintMark } from './pagePixels';
 import type { PagePlan } from './planRedaction';
 
 const DOTS_PER_INCH = 200;
 
 /**
  * Fills the empty `page` with a marked picture of the original, and with invisible copies of the
- * words that the picture still shows. Resolves with the picture, for the caller to flush.
+ * words that no mark touches. Resolves with the picture, for the caller to flush.
  */
 export async function drawRedactedPage(
   page: PdfPage,
@@ -26,9 +26,8 @@ export async function drawRedactedPage(
   const { context } = page.dict;
   const layout = await original.readPageLayout(pageIndex);
   const pixels = await original.renderPagePixels({ pageIndex, dotsPerInch: DOTS_PER_INCH });
-  // The user could not mark a word that is hidden, such as one under an earlier black box.
   const words = layout.words.filter(
-    (word) => !isTouchedByMark(word, marks) && hasInk(pixels, getCoreBounds(word)),
+    (word) => !isTouchedByMark(word, marks) && !isConcealed(pixels, getCoreBounds(word), marks),
   );
   for (const mark of marks) paintMark(pixels, mark);
 

@@ -11,7 +11,8 @@ const NUMBER_CANDIDATE =
 const DATE =
   /(?<!\d[./-]?)(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d([./-])\d\d\2\d\d)(?![./-]?\d)/g;
 const AMOUNT = /^[^.]*\.\d\d(?: |$)|^\d{1,3}(?:\.\d{3})+$|^[1-9]\d?(?: \d{3})+$/;
-const YEARS = /^(?:19|20)\d\d(?:\D(?:19|20)\d\d)+$/;
+// A span of years, or a short reference that starts with its year.
+const YEARS = /^(?:19|20)\d\d\D.{4,5}$/;
 const PHONE_NUMBER = /^[+(]|^0\d{1,4}\D|^(?:1\D)?\d{3}\D\d{3}\D\d{3,4}$/;
 const MIN_IBAN_LENGTH = 15;
 const MIN_DIGIT_COUNT = 8;
