@@ -7,8 +7,11 @@ import {
 } from '@tanstack/react-query';
 
 import { diffTexts, type DiffPassage } from '../notes/diffTexts';
+import { exportText } from '../notes/export/exportText';
+import { parseNoteHtmlInSlices } from '../notes/parseNote';
 import type { NoteVersion, NoteVersionEntry } from '../records/noteVersion';
 import type { Note } from '../records/records';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { CACHE_KEYS } from './queryCache';
 import { useStorage } from './services';
 
@@ -58,6 +61,22 @@ export function useVersionChanges({
         ...diffTexts(version.bodyText, nextVersion.bodyText),
       ];
       return { version, passages };
+    },
+  });
+}
+
+/** The version's body as in the TXT export, with its list markers. */
+export function useVersionText({ note, entry }: VersionLocation): UseQueryResult<string> {
+  const storage = useStorage();
+  return useQuery({
+    ...UNCACHED,
+    queryKey: [...CACHE_KEYS.noteVersions, note.id, entry.id, 'text'],
+    queryFn: async () => {
+      const { bodyHtml } = await storage.getNoteVersion(note.id, entry.id);
+      return exportText({
+        title: '',
+        tree: await parseNoteHtmlInSlices(bodyHtml, new TimeSlicer()),
+      });
     },
   });
 }

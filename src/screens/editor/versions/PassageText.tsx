@@ -17,7 +17,7 @@ export function PassageText({ passage }: { passage: DiffPassage }): ReactNode {
     .join(', ');
   return (
     <View accessible role="group" aria-label={spokenText}>
-      <AppText variant="menuItem">
+      <AppText variant="menuItem" selectable>
         {passage.map(({ kind, text }, index) => (
           <AppText
             key={index}

@@ -8,7 +8,11 @@ import { AppText } from '../../../components/display/AppText';
 import { ErrorState } from '../../../components/display/ErrorState';
 import { Spinner } from '../../../components/display/Spinner';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { useVersionChanges, type VersionLocation } from '../../../hooks/noteVersionData';
+import {
+  useVersionChanges,
+  useVersionText,
+  type VersionLocation,
+} from '../../../hooks/noteVersionData';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { NoteVersion } from '../../../records/noteVersion';
 import { GUTTER } from '../../../theme/metrics';
@@ -31,13 +35,14 @@ function VersionContent({ location, onRestore, onCopy }: VersionSheetProps): Rea
   const { t } = useTranslation();
   const palette = usePalette();
   const { data, error, refetch } = useVersionChanges(location);
+  const { data: fullText = '' } = useVersionText(location);
   const [view, setView] = useState<VersionView>('changes');
   const rows = useMemo(() => {
     if (!data) return [];
     return view === 'changes'
       ? data.passages.flatMap(splitPassage)
-      : splitPassage([{ kind: 'unchanged', text: data.version.bodyText }]);
-  }, [data, view]);
+      : splitPassage([{ kind: 'unchanged', text: fullText }]);
+  }, [data, fullText, view]);
 
   if (error) return <ErrorState title={t('versions.unreadable')} error={error} onRetry={refetch} />;
   if (!data) return <Spinner label={t('common.loading')} style={styles.spinner} />;
