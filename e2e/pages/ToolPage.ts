@@ -6,7 +6,7 @@ export class ToolPage extends AppPage {
   readonly chooseButton = this.page.getByRole('button', { name: /^Choose (PDFs?|photos)$/ });
   readonly inputCards = this.page
     .getByRole('group')
-    .filter({ has: this.page.getByRole('button', { name: /^Remove / }) });
+    .filter({ has: this.page.getByRole('button', { name: /^(Remove|Crop photo) / }) });
   readonly resultCards = this.page.getByRole('group').filter({ has: this.getButton('Share') });
   readonly errors = this.page.getByRole('alert');
   readonly warnings = this.page.getByRole('note');

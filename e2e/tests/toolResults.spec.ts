@@ -126,7 +126,8 @@ test('Images to PDF takes JPEG, PNG and WebP in the chosen order', async ({ page
     await createPhotoUpload(page, 'wide.png', 200, 100),
     await createPhotoUpload(page, 'wider.webp', 300, 100),
   ]);
-  await toolPage.getButton('Move down', toolPage.inputCards.first()).click();
+  await toolPage.getButton('More options', toolPage.inputCards.first()).click();
+  await toolPage.pressInDialog('Move later');
   await toolPage.chooseOption('Fit image');
   await toolPage.runTool('Images to PDF');
 
@@ -183,6 +184,7 @@ test.describe('Compress', () => {
     await toolPage.openToolWith('Images to PDF', [
       await createPhotoUpload(page, 'scan.jpeg', 2000, 2800),
     ]);
+    await toolPage.chooseOption('Original');
     await toolPage.runTool('Images to PDF');
     await toolPage.useResultIn('Compress');
   });
