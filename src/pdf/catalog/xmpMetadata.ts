@@ -4,6 +4,8 @@ import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
 import { getStream } from '../core/pdfObjects';
 import { decodeOptionalStream } from './decodeOptionalStream';
 
+export const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
+
 /** XMP stores a property as an attribute, as an empty element or as an element with content. */
 function removeProperties(xml: string, namePattern: RegExp): string {
   const name = `(?:${namePattern.source})`;

@@ -14,9 +14,9 @@ import { convertGrayProfile } from './convertGrayProfile';
 
 export interface ImageColors {
   /** With a palette, it describes the palette's entries. */
-  componentCount: 1 | 3;
-  /** Gives the same colors to three components. A canvas encodes gray as three equal ones. */
-  rgbColorSpace: PDFObject;
+  componentCount: 1 | 3 | 4;
+  /** Gives the same colors to the new JPEG. A canvas encodes gray as three equal components. */
+  jpegColorSpace: PDFObject;
   /** The highest index and the lookup table of an Indexed color space. */
   palette?: PDFObject[];
 }
@@ -32,7 +32,7 @@ export class ColorSpaceReader {
     this.context = context;
   }
 
-  /** Resolves with `undefined` for colors that an RGB JPEG cannot carry, such as CMYK. */
+  /** Resolves with `undefined` for colors that cannot be resampled, such as spot colors. */
   async readImageColors(imageDict: PDFDict): Promise<ImageColors | undefined> {
     const colorSpace = imageDict.lookup(PDFName.of('ColorSpace'));
     if (!(colorSpace instanceof PDFArray) || colorSpace.lookup(0) !== PDFName.of('Indexed')) {
@@ -46,13 +46,16 @@ export class ColorSpaceReader {
     if (!colorSpace) return undefined;
     const [family, profile] =
       colorSpace instanceof PDFArray ? [colorSpace.lookup(0), colorSpace.lookup(1)] : [colorSpace];
-    const rgbColors: ImageColors = { componentCount: 3, rgbColorSpace: colorSpace };
+    const rgbColors: ImageColors = { componentCount: 3, jpegColorSpace: colorSpace };
+    const cmykColors: ImageColors = { componentCount: 4, jpegColorSpace: colorSpace };
     if (family === PDFName.of('DeviceGray'))
-      return { componentCount: 1, rgbColorSpace: DEVICE_RGB };
+      return { componentCount: 1, jpegColorSpace: DEVICE_RGB };
     if (family === DEVICE_RGB || family === PDFName.of('CalRGB')) return rgbColors;
+    if (family === PDFName.of('DeviceCMYK')) return cmykColors;
     if (family !== PDFName.of('ICCBased') || !(profile instanceof PDFStream)) return undefined;
 
     const componentCount = getNumber(profile.dict, 'N');
+    if (componentCount === 4) return cmykColors;
     if (componentCount !== 1) return componentCount === 3 ? rgbColors : undefined;
     if (!this.colorsByGrayProfile.has(profile)) {
       this.colorsByGrayProfile.set(profile, await this.readGrayProfile(profile));
@@ -66,6 +69,6 @@ export class ColorSpaceReader {
     if (!rgbProfile) return undefined;
     const bytes = deflateBytes(rgbProfile);
     const ref = context.register(context.stream(bytes, { N: 3, Filter: 'FlateDecode' }));
-    return { componentCount: 1, rgbColorSpace: context.obj(['ICCBased', ref]) };
+    return { componentCount: 1, jpegColorSpace: context.obj(['ICCBased', ref]) };
   }
 }

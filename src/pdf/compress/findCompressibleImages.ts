@@ -1,22 +1,21 @@
 import { PDFStream, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
 import { getStreamFilters } from '../core/decodeStream';
+import { getStreamLength } from '../core/InputStream';
 import type { LazyContext } from '../core/LazyContext';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getArray, getNumber, getStream } from '../core/pdfObjects';
 import { isTooLargeToDecode } from '../image/imageQuality';
-import type { Size } from '../pageSizes';
 import type { PixelSize } from '../renderer';
 import { ColorSpaceReader, type ImageColors } from './ColorSpaceReader';
-import { measureDrawnImages } from './measureDrawnImages';
+import { measureDrawnImages, type DrawnArea } from './measureDrawnImages';
 
 export interface CompressibleImage extends PixelSize, ImageColors {
   pdfContext: LazyContext;
   ref: PDFRef;
   stream: PDFStream;
   byteCount: number;
-  /** The largest size at which the image is drawn, along its own axes. */
-  area: Size;
+  area: DrawnArea;
 }
 
 // A smaller image cannot save enough to be worth its loss of quality.
@@ -57,7 +56,7 @@ async function describeImage(
   pdfContext: LazyContext,
   ref: PDFRef,
   stream: PDFStream,
-  area: Size,
+  area: DrawnArea,
   colorSpaceReader: ColorSpaceReader,
 ): Promise<CompressibleImage | undefined> {
   const { dict } = stream;
@@ -65,7 +64,7 @@ async function describeImage(
     widthPixels: getNumber(dict, 'Width') ?? 0,
     heightPixels: getNumber(dict, 'Height') ?? 0,
   };
-  const byteCount = getNumber(dict, 'Length') ?? 0;
+  const byteCount = getStreamLength(stream);
   if (size.widthPixels < 1 || size.heightPixels < 1 || isTooLargeToDecode(size)) return undefined;
   if (byteCount < MIN_IMAGE_BYTES || !hasSupportedFilters(dict)) return undefined;
   if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
@@ -82,7 +81,7 @@ async function describeImage(
   };
 }
 
-/** Lists the drawn images that keep their appearance as an RGB JPEG. */
+/** Lists the drawn images that keep their appearance as a JPEG. */
 export async function findCompressibleImages(document: PdfDocument): Promise<CompressibleImage[]> {
   const { context } = document;
   const candidates: CompressibleImage[] = [];

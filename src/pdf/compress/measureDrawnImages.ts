@@ -6,11 +6,19 @@ import { ContentScanner } from '../content/ContentScanner';
 import { decodeContent } from '../content/decodeContent';
 import type { Matrix } from '../contentStream';
 import type { PdfDocument } from '../core/pdfDocument';
-import { getDict, getName, getNumber } from '../core/pdfObjects';
-import { IDENTITY_MATRIX, multiplyMatrices, readMatrix } from '../geometry';
+import { getDict, getName } from '../core/pdfObjects';
+import { IDENTITY_MATRIX, invertMatrix, multiplyMatrices, readMatrix } from '../geometry';
+import { getPageFrame } from '../getPageFrame';
 import type { Size } from '../pageSizes';
 import { isUnreadablePdfError } from '../PdfError';
 import { getPageContent, getResource, type Content } from '../select/resources';
+
+/** The largest size at which an image is drawn, in points along its own axes. */
+export interface DrawnArea extends Size {
+  pageIndex: number;
+  /** Maps the image's unit square to the frame of that page. */
+  matrix: Matrix;
+}
 
 /** A resource that content draws, with the transformation from its space to that of the content. */
 interface ResourceUse {
@@ -53,16 +61,20 @@ function scanResourceUses(bytes: Uint8Array): ResourceUse[] {
     } else if (operator === 'q') savedMatrices.push(matrix);
     else if (operator === 'Q') matrix = savedMatrices.pop() ?? matrix;
     else if (operator === 'cm') {
-      const [a = 1, b = 0, c = 0, d = 1] = scanner.getOperands().slice(-6).map(parseFloat);
-      const isValid = Number.isFinite(a + b + c + d);
-      matrix = isValid ? multiplyMatrices([a, b, c, d, 0, 0], matrix) : UNKNOWN_MATRIX;
+      const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = scanner
+        .getOperands()
+        .slice(-6)
+        .map(parseFloat);
+      const isValid = Number.isFinite(a + b + c + d + e + f);
+      matrix = isValid ? multiplyMatrices([a, b, c, d, e, f], matrix) : UNKNOWN_MATRIX;
     }
   }
   return uses;
 }
 
 class ImageMeasurer {
-  readonly sizesByImage = new Map<PDFRef, Size>();
+  readonly areasByImage = new Map<PDFRef, DrawnArea>();
+  pageIndex = 0;
   private readonly context: PDFContext;
   /** The largest length, in points, of a unit along each axis of a form, a pattern or an image. */
   private readonly unitSizesByStream = new Map<PDFStream, Size>();
@@ -91,7 +103,11 @@ class ImageMeasurer {
       if (use.category !== 'XObject' || getName(stream.dict, 'Subtype') !== 'Image') {
         await this.visitStream(stream, useMatrix, resourceDicts);
       } else if (ref instanceof PDFRef && this.enlargeUnitSize(stream, useMatrix)) {
-        this.sizesByImage.set(ref, this.unitSizesByStream.get(stream)!);
+        this.areasByImage.set(ref, {
+          ...this.unitSizesByStream.get(stream)!,
+          pageIndex: this.pageIndex,
+          matrix: useMatrix,
+        });
       }
     }
   }
@@ -139,20 +155,17 @@ class ImageMeasurer {
   }
 }
 
-/**
- * Returns the largest size, in points along its own axes, at which each image is drawn by a page,
- * a form, a pattern or an annotation.
- */
+/** Measures each image that a page, a form, a pattern or an annotation draws. */
 export async function measureDrawnImages({
   catalog,
   context,
   pages,
-}: PdfDocument): Promise<Map<PDFRef, Size>> {
+}: PdfDocument): Promise<Map<PDFRef, DrawnArea>> {
   const measurer = new ImageMeasurer(context);
   const defaultResources = getDict(getDict(catalog, 'AcroForm'), 'DR');
-  for (const page of pages) {
-    const userUnit = getNumber(page.dict, 'UserUnit') || 1;
-    const pageMatrix: Matrix = [userUnit, 0, 0, userUnit, 0, 0];
+  for (const [pageIndex, page] of pages.entries()) {
+    measurer.pageIndex = pageIndex;
+    const pageMatrix = invertMatrix(getPageFrame(page).matrix);
     await measurer.visitContent(getPageContent(page.dict), pageMatrix);
     for (const { dict } of listAnnotations([page])) {
       for (const stream of listAppearanceStreams(dict)) {
@@ -163,5 +176,5 @@ export async function measureDrawnImages({
       }
     }
   }
-  return measurer.sizesByImage;
+  return measurer.areasByImage;
 }

@@ -1,35 +1,27 @@
 import { PDFName, PDFNumber, PDFRawStream } from 'pdf-lib/cjs';
 
-import { createMemorySink, createMemorySource } from '../../utils/byteStreams';
 import { getStreamFilters } from '../core/decodeStream';
 import { readStreamBytes } from '../core/InputStream';
-import { setPages } from '../core/pageTree';
-import { createPdfDocument } from '../core/pdfDocument';
 import { getArray, getNumber } from '../core/pdfObjects';
-import { PdfWriter } from '../core/PdfWriter';
-import { createImagePage } from '../image/imagePages';
 import { createResampleRequest, type QualityLevel } from '../image/imageQuality';
 import { parseJpeg } from '../image/parseJpeg';
-import { POINTS_PER_INCH } from '../pageSizes';
 import type { EncodedImage, ResampleRequest } from '../renderer';
-import { RenderError } from '../RenderError';
 import type { ToolContext } from '../toolContext';
 import type { CompressibleImage } from './findCompressibleImages';
+import { resampleWithPdfJs } from './resampleWithPdfJs';
 
 // A result that saves less than a tenth is not worth another generation of JPEG loss.
 const MAX_SIZE_RATIO = 0.9;
 const DECODE = PDFName.of('Decode');
-const SAMPLE_KEYS = ['Subtype', 'Width', 'Height', 'BitsPerComponent', 'Filter', 'DecodeParms'].map(
-  PDFName.of,
-);
 
-/** A browser cannot be given a palette or the /ColorTransform parameter. */
-function isPlainJpeg({ stream, palette }: CompressibleImage): boolean {
+/** A browser cannot be given a palette or the /ColorTransform parameter, and converts CMYK. */
+function isPlainJpeg({ stream, palette, componentCount }: CompressibleImage): boolean {
   const [filter, ...otherFilters] = getStreamFilters(stream.dict);
   return (
     filter?.name === 'DCTDecode' &&
     otherFilters.length === 0 &&
     !palette &&
+    componentCount !== 4 &&
     getNumber(filter.parameters, 'ColorTransform') !== 0
   );
 }
@@ -50,56 +42,9 @@ async function resampleJpeg(
   return matchesDictionary ? renderer.resampleImage(jpeg.bytes, request) : undefined;
 }
 
-/** Returns a PDF that shows the raw samples or palette entries, at one point per requested pixel. */
-async function createSamplePdf(
-  { pdfContext: context, stream, componentCount, palette }: CompressibleImage,
-  request: ResampleRequest,
-): Promise<Uint8Array> {
-  const samples = stream.clone();
-  const keptKeys = palette ? [...SAMPLE_KEYS, DECODE] : SAMPLE_KEYS;
-  for (const key of samples.dict.keys()) {
-    if (!keptKeys.includes(key)) samples.dict.delete(key);
-  }
-  const deviceSpace = PDFName.of(componentCount === 1 ? 'DeviceGray' : 'DeviceRGB');
-  samples.dict.set(
-    PDFName.of('ColorSpace'),
-    palette ? context.obj(['Indexed', deviceSpace, ...palette]) : deviceSpace,
-  );
-
-  const document = createPdfDocument(context);
-  const pageSize = { width: request.widthPixels, height: request.heightPixels };
-  setPages(document, [createImagePage(context, context.register(samples), { pageSize })]);
-  const sink = createMemorySink();
-  await new PdfWriter(document, sink, { reportProgress: () => {} }).finish();
-  return sink.getBytes();
-}
-
-/** Lets pdf.js decode the other filters, such as Flate and JPEG 2000. */
-async function resampleWithPdfJs(
-  image: CompressibleImage,
-  request: ResampleRequest,
-  context: ToolContext,
-): Promise<EncodedImage | undefined> {
-  const source = createMemorySource(await createSamplePdf(image, request));
-  const document = await context.renderer.openDocument(source, undefined);
-  try {
-    const { jpegQuality } = request;
-    return await document.renderPageImage({
-      pageIndex: 0,
-      dotsPerInch: POINTS_PER_INCH,
-      jpegQuality,
-    });
-  } catch (error) {
-    if (error instanceof RenderError && error.code === 'pageUndecodable') return undefined;
-    throw error;
-  } finally {
-    document.close();
-  }
-}
-
 /** The samples were resampled raw, so the color space, /Decode and masks still apply to them. */
 function createReplacement(
-  { stream, componentCount, rgbColorSpace, palette }: CompressibleImage,
+  { stream, componentCount, jpegColorSpace, palette }: CompressibleImage,
   jpeg: EncodedImage,
 ): PDFRawStream {
   const dict = stream.dict.clone();
@@ -108,7 +53,7 @@ function createReplacement(
   dict.set(PDFName.of('BitsPerComponent'), PDFNumber.of(8));
   dict.set(PDFName.of('Filter'), PDFName.of('DCTDecode'));
   dict.delete(PDFName.of('DecodeParms'));
-  dict.set(PDFName.of('ColorSpace'), rgbColorSpace);
+  dict.set(PDFName.of('ColorSpace'), jpegColorSpace);
   if (palette) {
     // It applied to the palette indexes.
     dict.delete(DECODE);
@@ -128,7 +73,7 @@ export async function recompressImage(
   const request = createResampleRequest(image, image.area, level);
   const jpeg = isPlainJpeg(image)
     ? await resampleJpeg(image, request, context)
-    : await resampleWithPdfJs(image, request, context);
+    : await resampleWithPdfJs(image, request, context.renderer);
   if (!jpeg || jpeg.bytes.length > image.byteCount * MAX_SIZE_RATIO) return undefined;
   return createReplacement(image, jpeg);
 }

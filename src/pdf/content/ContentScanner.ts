@@ -61,9 +61,14 @@ export class ContentScanner {
     return undefined;
   }
 
+  /** Returns all the text that precedes the last operator. */
+  getOperandBytes(): Uint8Array {
+    return this.bytes.subarray(this.operandsStart, this.operandsEnd);
+  }
+
   /** Returns the numbers and names, without their slash, that precede the last operator. */
   getOperands(): string[] {
-    const text = decodeLatin1(this.bytes.subarray(this.operandsStart, this.operandsEnd));
+    const text = decodeLatin1(this.getOperandBytes());
     return text.replace(/%[^\n\r]*/g, '').match(/[^\0\t\n\f\r /]+/g) ?? [];
   }
 

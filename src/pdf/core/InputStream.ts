@@ -1,6 +1,7 @@
 import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib/cjs';
 
 import type { ByteRange } from '../../utils/byteStreams';
+import { getNumber } from './pdfObjects';
 
 /** A stream's bytes, or the range of an input file that holds them as they are. */
 export type StreamData = Uint8Array | ByteRange;
@@ -19,6 +20,14 @@ export class InputStream extends PDFStream {
   override clone(context?: PDFContext): InputStream {
     return new InputStream(this.dict.clone(context), this.data);
   }
+}
+
+/** Reads nothing, so the length of an encrypted stream is that of its ciphertext. */
+export function getStreamLength(stream: PDFStream): number {
+  if (!(stream instanceof InputStream)) return stream.getContentsSize();
+  return typeof stream.data === 'function'
+    ? (getNumber(stream.dict, 'Length') ?? 0)
+    : stream.data.length;
 }
 
 /** Like `readStreamBytes`, but leaves bytes that need no decryption in their file. */

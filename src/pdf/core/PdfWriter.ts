@@ -5,6 +5,7 @@ import { createProgressCounter, type ProgressContext } from '../../utils/progres
 import { createEncryptor } from './encryption/createEncryptor';
 import { declareEncryption } from './encryption/declareEncryption';
 import { takeCryptFilter } from './encryption/exemptions';
+import { deflateBytes, deflateThoroughly } from './flate';
 import { getStreamData, readStreamBytes } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
 import { RefMap } from './RefMap';
@@ -14,6 +15,8 @@ import { serializeEntries, serializeObject, type SerializeOptions } from './writ
 export interface WriteOptions {
   /** Objects to write instead of those in the context. `PDFNull` leaves out any but a page or the catalog. */
   replacements?: ReadonlyMap<PDFRef, PDFObject>;
+  /** Spends several times as long on packing the objects. */
+  minimizesSize?: boolean;
   /** Called for each stream just before it is written, so only one result is in memory. */
   transformStream?: (stream: PDFStream) => Promise<PDFStream>;
 }
@@ -52,7 +55,10 @@ export class PdfWriter {
     this.document = encryptor ? declareEncryption(document) : document;
     this.context = context;
     this.options = options;
-    this.file = new FileWriter(this.document, sink, encryptor);
+    this.file = new FileWriter(this.document, sink, {
+      encryptor,
+      deflate: options.minimizesSize ? deflateThoroughly : deflateBytes,
+    });
     this.plaintextOptions = { getObjectNumber: (ref) => this.getObjectNumber(ref) };
     this.serializeOptions = { ...this.plaintextOptions, encryptor };
   }

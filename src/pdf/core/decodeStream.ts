@@ -1,4 +1,12 @@
-import { decodePDFRawStream, PDFContext, PDFDict, PDFName, type PDFStream } from 'pdf-lib/cjs';
+import {
+  decodePDFRawStream,
+  PDFContext,
+  PDFDict,
+  PDFName,
+  PDFRawStream,
+  type PDFObject,
+  type PDFStream,
+} from 'pdf-lib/cjs';
 
 import { concatBytes } from '../../utils/byteStreams';
 import { PdfError } from '../PdfError';
@@ -41,13 +49,28 @@ export function getStreamFilters(dict: PDFDict): StreamFilter[] {
 export function setStreamFilters(dict: PDFDict, filters: readonly StreamFilter[]): void {
   dict.delete(PDFName.of('Filter'));
   dict.delete(PDFName.of('DecodeParms'));
-  if (filters.length > 0) {
-    dict.set(PDFName.of('Filter'), dict.context.obj(filters.map((filter) => filter.name)));
+  function setEntry(key: string, values: (PDFObject | undefined)[]): void {
+    if (!values.some(Boolean)) return;
+    dict.set(PDFName.of(key), values.length === 1 ? values[0]! : dict.context.obj(values));
   }
-  if (filters.some((filter) => filter.parameters)) {
-    const parameterList = filters.map((filter) => filter.parameters);
-    dict.set(PDFName.of('DecodeParms'), dict.context.obj(parameterList));
-  }
+  setEntry(
+    'Filter',
+    filters.map(({ name }) => PDFName.of(name)),
+  );
+  setEntry(
+    'DecodeParms',
+    filters.map(({ parameters }) => parameters),
+  );
+}
+
+export function replaceStreamData(
+  stream: PDFStream,
+  bytes: Uint8Array,
+  filters: readonly StreamFilter[],
+): PDFRawStream {
+  const dict = stream.dict.clone();
+  setStreamFilters(dict, filters);
+  return PDFRawStream.of(dict, bytes);
 }
 
 /** pdf-lib's decoders throw plain errors for malformed data and unknown filters. */

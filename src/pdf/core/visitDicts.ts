@@ -9,20 +9,21 @@ import { RefMap } from './RefMap';
 export function visitDicts(
   context: PDFContext,
   roots: readonly PDFObject[],
-  visit: (dict: PDFDict) => void,
+  visit: (dict: PDFDict, ref: PDFRef | undefined) => void,
 ): void {
   const visitedRefs = new RefMap<boolean>();
   const stack = [...roots];
   while (stack.length > 0) {
     let object = stack.pop();
-    if (object instanceof PDFRef) {
-      if (visitedRefs.get(object)) continue;
-      visitedRefs.set(object, true);
-      object = context.lookup(object);
+    const ref = object instanceof PDFRef ? object : undefined;
+    if (ref) {
+      if (visitedRefs.get(ref)) continue;
+      visitedRefs.set(ref, true);
+      object = context.lookup(ref);
       if (object instanceof PDFStream) object = object.dict;
     }
     if (object instanceof PDFDict) {
-      visit(object);
+      visit(object, ref);
       object.forEach((value) => stack.push(value));
     } else if (object instanceof PDFArray) {
       object.asArray().forEach((element) => stack.push(element));

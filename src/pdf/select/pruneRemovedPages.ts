@@ -1,6 +1,6 @@
 import { PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
-import { copyXmpWithout } from '../catalog/xmpMetadata';
+import { copyXmpWithout, XMP_THUMBNAIL_PATTERN } from '../catalog/xmpMetadata';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
 import { getPageCoverage, type PageSelection } from './pageSelection';
 import { pruneActions } from './pruneActions';
@@ -13,7 +13,6 @@ import { pruneStructureTree } from './pruneStructureTree';
 import { pruneThreads } from './pruneThreads';
 import type { StructureTree } from './readStructureTree';
 
-const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
 const ANNOTATION_PAGE = PDFName.of('P');
 
 /** Some editors leave copies of a page outside the page tree, so its content is omitted too. */

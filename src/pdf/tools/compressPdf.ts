@@ -1,14 +1,15 @@
-import { PDFName } from 'pdf-lib/cjs';
-
 import type { OutputSink } from '../../utils/byteStreams';
 import { scaleProgress, type ProgressContext } from '../../utils/progress';
-import { findCompressibleImages } from '../compress/findCompressibleImages';
+import { findCompressibleImages, type CompressibleImage } from '../compress/findCompressibleImages';
 import {
   countImageBytes,
   recompressAtLevel,
   recompressToBudget,
   type ImageReplacements,
 } from '../compress/recompressImages';
+import { renderComparison, type PageComparison } from '../compress/renderComparison';
+import { repackStreams } from '../compress/repackStreams';
+import { shrinkLosslessly } from '../compress/shrinkLosslessly';
 import { openPdf } from '../core/openPdf';
 import type { PdfDocument } from '../core/pdfDocument';
 import { PdfWriter } from '../core/PdfWriter';
@@ -25,6 +26,10 @@ export interface CompressResult {
   compressedBytes: number;
   /** Always true without a target. */
   isTargetReached: boolean;
+  /** No picture was resampled. */
+  isLossless: boolean;
+  /** Of the largest picture that was. */
+  comparison?: PageComparison;
 }
 
 const NO_REPLACEMENTS: ImageReplacements = new Map();
@@ -45,16 +50,16 @@ async function measureOutput(
       byteCount += length;
     },
   };
-  await new PdfWriter(document, sink, context, { replacements }).finish();
+  await new PdfWriter(document, sink, context, { replacements, minimizesSize: true }).finish();
   return byteCount;
 }
 
 async function chooseReplacements(
   document: PdfDocument,
+  candidates: readonly CompressibleImage[],
   options: CompressOptions,
   context: ToolContext,
 ): Promise<ImageReplacements> {
-  const candidates = await findCompressibleImages(document);
   if (candidates.length === 0) return NO_REPLACEMENTS;
   if ('quality' in options) {
     return recompressAtLevel(candidates, QUALITY_LEVELS[options.quality], context);
@@ -77,41 +82,60 @@ async function chooseReplacements(
 async function copyInput({ source }: PdfInput, context: OutputContext): Promise<void> {
   const sink = await context.createOutput();
   await sink.copyRange(source, 0, source.size);
-  context.reportProgress(1);
 }
 
-/** Resamples the pictures of `input` and packs its objects. The output is never the larger file. */
+/** Takes the lossless savings, and then resamples pictures. The output is never the larger file. */
 export async function compressPdf(
   input: PdfInput,
   options: CompressOptions,
   context: ToolContext,
 ): Promise<CompressResult> {
   const document = await openPdf(input, scaleProgress(context, 0, 0.1));
-  // PDF/A-1 and older PDF/X files, which declare an output intent, may not have object streams.
-  document.usesObjectStreams ||= !document.catalog.has(PDFName.of('OutputIntents'));
+  const pictureRefs = await shrinkLosslessly(document, scaleProgress(context, 0.1, 0.3));
 
   const originalBytes = input.source.size;
   const isWithinTarget = 'targetBytes' in options && originalBytes <= options.targetBytes;
-  const replacements = isWithinTarget
-    ? NO_REPLACEMENTS
-    : await chooseReplacements(document, options, scaleProgress(context, 0.1, 0.8));
+  const candidates = isWithinTarget ? [] : await findCompressibleImages(document);
+  const replacements = await chooseReplacements(
+    document,
+    candidates,
+    options,
+    scaleProgress(context, 0.3, 0.8),
+  );
+  const keptPictureRefs = pictureRefs.filter((ref) => !replacements.has(ref));
+  await repackStreams(document.context, keptPictureRefs, scaleProgress(context, 0.8, 0.85));
   const rewrittenBytes = await measureOutput(
     document,
     replacements,
-    scaleProgress(context, 0.8, 0.9),
+    scaleProgress(context, 0.85, 0.9),
   );
 
-  const writeContext = scaleProgress(context, 0.9, 1);
-  if (rewrittenBytes < originalBytes) {
-    await writePdf(document, writeContext, { replacements });
-  } else if (document.isEncrypted) {
-    // A copy would keep the password, which the user was told the result does not have.
+  const isSmaller = rewrittenBytes < originalBytes;
+  if (isSmaller) {
+    await writePdf(document, scaleProgress(context, 0.9, 0.95), {
+      replacements,
+      minimizesSize: true,
+    });
+  } else if (document.isEncrypted && !document.lock) {
+    // A copy would keep the lock, which the user chose to drop.
     throw new PdfError('notCompressible');
   } else {
-    await copyInput(input, writeContext);
+    await copyInput(input, context);
   }
 
-  const compressedBytes = Math.min(rewrittenBytes, originalBytes);
-  const isTargetReached = 'quality' in options || compressedBytes <= options.targetBytes;
-  return { originalBytes, compressedBytes, isTargetReached };
+  const output = await context.reopenOutput();
+  const [largestImage] = candidates
+    .filter(({ ref }) => isSmaller && replacements.has(ref))
+    .sort((first, second) => second.byteCount - first.byteCount);
+  const comparison =
+    largestImage &&
+    (await renderComparison({ input, output, document }, largestImage.area, context.renderer));
+  context.reportProgress(1);
+  return {
+    originalBytes,
+    compressedBytes: output.size,
+    isTargetReached: 'quality' in options || output.size <= options.targetBytes,
+    isLossless: !largestImage,
+    comparison,
+  };
 }

@@ -5,9 +5,11 @@ import type { PdfDocument } from '../core/pdfDocument';
 import { writePdf } from '../core/writePdf';
 import { runAtLocation } from '../errorLocation';
 import { joinDocuments } from '../join/joinDocuments';
+import { shareDuplicates } from '../share/shareDuplicates';
 import type { OutputContext, PdfInput } from '../toolContext';
 
-const OPEN_END_PROGRESS = 0.5;
+const OPEN_END_PROGRESS = 0.4;
+const SHARE_END_PROGRESS = 0.6;
 
 export async function mergePdfs(
   inputs: readonly PdfInput[],
@@ -24,5 +26,6 @@ export async function mergePdfs(
     documents.push(document);
   }
   const output = await joinDocuments(documents);
-  await writePdf(output, scaleProgress(context, OPEN_END_PROGRESS, 1));
+  await shareDuplicates(output, scaleProgress(context, OPEN_END_PROGRESS, SHARE_END_PROGRESS));
+  await writePdf(output, scaleProgress(context, SHARE_END_PROGRESS, 1));
 }

@@ -2,25 +2,28 @@ import { ByteBuilder } from '../../../utils/ByteBuilder';
 import { concatBytes, type OutputSink } from '../../../utils/byteStreams';
 import { encodeLatin1 } from '../../../utils/latin1';
 import type { Encryptor } from '../encryption/createEncryptor';
-import { deflateBytes } from '../flate';
 import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
 import { BufferedSink } from '../../../utils/BufferedSink';
 
+interface Encoders {
+  encryptor: Encryptor | undefined;
+  deflate(bytes: Uint8Array): Uint8Array;
+}
+
 const LocationType = { Free: 0, Uncompressed: 1, Compressed: 2 };
 const FREE_GENERATION = 255;
 const MIN_OBJECT_STREAM_VERSION = '1.5';
-// An index must fit the one byte that the cross-reference stream gives it.
-const MAX_OBJECTS_PER_STREAM = 255;
-const MAX_OBJECT_STREAM_LENGTH = 128 * 1024;
-const XREF_ENTRY_LENGTH = 6;
+// A reader inflates a whole object stream to get one object, so it should not be much longer.
+const MAX_OBJECT_STREAM_LENGTH = 64 * 1024;
+const XREF_ENTRY_LENGTH = 7;
 const PNG_UP_FILTER = 2;
 
 /** Writes the structure of a PDF file around objects that are already serialized. */
 export class FileWriter {
   private readonly sink: BufferedSink;
   private readonly usesObjectStreams: boolean;
-  private readonly encryptor: Encryptor | undefined;
+  private readonly encoders: Encoders;
   /** The three fields of each cross-reference entry, by object number. */
   private readonly locations = {
     types: [LocationType.Free],
@@ -36,12 +39,8 @@ export class FileWriter {
     body: new ByteBuilder(),
   };
 
-  constructor(
-    { version, usesObjectStreams }: PdfDocument,
-    sink: OutputSink,
-    encryptor: Encryptor | undefined,
-  ) {
-    this.encryptor = encryptor;
+  constructor({ version, usesObjectStreams }: PdfDocument, sink: OutputSink, encoders: Encoders) {
+    this.encoders = encoders;
     this.sink = new BufferedSink(sink);
     this.usesObjectStreams = usesObjectStreams;
     const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;
@@ -126,8 +125,7 @@ export class FileWriter {
   }
 
   private isObjectStreamFull(): boolean {
-    const { objectCount, body } = this.objectStream;
-    return objectCount >= MAX_OBJECTS_PER_STREAM || body.length >= MAX_OBJECT_STREAM_LENGTH;
+    return this.objectStream.body.length >= MAX_OBJECT_STREAM_LENGTH;
   }
 
   private closeObjectStream(): void {
@@ -136,8 +134,8 @@ export class FileWriter {
     this.objectStream.objectCount = 0;
     body.appendText('\n');
     const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
-    const bytes = deflateBytes(concatBytes([header.takeBytes(), body.takeBytes()]));
-    this.addStream(objectNumber, entries, this.encryptor?.encryptBytes(bytes) ?? bytes);
+    const bytes = this.encoders.deflate(concatBytes([header.takeBytes(), body.takeBytes()]));
+    this.addStream(objectNumber, entries, this.encoders.encryptor?.encryptBytes(bytes) ?? bytes);
   }
 
   private async addXrefTable(trailerEntries: string): Promise<void> {
@@ -157,17 +155,21 @@ export class FileWriter {
     this.markLocation(objectNumber);
     // Rows hold bytewise differences (PNG's Up filter), which deflate many times faster and smaller.
     const bytes = new Uint8Array(positions.length * (1 + XREF_ENTRY_LENGTH));
-    for (let row = 0, offset = 0; row < positions.length; row++) {
-      bytes[offset++] = PNG_UP_FILTER;
-      bytes[offset++] = types[row]! - (row > 0 ? types[row - 1]! : 0);
-      const previousPosition = row > 0 ? positions[row - 1]! : 0;
-      for (let shift = 24; shift >= 0; shift -= 8) {
-        bytes[offset++] = (positions[row]! >>> shift) - (previousPosition >>> shift);
+    let offset = 0;
+    function addField(values: readonly number[], row: number, byteCount: number): void {
+      const previous = row > 0 ? values[row - 1]! : 0;
+      for (let shift = 8 * (byteCount - 1); shift >= 0; shift -= 8) {
+        bytes[offset++] = (values[row]! >>> shift) - (previous >>> shift);
       }
-      bytes[offset++] = indexes[row]! - (row > 0 ? indexes[row - 1]! : 0);
+    }
+    for (let row = 0; row < positions.length; row++) {
+      bytes[offset++] = PNG_UP_FILTER;
+      addField(types, row, 1);
+      addField(positions, row, 4);
+      addField(indexes, row, 2);
     }
     const filterEntries = `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${XREF_ENTRY_LENGTH}>>`;
-    const entries = `/Type/XRef/W[1 4 1]/Size ${positions.length}${trailerEntries}${filterEntries}`;
-    this.addStream(objectNumber, entries, deflateBytes(bytes));
+    const entries = `/Type/XRef/W[1 4 2]/Size ${positions.length}${trailerEntries}${filterEntries}`;
+    this.addStream(objectNumber, entries, this.encoders.deflate(bytes));
   }
 }
