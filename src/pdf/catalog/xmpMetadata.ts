@@ -1,10 +1,20 @@
-import type { PDFDict, PDFRef } from 'pdf-lib/cjs';
+import type { PDFContext, PDFDict, PDFRef } from 'pdf-lib/cjs';
 
 import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
 import { getStream } from '../core/pdfObjects';
 import { decodeOptionalStream } from './decodeOptionalStream';
 
 export const XMP_THUMBNAIL_PATTERN = /(?:xmp|xap):(?:PageInfo|Thumbnails)/;
+
+/** Resolves with one character for each byte, and with no text if there is no readable XMP. */
+export async function readXmp(catalog: PDFDict): Promise<string> {
+  const stream = getStream(catalog, 'Metadata');
+  return stream ? decodeLatin1(await decodeOptionalStream(stream)) : '';
+}
+
+export function registerXmp(context: PDFContext, xml: string): PDFRef {
+  return context.register(context.stream(encodeLatin1(xml), { Type: 'Metadata', Subtype: 'XML' }));
+}
 
 /** XMP stores a property as an attribute, as an empty element or as an element with content. */
 function removeProperties(xml: string, namePattern: RegExp): string {
@@ -23,11 +33,7 @@ export async function copyXmpWithout(
   catalog: PDFDict,
   namePattern: RegExp,
 ): Promise<PDFRef | undefined> {
-  const stream = getStream(catalog, 'Metadata');
-  if (!stream) return undefined;
-  const xml = decodeLatin1(await decodeOptionalStream(stream));
+  const xml = await readXmp(catalog);
   if (!namePattern.test(xml)) return undefined;
-  const { context } = catalog;
-  const bytes = encodeLatin1(removeProperties(xml, namePattern));
-  return context.register(context.stream(bytes, { Type: 'Metadata', Subtype: 'XML' }));
+  return registerXmp(catalog.context, removeProperties(xml, namePattern));
 }

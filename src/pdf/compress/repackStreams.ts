@@ -18,23 +18,26 @@ export function isDeflated({ dict }: PDFStream): boolean {
   return filters.length === 1 && filters[0]?.name === FLATE;
 }
 
-/** Resolves with undefined if the stream has only an image codec. */
-async function repackStream(stream: PDFStream): Promise<PDFRawStream | undefined> {
+/** Lists other ways to store the stream's data. There is none for a bare image codec. */
+async function listPackings(stream: PDFStream): Promise<PDFRawStream[]> {
   const filters = getStreamFilters(stream.dict);
   if (filters.some(({ name }) => !GENERAL_FILTERS.includes(name))) {
     const textFilterCount = filters.findIndex(({ name }) => !TEXT_FILTERS.includes(name));
-    if (textFilterCount === 0) return undefined;
+    if (textFilterCount === 0) return [];
     const bytes = await decodeStream(stream, filters.slice(0, textFilterCount));
-    return replaceStreamData(stream, bytes, filters.slice(textFilterCount));
+    return [replaceStreamData(stream, bytes, filters.slice(textFilterCount))];
   }
-  // The data keeps its predictor.
+  const flateFilter = { name: FLATE };
+  const packings = [
+    replaceStreamData(stream, deflateThoroughly(await decodeStream(stream)), [flateFilter]),
+  ];
+  // A predictor helps a photo, and harms a screenshot.
   const lastFilter = filters.at(-1);
-  const keptFilter = lastFilter?.name === FLATE ? lastFilter : { name: FLATE };
-  const bytes = await decodeStream(
-    stream,
-    filters.map((filter) => (filter === keptFilter ? { name: FLATE } : filter)),
-  );
-  return replaceStreamData(stream, deflateThoroughly(bytes), [keptFilter]);
+  if (lastFilter?.name === FLATE && lastFilter.parameters) {
+    const predicted = await decodeStream(stream, [...filters.slice(0, -1), flateFilter]);
+    packings.push(replaceStreamData(stream, deflateThoroughly(predicted), [lastFilter]));
+  }
+  return packings;
 }
 
 function measureStream(stream: PDFStream): number {
@@ -55,9 +58,11 @@ export async function repackStreams(
     if (stream.dict.has(EXTERNAL_FILE)) continue;
     if (isDeflated(stream) && getStreamLength(stream) > MAX_REDEFLATED_LENGTH) continue;
     try {
-      const repacked = await repackStream(stream);
-      if (repacked && measureStream(repacked) < measureStream(stream))
-        context.assign(ref, repacked);
+      const packings = [stream, ...(await listPackings(stream))];
+      context.assign(
+        ref,
+        packings.sort((first, second) => measureStream(first) - measureStream(second))[0]!,
+      );
     } catch (error) {
       if (!isUnreadablePdfError(error)) throw error;
     }

@@ -1,37 +1,46 @@
-import { PDFName, PDFStream, type PDFRef } from 'pdf-lib/cjs';
+import { PDFHexString, PDFName, PDFStream, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
-import { decodeLatin1 } from '../../utils/latin1';
 import { scaleProgress, type ProgressContext } from '../../utils/progress';
-import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
-import { copyXmpWithout, XMP_THUMBNAIL_PATTERN } from '../catalog/xmpMetadata';
+import {
+  copyXmpWithout,
+  readXmp,
+  registerXmp,
+  XMP_THUMBNAIL_PATTERN,
+} from '../catalog/xmpMetadata';
+import { isSignatureContents } from '../core/encryption/exemptions';
 import type { PdfDocument } from '../core/pdfDocument';
-import { getName, getStream } from '../core/pdfObjects';
+import { createByteString, getName, getStream } from '../core/pdfObjects';
 import { visitDicts } from '../core/visitDicts';
 import { subsetFonts } from '../font/subsetFonts';
 import { shareDuplicates } from '../share/shareDuplicates';
 import { isDeflated, repackStreams } from './repackStreams';
 
-const PRIVATE_DATA = PDFName.of('PieceInfo');
+/** What editors store to reopen the file as their own, and a list that no reader uses. */
+const UNNEEDED_KEYS = [PDFName.of('PieceInfo'), PDFName.of('ProcSet')];
+const METADATA = PDFName.of('Metadata');
 const STANDARD_CLAIM_PATTERN = /pdfaid:part|GTS_PDFXVersion/;
 /** These standards are based on PDF 1.4 or earlier. */
 const OLD_STANDARD_CLAIM_PATTERN = /pdfaid:part\W+1|PDF\/X-[13]/;
 
-async function readXmp({ catalog }: PdfDocument): Promise<string> {
-  const stream = getStream(catalog, 'Metadata');
-  return stream ? decodeLatin1(await decodeOptionalStream(stream)) : '';
+function trimDict(dict: PDFDict): void {
+  for (const key of UNNEEDED_KEYS) dict.delete(key);
+  dict.forEach((value, key) => {
+    if (value instanceof PDFHexString && !isSignatureContents(dict, key))
+      dict.set(key, createByteString(value.asBytes()));
+  });
 }
 
-/** Removes thumbnails, and what editors store to reopen the file as their own. */
-async function removePrivateData({
-  catalog,
-  catalogRef,
-  context,
-  pages,
-}: PdfDocument): Promise<void> {
-  visitDicts(context, [catalogRef], (dict) => dict.delete(PRIVATE_DATA));
-  for (const { dict } of pages) dict.delete(PDFName.of('Thumb'));
-  const metadata = await copyXmpWithout(catalog, XMP_THUMBNAIL_PATTERN);
-  if (metadata) catalog.set(PDFName.of('Metadata'), metadata);
+async function trimXmp({ catalog, context }: PdfDocument): Promise<void> {
+  const withoutThumbnails = await copyXmpWithout(catalog, XMP_THUMBNAIL_PATTERN);
+  if (withoutThumbnails) catalog.set(METADATA, withoutThumbnails);
+  const xml = await readXmp(catalog);
+  // The packet is padded, so that editors can change it in place.
+  const trailerOffset = xml.lastIndexOf('<?xpacket end');
+  if (trailerOffset < 0) return;
+  catalog.set(
+    METADATA,
+    registerXmp(context, xml.slice(0, trailerOffset).trimEnd() + xml.slice(trailerOffset)),
+  );
 }
 
 /**
@@ -43,10 +52,12 @@ export async function shrinkLosslessly(
   progressContext: ProgressContext,
 ): Promise<PDFRef[]> {
   const { catalog, catalogRef, context, info } = document;
-  const claims = `${await readXmp(document)} ${info?.toString() ?? ''}`;
+  const claims = `${await readXmp(catalog)} ${info?.toString() ?? ''}`;
   const meetsOldStandard = OLD_STANDARD_CLAIM_PATTERN.test(claims);
   document.usesObjectStreams ||= !meetsOldStandard;
-  await removePrivateData(document);
+  visitDicts(context, info ? [catalogRef, info] : [catalogRef], trimDict);
+  for (const { dict } of document.pages) dict.delete(PDFName.of('Thumb'));
+  await trimXmp(document);
   await shareDuplicates(document, scaleProgress(progressContext, 0, 0.2));
   // PDF/A and PDF/X have further rules for a font subset.
   if (!STANDARD_CLAIM_PATTERN.test(claims)) await subsetFonts(document);

@@ -14,22 +14,26 @@ import { decodeStream, replaceStreamData } from '../core/decodeStream';
 import { deflateThoroughly } from '../core/flate';
 import { getStreamLength } from '../core/InputStream';
 import type { PdfDocument } from '../core/pdfDocument';
-import { getArray, getDict, getName, getOneOrMany } from '../core/pdfObjects';
+import { getArray, getDict, getName, getOneOrMany, getStream } from '../core/pdfObjects';
 import { visitDicts } from '../core/visitDicts';
 import { isUnreadablePdfError } from '../PdfError';
 import { getPageContent, getResourceContent, type Content } from '../select/resources';
 import { collectUsedCodes, type UsedCodes } from './collectUsedCodes';
 import { readFontTables } from './fontTables';
-import { listUsedGlyphs } from './listUsedGlyphs';
+import { listCompactGlyphs } from './listCompactGlyphs';
+import { listTrueTypeGlyphs } from './listTrueTypeGlyphs';
+import { readCompactFont } from './readCompactFont';
+import { subsetCompactFont } from './subsetCompactFont';
 import { subsetTrueType } from './subsetTrueType';
 
 interface FontSurvey {
-  /** The large TrueType files whose text is all in `contents`, with the fonts that embed each. */
+  /** The large font files whose text is all in `contents`, with the fonts that embed each. */
   fontsByFile: Map<PDFRef, PDFDict[]>;
   contents: Iterable<Content>;
 }
 
-const FONT_FILE = PDFName.of('FontFile2');
+type GetCodes = (font: PDFDict) => UsedCodes;
+
 const MIN_FONT_BYTES = 12 * 1024;
 const MAX_SIZE_RATIO = 0.9;
 /** Colored and variable glyphs depend on tables that a subset lacks. */
@@ -40,6 +44,10 @@ const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 function getGlyphFont(font: PDFDict): PDFDict {
   const descendant = font.context.lookup(getOneOrMany(font, 'DescendantFonts')[0]);
   return descendant instanceof PDFDict ? descendant : font;
+}
+
+function getFontFileEntry(descriptor: PDFDict | undefined): PDFObject | undefined {
+  return descriptor?.get(PDFName.of('FontFile2')) ?? descriptor?.get(PDFName.of('FontFile3'));
 }
 
 function surveyFonts({ catalogRef, context }: PdfDocument): FontSurvey {
@@ -61,7 +69,7 @@ function surveyFonts({ catalogRef, context }: PdfDocument): FontSurvey {
       });
     }
     if (getName(dict, 'Subtype')?.startsWith('CIDFont')) return;
-    const fileRef = getDict(getGlyphFont(dict), 'FontDescriptor')?.get(FONT_FILE);
+    const fileRef = getFontFileEntry(getDict(getGlyphFont(dict), 'FontDescriptor'));
     const file = context.lookup(fileRef);
     if (
       fileRef instanceof PDFRef &&
@@ -75,7 +83,7 @@ function surveyFonts({ catalogRef, context }: PdfDocument): FontSurvey {
     context,
     excludedRoots.filter((root) => !!root),
     (dict) => {
-      const fileRef = dict.get(FONT_FILE);
+      const fileRef = getFontFileEntry(dict);
       if (fileRef instanceof PDFRef) fontsByFile.delete(fileRef);
     },
   );
@@ -98,26 +106,48 @@ function markAsSubset(font: PDFDict, file: Uint8Array): void {
   }
 }
 
+async function subsetTrueTypeFile(
+  file: Uint8Array,
+  fonts: readonly PDFDict[],
+  getCodes: GetCodes,
+): Promise<Uint8Array | undefined> {
+  const tables = readFontTables(file);
+  if (UNSUPPORTED_TAGS.some((tag) => tables.has(tag))) return undefined;
+  const glyphLists = await Promise.all(
+    fonts.map((font) => listTrueTypeGlyphs(font, getGlyphFont(font), getCodes(font), tables)),
+  );
+  return subsetTrueType(tables, glyphLists.every((list) => !!list) ? glyphLists.flat() : undefined);
+}
+
+function subsetCompactFile(
+  file: Uint8Array,
+  fonts: readonly PDFDict[],
+  getCodes: GetCodes,
+): Uint8Array | undefined {
+  if (fonts.some((font) => getStream(getGlyphFont(font), 'CIDToGIDMap'))) return undefined;
+  const subset = file.slice();
+  const compactFont = readCompactFont(subset);
+  const glyphLists = fonts.map((font) => listCompactGlyphs(font, getCodes(font), compactFont));
+  if (!glyphLists.every((list) => !!list)) return undefined;
+  subsetCompactFont(compactFont, glyphLists.flat());
+  return subset;
+}
+
 async function subsetFontFile(
   context: PDFContext,
   fileRef: PDFRef,
   fonts: readonly PDFDict[],
-  getCodes: (font: PDFDict) => UsedCodes,
+  getCodes: GetCodes,
 ): Promise<void> {
   const stream = context.lookup(fileRef, PDFStream);
-  const tables = readFontTables(await decodeStream(stream));
-  if (UNSUPPORTED_TAGS.some((tag) => tables.has(tag))) return;
-  const glyphLists = await Promise.all(
-    fonts.map((font) => listUsedGlyphs(font, getGlyphFont(font), getCodes(font), tables)),
-  );
-  const file = subsetTrueType(
-    tables,
-    glyphLists.every((list) => !!list) ? glyphLists.flat() : undefined,
-  );
+  const isCompact = ['Type1C', 'CIDFontType0C'].includes(getName(stream.dict, 'Subtype') ?? '');
+  const subsetFile = isCompact ? subsetCompactFile : subsetTrueTypeFile;
+  const file = await subsetFile(await decodeStream(stream), fonts, getCodes);
+  if (!file) return;
   const bytes = deflateThoroughly(file);
   if (bytes.length > MAX_SIZE_RATIO * getStreamLength(stream)) return;
   const subset = replaceStreamData(stream, bytes, [{ name: 'FlateDecode' }]);
-  subset.dict.set(PDFName.of('Length1'), PDFNumber.of(file.length));
+  if (!isCompact) subset.dict.set(PDFName.of('Length1'), PDFNumber.of(file.length));
   context.assign(fileRef, subset);
   for (const font of fonts) markAsSubset(font, file);
 }
@@ -130,7 +160,7 @@ function skipMalformed<Result>(work: Promise<Result>): Promise<Result | undefine
   });
 }
 
-/** Removes the glyphs that no text uses from embedded TrueType fonts. In doubt, a font stays whole. */
+/** Removes the glyphs that no text uses from TrueType and compact fonts. In doubt, one stays whole. */
 export async function subsetFonts(document: PdfDocument): Promise<void> {
   const { context } = document;
   const { fontsByFile, contents } = surveyFonts(document);

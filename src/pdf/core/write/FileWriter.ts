@@ -4,6 +4,7 @@ import { encodeLatin1 } from '../../../utils/latin1';
 import type { Encryptor } from '../encryption/createEncryptor';
 import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
+import { encodeXrefStream } from './encodeXrefStream';
 import { BufferedSink } from '../../../utils/BufferedSink';
 
 interface Encoders {
@@ -16,8 +17,6 @@ const FREE_GENERATION = 255;
 const MIN_OBJECT_STREAM_VERSION = '1.5';
 // A reader inflates a whole object stream to get one object, so it should not be much longer.
 const MAX_OBJECT_STREAM_LENGTH = 64 * 1024;
-const XREF_ENTRY_LENGTH = 7;
-const PNG_UP_FILTER = 2;
 
 /** Writes the structure of a PDF file around objects that are already serialized. */
 export class FileWriter {
@@ -153,23 +152,11 @@ export class FileWriter {
     const { types, positions, indexes } = this.locations;
     const objectNumber = this.allocateObjectNumber();
     this.markLocation(objectNumber);
-    // Rows hold bytewise differences (PNG's Up filter), which deflate many times faster and smaller.
-    const bytes = new Uint8Array(positions.length * (1 + XREF_ENTRY_LENGTH));
-    let offset = 0;
-    function addField(values: readonly number[], row: number, byteCount: number): void {
-      const previous = row > 0 ? values[row - 1]! : 0;
-      for (let shift = 8 * (byteCount - 1); shift >= 0; shift -= 8) {
-        bytes[offset++] = (values[row]! >>> shift) - (previous >>> shift);
-      }
-    }
-    for (let row = 0; row < positions.length; row++) {
-      bytes[offset++] = PNG_UP_FILTER;
-      addField(types, row, 1);
-      addField(positions, row, 4);
-      addField(indexes, row, 2);
-    }
-    const filterEntries = `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns ${XREF_ENTRY_LENGTH}>>`;
-    const entries = `/Type/XRef/W[1 4 2]/Size ${positions.length}${trailerEntries}${filterEntries}`;
-    this.addStream(objectNumber, entries, this.encoders.deflate(bytes));
+    const { entries, bytes } = encodeXrefStream([types, positions, indexes]);
+    this.addStream(
+      objectNumber,
+      `/Type/XRef${entries}${trailerEntries}/Filter/FlateDecode`,
+      this.encoders.deflate(bytes),
+    );
   }
 }

@@ -46,7 +46,8 @@ export function serializeObject(object: PDFObject, options: SerializeOptions): s
   if (object instanceof PDFArray) {
     let text = '[';
     for (let index = 0; index < object.size(); index++) {
-      text += serializeObject(object.get(index), options);
+      const elementText = serializeObject(object.get(index), options);
+      text += index === 0 ? elementText.trimStart() : elementText;
     }
     return `${text}]`;
   }

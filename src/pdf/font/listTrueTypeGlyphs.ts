@@ -88,7 +88,7 @@ function listSimpleGlyphs(
  * Resolves with the glyphs that `codes` can show, or with undefined if they are not certain.
  * `glyphFont` is the descendant of a composite `font`, and otherwise `font` itself.
  */
-export async function listUsedGlyphs(
+export async function listTrueTypeGlyphs(
   font: PDFDict,
   glyphFont: PDFDict,
   codes: UsedCodes,
