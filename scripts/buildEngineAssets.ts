@@ -17,7 +17,10 @@ export const ENGINE_SCRIPT_OPTIONS: BuildOptions = {
   entryPoints: {
     main: path.join(WEBVIEW_DIRECTORY, 'engine/script/main.ts'),
     engineWorker: path.join(WEBVIEW_DIRECTORY, 'engine/worker/main.ts'),
+    recognitionWorker: path.join(WEBVIEW_DIRECTORY, 'recognition/worker/main.ts'),
   },
+  // Tesseract's loader requires these only under Node.
+  external: ['crypto', 'fs'],
   outdir: 'unwritten',
   legalComments: 'none',
   // pdf.js reads `import.meta.url` only to locate files, which the app supplies instead.
@@ -46,6 +49,11 @@ async function listPdfJsFiles(
   return Object.fromEntries(fileNames.map((name) => [name, path.join(directory, name)]));
 }
 
+function listLanguageFiles(code: string): Record<string, string> {
+  const modulePath = `@tesseract.js-data/${code}/4.0.0_best_int/${code}.traineddata.gz`;
+  return { 'traineddata.gz': require.resolve(modulePath) };
+}
+
 /** The files of each data pack, as paths by name. */
 async function listDataPacks(): Promise<
   Record<Exclude<AssetPackName, 'scripts'>, Record<string, string>>
@@ -57,6 +65,15 @@ async function listDataPacks(): Promise<
       ...(await listPdfJsFiles('wasm', /^(jbig2|openjpeg)\.wasm$/)),
       ...ARIMO_PATHS,
     },
+    tesseract: { 'core.wasm': require.resolve('tesseract.js-core/tesseract-core-simd-lstm.wasm') },
+    'tesseract-en': listLanguageFiles('eng'),
+    'tesseract-de': listLanguageFiles('deu'),
+    'tesseract-es': listLanguageFiles('spa'),
+    'tesseract-fr': listLanguageFiles('fra'),
+    'tesseract-it': listLanguageFiles('ita'),
+    'tesseract-nl': listLanguageFiles('nld'),
+    'tesseract-pl': listLanguageFiles('pol'),
+    'tesseract-pt': listLanguageFiles('por'),
   };
 }
 

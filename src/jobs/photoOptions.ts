@@ -1,10 +1,13 @@
 import type { PhotoPageOptions } from '../pdf/image/loadPhotoPage';
 import { NO_EDIT, type PhotoEdit, type ScanColor } from '../pdf/scan/photoEdits';
+import type { LanguageCode } from '../records/records';
 import type { JobInput } from './jobInput';
 
 export interface PhotoOptions extends Pick<PhotoPageOptions, 'pageSize' | 'quality'> {
   isScan: boolean;
   scanColor: ScanColor;
+  recognizesText: boolean;
+  language: LanguageCode;
   editsByUri: Readonly<Record<string, PhotoEdit>>;
 }
 
@@ -13,6 +16,8 @@ export const DEFAULT_PHOTO_OPTIONS: PhotoOptions = {
   quality: 'high',
   isScan: false,
   scanColor: 'color',
+  recognizesText: false,
+  language: 'en',
   editsByUri: {},
 };
 

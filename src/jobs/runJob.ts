@@ -66,7 +66,8 @@ export async function runJob<Id extends ToolId>(
         onProgress,
         createOutput: (output) =>
           createFile({
-            name: request.getOutputName(output),
+            name: output.isTemporary ? 'temporary' : request.getOutputName(output),
+            isTemporary: output.isTemporary,
             kind: output.kind ?? getOutputKind(toolId, options),
             source: toolId,
           }),

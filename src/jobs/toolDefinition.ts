@@ -4,7 +4,7 @@ import type { ImageQuality } from '../pdf/image/imageQuality';
 import type { MarginPositions } from '../pdf/stamp/marginLayout';
 import type { PdfInput } from '../pdf/toolContext';
 import type { ImageFormatOptions } from '../pdf/tools/convertToImages';
-import type { FileKind, ToolId } from '../records/records';
+import type { FileKind, LanguageCode, ToolId } from '../records/records';
 import type { OperationResult, RunOperation } from '../webview/engine/engine';
 import type { InspectionContext } from './inspectors';
 import type { InputFacts, JobInput } from './jobInput';
@@ -33,12 +33,15 @@ export interface ToolOptions {
   toImages: ImageFormatOptions & { pages: string };
   redact: RedactionForm;
   toText: NoOptions;
+  ocr: { language: LanguageCode };
   fillSign: { edits: FillEdits; isFinal: boolean };
 }
 
 /** What each tool reports beside its files. */
 interface ToolResults {
   compress: OperationResult<'compressPdf'>;
+  imagesToPdf: OperationResult<'convertImagesToPdf' | 'convertImagesToSearchablePdf'>;
+  ocr: OperationResult<'recognizeText'>;
   redact: OperationResult<'redactPdf'>;
   toText: OperationResult<'convertToText'>;
 }
@@ -70,6 +73,8 @@ export interface OpenedInput extends JobInput, PdfInput {
 export interface ToolDefinition<Options, Result> {
   inputs: InputRules;
   defaults: Options;
+  /** The defaults that follow the app's language. */
+  getLanguageDefaults?(language: LanguageCode): Partial<Options>;
   /** Omitted for a tool that writes PDFs. */
   getOutputKind?(options: Options): FileKind;
   /** For a tool that replaces its input's password. Undefined means that it removes it. */

@@ -121,9 +121,14 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   imagesToPdf: {
     inputs: { kind: 'image', minCount: 1, maxCount: 100, inspect: inspectImage },
     defaults: DEFAULT_PHOTO_OPTIONS,
+    getLanguageDefaults: (language) => ({ language }),
     run(inputs, options, runOperation) {
       const edits = inputs.map((input) => getPhotoEdit(options, input));
-      return runOperation('convertImagesToPdf', inputs, { ...getPageOptions(options), edits });
+      const conversion = { ...getPageOptions(options), edits };
+      const { recognizesText, language } = options;
+      return recognizesText
+        ? runOperation('convertImagesToSearchablePdf', inputs, { ...conversion, language })
+        : runOperation('convertImagesToPdf', inputs, conversion);
     },
   },
 
@@ -250,6 +255,13 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     }),
     run: ([input], form, runOperation) =>
       runOperation('redactPdf', input, { ...form, terms: listRedactedTerms(form) }),
+  },
+
+  ocr: {
+    inputs: ONE_PDF,
+    defaults: { language: 'en' },
+    getLanguageDefaults: (language) => ({ language }),
+    run: ([input], options, runOperation) => runOperation('recognizeText', input, options),
   },
 
   toText: {

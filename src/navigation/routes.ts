@@ -15,7 +15,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** A `noteId` that is not stored yet starts a new note in `folderId`. */
   Editor: { noteId: string; folderId?: string; searchTerms?: string[] };
-  Tool: { toolId: ToolId; inputs?: FileReference[] };
+  /** `nextToolId` is the tool from which Recognise Text was opened. */
+  Tool: { toolId: ToolId; inputs?: FileReference[]; nextToolId?: ToolId };
   /** `fileId` is the file's id in Files; a temporary file is deleted on closing. `query` opens Find. */
   Viewer: { file: FileReference; isTemporary?: boolean; fileId?: string; query?: string };
   Folders: undefined;

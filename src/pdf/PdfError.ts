@@ -1,6 +1,7 @@
 import { CodedError } from '../utils/CodedError';
 
 type PdfErrorCode =
+  | 'alreadySearchable'
   | 'damagedPages'
   | 'dynamicForm'
   | 'fieldMissing'
@@ -9,6 +10,7 @@ type PdfErrorCode =
   | 'nestingTooDeep'
   | 'noText'
   | 'notCompressible'
+  | 'nothingRecognized'
   | 'nothingToRedact'
   | 'notLocked'
   | 'pageNotSearchable'

@@ -22,6 +22,7 @@ export { convertToImages } from './tools/convertToImages';
 export { extractPages } from './tools/extractPages';
 export { mergePdfs } from './tools/mergePdfs';
 export { protectPdf } from './tools/protectPdf';
+export { convertImagesToSearchablePdf, recognizeText } from './tools/recognizeText';
 export { redactPdf } from './tools/redactPdf';
 export { removeMetadata } from './tools/removeMetadata';
 export { removePages } from './tools/removePages';

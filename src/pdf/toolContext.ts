@@ -1,6 +1,7 @@
 import type { FileKind } from '../records/records';
 import type { ByteSource, OutputSink } from '../utils/byteStreams';
 import type { ProgressContext } from '../utils/progress';
+import type { RecognizeImage } from './recognition/recognizer';
 import type { Renderer } from './renderer';
 
 export interface PdfInput {
@@ -19,11 +20,14 @@ export interface OutputDescription {
   kind?: FileKind;
   partNumber?: number;
   pageNumber?: number;
+  /** An intermediate result for `reopenOutput`, which is deleted when the job ends. */
+  isTemporary?: boolean;
 }
 
 /** What a tool needs from the job that runs it. */
 export interface ToolContext extends ProgressContext {
   renderer: Renderer;
+  recognizeImage: RecognizeImage;
   /** Opens the next output file. The previous one must be complete. */
   createOutput(description?: OutputDescription): Promise<OutputSink>;
   /** Ends the output that was created last, and opens it for reading. */

@@ -52,6 +52,7 @@ const TOOL_SOURCES = [
   'protect',
   'redact',
   'toText',
+  'ocr',
   'fillSign',
 ] as const;
 

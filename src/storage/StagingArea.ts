@@ -42,7 +42,10 @@ export class StagingArea {
         openWriters.delete(writer);
         await writer.close();
       }
-      return this.outputs;
+      for (const { id, draft } of this.outputs) {
+        if (draft.isTemporary) await this.fileSystem.deleteEntry(this.getOutputUri(id));
+      }
+      return this.outputs.filter(({ draft }) => !draft.isTemporary);
     } finally {
       for (const writer of openWriters) await attemptCleanup(writer.close());
     }

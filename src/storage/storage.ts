@@ -37,6 +37,8 @@ export interface OutputDraft {
   kind: FileKind;
   source: FileSource;
   sourceNoteId?: string;
+  /** The file only serves `produce`, and is deleted instead of being exported. */
+  isTemporary?: boolean;
   /** Defaults to now. */
   createdAt?: string;
 }

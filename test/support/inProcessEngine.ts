@@ -23,7 +23,7 @@ export function startInProcessWebView(
       restartWorker() {},
       async runOperation(request: never) {
         const { runOperation } = await import('../../src/webview/engine/worker/runOperation');
-        return runOperation(request, endpoint.callMethod, renderer as Renderer);
+        return runOperation(request, endpoint.callMethod, { renderer } as never);
       },
     },
     sendMessage: (message) => void Promise.resolve(encodeMessage(message)).then(onMessage),

@@ -27,6 +27,7 @@ export async function runTool(
   const progress: number[] = [];
   await run({
     renderer: renderer as Renderer,
+    recognizeImage: () => Promise.reject(new Error('recognition needs the hidden WebView')),
     reportProgress: (fraction) => progress.push(fraction),
     createOutput: async () => {
       const sink = createMemorySink();

@@ -14,6 +14,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Merge from 'lucide-react-native/icons/merge';
 import PanelTopBottomDashed from 'lucide-react-native/icons/panel-top-bottom-dashed';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Shrink from 'lucide-react-native/icons/shrink';
 import Signature from 'lucide-react-native/icons/signature';
@@ -39,6 +40,7 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   extractPages: FileOutput,
   toImages: FileImage,
   redact: EyeOff,
+  ocr: ScanText,
   toText: FileType,
   fillSign: Signature,
 };

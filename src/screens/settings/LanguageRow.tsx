@@ -4,20 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
-import { LANGUAGE_CODES, type LanguageCode, type Settings } from '../../records/records';
+import { ENDONYMS } from '../../i18n/languageNames';
+import { LANGUAGE_CODES, type Settings } from '../../records/records';
 import { SettingsRow } from './SettingsRow';
 
-// Never translated, so that users find their own language whichever one is active.
-const ENDONYMS: Record<LanguageCode, string> = {
-  en: 'English',
-  de: 'Deutsch',
-  es: 'Español',
-  fr: 'Français',
-  it: 'Italiano',
-  nl: 'Nederlands',
-  pl: 'Polski',
-  pt: 'Português',
-};
 const LANGUAGE_SETTINGS = ['system', ...LANGUAGE_CODES] as const;
 
 export function LanguageRow(): ReactNode {

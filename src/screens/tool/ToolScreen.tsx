@@ -58,7 +58,11 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   if (job.task) {
     return (
       <ScreenLayout kind="stack" title={title}>
-        <JobProgress toolId={toolId} task={job.task} />
+        <JobProgress
+          toolId={toolId}
+          task={job.task}
+          pageCount={TOOL_VIEWS[toolId].showsPageProgress ? firstInput?.pageCount : undefined}
+        />
       </ScreenLayout>
     );
   }

@@ -38,6 +38,9 @@ import { UnlockFields } from './options/UnlockFields';
 import { WatermarkFields } from './options/WatermarkFields';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { PhotoGrid } from './photos/PhotoGrid';
+import { RecognitionFields } from './recognition/RecognitionFields';
+import { RecognitionOffer } from './recognition/RecognitionOffer';
+import { RecognitionResult } from './recognition/RecognitionResult';
 import { RedactFields } from './redact/RedactFields';
 import { RedactionResult } from './redact/RedactionResult';
 import { RedactStep } from './redact/RedactStep';
@@ -54,6 +57,8 @@ export interface ToolView<Id extends ToolId> {
   Step?: ComponentType<StepProps<Id>>;
   /** Shown above the files of a successful job. */
   Result?: ComponentType<JobResult<Id>>;
+  /** The job takes about as long for each page, and its progress names the page. */
+  showsPageProgress?: boolean;
   /** Returns the field beside which a job's `failure` is shown. */
   getFailedField?(failure: unknown): keyof ToolOptions[Id] | undefined;
   /** Returns other options with which a failed job may succeed. */
@@ -73,7 +78,12 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   watermark: { Fields: WatermarkFields },
   pageNumbers: { Fields: PageNumbersFields },
   headerFooter: { Fields: HeaderFooterFields },
-  imagesToPdf: { Fields: ImagesToPdfFields, InputGrid: PhotoGrid, InputEditor: PhotoEditor },
+  imagesToPdf: {
+    Fields: ImagesToPdfFields,
+    InputGrid: PhotoGrid,
+    InputEditor: PhotoEditor,
+    Result: RecognitionResult,
+  },
   zip: {},
   removeMetadata: { Fields: RemoveMetadataSummary },
   protect: { Fields: ProtectFields },
@@ -94,5 +104,6 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   extractPages: { Fields: AttachmentSwitch, PageList: ExtractPagesList },
   toImages: { Fields: ToImagesFields, PageList: ToImagesPagesList },
   redact: { Fields: RedactFields, Step: RedactStep, Result: RedactionResult },
-  toText: { Result: TextResult },
+  ocr: { Fields: RecognitionFields, Result: RecognitionResult, showsPageProgress: true },
+  toText: { Fields: RecognitionOffer, Result: TextResult },
 };

@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
-import type { ToolId } from '../../records/records';
+import type { LanguageCode, ToolId } from '../../records/records';
 
 interface ToolOptionsState<Options> {
   options: Options;
@@ -25,8 +26,12 @@ export function useToolOptions<Id extends ToolId>(
   firstInput: ListedInput | undefined,
 ): ToolOptionsState<ToolOptions[Id]> {
   const tool = TOOLS[toolId];
-  const [options, setOptions] = useState(tool.defaults);
-  const [initialOptions, setInitialOptions] = useState(tool.defaults);
+  const language = useTranslation().i18n.resolvedLanguage as LanguageCode;
+  const [options, setOptions] = useState<ToolOptions[Id]>({
+    ...tool.defaults,
+    ...tool.getLanguageDefaults?.(language),
+  });
+  const [initialOptions, setInitialOptions] = useState(options);
   const [inputDefaults, setInputDefaults] = useState<Partial<ToolOptions[Id]>>({});
   const [inputId, setInputId] = useState<string>();
 

@@ -1,6 +1,7 @@
 // The methods of the three threads: the app's, the hidden WebView's main thread, and its worker.
 import type { OutputDescription } from '../../pdf/toolContext';
 import type { SourceHandle, SourceMethods } from '../channel/remoteSources';
+import type { RecognitionProgressMethods, RecognitionWorkerMethods } from '../recognition/messages';
 import type { RendererMethods } from '../renderer/messages';
 import type { AssetPath } from './AssetReader';
 import type { OperationName } from './engine';
@@ -35,6 +36,8 @@ export type WebViewMethods = RendererMethods & {
 };
 
 /** What the main thread offers the worker. */
-export type WorkerHostMethods = RendererMethods & AppMethods;
+export type WorkerHostMethods = RendererMethods & RecognitionWorkerMethods & AppMethods;
 
-export type WorkerMethods = SourceMethods & Pick<WebViewMethods, 'runOperation'>;
+export type WorkerMethods = SourceMethods &
+  RecognitionProgressMethods &
+  Pick<WebViewMethods, 'runOperation'>;

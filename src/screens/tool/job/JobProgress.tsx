@@ -14,9 +14,11 @@ import { toolStyles } from '../toolStyles';
 interface JobProgressProps {
   toolId: ToolId;
   task: RunningTask;
+  /** If given, the page in progress is shown instead of a percentage. */
+  pageCount?: number;
 }
 
-export function JobProgress({ toolId, task }: JobProgressProps): ReactNode {
+export function JobProgress({ toolId, task, pageCount }: JobProgressProps): ReactNode {
   const { t } = useTranslation();
   const { fraction, isCancelling } = useSyncExternalStore(
     task.store.subscribe,
@@ -33,7 +35,12 @@ export function JobProgress({ toolId, task }: JobProgressProps): ReactNode {
       <View style={styles.progress}>
         <ProgressBar label={t('tools.job.progress')} fraction={fraction} />
         <AppText variant="label" color="secondaryText" aria-hidden style={styles.percent}>
-          {t('common.percent', { percent: Math.round(fraction * 100) })}
+          {pageCount
+            ? t('viewer.pageIndicator', {
+                page: Math.min(pageCount, Math.floor(fraction * pageCount) + 1),
+                total: pageCount,
+              })
+            : t('common.percent', { percent: Math.round(fraction * 100) })}
         </AppText>
       </View>
       <Button

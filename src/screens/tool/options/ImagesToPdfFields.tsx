@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
+import { LanguageChoice } from '../recognition/LanguageChoice';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { QualityChoice } from './QualityChoice';
@@ -31,6 +32,15 @@ export function ImagesToPdfFields({ options, onChange }: OptionsProps<'imagesToP
           value={options.scanColor}
           onChange={(scanColor) => onChange({ scanColor })}
         />
+      )}
+      <SwitchRow
+        label={t('tools.names.ocr')}
+        help={t('tools.ocr.switchHelp')}
+        value={options.recognizesText}
+        onChange={(recognizesText) => onChange({ recognizesText })}
+      />
+      {options.recognizesText && (
+        <LanguageChoice value={options.language} onChange={(language) => onChange({ language })} />
       )}
       <ChoiceGroup
         label={t('tools.imagesToPdf.pageSize')}

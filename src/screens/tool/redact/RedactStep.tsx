@@ -115,7 +115,7 @@ export function RedactStep({
       <View style={[styles.content, isLandscape && styles.row]}>
         <View style={isLandscape ? styles.sidePanel : styles.topPanel}>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <SearchPanel options={options} search={search} onChange={onChange} />
+            <SearchPanel input={input} options={options} search={search} onChange={onChange} />
             {search.hasTerms && !search.error && (
               <MatchBar
                 search={search}

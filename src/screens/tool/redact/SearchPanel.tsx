@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextField } from '../../../components/controls/TextField';
+import { useRecognitionAction } from '../../../hooks/useRecognitionAction';
 import { describeError } from '../../../i18n/describeError';
 import { listRedactedTerms } from '../../../jobs/redactionForm';
 import { GUTTER } from '../../../theme/metrics';
@@ -15,14 +16,15 @@ import { TermChips } from './TermChips';
 import { UnsearchedPagesNotice } from './UnsearchedPagesNotice';
 import type { RedactionSearch } from './useRedactionSearch';
 
-interface SearchPanelProps extends Pick<OptionsProps<'redact'>, 'options' | 'onChange'> {
+interface SearchPanelProps extends Pick<OptionsProps<'redact'>, 'input' | 'options' | 'onChange'> {
   search: RedactionSearch;
 }
 
 const MAX_TERM_LENGTH = 200;
 
-export function SearchPanel({ options, search, onChange }: SearchPanelProps): ReactNode {
+export function SearchPanel({ input, options, search, onChange }: SearchPanelProps): ReactNode {
   const { t } = useTranslation();
+  const recognitionAction = useRecognitionAction(input, 'redact');
   const addTerm = (): void => onChange({ terms: listRedactedTerms(options), query: '' });
 
   return (
@@ -60,7 +62,12 @@ export function SearchPanel({ options, search, onChange }: SearchPanelProps): Re
         {search.error !== undefined && (
           <Notice tone="error" message={describeError(search.error, t)} />
         )}
-        {search.hasTerms && <UnsearchedPagesNotice pageIndexes={search.unsearchedPageIndexes} />}
+        {search.hasTerms && (
+          <UnsearchedPagesNotice
+            pageIndexes={search.unsearchedPageIndexes}
+            action={recognitionAction}
+          />
+        )}
       </View>
     </>
   );

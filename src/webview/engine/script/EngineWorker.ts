@@ -1,3 +1,4 @@
+import { RecognitionPool } from '../../recognition/script/RecognitionPool';
 import { createRendererMethods } from '../../renderer/script/createRendererMethods';
 import { DocumentCache } from '../../renderer/script/DocumentCache';
 import type { OperationRequest, WorkerHostMethods, WorkerMethods } from '../messages';
@@ -7,6 +8,9 @@ import { startWorker, type RunningWorker } from './startWorker';
 /** The PDF engine's worker. It is replaced after a cancellation or a failure. */
 export class EngineWorker {
   private current: { worker: RunningWorker<WorkerMethods>; documents: DocumentCache } | undefined;
+  private readonly recognitionPool = new RecognitionPool((...args) =>
+    this.current?.worker.notify('reportRecognitionProgress', ...args),
+  );
 
   async start(): Promise<void> {
     await this.getCurrent().worker.ready;
@@ -22,7 +26,8 @@ export class EngineWorker {
     try {
       return await worker.callMethod('runOperation', request);
     } finally {
-      documents.closeAll();
+      void documents.closeAll();
+      this.recognitionPool.terminateAll();
     }
   }
 
@@ -31,7 +36,11 @@ export class EngineWorker {
     const documents = new DocumentCache((...args) => worker.callMethod('readSource', ...args));
     const worker: RunningWorker<WorkerMethods> = startWorker<WorkerHostMethods, WorkerMethods>(
       'scripts/engineWorker.js',
-      { ...app, ...createRendererMethods(documents) },
+      {
+        ...app,
+        ...createRendererMethods(documents),
+        recognizeImage: this.recognitionPool.recognizeImage,
+      },
     );
     this.current = { worker, documents };
     return this.current;

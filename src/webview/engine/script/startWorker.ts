@@ -7,6 +7,7 @@ export interface RunningWorker<Remote extends Methods> {
   ready: Promise<void>;
   /** Waits for `ready`. */
   callMethod: CallMethod<Remote>;
+  notify: Endpoint<Methods, Remote>['notify'];
   /** Rejects the pending calls. */
   terminate(): void;
   /** Also true after the worker has failed. */
@@ -58,6 +59,7 @@ export function startWorker<Local extends Methods, Remote extends Methods>(
   return {
     ready,
     callMethod: (method, ...args) => ready.then(() => endpoint.callMethod(method, ...args)),
+    notify: (method, ...args) => endpoint.notify(method, ...args),
     terminate: () => terminate(new Error(`${path} was terminated`)),
     isTerminated: () => isTerminated,
   };

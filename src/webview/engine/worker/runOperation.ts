@@ -1,5 +1,4 @@
 import * as operations from '../../../pdf/operations';
-import type { Renderer } from '../../../pdf/renderer';
 import type { ToolContext } from '../../../pdf/toolContext';
 import type { ByteSource } from '../../../utils/byteStreams';
 import { throttleProgress } from '../../../utils/throttleProgress';
@@ -12,7 +11,7 @@ import { RemoteOutput } from './RemoteOutput';
 export async function runOperation(
   { operationId, name, args }: OperationRequest,
   callApp: CallMethod<AppMethods>,
-  renderer: Renderer,
+  services: Pick<ToolContext, 'renderer' | 'recognizeImage'>,
 ): Promise<unknown> {
   const appSourceIds = new Map<ByteSource, number>();
   const output = new RemoteOutput(
@@ -34,7 +33,7 @@ export async function runOperation(
   }
 
   const context: ToolContext = {
-    renderer,
+    ...services,
     reportProgress: throttleProgress(
       (fraction) => void callApp('reportProgress', operationId, fraction),
     ),
