@@ -20,7 +20,7 @@ function matchCorners(corners: Corners) {
 }
 
 test.each<[string, PhotoScene]>([
-  ['turned and in perspective', { degrees: -25, tilt: 0.25 }],
+  ['turned and in perspective', { pageShare: 0.55, degrees: -25, tilt: 0.25 }],
   ['on a table as light as the paper', { degrees: 5, paintTable: () => [222, 228, 238] }],
   [
     'on a checked cloth',

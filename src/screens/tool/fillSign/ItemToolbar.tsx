@@ -6,15 +6,13 @@ import Type from 'lucide-react-native/icons/type';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
-import { Touchable } from '../../../components/controls/Touchable';
+import { LabeledIconButton } from '../../../components/controls/LabeledIconButton';
 import { AppText } from '../../../components/display/AppText';
-import { Icon } from '../../../components/display/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { MARK_INKS } from '../../../pdf/fill/markInks';
-import { usePalette } from '../../../theme/PaletteProvider';
 import { barStyles } from './barStyles';
 import type { FillEditor, FillEditorState } from './FillEditor';
 import type { ItemTemplate } from './placedItems';
@@ -36,8 +34,6 @@ const TOOL_ICONS = {
 type ItemTool = keyof typeof TOOL_ICONS;
 const ITEM_TOOLS = Object.keys(TOOL_ICONS) as ItemTool[];
 const DATE_OPTIONS = { day: '2-digit', month: '2-digit', year: 'numeric' } as const;
-// Five labels share one row.
-const MAX_LABEL_SCALE = 1.2;
 
 function getActiveTool(template: ItemTemplate | undefined): ItemTool | undefined {
   return template?.kind === 'text' && template.text ? 'date' : template?.kind;
@@ -46,7 +42,6 @@ function getActiveTool(template: ItemTemplate | undefined): ItemTool | undefined
 /** What can be added to the page, under a line that says what a tap will do. */
 export function ItemToolbar({ editor, state, onSign, onShowList }: ItemToolbarProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const palette = usePalette();
   const { fields } = editor.document;
   const activeTool = getActiveTool(state.template);
   const hasPageFields = fields.some(({ widgets }) =>
@@ -88,41 +83,17 @@ export function ItemToolbar({ editor, state, onSign, onShowList }: ItemToolbarPr
         )}
       </View>
       <View style={barStyles.row}>
-        {ITEM_TOOLS.map((tool) => {
-          const color = tool === activeTool ? 'accent' : 'text';
-          return (
-            <Touchable
-              key={tool}
-              aria-label={t(`tools.fillSign.add.${tool}`)}
-              accessibilityState={{ selected: tool === activeTool }}
-              onPress={() => chooseTool(tool)}
-              style={[styles.tool, tool === activeTool && { backgroundColor: palette.accentTint }]}
-            >
-              <Icon icon={TOOL_ICONS[tool]} size={22} color={color} />
-              <AppText
-                variant="caption"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              >
-                {t(`tools.fillSign.items.${tool}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {ITEM_TOOLS.map((tool) => (
+          <LabeledIconButton
+            key={tool}
+            icon={TOOL_ICONS[tool]}
+            label={t(`tools.fillSign.items.${tool}`)}
+            aria-label={t(`tools.fillSign.add.${tool}`)}
+            isSelected={tool === activeTool}
+            onPress={() => chooseTool(tool)}
+          />
+        ))}
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tool: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 2,
-    marginBottom: 4,
-    paddingVertical: 4,
-    borderRadius: 8,
-  },
-});
