@@ -75,7 +75,10 @@ const saveNotes = fc.array(fc.uuid(), { minLength: 2, maxLength: 3 }).map((ids):
   run: async (storage, model) => {
     const notes = ids.map((id) => buildNoteRecord({ id }));
     await storage.saveNotes(notes);
-    for (const note of notes) model.notes.set(note.id, note);
+    for (const note of notes) {
+      model.notes.set(note.id, note);
+      model.versionTitles.set(note.id, []);
+    }
   },
 }));
 
