@@ -1,7 +1,7 @@
 import { AppPage } from './AppPage';
 
 export class FilesPage extends AppPage {
-  readonly rows = this.page.getByRole('listitem');
+  readonly rows = this.page.getByRole('article');
   readonly searchField = this.page.getByRole('searchbox', { name: 'Search files' });
 
   getRow(fileName: string) {

@@ -16,6 +16,7 @@ interface FileListProps {
   search: FileSearch;
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
+  header: ReactElement;
   actions: FileRowActions;
 }
 
@@ -34,6 +35,7 @@ export function FileList({
   view,
   search: { matches, terms },
   selectedIds,
+  header,
   actions,
 }: FileListProps): ReactNode {
   const { formatMonth } = useFormatters();
@@ -49,7 +51,7 @@ export function FileList({
     const startsMonth =
       view.order === 'date' && getMonthNumber(match) !== getMonthNumber(matches[index - 1]);
     return (
-      <View role="listitem" style={styles.item}>
+      <View style={styles.item}>
         {startsMonth && (
           <AppText
             variant="listHeading"
@@ -60,13 +62,15 @@ export function FileList({
             {formatMonth(match.file.createdAt)}
           </AppText>
         )}
-        <FileRow
-          {...match}
-          terms={terms}
-          isSelected={selectedIds?.has(match.file.id)}
-          openRowRef={openRowRef}
-          actions={actions}
-        />
+        <View role="article">
+          <FileRow
+            {...match}
+            terms={terms}
+            isSelected={selectedIds?.has(match.file.id)}
+            openRowRef={openRowRef}
+            actions={actions}
+          />
+        </View>
       </View>
     );
   }
@@ -74,7 +78,7 @@ export function FileList({
   return (
     <FlatList
       ref={listRef}
-      role="list"
+      ListHeaderComponent={header}
       data={matches}
       // New results update the mounted rows, which costs far less than replacing them.
       keyExtractor={(_match, index) => String(index)}

@@ -107,22 +107,17 @@ export function FilesScreen(): ReactNode {
       return <ErrorState title={t('files.loadFailedTitle')} error={error} onRetry={refetch} />;
     }
     if (matches.length === 0) return renderEmptyState();
+    const onClearAll =
+      isFiltered || selection.isActive ? undefined : () => requestClearAll(files.length);
     return (
-      <>
-        <FileTotals
-          matches={matches}
-          onClearAll={
-            isFiltered || selection.isActive ? undefined : () => requestClearAll(files.length)
-          }
-        />
-        <FileList
-          key={additionCount}
-          view={view}
-          search={search}
-          selectedIds={selection.isActive ? selection.ids : undefined}
-          actions={rowActions}
-        />
-      </>
+      <FileList
+        key={additionCount}
+        view={view}
+        search={search}
+        selectedIds={selection.isActive ? selection.ids : undefined}
+        header={<FileTotals matches={matches} onClearAll={onClearAll} />}
+        actions={rowActions}
+      />
     );
   }
 
