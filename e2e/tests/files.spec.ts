@@ -198,7 +198,7 @@ test('Go to Files shows the new file, whatever filter was on', async ({
   await page.getByRole('radio', { name: 'Text' }).click();
   await toolPage.openTool('PDFs to ZIP');
   await toolPage.addFromFiles(['Lease.pdf']);
-  await toolPage.runTool('PDFs to ZIP');
+  await toolPage.runTool('Create ZIP');
 
   await toolPage.getButton('Go to Files').click();
 

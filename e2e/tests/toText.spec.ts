@@ -5,7 +5,7 @@ import { createPdfUpload } from '../fixtures/toolFiles';
 test('PDF to Text saves the text of every page', async ({ toolPage }) => {
   await toolPage.openToolWith('PDF to Text', [createPdfUpload('Letter', 2)]);
 
-  await toolPage.runTool('PDF to Text');
+  await toolPage.runTool('Save text');
 
   const { name, bytes } = await toolPage.shareResult();
   expect([name, new TextDecoder().decode(bytes)]).toEqual(['Letter.txt', 'Letter 1\n\nLetter 2\n']);
@@ -13,7 +13,7 @@ test('PDF to Text saves the text of every page', async ({ toolPage }) => {
 
 test('the text opens as a new note', async ({ editorPage, toolPage }) => {
   await toolPage.openToolWith('PDF to Text', [createPdfUpload('Letter', 2)]);
-  await toolPage.runTool('PDF to Text');
+  await toolPage.runTool('Save text');
 
   await toolPage.getButton('Open as a new note').click();
 
@@ -26,7 +26,7 @@ test('a PDF without text is refused, and leaves no file', async ({ toolPage }) =
   });
   await toolPage.openToolWith('PDF to Text', [scan]);
 
-  await toolPage.getButton('PDF to Text').click();
+  await toolPage.getButton('Save text').click();
 
   await expect(toolPage.errors).toContainText('This PDF has no text');
   expect((await toolPage.readStoredState()).exportNames).toEqual([]);

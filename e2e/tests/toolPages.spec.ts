@@ -30,7 +30,7 @@ test('PDF to Images saves the chosen pages under Images in Files', async ({ page
   await toolPage.openToolWith('PDF to Images', [createPdfUpload('A', 3)]);
   await toolPage.chooseOption('PNG');
   await toolPage.getField('Pages').fill('3');
-  await toolPage.runTool('PDF to Images');
+  await toolPage.runTool('Save images');
   await toolPage.getButton('Go to Files').click();
 
   await toolPage.chooseOption('Images');

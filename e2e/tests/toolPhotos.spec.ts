@@ -9,7 +9,7 @@ test.beforeAll(loadPdfJs);
 
 async function createPdfAndReadRatios(toolPage: ToolPage) {
   await toolPage.chooseOption('Fit image');
-  await toolPage.runTool('Images to PDF');
+  await toolPage.runTool('Create PDF');
   const pageSizes = await readPageSizes((await toolPage.shareResult()).bytes);
   return pageSizes.map(([width, height]) => width! / height!);
 }

@@ -90,7 +90,7 @@ test('Watermark stamps every page', async ({ toolPage }) => {
   await toolPage.openToolWith('Watermark', [createPdfUpload('A', 2)]);
   await expect(toolPage.getField('Opacity (%)')).toHaveValue('30');
   await toolPage.getField('Text').fill('Draft');
-  await toolPage.runTool('Watermark');
+  await toolPage.runTool('Add watermark');
 
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
     'A 1 Draft',
@@ -103,7 +103,7 @@ test('Page Numbers uses the format and the start number', async ({ toolPage }) =
   await toolPage.chooseOption('n / total');
   await toolPage.getField('Start number').fill('6');
   await toolPage.getButton('Increase: Start number').click();
-  await toolPage.runTool('Page Numbers');
+  await toolPage.runTool('Add numbers');
 
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual([
     'A 1 7 / 8',
@@ -115,7 +115,7 @@ test('Header & Footer adds both lines', async ({ toolPage }) => {
   await toolPage.openToolWith('Header & Footer', [createPdfUpload('A', 1)]);
   await toolPage.getField('Header').fill('Above');
   await toolPage.getField('Footer').fill('Below');
-  await toolPage.runTool('Header & Footer');
+  await toolPage.runTool('Add text');
 
   expect(await readPageTexts((await toolPage.shareResult()).bytes)).toEqual(['A 1 Above Below']);
 });
@@ -129,7 +129,7 @@ test('Images to PDF takes JPEG, PNG and WebP in the chosen order', async ({ page
   await toolPage.getButton('More options', toolPage.inputCards.first()).click();
   await toolPage.pressInDialog('Move later');
   await toolPage.chooseOption('Fit image');
-  await toolPage.runTool('Images to PDF');
+  await toolPage.runTool('Create PDF');
 
   const pageSizes = await readPageSizes((await toolPage.shareResult()).bytes);
   expect(pageSizes.map(([width, height]) => Math.round(width! / height!))).toEqual([2, 1, 3]);
@@ -141,7 +141,7 @@ test('acceptance 10: a ZIP in Files contains both PDFs by name', async ({
 }) => {
   const secondPdf = createPdfUpload('B', 2);
   await toolPage.openToolWith('PDFs to ZIP', [createPdfUpload('A', 1), secondPdf]);
-  await toolPage.runTool('PDFs to ZIP');
+  await toolPage.runTool('Create ZIP');
   await toolPage.getButton('Go to Files').click();
 
   const zip = await JSZip.loadAsync((await filesPage.shareFile('PDFs.zip')).bytes);
@@ -185,7 +185,7 @@ test.describe('Compress', () => {
       await createPhotoUpload(page, 'scan.jpeg', 2000, 2800),
     ]);
     await toolPage.chooseOption('Original');
-    await toolPage.runTool('Images to PDF');
+    await toolPage.runTool('Create PDF');
     await toolPage.useResultIn('Compress');
   });
 

@@ -57,7 +57,7 @@ test('a cover note, a statement and photos become one numbered PDF without metad
   await test.step('turn three photos into a PDF', async () => {
     const photo = await createPhotoUpload(page, 'receipt.jpeg', 300, 400);
     await toolPage.openToolWith('Images to PDF', [photo, photo, photo]);
-    await toolPage.runTool('Images to PDF');
+    await toolPage.runTool('Create PDF');
     await toolPage.goBack();
   });
 
@@ -67,7 +67,7 @@ test('a cover note, a statement and photos become one numbered PDF without metad
     await toolPage.runTool('Merge');
     await toolPage.useResultIn('Page Numbers');
     await toolPage.chooseOption('n / total');
-    await toolPage.runTool('Page Numbers');
+    await toolPage.runTool('Add numbers');
     await toolPage.useResultIn('Remove Metadata');
     await toolPage.getField('File name').fill('Application');
     await toolPage.runTool('Remove Metadata');

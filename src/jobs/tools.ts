@@ -32,7 +32,6 @@ import type { InputRules, ToolDefinition, ToolOptions, ToolResult } from './tool
 const ONE_PDF: InputRules = { kind: 'pdf', minCount: 1, maxCount: 1, inspect: inspectForEditing };
 const ONE_MULTIPAGE_PDF: InputRules = { ...ONE_PDF, needsSeveralPages: true };
 
-/** In the order in which the tools are shown. */
 export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult<Id>> } = {
   merge: {
     inputs: { ...ONE_PDF, minCount: 2, maxCount: Infinity },
@@ -155,7 +154,7 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
   protect: {
     inputs: { ...ONE_PDF, acceptsPlaceholder: true },
     defaults: { password: '', confirmation: '', isShown: false },
-    getInputDefaults: () => ({ password: '', confirmation: '' }),
+    getInputDefaults: () => ({ password: '', confirmation: '', isShown: false }),
     getNewPassword: ({ password }) => password,
     validate: ({ password, confirmation, isShown }) => ({
       password: findNewPasswordError(password),

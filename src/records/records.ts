@@ -87,12 +87,16 @@ export interface OutputFile {
   createdAt: string;
 }
 
+export type RememberedOptions = Record<string, string | number | boolean>;
+
 export interface Settings {
   editorFontSize: (typeof EDITOR_FONT_SIZES)[number];
   showCounts: boolean;
   haptics: boolean;
   theme: (typeof THEME_SETTINGS)[number];
   language: LanguageCode | 'system';
+  /** What each tool, and note export, last ran with. */
+  lastOptions: Partial<Record<ToolId | 'noteExport', RememberedOptions>>;
   lastBackupAt: string | null;
   /** The creation time of the newest backup that has been off this phone. */
   sharedBackupAt: string | null;
@@ -109,6 +113,7 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   theme: 'system',
   language: 'system',
+  lastOptions: {},
   lastBackupAt: null,
   sharedBackupAt: null,
   recentImports: null,

@@ -8,8 +8,16 @@ export interface FileReference {
   sizeBytes: number;
   /** Set if the user has already typed it. It must stay in memory. */
   password?: string;
+  madeBy?: OutputFile['source'];
+  /** The results that a chain of tools has made so far, this file included. */
+  stepFileIds?: string[];
 }
 
 export function createFileReference(storage: Storage, file: OutputFile): FileReference {
-  return { uri: storage.getFileUri(file), name: file.name, sizeBytes: file.sizeBytes };
+  return {
+    uri: storage.getFileUri(file),
+    name: file.name,
+    sizeBytes: file.sizeBytes,
+    madeBy: file.source,
+  };
 }

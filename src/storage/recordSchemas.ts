@@ -63,6 +63,10 @@ export const settingsSchema = v.object({
   haptics: v.fallback(v.boolean(), DEFAULT_SETTINGS.haptics),
   theme: v.fallback(v.picklist(THEME_SETTINGS), DEFAULT_SETTINGS.theme),
   language: v.fallback(v.picklist([...LANGUAGE_CODES, 'system']), DEFAULT_SETTINGS.language),
+  lastOptions: v.fallback(
+    v.record(v.string(), v.record(v.string(), v.union([v.string(), v.number(), v.boolean()]))),
+    {},
+  ),
   lastBackupAt: v.fallback(v.nullable(timestampSchema), DEFAULT_SETTINGS.lastBackupAt),
   sharedBackupAt: v.fallback(v.nullable(timestampSchema), null),
   recentImports: v.fallback(

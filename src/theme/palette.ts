@@ -14,12 +14,16 @@ const LIGHT_COLORS = {
   successTint: '#dcfce7',
   warning: '#92400e',
   warningTint: '#fef3c7',
+  violet: '#6d28d9',
+  violetTint: '#ede9fe',
   paper: '#ffffff',
   redactionMark: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
 export type ColorRole = keyof typeof LIGHT_COLORS;
+/** A colour that has a tint to be drawn on. */
+export type Tone = 'accent' | 'success' | 'violet' | 'warning';
 export type Palette = Record<ColorRole, string> & { isDark: boolean };
 
 export const LIGHT_PALETTE: Palette = { ...LIGHT_COLORS, isDark: false };
@@ -40,6 +44,8 @@ export const DARK_PALETTE: Palette = {
   successTint: '#14532d',
   warning: '#fbbf24',
   warningTint: '#422006',
+  violet: '#c4b5fd',
+  violetTint: '#3b2a6b',
   paper: '#ffffff',
   redactionMark: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.6)',

@@ -25,6 +25,7 @@ export const TEXT_STYLES = {
   field: { fontFamily: regular, fontSize: 15 },
   label: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
   body: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+  tile: { fontFamily: semiBold, fontSize: 13, lineHeight: 16 },
   chip: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   help: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },

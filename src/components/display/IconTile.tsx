@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Icon } from './Icon';
 
 interface IconTileProps {
   icon: LucideIcon;
-  tone?: 'accent' | 'success' | 'warning';
+  tone?: Tone;
 }
 
 /** An icon on a tinted square. */

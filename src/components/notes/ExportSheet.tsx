@@ -9,6 +9,7 @@ import { useDevice, useStorage } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
 import { useFileOpener } from '../../hooks/useFileOpener';
 import { useHaptic } from '../../hooks/useHaptic';
+import { useLastOptions } from '../../hooks/useLastOptions';
 import { useTaskRunner } from '../../hooks/useTaskRunner';
 import { describeError } from '../../i18n/describeError';
 import type { NoteFileKind } from '../../jobs/noteExport/exportNotes';
@@ -46,6 +47,7 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   const showToast = useShowToast();
   const playHaptic = useHaptic();
   const { openFile, shareFile } = useFileOpener();
+  const { lastOptions, rememberOptions } = useLastOptions('noteExport');
   const singleNote = notes.length === 1 ? notes[0] : undefined;
   const commonFolder = useFolders().data?.find(({ id }) =>
     notes.every(({ folderId }) => folderId === id),
@@ -53,7 +55,9 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
   const defaultName = singleNote
     ? suggestBaseName(getNoteTitle(singleNote)) || t('noteExport.defaultName')
     : suggestBaseName(commonFolder?.name ?? '') || t('noteExport.defaultNameForSeveral');
-  const [kind, setKind] = useState<NoteFileKind>('pdf');
+  const [kind, setKind] = useState(
+    NOTE_FILE_KINDS.find((value) => value === lastOptions?.kind) ?? 'pdf',
+  );
   const [typedName, setTypedName] = useState(defaultName);
   const [failure, setFailure] = useState<unknown>();
   const { task, runTask } = useTaskRunner();
@@ -69,6 +73,7 @@ export function ExportSheet({ notes, onClose }: ExportSheetProps): ReactNode {
 
   function announceFile(file: OutputFile): void {
     playHaptic();
+    rememberOptions({ kind });
     onClose();
     showToast({
       tone: 'success',

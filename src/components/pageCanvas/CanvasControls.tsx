@@ -82,12 +82,12 @@ function PageButtons({ pageIndex, pageCount, onChange }: CanvasPaging): ReactNod
   );
 }
 
-/** The buttons that stand in for swiping, pinching and drawing. */
-export function CanvasControls({ paging, onZoom, onAddBox }: CanvasControlsProps): ReactNode {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const groupStyle = [styles.group, { backgroundColor: palette.surface }];
-
+/** Floats over the bottom of a page: its paging buttons at the left, and `children` at the right. */
+export function FloatingControls({
+  paging,
+  children,
+}: Pick<CanvasControlsProps, 'paging'> & { children: ReactNode }): ReactNode {
+  const groupStyle = [styles.group, { backgroundColor: usePalette().surface }];
   return (
     <View style={styles.row}>
       {paging && paging.pageCount > 1 && (
@@ -95,31 +95,39 @@ export function CanvasControls({ paging, onZoom, onAddBox }: CanvasControlsProps
           <PageButtons {...paging} />
         </View>
       )}
-      <View style={[groupStyle, styles.trailing]}>
-        {onAddBox && (
-          <IconButton
-            icon={SquarePlus}
-            size={ICON_SIZE}
-            label={t('pageCanvas.addBox')}
-            onPress={onAddBox}
-          />
-        )}
-        <IconButton
-          icon={ZoomOut}
-          isRepeatable
-          size={ICON_SIZE}
-          label={t('pageCanvas.zoomOut')}
-          onPress={() => onZoom(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon={ZoomIn}
-          isRepeatable
-          size={ICON_SIZE}
-          label={t('pageCanvas.zoomIn')}
-          onPress={() => onZoom(ZOOM_STEP)}
-        />
-      </View>
+      <View style={[groupStyle, styles.trailing]}>{children}</View>
     </View>
+  );
+}
+
+/** The buttons that stand in for swiping, pinching and drawing. */
+export function CanvasControls({ paging, onZoom, onAddBox }: CanvasControlsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FloatingControls paging={paging}>
+      {onAddBox && (
+        <IconButton
+          icon={SquarePlus}
+          size={ICON_SIZE}
+          label={t('pageCanvas.addBox')}
+          onPress={onAddBox}
+        />
+      )}
+      <IconButton
+        icon={ZoomOut}
+        isRepeatable
+        size={ICON_SIZE}
+        label={t('pageCanvas.zoomOut')}
+        onPress={() => onZoom(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon={ZoomIn}
+        isRepeatable
+        size={ICON_SIZE}
+        label={t('pageCanvas.zoomIn')}
+        onPress={() => onZoom(ZOOM_STEP)}
+      />
+    </FloatingControls>
   );
 }
 

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
+import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';
 import { toolStyles } from './toolStyles';
 
 interface StatusHeaderProps {
   icon: LucideIcon;
-  tone?: 'accent' | 'success';
+  tone?: Tone;
+  /** Replaces the icon. */
+  picture?: ReactNode;
   title: string;
   message: string;
 }
@@ -17,15 +20,18 @@ interface StatusHeaderProps {
 export function StatusHeader({
   icon,
   tone = 'accent',
+  picture,
   title,
   message,
 }: StatusHeaderProps): ReactNode {
   const palette = usePalette();
   return (
     <View style={styles.header}>
-      <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
-        <Icon icon={icon} size={36} color={tone} />
-      </View>
+      {picture ?? (
+        <View style={[styles.badge, { backgroundColor: palette[`${tone}Tint`] }]}>
+          <Icon icon={icon} size={36} color={tone} />
+        </View>
+      )}
       <AppText variant="emptyTitle" role="heading" style={toolStyles.centeredText}>
         {title}
       </AppText>

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
-import { TOOL_ICONS } from '../../components/files/toolIcons';
+import { getToolTone, TOOL_TILES } from '../../components/files/toolTiles';
 import { InputNotices } from './inputs/InputNotices';
 import { InputSourceButtons } from './inputs/InputSourceButtons';
 import type { InputListProps } from './inputs/useInputList';
@@ -18,7 +18,8 @@ export function ToolIntroduction({ toolId, inputList }: InputListProps): ReactNo
   return (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
       <StatusHeader
-        icon={TOOL_ICONS[toolId]}
+        icon={TOOL_TILES[toolId].icon}
+        tone={getToolTone(toolId)}
         title={t(`tools.summaries.${toolId}`)}
         message={t(`tools.introductions.${toolId}`)}
       />

@@ -24,7 +24,7 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   const { toolId } = route.params;
   const { t } = useTranslation();
   const inputList = useInputList(toolId, route.params.inputs);
-  const job = useJob(inputList);
+  const job = useJob(toolId, inputList.inputs);
   const form = useToolForm(toolId, inputList, job);
   const [inputEditor, setInputEditor] = useState({ index: 0, isOpen: false });
   const editInput = (index: number): void => setInputEditor({ index, isOpen: true });
@@ -34,11 +34,22 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     passwordRequest,
   } = inputList;
 
-  const discardQuestion = form.hasUnsavedWork
-    ? createDiscardQuestion(t('tools.unsaved.leaveMessage', { tool: title }), t)
-    : undefined;
+  const discardQuestion =
+    form.hasUnsavedWork && !job.result
+      ? createDiscardQuestion(t('tools.unsaved.leaveMessage', { tool: title }), t)
+      : undefined;
   useEngineWarmUp();
   useLeaveConfirmation(job.task ? createStopQuestion(t) : discardQuestion);
+
+  function changeJob(): void {
+    job.resetJob();
+    form.setStepOpen(true);
+  }
+
+  function startAgain(): Promise<void> {
+    job.resetJob();
+    return inputList.list.clear();
+  }
 
   if (job.result) {
     const footer = (
@@ -50,7 +61,13 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     );
     return (
       <ScreenLayout kind="stack" title={title} footer={footer}>
-        <JobResultView toolId={toolId} result={job.result} onStartAgain={job.resetJob} />
+        <JobResultView
+          toolId={toolId}
+          result={job.result}
+          stepFileIds={job.stepFileIds}
+          onChange={changeJob}
+          onStartAgain={startAgain}
+        />
       </ScreenLayout>
     );
   }
@@ -85,9 +102,10 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     );
   }
 
+  const { actionKey } = TOOL_VIEWS[toolId];
   const footer = firstInput && (
     <ToolFooter
-      label={title}
+      label={actionKey ? t(actionKey) : title}
       hint={form.hint}
       disabled={!form.canSubmit}
       onPress={() => form.submitForm()}

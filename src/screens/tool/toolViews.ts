@@ -12,7 +12,7 @@ import { CompressionCard } from './job/CompressionCard';
 import { TextResult } from './job/TextResult';
 import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
-import { HeaderFooterFields } from './options/HeaderFooterFields';
+import { HeaderFooterFields, HeaderFooterPreview } from './options/HeaderFooterFields';
 import { ImagesToPdfFields } from './options/ImagesToPdfFields';
 import type {
   InputEditorProps,
@@ -21,7 +21,7 @@ import type {
   PageListProps,
   StepProps,
 } from './options/optionsProps';
-import { PageNumbersFields } from './options/PageNumbersFields';
+import { PageNumbersFields, PageNumbersPreview } from './options/PageNumbersFields';
 import {
   ExtractPagesList,
   RemovePagesList,
@@ -32,10 +32,10 @@ import { ProtectFields } from './options/ProtectFields';
 import { RemoveMetadataSummary } from './options/RemoveMetadataSummary';
 import { ReorderPagesList } from './options/ReorderPagesList';
 import { RotateFields } from './options/RotateFields';
-import { SplitFields } from './options/SplitFields';
+import { SplitFields, SplitPreview } from './options/SplitFields';
 import { ToImagesFields } from './options/ToImagesFields';
 import { UnlockFields } from './options/UnlockFields';
-import { WatermarkFields } from './options/WatermarkFields';
+import { WatermarkFields, WatermarkPreview } from './options/WatermarkFields';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { PhotoGrid } from './photos/PhotoGrid';
 import { RecognitionFields } from './recognition/RecognitionFields';
@@ -48,6 +48,8 @@ import { RedactStep } from './redact/RedactStep';
 /** What the tool screen shows for one tool, beyond what it shows for all. */
 export interface ToolView<Id extends ToolId> {
   Fields?: ComponentType<OptionsProps<Id>>;
+  /** Replaces the unchanged pages of a tool's only input, and comes before the fields. */
+  Preview?: ComponentType<OptionsProps<Id>>;
   PageList?: ComponentType<PageListProps<Id>>;
   /** Replaces the list of a tool's several inputs. */
   InputGrid?: ComponentType<InputGridProps<Id>>;
@@ -59,6 +61,8 @@ export interface ToolView<Id extends ToolId> {
   Result?: ComponentType<JobResult<Id>>;
   /** The job takes about as long for each page, and its progress names the page. */
   showsPageProgress?: boolean;
+  /** The main button's label, for a tool whose name is not a verb. */
+  actionKey?: ParseKeys;
   /** Returns the field beside which a job's `failure` is shown. */
   getFailedField?(failure: unknown): keyof ToolOptions[Id] | undefined;
   /** Returns other options with which a failed job may succeed. */
@@ -72,19 +76,32 @@ export interface ToolView<Id extends ToolId> {
 
 export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   merge: {},
-  split: { Fields: SplitFields },
+  split: { Fields: SplitFields, Preview: SplitPreview },
   rotate: { Fields: RotateFields, PageList: RotatePagesList },
   removePages: { Fields: AttachmentSwitch, PageList: RemovePagesList },
-  watermark: { Fields: WatermarkFields },
-  pageNumbers: { Fields: PageNumbersFields },
-  headerFooter: { Fields: HeaderFooterFields },
+  watermark: {
+    actionKey: 'tools.actions.watermark',
+    Fields: WatermarkFields,
+    Preview: WatermarkPreview,
+  },
+  pageNumbers: {
+    actionKey: 'tools.actions.pageNumbers',
+    Fields: PageNumbersFields,
+    Preview: PageNumbersPreview,
+  },
+  headerFooter: {
+    actionKey: 'tools.actions.headerFooter',
+    Fields: HeaderFooterFields,
+    Preview: HeaderFooterPreview,
+  },
   imagesToPdf: {
+    actionKey: 'tools.actions.imagesToPdf',
     Fields: ImagesToPdfFields,
     InputGrid: PhotoGrid,
     InputEditor: PhotoEditor,
     Result: RecognitionResult,
   },
-  zip: {},
+  zip: { actionKey: 'tools.actions.zip' },
   removeMetadata: { Fields: RemoveMetadataSummary },
   protect: { Fields: ProtectFields },
   unlock: {
@@ -102,8 +119,12 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
   fillSign: { Step: FillSignStep, Fields: FillSignFields },
   reorder: { PageList: ReorderPagesList },
   extractPages: { Fields: AttachmentSwitch, PageList: ExtractPagesList },
-  toImages: { Fields: ToImagesFields, PageList: ToImagesPagesList },
+  toImages: {
+    actionKey: 'tools.actions.toImages',
+    Fields: ToImagesFields,
+    PageList: ToImagesPagesList,
+  },
   redact: { Fields: RedactFields, Step: RedactStep, Result: RedactionResult },
   ocr: { Fields: RecognitionFields, Result: RecognitionResult, showsPageProgress: true },
-  toText: { Fields: RecognitionOffer, Result: TextResult },
+  toText: { actionKey: 'tools.actions.toText', Fields: RecognitionOffer, Result: TextResult },
 };

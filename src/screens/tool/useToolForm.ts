@@ -11,9 +11,10 @@ import { findLockedInput } from '../../jobs/outputLock';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import type { OutputDescription } from '../../pdf/toolContext';
 import type { FileKind, ToolId } from '../../records/records';
-import { formatFittedName, removeExtension, sanitizeBaseName } from '../../utils/fileNames';
+import { formatFittedName, sanitizeBaseName } from '../../utils/fileNames';
 import type { Job } from './job/useJob';
 import type { FieldMessages } from './options/optionsProps';
+import { getDefaultOutputName } from './outputNames';
 import { TOOL_VIEWS } from './toolViews';
 import { useToolOptions } from './useToolOptions';
 
@@ -63,9 +64,7 @@ export function useToolForm<Id extends ToolId>(
   const { options, hasEdits, hasInputEdits, updateOptions } = useToolOptions(toolId, readableInput);
   const [typedName, setTypedName] = useState<string>();
   if (!firstInput && typedName !== undefined) setTypedName(undefined);
-  const defaultName = formatFittedName(removeExtension(firstInput?.name ?? ''), (name) =>
-    t(`tools.outputNames.${toolId as ToolId}`, { name }),
-  );
+  const defaultName = firstInput ? getDefaultOutputName(toolId, firstInput, t) : '';
   const outputName = typedName ?? defaultName;
   const outputKind = getOutputKind(toolId, options);
   const [keepsLock, setKeepsLock] = useState(true);

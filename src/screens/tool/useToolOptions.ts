@@ -2,7 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLastOptions } from '../../hooks/useLastOptions';
 import type { ListedInput } from '../../jobs/InputList';
+import { restoreOptions } from '../../jobs/rememberedOptions';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
 import type { LanguageCode, ToolId } from '../../records/records';
@@ -27,8 +29,9 @@ export function useToolOptions<Id extends ToolId>(
 ): ToolOptionsState<ToolOptions[Id]> {
   const tool = TOOLS[toolId];
   const language = useTranslation().i18n.resolvedLanguage as LanguageCode;
+  const { lastOptions } = useLastOptions(toolId);
   const [options, setOptions] = useState<ToolOptions[Id]>({
-    ...tool.defaults,
+    ...restoreOptions(toolId, lastOptions),
     ...tool.getLanguageDefaults?.(language),
   });
   const [initialOptions, setInitialOptions] = useState(options);

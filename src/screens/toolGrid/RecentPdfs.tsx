@@ -83,7 +83,7 @@ export function RecentPdfs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { ...CONTENT_COLUMN, gap: CARD_GAP, paddingTop: 4, paddingBottom: 16 },
+  section: { ...CONTENT_COLUMN, gap: 8, paddingTop: 8, paddingBottom: 6 },
   heading: { paddingHorizontal: GUTTER },
   row: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: 2 },
   item: { flexGrow: 1 },

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MenuItem } from '../../components/controls/MenuRow';
-import { TOOL_ICONS } from '../../components/files/toolIcons';
+import { TOOL_TILES } from '../../components/files/toolTiles';
 import { ToolPickerSheet } from '../../components/files/ToolPickerSheet';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useShowToast } from '../../hooks/toasts';
@@ -47,7 +47,7 @@ function ViewerMenu({ file, navigation, fileActions, onChangeSheet }: ViewerShee
     { label: t('viewer.print'), icon: Printer, onPress: printFile },
     {
       label: t('tools.names.fillSign'),
-      icon: TOOL_ICONS.fillSign,
+      icon: TOOL_TILES.fillSign.icon,
       onPress: () => openTool({ toolId: 'fillSign', inputs: [file] }),
     },
     { label: t('tools.useInAnotherTool'), icon: Wrench, onPress: () => onChangeSheet('tools') },

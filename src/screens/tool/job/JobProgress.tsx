@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { Button } from '../../../components/controls/Button';
 import { ProgressBar } from '../../../components/display/ProgressBar';
-import { TOOL_ICONS } from '../../../components/files/toolIcons';
+import { getToolTone, TOOL_TILES } from '../../../components/files/toolTiles';
 import type { RunningTask } from '../../../hooks/useTaskRunner';
 import type { ToolId } from '../../../records/records';
 import { StatusHeader } from '../StatusHeader';
@@ -28,7 +28,8 @@ export function JobProgress({ toolId, task, pageCount }: JobProgressProps): Reac
   return (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
       <StatusHeader
-        icon={TOOL_ICONS[toolId]}
+        icon={TOOL_TILES[toolId].icon}
+        tone={getToolTone(toolId)}
         title={t('tools.job.working')}
         message={t('tools.job.keepOpen')}
       />

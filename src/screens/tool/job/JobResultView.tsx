@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
@@ -13,11 +13,16 @@ import type { ToolId } from '../../../records/records';
 import { StatusHeader } from '../StatusHeader';
 import { toolStyles } from '../toolStyles';
 import { TOOL_VIEWS, type ToolView } from '../toolViews';
+import { ResultCover } from './ResultCover';
 import { ResultFileCard } from './ResultFileCard';
+import { StepFilesCard } from './StepFilesCard';
 
 interface JobResultViewProps<Id extends ToolId> {
   toolId: Id;
   result: JobResult<Id>;
+  stepFileIds: string[];
+  /** Returns to the form, with its inputs and options. */
+  onChange(): void;
   onStartAgain(): void;
 }
 
@@ -26,6 +31,8 @@ const MAX_CARD_COUNT = 10;
 export function JobResultView<Id extends ToolId>({
   toolId,
   result,
+  stepFileIds,
+  onChange,
   onStartAgain,
 }: JobResultViewProps<Id>): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +40,22 @@ export function JobResultView<Id extends ToolId>({
   const { Result }: ToolView<Id> = TOOL_VIEWS[toolId];
   const message = t('tools.result.saved', { count: result.files.length });
   useAnnouncement(message);
+  const [canRunAgain, setCanRunAgain] = useState(true);
+  const [firstFile, secondFile] = result.files;
+  const cover =
+    firstFile?.kind === 'pdf' && !secondFile ? (
+      <ResultCover file={firstFile} password={result.password} />
+    ) : undefined;
 
   return (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
-      <StatusHeader icon={Check} tone="success" title={t('tools.result.title')} message={message} />
+      <StatusHeader
+        icon={Check}
+        tone="success"
+        picture={cover}
+        title={t('tools.result.title')}
+        message={message}
+      />
       {Result && <Result {...result} />}
       {result.files.length > 1 && (
         <Button
@@ -46,14 +65,35 @@ export function JobResultView<Id extends ToolId>({
         />
       )}
       {result.files.slice(0, MAX_CARD_COUNT).map((file) => (
-        <ResultFileCard key={file.id} file={file} password={result.password} />
+        <ResultFileCard
+          key={file.id}
+          file={file}
+          password={result.password}
+          stepFileIds={stepFileIds}
+        />
       ))}
       {result.files.length > MAX_CARD_COUNT && (
         <AppText color="secondaryText" style={toolStyles.centeredText}>
           {t('tools.result.more', { number: result.files.length - MAX_CARD_COUNT })}
         </AppText>
       )}
-      <Button variant="text" label={t('tools.result.startAgain')} onPress={onStartAgain} />
+      <StepFilesCard fileIds={stepFileIds} onDelete={() => setCanRunAgain(false)} />
+      <View style={toolStyles.buttonRow}>
+        {canRunAgain && (
+          <Button
+            variant="text"
+            label={t('tools.result.runAgain')}
+            onPress={onChange}
+            style={toolStyles.rowButton}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t('tools.result.startAgain')}
+          onPress={onStartAgain}
+          style={toolStyles.rowButton}
+        />
+      </View>
     </ScrollView>
   );
 }

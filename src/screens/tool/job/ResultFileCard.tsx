@@ -18,9 +18,10 @@ import { toolStyles } from '../toolStyles';
 interface ResultFileCardProps {
   file: OutputFile;
   password: string | undefined;
+  stepFileIds: string[];
 }
 
-export function ResultFileCard({ file, password }: ResultFileCardProps): ReactNode {
+export function ResultFileCard({ file, password, stepFileIds }: ResultFileCardProps): ReactNode {
   const { t } = useTranslation();
   const storage = useStorage();
   const { openFile, shareFile } = useFileOpener();
@@ -55,7 +56,11 @@ export function ResultFileCard({ file, password }: ResultFileCardProps): ReactNo
       </View>
       {isPickingTool && (
         <ToolPickerSheet
-          file={{ ...createFileReference(storage, file), password }}
+          file={{
+            ...createFileReference(storage, file),
+            password,
+            stepFileIds: [...stepFileIds, file.id],
+          }}
           onClose={() => setIsPickingTool(false)}
         />
       )}

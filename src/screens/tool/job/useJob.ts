@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CACHE_KEYS } from '../../../hooks/queryCache';
 import { useShowToast } from '../../../hooks/toasts';
 import { useHaptic } from '../../../hooks/useHaptic';
+import { useLastOptions } from '../../../hooks/useLastOptions';
 import { useTaskRunner, type RunningTask, type TaskOutcome } from '../../../hooks/useTaskRunner';
 import type { JobInput } from '../../../jobs/jobInput';
+import { selectRememberedOptions } from '../../../jobs/rememberedOptions';
 import { runJob, type JobRequest, type JobResult } from '../../../jobs/runJob';
 import type { ToolId } from '../../../records/records';
-import type { InputListProps } from '../inputs/useInputList';
+import { requireValue } from '../../../utils/requireValue';
 import { TOOL_VIEWS } from '../toolViews';
 import { useJobServices } from '../useJobServices';
 
@@ -16,6 +18,8 @@ export interface Job {
   /** Set while the job runs. */
   task: RunningTask | undefined;
   result: JobResult | undefined;
+  /** The files made on the way to `result`: by the tools before this one, and by earlier runs. */
+  stepFileIds: string[];
   /** Undefined after a cancellation, and once the inputs have changed. */
   failure: unknown;
   /** Does nothing while a job is running. */
@@ -23,19 +27,25 @@ export interface Job {
   resetJob(): void;
 }
 
+interface DoneJob {
+  inputUri: string;
+  result: JobResult;
+}
+
 interface FinishedJob {
   inputs: readonly JobInput[];
   outcome: TaskOutcome<JobResult>;
 }
 
-/** Runs a tool. Success clears the inputs. */
-export function useJob({ list, inputs }: InputListProps['inputList']): Job {
+export function useJob(toolId: ToolId, inputs: readonly JobInput[]): Job {
   const { t } = useTranslation();
   const services = useJobServices();
   const showToast = useShowToast();
   const playHaptic = useHaptic();
   const { task, runTask } = useTaskRunner();
   const [lastJob, setLastJob] = useState<FinishedJob>();
+  const [doneJobs, setDoneJobs] = useState<DoneJob[]>([]);
+  const { rememberOptions } = useLastOptions(toolId);
 
   async function startJob<Id extends ToolId>(request: JobRequest<Id>): Promise<void> {
     const outcome = await runTask({
@@ -50,14 +60,21 @@ export function useJob({ list, inputs }: InputListProps['inputList']): Job {
       playHaptic();
       const warningKey = TOOL_VIEWS[request.toolId].getResultWarning?.(request.options);
       if (warningKey) showToast({ tone: 'warning', message: t(warningKey) });
-      await list.clear();
+      const firstInput = requireValue(request.inputs[0], 'inputs[0]');
+      setDoneJobs((jobs) => [...jobs, { inputUri: firstInput.uri, result: outcome.result }]);
+      rememberOptions(selectRememberedOptions(request.toolId, request.options, firstInput));
     }
   }
 
   const outcome = lastJob?.outcome;
+  const result = outcome?.status === 'done' ? outcome.result : undefined;
+  const replacedFileIds = doneJobs
+    .filter((job) => job.result !== result && inputs.some(({ uri }) => uri === job.inputUri))
+    .flatMap((job) => job.result.files.map(({ id }) => id));
   return {
     task,
-    result: outcome?.status === 'done' ? outcome.result : undefined,
+    result,
+    stepFileIds: [...inputs.flatMap((input) => input.stepFileIds ?? []), ...replacedFileIds],
     failure: outcome?.status === 'failed' && lastJob?.inputs === inputs ? outcome.error : undefined,
     startJob,
     resetJob: () => setLastJob(undefined),

@@ -6,17 +6,23 @@ import { MarginPreview } from '../pages/MarginPreview';
 import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 
-export function HeaderFooterFields(props: OptionsProps<'headerFooter'>): ReactNode {
-  const { options, errors, onChange } = props;
-  const { t } = useTranslation();
+export function HeaderFooterPreview(props: OptionsProps<'headerFooter'>): ReactNode {
+  const { options } = props;
   const texts = [
     { kind: 'Header', text: options.header.trim() },
     { kind: 'Footer', text: options.footer.trim() },
   ] as const;
+  return <MarginPreview {...props} toolId="headerFooter" texts={texts} />;
+}
 
+export function HeaderFooterFields({
+  options,
+  errors,
+  onChange,
+}: OptionsProps<'headerFooter'>): ReactNode {
+  const { t } = useTranslation();
   return (
     <OptionsCard>
-      <MarginPreview {...props} toolId="headerFooter" texts={texts} />
       <TextField
         label={t('tools.headerFooter.header')}
         returnKeyType="done"

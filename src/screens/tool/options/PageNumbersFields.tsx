@@ -8,20 +8,27 @@ import { OptionsCard } from './OptionsCard';
 import type { OptionsProps } from './optionsProps';
 import { StepperField } from './StepperField';
 
-export function PageNumbersFields(props: OptionsProps<'pageNumbers'>): ReactNode {
-  const { input, options, errors, onChange } = props;
+export function PageNumbersPreview(props: OptionsProps<'pageNumbers'>): ReactNode {
+  const { input, options } = props;
+  const lastNumber = parseStartNumber(options.start).value + input.pageCount - 1;
+  const text = options.format === 'n' ? `${lastNumber}` : `${lastNumber} / ${lastNumber}`;
+  return <MarginPreview {...props} toolId="pageNumbers" texts={[{ kind: 'Footer', text }]} />;
+}
+
+export function PageNumbersFields({
+  options,
+  errors,
+  onChange,
+}: OptionsProps<'pageNumbers'>): ReactNode {
   const { t } = useTranslation();
   const formats = [
     { value: 'n', label: t('tools.pageNumbers.numberOnly') },
     { value: 'n / total', label: t('tools.pageNumbers.numberAndTotal') },
   ] as const;
   const startNumber = parseStartNumber(options.start).value;
-  const lastNumber = startNumber + input.pageCount - 1;
-  const text = options.format === 'n' ? `${lastNumber}` : `${lastNumber} / ${lastNumber}`;
 
   return (
     <OptionsCard>
-      <MarginPreview {...props} toolId="pageNumbers" texts={[{ kind: 'Footer', text }]} />
       <ChoiceGroup
         label={t('tools.pageNumbers.format')}
         options={formats}

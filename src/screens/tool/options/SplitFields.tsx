@@ -1,7 +1,7 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
@@ -21,7 +21,8 @@ interface SplitPartProps {
   children: ReactNode;
 }
 
-const PAGE_BOX = { width: 110, height: 150 };
+const MIN_ROW_WIDTH = 280;
+const CUT_WIDTH = 32;
 
 function SplitPart({ title, firstPage, lastPage, children }: SplitPartProps): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +41,41 @@ function SplitPart({ title, firstPage, lastPage, children }: SplitPartProps): Re
   );
 }
 
+/** The last page of the first file beside the first page of the second. */
+export function SplitPreview({ input, options }: OptionsProps<'split'>): ReactNode {
+  const { t } = useTranslation();
+  const lineStyle = [styles.line, { backgroundColor: usePalette().border }];
+  const maxHeight = useWindowDimensions().height / 2;
+  const [rowWidth, setRowWidth] = useState(MIN_ROW_WIDTH);
+  const width = Math.floor((rowWidth - CUT_WIDTH) / 2);
+  const pageBox = { width, height: Math.min(width * Math.SQRT2, maxHeight) };
+  const typedPage = parseSplitPage(options.page, input.pageCount).value;
+  const page = clampToRange(typedPage, getSplitPageRange(input.pageCount));
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setRowWidth(Math.max(nativeEvent.layout.width, MIN_ROW_WIDTH))}
+      style={styles.parts}
+    >
+      <SplitPart title={t('tools.split.firstFile')} firstPage={1} lastPage={page}>
+        <InputPage input={input} pageIndex={page - 1} {...pageBox} />
+      </SplitPart>
+      <View style={[styles.cut, { height: pageBox.height }]}>
+        <View style={lineStyle} />
+        <Icon icon={Scissors} size={20} color="accent" />
+        <View style={lineStyle} />
+      </View>
+      <SplitPart
+        title={t('tools.split.secondFile')}
+        firstPage={page + 1}
+        lastPage={input.pageCount}
+      >
+        <InputPage input={input} pageIndex={page} {...pageBox} />
+      </SplitPart>
+    </View>
+  );
+}
+
 export function SplitFields({
   input,
   options,
@@ -47,31 +83,12 @@ export function SplitFields({
   onChange,
 }: OptionsProps<'split'>): ReactNode {
   const { t } = useTranslation();
-  const lineStyle = [styles.line, { backgroundColor: usePalette().border }];
   const range = getSplitPageRange(input.pageCount);
   const typedPage = parseSplitPage(options.page, input.pageCount).value;
-  const page = clampToRange(typedPage, range);
 
   return (
     <>
       <OptionsCard>
-        <View style={styles.parts}>
-          <SplitPart title={t('tools.split.firstFile')} firstPage={1} lastPage={page}>
-            <InputPage input={input} pageIndex={page - 1} {...PAGE_BOX} />
-          </SplitPart>
-          <View style={styles.cut}>
-            <View style={lineStyle} />
-            <Icon icon={Scissors} size={20} color="accent" />
-            <View style={lineStyle} />
-          </View>
-          <SplitPart
-            title={t('tools.split.secondFile')}
-            firstPage={page + 1}
-            lastPage={input.pageCount}
-          >
-            <InputPage input={input} pageIndex={page} {...PAGE_BOX} />
-          </SplitPart>
-        </View>
         <StepperField
           label={t('tools.split.page')}
           text={options.page}
@@ -88,8 +105,8 @@ export function SplitFields({
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', justifyContent: 'center' },
-  part: { flex: 1, maxWidth: 180, alignItems: 'center' },
+  part: { flex: 1, alignItems: 'center' },
   title: { marginTop: 8 },
-  cut: { height: PAGE_BOX.height, alignItems: 'center', gap: 8 },
+  cut: { width: CUT_WIDTH, alignItems: 'center', gap: 8 },
   line: { flex: 1, width: 1 },
 });

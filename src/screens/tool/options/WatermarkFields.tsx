@@ -12,17 +12,22 @@ import { StepperField } from './StepperField';
 const SIZES = ['small', 'medium', 'large'] as const;
 const OPACITY_STEP_PERCENT = 5;
 
-export function WatermarkFields({
+export function WatermarkPreview({
   input,
   options,
-  errors,
   isValid,
+}: OptionsProps<'watermark'>): ReactNode {
+  return <LivePreview input={input} job={isValid ? { toolId: 'watermark', options } : undefined} />;
+}
+
+export function WatermarkFields({
+  options,
+  errors,
   onChange,
 }: OptionsProps<'watermark'>): ReactNode {
   const { t } = useTranslation();
   return (
     <OptionsCard>
-      <LivePreview toolId="watermark" input={input} options={isValid ? options : undefined} />
       <TextField
         label={t('tools.watermark.text')}
         placeholder={t('tools.watermark.placeholder')}

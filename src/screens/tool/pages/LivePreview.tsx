@@ -1,80 +1,130 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/display/AppText';
+import { PagePicture } from '../../../components/display/PagePicture';
+import { CONTROLS_HEIGHT, FloatingControls } from '../../../components/pageCanvas/CanvasControls';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useRenderedImage } from '../../../hooks/useRenderedImage';
+import type { ListedInput } from '../../../jobs/InputList';
 import type { ToolId } from '../../../records/records';
 import { usePalette } from '../../../theme/PaletteProvider';
-import { PagePicture } from '../../../components/display/PagePicture';
-import { usePreviewImage, type PreviewRequest } from './usePreviewImage';
+import { EnlargedPreview } from './EnlargedPreview';
+import { usePreviewPicture, type PreviewedJob } from './usePreviewPicture';
 
-interface LivePreviewProps<Id extends ToolId> extends PreviewRequest<Id> {
-  /** Shows only these edges of the page, enlarged so that small text can be read. */
+interface LivePreviewProps<Id extends ToolId> {
+  input: ListedInput;
+  /** Without it, the pages are shown unchanged. */
+  job?: PreviewedJob<Id>;
+  /** The preview turns to this page whenever it changes. */
+  startPageIndex?: number;
+  /** On a phone, only these edges of the page are shown, at its full width. */
   edges?: ('top' | 'bottom')[];
 }
 
-const PAGE_HEIGHT = 184;
-const MAX_ENLARGED_WIDTH = 400;
-const ENLARGED_IMAGE_EDGE = 480;
-const STAGE_PADDING = 12;
+const STAGE_PADDING = 8;
+const EDGE_HEIGHT = 110;
+const WINDOW_HEIGHT_SHARE = 0.5;
 
+/** The pages of a tool's input, one at a time. In a wide layout it fills its pane. */
 export function LivePreview<Id extends ToolId>({
+  input,
+  job,
+  startPageIndex = 0,
   edges,
-  ...request
 }: LivePreviewProps<Id>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [stageWidth, setStageWidth] = useState(PAGE_HEIGHT);
+  const windowSize = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const [turn, setTurn] = useState({ startPageIndex, pageIndex: startPageIndex });
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [isEnlarged, setIsEnlarged] = useState(false);
+
+  const pageIndex = turn.startPageIndex === startPageIndex ? turn.pageIndex : startPageIndex;
+  const paging = {
+    pageIndex,
+    pageCount: input.pageCount,
+    onChange: (newIndex: number) => setTurn({ startPageIndex, pageIndex: newIndex }),
+  };
+  const picture = usePreviewPicture(input, pageIndex, job);
+  const maxEdge = Math.min(windowSize.width, windowSize.height) * Math.SQRT2;
   const {
     data: image,
     isError,
     isFetching,
-  } = usePreviewImage(request, edges ? ENLARGED_IMAGE_EDGE : PAGE_HEIGHT * Math.SQRT2);
-  const maxWidth = Math.min(stageWidth - 2 * STAGE_PADDING, MAX_ENLARGED_WIDTH);
+  } = useRenderedImage(picture.key, maxEdge, picture.render);
+  const shownEdges = isWide ? undefined : edges;
+  const height = shownEdges
+    ? 2 * EDGE_HEIGHT + CONTROLS_HEIGHT
+    : windowSize.height * WINDOW_HEIGHT_SHARE;
+
+  function enlargePreview(): void {
+    Keyboard.dismiss();
+    setIsEnlarged(true);
+  }
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label={
-        isError
-          ? t('tools.preview.unavailable')
-          : t('tools.preview.label', { page: (request.pageIndex ?? 0) + 1 })
-      }
-      aria-busy={isFetching}
-      onLayout={({ nativeEvent }) => setStageWidth(nativeEvent.layout.width)}
-      style={[styles.stage, { backgroundColor: palette.border }]}
+      style={[styles.stage, isWide ? styles.fill : { height }, { backgroundColor: palette.border }]}
     >
-      {isError && <AppText>{t('tools.preview.unavailable')}</AppText>}
-      {image && !edges && <PagePicture image={image} maxWidth={maxWidth} maxHeight={PAGE_HEIGHT} />}
-      {image &&
-        edges?.map((edge) => (
-          <View key={edge} style={[styles.crop, styles[edge]]}>
-            <PagePicture image={image} maxWidth={maxWidth} maxHeight={Infinity} />
-          </View>
-        ))}
-      {isFetching && (
-        <ActivityIndicator
-          aria-hidden
-          color={palette.accent}
-          style={image && styles.cornerSpinner}
+      <View
+        accessible
+        role="img"
+        aria-label={isError ? t('tools.preview.unavailable') : picture.label}
+        aria-busy={isFetching}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        // The controls would cover a stamp in the bottom margin.
+        style={[styles.pictures, edges && { marginBottom: CONTROLS_HEIGHT }]}
+      >
+        {isError && <AppText>{t('tools.preview.unavailable')}</AppText>}
+        {image && !shownEdges && (
+          <PagePicture image={image} maxWidth={size.width} maxHeight={size.height} />
+        )}
+        {image &&
+          shownEdges?.map((edge) => (
+            <View key={edge} style={[styles.crop, styles[edge]]}>
+              <PagePicture image={image} maxWidth={size.width} maxHeight={Infinity} />
+            </View>
+          ))}
+        {isFetching && (
+          <ActivityIndicator
+            aria-hidden
+            color={palette.accent}
+            style={image && styles.cornerSpinner}
+          />
+        )}
+      </View>
+      <FloatingControls paging={paging}>
+        <IconButton
+          icon={Maximize2}
+          size={20}
+          label={t('tools.preview.enlarge')}
+          onPress={enlargePreview}
         />
+      </FloatingControls>
+      {isEnlarged && (
+        <EnlargedPreview picture={picture} paging={paging} onClose={() => setIsEnlarged(false)} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    height: PAGE_HEIGHT + 2 * STAGE_PADDING,
+  stage: { borderRadius: 12 },
+  fill: { flex: 1 },
+  pictures: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    padding: STAGE_PADDING,
-    borderRadius: 8,
+    margin: STAGE_PADDING,
   },
   crop: { flex: 1, overflow: 'hidden' },
   top: { justifyContent: 'flex-start' },
   bottom: { justifyContent: 'flex-end' },
-  cornerSpinner: { position: 'absolute', top: 16, right: 16 },
+  cornerSpinner: { position: 'absolute', top: 8, right: 8 },
 });

@@ -37,10 +37,9 @@ export function MarginPreview({
   return (
     <>
       <LivePreview
-        toolId={toolId}
         input={input}
-        pageIndex={pageIndex}
-        options={isValid ? options : undefined}
+        startPageIndex={pageIndex}
+        job={isValid ? { toolId, options } : undefined}
         edges={texts.map(({ kind }) => (kind === 'Header' ? 'top' : 'bottom'))}
       />
       {conflicts.isChecking && (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/controls/Button';
-import { TOOL_ICONS } from '../../../components/files/toolIcons';
+import { TOOL_TILES } from '../../../components/files/toolTiles';
 import { useStorage } from '../../../hooks/services';
 import { useToolOpener } from '../../../hooks/useToolOpener';
 import { formatPageRanges } from '../../../jobs/pageRanges';
@@ -46,7 +46,7 @@ export function RecognitionResult({
       {recognizedPageCount > 0 && (
         <Button
           variant={nextToolId ? undefined : 'secondary'}
-          icon={TOOL_ICONS[toolId]}
+          icon={TOOL_TILES[toolId].icon}
           label={t('tools.ocr.continue', { tool: t(`tools.names.${toolId}`) })}
           onPress={() => openTool({ toolId, inputs })}
         />
