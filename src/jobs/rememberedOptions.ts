@@ -20,13 +20,12 @@ export function selectRememberedOptions<Id extends ToolId>(
 }
 
 /** Ignores a stored option that this version of the tool does not have. */
-export function restoreOptions<Id extends ToolId>(
-  toolId: Id,
+export function restoreOptions<Options>(
+  defaults: Options,
   rememberedOptions: RememberedOptions = {},
-): ToolOptions[Id] {
-  const { defaults } = TOOLS[toolId];
+): Options {
   const knownEntries = Object.entries(rememberedOptions).filter(
-    ([name, value]) => typeof defaults[name as keyof typeof defaults] === typeof value,
+    ([name, value]) => typeof defaults[name as keyof Options] === typeof value,
   );
   return { ...defaults, ...Object.fromEntries(knownEntries) };
 }

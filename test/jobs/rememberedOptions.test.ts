@@ -7,7 +7,10 @@ const INPUT = buildJobInput();
 test("restores a tool's settings, but not the pages of its last input", () => {
   const rememberedOptions = selectRememberedOptions('rotate', { pages: '2-3', angle: 180 }, INPUT);
 
-  expect(restoreOptions('rotate', rememberedOptions)).toEqual({ pages: '', angle: 180 });
+  expect(restoreOptions(TOOLS.rotate.defaults, rememberedOptions)).toEqual({
+    pages: '',
+    angle: 180,
+  });
 });
 
 test.each([
@@ -21,5 +24,7 @@ test.each([
 });
 
 test('ignores a stored option of an unknown name or type', () => {
-  expect(restoreOptions('rotate', { angle: 'left', speed: 2 })).toEqual(TOOLS.rotate.defaults);
+  expect(restoreOptions(TOOLS.rotate.defaults, { angle: 'left', speed: 2 })).toEqual(
+    TOOLS.rotate.defaults,
+  );
 });

@@ -30,10 +30,9 @@ export function useToolOptions<Id extends ToolId>(
   const tool = TOOLS[toolId];
   const language = useTranslation().i18n.resolvedLanguage as LanguageCode;
   const { lastOptions } = useLastOptions(toolId);
-  const [options, setOptions] = useState<ToolOptions[Id]>({
-    ...restoreOptions(toolId, lastOptions),
-    ...tool.getLanguageDefaults?.(language),
-  });
+  const [options, setOptions] = useState<ToolOptions[Id]>(() =>
+    restoreOptions({ ...tool.defaults, ...tool.getLanguageDefaults?.(language) }, lastOptions),
+  );
   const [initialOptions, setInitialOptions] = useState(options);
   const [inputDefaults, setInputDefaults] = useState<Partial<ToolOptions[Id]>>({});
   const [inputId, setInputId] = useState<string>();
