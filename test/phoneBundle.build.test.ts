@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const APP_SOURCE = /^\/(index\.ts$|package\.json$|src\/|assets\/)/;
 const BROWSER_PACKAGE = /\/node_modules\/(react-native-web|react-dom|idb-keyval)\//;
-const ENGINE_PACKAGE = /\/node_modules\/(pdf-lib|pdfjs-dist|jszip|tesseract\.js-core)\//;
+const ENGINE_PACKAGE = /\/node_modules\/(pdf-lib|pdfjs-dist|age-encryption|tesseract\.js-core)\//;
 
 /** Returns the path of every module in the bundle, relative to the repository root. */
 function listBundledPaths(platform: string): string[] {

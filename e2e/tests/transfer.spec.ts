@@ -156,10 +156,11 @@ test('the toasts of Clear all data and of a restore are in the language that res
   page,
   settingsPage,
 }) => {
+  const backupButton = await settingsPage.prepareBackup();
   await page.evaluate(() => globalThis.deckle.storage.updateSettings({ language: 'de' }));
-  await settingsPage.createBackup();
+  await backupButton.click();
   const backup = await settingsPage.receiveSharedFile(
-    settingsPage.toast.getByRole('button').first(),
+    settingsPage.getButton(de.transfer.backup.share),
   );
 
   await settingsPage.getButton(de.settings.clear.label).click();

@@ -3,6 +3,7 @@ import { CodedError } from '../utils/CodedError';
 type TransferErrorCode =
   | 'backupDamaged'
   | 'backupNotImportable'
+  | 'backupTooLarge'
   | 'backupTooManyNotes'
   | 'backupTooNew'
   | 'fileTooLarge'

@@ -22,7 +22,7 @@ export async function archiveText(path: string, text: string): Promise<string[]>
   const slicer = new TimeSlicer();
   const entry = { path, modifiedAt: '2026-01-01T00:00:00Z', weight: 1, content: () => text };
   const sink = createMemorySink();
-  for await (const chunk of await encodeZip([entry], { slicer, reportProgress: () => {} })) {
+  for await (const chunk of encodeZip([entry], { slicer, reportProgress: () => {} })) {
     await sink.write(chunk);
   }
   const [file] = await listZipFiles({ name: 'a.zip', source: await sink.reopen(), slicer });

@@ -9,8 +9,11 @@ import { buildNoteRecord } from '../support/recordBuilders';
 const mockEvaluateModule = jest.fn((_moduleName: string) => ({}));
 
 jest.mock('pdf-lib/cjs', () => mockEvaluateModule('pdf-lib'));
-jest.mock('jszip', () => mockEvaluateModule('jszip'));
+jest.mock('jszip/dist/jszip.js', () => mockEvaluateModule('jszip'));
 jest.mock('marked', () => mockEvaluateModule('marked'));
+jest.mock('yaml', () => mockEvaluateModule('yaml'));
+jest.mock('css-tree/parser', () => mockEvaluateModule('css-tree'));
+jest.mock('@exodus/bytes/encoding.js', () => mockEvaluateModule('@exodus/bytes'));
 
 test('launch reaches the notes list without evaluating a heavy module', async () => {
   const note = buildNoteRecord({ title: 'Groceries' });

@@ -2,6 +2,7 @@ import type { Note, OutputFile } from '../../records/records';
 import type { ReopenableSink } from '../../utils/byteStreams';
 import { logError } from '../../utils/errorLog/errorLog';
 import { requireValue } from '../../utils/requireValue';
+import { MAX_ZIP_BYTES, MAX_ZIP_ENTRY_COUNT } from '../../utils/ZipEncoder';
 import { splitIntoBatches } from '../noteBatches';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
@@ -34,8 +35,12 @@ interface BackupResult {
   unreadableCount: number;
 }
 
-// Restore holds all notes, and the archive's directory, in memory.
+// Each note takes one of the archive's entries.
 const MAX_NOTE_COUNT = 60_000;
+// Its headers, and for a note the rest of its record and the head of its readable copy.
+const MAX_ENTRY_OVERHEAD_BYTES = 8192;
+// UTF-8 or JSON's escapes.
+const MAX_BYTES_PER_CHARACTER = 3;
 
 function convertNote({ bodyText, ...note }: Note): BackupNote {
   return note;
@@ -98,13 +103,25 @@ async function listEntries(
   ];
 }
 
+function assertArchiveSize(entries: ArchiveEntry[]): void {
+  const maxBytes = entries
+    .map(
+      ({ content, weight }) =>
+        weight * (typeof content === 'function' ? MAX_BYTES_PER_CHARACTER : 1),
+    )
+    .reduce((total, byteCount) => total + byteCount + MAX_ENTRY_OVERHEAD_BYTES, 0);
+  if (maxBytes > MAX_ZIP_BYTES || entries.length >= MAX_ZIP_ENTRY_COUNT) {
+    throw new TransferError('backupTooLarge');
+  }
+}
+
 async function writeArchive(
   entries: ArchiveEntry[],
   password: string | null,
   sink: ReopenableSink,
   context: TransferContext,
 ): Promise<void> {
-  const chunks = await encodeZip(entries, context);
+  const chunks = encodeZip(entries, context);
   if (password === null) {
     for await (const chunk of chunks) await sink.write(chunk);
     return;
@@ -133,6 +150,7 @@ export async function createBackup(
   }
   const files = includesFiles ? listBackupFiles(await storage.listFiles()) : [];
   const entries = await listEntries({ notes, files, createdAt }, names, context);
+  assertArchiveSize(entries);
 
   const name = `${names.archive} ${formatLocalDay(now)}.zip`;
   const [file] = await storage.addFiles(async (createFile) => {

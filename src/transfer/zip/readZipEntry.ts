@@ -4,8 +4,8 @@ import type { ByteSink } from '../../utils/byteStreams';
 import { updateCrc32 } from '../../utils/crc32';
 import { TransferError } from '../TransferError';
 import { readView, type ZipEntryHeader, type ZipInput } from './zipDirectory';
-import { LOCAL_HEADER_LENGTH } from './zipRecords';
 
+const LOCAL_HEADER_LENGTH = 30;
 const METHOD_STORED = 0;
 const METHOD_DEFLATED = 8;
 const STORED_CHUNK_LENGTH = 256 * 1024;

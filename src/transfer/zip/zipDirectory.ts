@@ -1,19 +1,18 @@
 import type { ByteSource } from '../../utils/byteStreams';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { TransferError } from '../TransferError';
-import {
-  CENTRAL_HEADER_LENGTH,
-  CENTRAL_HEADER_SIGNATURE,
-  END_RECORD_LENGTH,
-  END_RECORD_SIGNATURE,
-  ZIP64_END_RECORD_LENGTH,
-  ZIP64_EXTRA_FIELD_ID,
-  ZIP64_LOCATOR_LENGTH,
-  ZIP64_LOCATOR_SIGNATURE,
-  ZIP64_PLACEHOLDER,
-} from './zipRecords';
 
+// Signatures, lengths and field offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
+const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
+const END_RECORD_SIGNATURE = 0x06054b50;
+const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
+const CENTRAL_HEADER_LENGTH = 46;
+const END_RECORD_LENGTH = 22;
+const ZIP64_LOCATOR_LENGTH = 20;
+const ZIP64_END_RECORD_LENGTH = 56;
 const MAX_TRAILER_LENGTH = ZIP64_LOCATOR_LENGTH + END_RECORD_LENGTH + 0xffff;
+const ZIP64_EXTRA_FIELD_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 
 const MAX_ENTRY_COUNT = 200_000;

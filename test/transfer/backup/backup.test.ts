@@ -137,6 +137,15 @@ describe('the files in Files', () => {
     expect(await readFiles(target)).toEqual(expectedFiles);
   });
 
+  test('are refused above 4 GB before any is read', async () => {
+    const source = await createSource();
+    const read = jest.fn();
+    jest.spyOn(source.storage.fileSystem, 'openSource').mockResolvedValue({ size: 1.1e9, read });
+
+    await expect(createBackupBytes(source)).rejects.toMatchObject({ code: 'backupTooLarge' });
+    expect(read).not.toHaveBeenCalled();
+  });
+
   test('can be left out', async () => {
     const bytes = await createBackupBytes(await createSource(), {
       password: null,

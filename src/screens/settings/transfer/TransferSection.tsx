@@ -55,7 +55,6 @@ export function TransferSection(): ReactNode {
         icon={Archive}
         label={t('transfer.backup.label')}
         help={files && (backupSummary || t('transfer.backup.never'))}
-        accessory={null}
         disabled={isPicking}
         onPress={() => setIsSheetOpen(true)}
       />
