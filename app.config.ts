@@ -9,7 +9,7 @@ import { LANGUAGE_CODES, type LanguageCode } from './src/records/records';
 const APPLICATION_ID = 'app.deckle.mobile';
 const BRAND_COLOR = '#2563eb';
 
-// Declared by the template or a dependency, and never used. Only VIBRATE remains.
+// Declared by the template or a dependency, and never used. docs/privacy.md lists the rest.
 const BLOCKED_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
@@ -17,13 +17,14 @@ const BLOCKED_PERMISSIONS = [
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'INTERNET',
   'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-// iOS shows this text in its own permission dialog, so it cannot come from i18next.
+// iOS shows these texts in its own permission dialogs, so they cannot come from i18next.
 const PHOTO_PERMISSION_TEXTS: Record<LanguageCode, string> = {
   en: 'Deckle turns the photos that you choose into a PDF, on this device.',
   de: 'Deckle wandelt die Fotos, die du auswählst, auf diesem Gerät in eine PDF um.',
@@ -33,6 +34,17 @@ const PHOTO_PERMISSION_TEXTS: Record<LanguageCode, string> = {
   nl: 'Deckle zet de foto’s die je kiest op dit apparaat om in een pdf.',
   pl: 'Deckle zamienia wybrane przez Ciebie zdjęcia na plik PDF na tym urządzeniu.',
   pt: 'O Deckle converte as fotos que você escolhe em um PDF, neste dispositivo.',
+};
+
+const FACE_ID_PERMISSION_TEXTS: Record<LanguageCode, string> = {
+  en: 'Face ID unlocks Deckle when the app lock is on.',
+  de: 'Face ID entsperrt Deckle, wenn die App-Sperre eingeschaltet ist.',
+  es: 'Face ID desbloquea Deckle cuando el bloqueo de la app está activado.',
+  fr: 'Face ID déverrouille Deckle lorsque le verrouillage de l’app est activé.',
+  it: 'Face ID sblocca Deckle quando il blocco app è attivo.',
+  nl: 'Face ID ontgrendelt Deckle als de appvergrendeling aanstaat.',
+  pl: 'Face ID odblokowuje Deckle, gdy blokada aplikacji jest włączona.',
+  pt: 'O Face ID desbloqueia o Deckle quando o bloqueio do app está ativado.',
 };
 
 // The image picker links the camera's API, so the App Store asks for this text. It is never shown.
@@ -60,7 +72,12 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGE_CODES.map((code) => [
       code,
-      { ios: { NSPhotoLibraryUsageDescription: PHOTO_PERMISSION_TEXTS[code] } },
+      {
+        ios: {
+          NSPhotoLibraryUsageDescription: PHOTO_PERMISSION_TEXTS[code],
+          NSFaceIDUsageDescription: FACE_ID_PERMISSION_TEXTS[code],
+        },
+      },
     ]),
   ),
   plugins: [
@@ -86,6 +103,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
     ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
     [
       'expo-splash-screen',

@@ -4,6 +4,7 @@ import { browserFileSystem, readBlob } from './browserFileSystem';
 import { browserImageConverter } from './browserImageConverter';
 import { browserPickers } from './browserPickers';
 import { browserPrinter } from './browserPrinter';
+import { browserDialogTracker, browserScreenLock } from './browserScreenLock';
 import { IframeHost, IsolatedIframeHost } from './IframeHost';
 import { openBrowserAssetPack } from './openBrowserAssetPack';
 import { BrowserPdfView } from './pdfView/BrowserPdfView';
@@ -53,15 +54,18 @@ async function openInNewTab(uri: string, mimeType: string): Promise<void> {
 
 export const browserDevice: Device = {
   fileSystem: browserFileSystem,
-  pickers: browserPickers,
-  externalApps: {
-    shareFile: downloadFile,
-    shareFiles: downloadFiles,
-    shareText: downloadText,
-    openFile: openInNewTab,
-    openLink: async (url) => void open(url, '_blank', 'noopener'),
-  },
-  printer: browserPrinter,
+  ...browserDialogTracker.wrapServices({
+    pickers: browserPickers,
+    externalApps: {
+      shareFile: downloadFile,
+      shareFiles: downloadFiles,
+      shareText: downloadText,
+      openFile: openInNewTab,
+      openLink: async (url) => void open(url, '_blank', 'noopener'),
+    },
+    printer: browserPrinter,
+  }),
+  screenLock: browserScreenLock,
   imageConverter: browserImageConverter,
   openAssetPack: openBrowserAssetPack,
   playHaptic: () => void navigator.vibrate?.(10),

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLockGate } from './components/appLock/AppLockGate';
 import { PressGuard } from './components/controls/PressGuard';
 import { LaunchGate } from './components/layout/LaunchGate';
 import { ModalHost } from './components/overlays/ModalHost';
@@ -51,19 +52,21 @@ function AppShell(): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <PressGuard>
-          <ToastHost>
-            <LaunchGate>
-              <RecoveryBoundary>
-                <ThemedNavigationContainer>
-                  <ModalHost>
-                    <StackNavigator />
-                    <UnfinishedTransferDialog />
-                    <FileIndexer />
-                  </ModalHost>
-                </ThemedNavigationContainer>
-              </RecoveryBoundary>
-            </LaunchGate>
-          </ToastHost>
+          <AppLockGate>
+            <ToastHost>
+              <LaunchGate>
+                <RecoveryBoundary>
+                  <ThemedNavigationContainer>
+                    <ModalHost>
+                      <StackNavigator />
+                      <UnfinishedTransferDialog />
+                      <FileIndexer />
+                    </ModalHost>
+                  </ThemedNavigationContainer>
+                </RecoveryBoundary>
+              </LaunchGate>
+            </ToastHost>
+          </AppLockGate>
         </PressGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -73,7 +73,7 @@ beforeAll(() => {
 afterAll(() => fs.rmSync(projectRoot, { recursive: true }));
 
 describe('Android', () => {
-  test('a release keeps only VIBRATE of all declared permissions', async () => {
+  test('a release keeps only the permissions of haptics and the app lock', async () => {
     const appPermissions = await readPermissions(getManifestPath('main'));
     const dependencyPermissions = (
       await Promise.all(listDependencyManifestPaths().map(readPermissions))
@@ -87,7 +87,15 @@ describe('Android', () => {
       .filter((name) => !removedNames.includes(name));
 
     expect(dependencyPermissions).toContainEqual({ name: INTERNET, isRemoved: false });
-    expect(new Set(keptNames)).toEqual(new Set(['android.permission.VIBRATE']));
+    expect(new Set(keptNames)).toEqual(
+      new Set([
+        'android.permission.VIBRATE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+        // Without it, expo-screen-capture crashes the app at launch on Android 14 and later.
+        'android.permission.DETECT_SCREEN_CAPTURE',
+      ]),
+    );
   });
 
   test('only the debug build types request INTERNET', async () => {
@@ -143,12 +151,19 @@ describe('iOS', () => {
       readProjectFile('ios/Deckle/Info.plist')
         .match(/NS\w+UsageDescription/g)
         ?.sort(),
-    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    ).toEqual([
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
-  test('the photo permission text is localized', () => {
+  test.each([
+    'NSPhotoLibraryUsageDescription = "Deckle wandelt die Fotos',
+    'NSFaceIDUsageDescription = "Face ID entsperrt',
+  ])('the German permission texts have %s', (expectedText) => {
     expect(readProjectFile('ios/Deckle/Supporting/de.lproj/InfoPlist.strings')).toContain(
-      'NSPhotoLibraryUsageDescription = "Deckle wandelt die Fotos',
+      expectedText,
     );
   });
 

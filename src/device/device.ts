@@ -5,6 +5,7 @@ import type { ByteSource } from '../utils/byteStreams';
 import type { AssetPackName } from './assetPacks';
 import type { FileSystem } from './fileSystem';
 import type { PdfViewProps } from './pdfView';
+import type { ScreenLock } from './screenLock';
 import type { WebViewHostProps } from './webViewHost';
 
 /** A private copy under the cache root. The caller deletes it with `FileSystem.deleteEntry`. */
@@ -77,6 +78,7 @@ export interface Device {
   externalApps: ExternalApps;
   printer: Printer;
   imageConverter: ImageConverter;
+  screenLock: ScreenLock;
   /** Opens a file that is bundled with the app. */
   openAssetPack(name: AssetPackName): Promise<ByteSource>;
   /** Plays a light tap. Never throws. */

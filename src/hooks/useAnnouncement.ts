@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useIsAppCovered } from './useIsAppCovered';
+
 /** Has a screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const isAppCovered = useIsAppCovered();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isAppCovered) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isAppCovered]);
 }

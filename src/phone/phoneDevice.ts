@@ -13,6 +13,7 @@ import { phoneImageConverter } from './phoneImageConverter';
 import { PhonePdfView } from './PhonePdfView';
 import { phonePickers } from './phonePickers';
 import { phonePrinter } from './phonePrinter';
+import { phoneDialogTracker, phoneScreenLock } from './phoneScreenLock';
 import { PhoneSystemAppearance } from './PhoneSystemAppearance';
 
 function playHaptic(): void {
@@ -35,9 +36,12 @@ function interceptBackAction(handler: () => void): () => void {
 
 export const phoneDevice: Device = {
   fileSystem: phoneFileSystem,
-  pickers: phonePickers,
-  externalApps: phoneExternalApps,
-  printer: phonePrinter,
+  ...phoneDialogTracker.wrapServices({
+    pickers: phonePickers,
+    externalApps: phoneExternalApps,
+    printer: phonePrinter,
+  }),
+  screenLock: phoneScreenLock,
   imageConverter: phoneImageConverter,
   openAssetPack: openPhoneAssetPack,
   playHaptic,

@@ -1,6 +1,7 @@
 export const LANGUAGE_CODES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pl', 'pt'] as const;
 export const EDITOR_FONT_SIZES = [14, 16, 18] as const;
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const APP_LOCK_DELAYS_SECONDS = [0, 60, 300, 900] as const;
 export const RESUMABLE_TRANSFERS = ['restore', 'import'] as const;
 
 export const MAX_TITLE_LENGTH = 200;
@@ -97,6 +98,8 @@ export interface Settings {
   language: LanguageCode | 'system';
   /** What each tool, and note export, last ran with. */
   lastOptions: Partial<Record<ToolId | 'noteExport', RememberedOptions>>;
+  /** How long the app may be away before it locks. Null if the app lock is off. */
+  appLockDelaySeconds: (typeof APP_LOCK_DELAYS_SECONDS)[number] | null;
   lastBackupAt: string | null;
   /** The creation time of the newest backup that has been off this phone. */
   sharedBackupAt: string | null;
@@ -114,6 +117,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   language: 'system',
   lastOptions: {},
+  appLockDelaySeconds: null,
   lastBackupAt: null,
   sharedBackupAt: null,
   recentImports: null,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {
+  APP_LOCK_DELAYS_SECONDS,
   DEFAULT_SETTINGS,
   EDITOR_FONT_SIZES,
   FILE_KINDS,
@@ -67,6 +68,8 @@ export const settingsSchema = v.object({
     v.record(v.string(), v.record(v.string(), v.union([v.string(), v.number(), v.boolean()]))),
     {},
   ),
+  // An unknown delay must not turn the lock off.
+  appLockDelaySeconds: v.fallback(v.nullish(v.picklist(APP_LOCK_DELAYS_SECONDS), null), 0),
   lastBackupAt: v.fallback(v.nullable(timestampSchema), DEFAULT_SETTINGS.lastBackupAt),
   sharedBackupAt: v.fallback(v.nullable(timestampSchema), null),
   recentImports: v.fallback(

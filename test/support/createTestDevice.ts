@@ -50,6 +50,12 @@ export function createTestDevice(fileSystem = new MemoryFileSystem()) {
         .mockRejectedValue(new DeviceError('imageConversionFailed')),
     },
     openAssetPack: () => Promise.reject(new DeviceError('fileMissing')),
+    screenLock: {
+      authenticateOwner: async () => 'confirmed' as const,
+      hideInAppSwitcher: () => () => {},
+      isSystemDialogOpen: () => false,
+      TopLayer: () => null,
+    },
     playHaptic: jest.fn(),
     createId: (): string => randomUUID(),
     useLocaleTags: jest.fn(() => ['en-GB']),

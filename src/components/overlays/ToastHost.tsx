@@ -8,6 +8,7 @@ import {
   type ToastController,
   type ToastRequest,
 } from '../../hooks/toasts';
+import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { GUTTER } from '../../theme/metrics';
 import { SlideIn } from './SlideIn';
 import { ToastCard } from './ToastCard';
@@ -19,6 +20,7 @@ const BOTTOM_BAR_CLEARANCE = 84;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const isAppCovered = useIsAppCovered();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastRequest | null>(null);
   const [clearances, setClearances] = useState<{ height: number }[]>([]);
@@ -39,12 +41,13 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   );
 
   useEffect(() => {
-    if (!toast) return undefined;
+    // Behind the app lock, a toast is not spoken and does not expire.
+    if (!toast || isAppCovered) return undefined;
     AccessibilityInfo.announceForAccessibility(message);
     const durationMs = toast.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast, message]);
+  }, [toast, message, isAppCovered]);
 
   return (
     <ToastControllerContext value={controller}>

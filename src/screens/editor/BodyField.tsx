@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../hooks/services';
 import { useShowToast } from '../../hooks/toasts';
+import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { EDITOR_HTML } from '../../webview/editor/editorHtml';
 import type { EditorEvent, EditorStatus } from '../../webview/editor/messages';
@@ -31,6 +32,7 @@ export function BodyField({
   const { t } = useTranslation();
   const showToast = useShowToast();
   const appearance = useEditorAppearance();
+  const isAppCovered = useIsAppCovered();
   const [crashCount, setCrashCount] = useState(0);
   const { setHost } = connection;
 
@@ -38,6 +40,10 @@ export function BodyField({
     () => connection.sendRequest({ type: 'setAppearance', appearance }),
     [connection, appearance],
   );
+  // `Keyboard.dismiss` does not reach a WebView, whose keyboard would stay open over the app lock.
+  useEffect(() => {
+    if (isAppCovered) connection.blurBody();
+  }, [connection, isAppCovered]);
 
   function loadDraft(): void {
     connection.sendRequest({ type: 'setAppearance', appearance });

@@ -6,14 +6,44 @@ import { AppSwitch } from '../../components/controls/AppSwitch';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import { SettingsRow } from './SettingsRow';
 
-interface SettingsSwitchProps {
-  setting: 'showCounts' | 'haptics';
+interface SettingsSwitchRowProps {
   icon: LucideIcon;
   label: string;
   help: string;
+  value: boolean;
+  onChange(value: boolean): void;
 }
 
-export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchProps): ReactNode {
+interface SettingsSwitchProps extends Omit<SettingsSwitchRowProps, 'value' | 'onChange'> {
+  setting: 'showCounts' | 'haptics';
+}
+
+export function SettingsSwitchRow({
+  icon,
+  label,
+  help,
+  value,
+  onChange,
+}: SettingsSwitchRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {/* The text enlarges the touch target; for a screen reader the switch is the one control. */}
+      <View aria-hidden style={styles.text}>
+        <SettingsRow
+          icon={icon}
+          label={label}
+          help={help}
+          accessory={null}
+          tabIndex={-1}
+          onPress={() => onChange(!value)}
+        />
+      </View>
+      <AppSwitch label={label} help={help} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+export function SettingsSwitch({ setting, ...rowProps }: SettingsSwitchProps): ReactNode {
   const storedValue = useSetting(setting);
   const updateMutation = useUpdateSettings();
   // The native switch springs back unless `value` follows it before the write has finished.
@@ -25,22 +55,7 @@ export function SettingsSwitch({ setting, icon, label, help }: SettingsSwitchPro
     updateMutation.mutate({ [setting]: newValue }, { onSettled: () => setPendingValue(null) });
   }
 
-  return (
-    <View style={styles.row}>
-      {/* The text enlarges the touch target; for a screen reader the switch is the one control. */}
-      <View aria-hidden style={styles.text}>
-        <SettingsRow
-          icon={icon}
-          label={label}
-          help={help}
-          accessory={null}
-          tabIndex={-1}
-          onPress={() => changeValue(!value)}
-        />
-      </View>
-      <AppSwitch label={label} help={help} value={value} onChange={changeValue} />
-    </View>
-  );
+  return <SettingsSwitchRow {...rowProps} value={value} onChange={changeValue} />;
 }
 
 const styles = StyleSheet.create({

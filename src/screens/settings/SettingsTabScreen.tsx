@@ -17,6 +17,7 @@ import {
   THEME_SETTINGS,
 } from '../../records/records';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
+import { AppLockSection } from './AppLockSection';
 import { ClearAllDataRow } from './ClearAllDataRow';
 import { LanguageRow } from './LanguageRow';
 import { SettingsCard } from './SettingsCard';
@@ -82,6 +83,7 @@ export function SettingsTabScreen(): ReactNode {
           />
         </SettingsCard>
         <SettingsCard title={t('settings.privacy')}>
+          <AppLockSection />
           <SettingsRow
             icon={ShieldCheck}
             label={t('about.title')}

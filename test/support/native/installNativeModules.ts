@@ -15,6 +15,11 @@ import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
 import { documentPickerModule, imagePickerModule } from './pickerModules';
 import { printModule } from './printModule';
+import {
+  localAuthenticationModule,
+  resetFakeScreenLock,
+  screenCaptureModule,
+} from './screenLockModules';
 import { closeBrowser } from './systemBrowser';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -52,6 +57,8 @@ registerFakes(jest.requireMock('expo-modules-core'), 'requireNativeModule', {
   ExpoDocumentPicker: documentPickerModule,
   ExpoImageManipulator: imageManipulatorModule,
   ExponentImagePicker: imagePickerModule,
+  ExpoLocalAuthentication: localAuthenticationModule,
+  ExpoScreenCapture: screenCaptureModule,
   ExpoPrint: printModule,
   ExpoSharing: sharingModule,
   FileSystem: fileSystemModule,
@@ -74,6 +81,7 @@ Object.assign(NativeModules, {
 beforeEach(() => {
   jest.clearAllMocks();
   fakePhone.installApp();
+  resetFakeScreenLock();
 });
 afterEach(() => fakePhone.uninstallApp());
 afterAll(closeBrowser);
