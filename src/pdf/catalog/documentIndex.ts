@@ -78,8 +78,7 @@ export function indexDocument(document: PdfDocument): DocumentIndex {
   const pageLabels = readPageLabels(document);
   const nameTrees = readNameTrees(catalog);
 
-  // `concat` is native, whereas a spread runs an iterator step for each element.
-  const owners = [{ dict: catalog }].concat(pages, annotations, fields, outline);
+  const owners = [{ dict: catalog }, ...pages, ...annotations, ...fields, ...outline];
   const targetEntries = listTargetEntries(owners);
   const firstActions = [
     ...targetEntries.actionEntries.flatMap(({ owner, key }) => owner.get(key) ?? []),

@@ -13,6 +13,8 @@ function predictByte(filter: number, left: number, above: number, aboveLeft: num
       return 0;
     case PngFilter.Sub:
       return left;
+    case PngFilter.Up:
+      return above;
     case PngFilter.Average:
       return (left + above) >> 1;
     case PngFilter.Paeth: {
@@ -47,15 +49,11 @@ export function reversePredictor(bytes: Uint8Array, parameters: PDFDict | undefi
     const filter = bytes[inputOffset++]!;
     const rowEnd = Math.min(rowStart + rowLength, output.length);
     for (let offset = rowStart; offset < rowEnd; offset++) {
-      // Cross-reference streams use Up throughout, so it avoids the call.
-      let prediction = rowStart > 0 ? output[offset - rowLength]! : 0;
-      if (filter !== PngFilter.Up) {
-        const hasLeft = offset - pixelLength >= rowStart;
-        const left = hasLeft ? output[offset - pixelLength]! : 0;
-        const aboveLeft = hasLeft && rowStart > 0 ? output[offset - pixelLength - rowLength]! : 0;
-        prediction = predictByte(filter, left, prediction, aboveLeft);
-      }
-      output[offset] = bytes[inputOffset++]! + prediction;
+      const hasLeft = offset - pixelLength >= rowStart;
+      const left = hasLeft ? output[offset - pixelLength]! : 0;
+      const above = rowStart > 0 ? output[offset - rowLength]! : 0;
+      const aboveLeft = hasLeft && rowStart > 0 ? output[offset - pixelLength - rowLength]! : 0;
+      output[offset] = bytes[inputOffset++]! + predictByte(filter, left, above, aboveLeft);
     }
   }
   return output;

@@ -61,10 +61,10 @@ function addDefinitions(
   return newNames;
 }
 
-/** Collects the structure trees of the inputs, in order, under one root. */
+/** Collects the structure trees of the inputs, in order, under one element, as PDF/UA requires. */
 class TagJoiner {
   private readonly context: PDFContext;
-  private readonly rootRef: PDFRef;
+  private readonly elementRef: PDFRef;
   private readonly language: PDFObject | undefined;
   private readonly roleMap: PDFDict;
   private readonly classMap: PDFDict;
@@ -76,7 +76,7 @@ class TagJoiner {
   /** `language` is that of the output's catalog. */
   constructor(context: PDFContext, language: PDFObject | undefined) {
     this.context = context;
-    this.rootRef = context.nextRef();
+    this.elementRef = context.nextRef();
     this.language = language;
     this.roleMap = context.obj({});
     this.classMap = context.obj({});
@@ -94,9 +94,15 @@ class TagJoiner {
 
   buildRoot(): PDFRef {
     const { context, inputRoots, parentTree, idTree } = this;
+    const rootRef = context.nextRef();
+    const children = inputRoots.flatMap((inputRoot) => getOneOrMany(inputRoot, 'K'));
+    context.assign(
+      this.elementRef,
+      context.obj({ Type: 'StructElem', S: 'Document', P: rootRef, K: children }),
+    );
     const root = context.obj({
       Type: 'StructTreeRoot',
-      K: inputRoots.flatMap((inputRoot) => getOneOrMany(inputRoot, 'K')),
+      K: this.elementRef,
       ParentTree: buildLookupTree(NUMBER_TREE, parentTree, context),
       ParentTreeNextKey: parentTree.length,
       IDTree: idTree.length > 0 ? buildLookupTree(NAME_TREE, idTree, context) : undefined,
@@ -106,8 +112,8 @@ class TagJoiner {
       Namespaces: concatArrays(inputRoots, 'Namespaces'),
       PronunciationLexicon: concatArrays(inputRoots, 'PronunciationLexicon'),
     });
-    context.assign(this.rootRef, root);
-    return this.rootRef;
+    context.assign(rootRef, root);
+    return rootRef;
   }
 
   /**
@@ -156,7 +162,7 @@ class TagJoiner {
     for (const entry of getOneOrMany(root, 'K')) {
       const element = this.context.lookup(entry);
       if (!(element instanceof PDFDict)) continue;
-      element.set(PARENT, this.rootRef);
+      element.set(PARENT, this.elementRef);
       if (hasOwnLanguage && !element.has(LANGUAGE))
         element.set(LANGUAGE, language ?? PDFString.of(''));
     }
@@ -175,13 +181,16 @@ export function joinTags(
   if (!documents.some(({ catalog }) => getDict(catalog, 'StructTreeRoot'))) return {};
   const joiner = new TagJoiner(context, documents[0]?.catalog.lookup(LANGUAGE));
   for (const document of documents) joiner.addDocument(document);
-  const markInfo = context.obj({
+  const flags = {
     Marked: documents.some((document) => hasMarkFlag(document, 'Marked')),
     // Tells readers that the tags may not cover all content.
     Suspects: documents.some(
       (document) => !hasMarkFlag(document, 'Marked') || hasMarkFlag(document, 'Suspects'),
     ),
     UserProperties: documents.some((document) => hasMarkFlag(document, 'UserProperties')),
-  });
+  };
+  const markInfo = context.obj(
+    Object.fromEntries(Object.entries(flags).filter(([, isSet]) => isSet)),
+  );
   return { StructTreeRoot: joiner.buildRoot(), MarkInfo: markInfo };
 }

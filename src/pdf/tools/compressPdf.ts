@@ -12,7 +12,7 @@ import { repackStreams } from '../compress/repackStreams';
 import { shrinkLosslessly } from '../compress/shrinkLosslessly';
 import { openPdf } from '../core/openPdf';
 import type { PdfDocument } from '../core/pdfDocument';
-import { PdfWriter } from '../core/PdfWriter';
+import { PdfWriter, type WriteOptions } from '../core/PdfWriter';
 import { writePdf } from '../core/writePdf';
 import { QUALITY_LEVELS, type ImageQuality } from '../image/imageQuality';
 import { PdfError } from '../PdfError';
@@ -35,10 +35,11 @@ export interface CompressResult {
 const NO_REPLACEMENTS: ImageReplacements = new Map();
 // A replacement's dictionary can be a little longer than that of the original image.
 const DICTIONARY_ALLOWANCE_BYTES = 64;
+const CLEAR_SAVING_RATIO = 0.98;
 
 async function measureOutput(
   document: PdfDocument,
-  replacements: ImageReplacements,
+  options: WriteOptions,
   context: ProgressContext,
 ): Promise<number> {
   let byteCount = 0;
@@ -50,8 +51,25 @@ async function measureOutput(
       byteCount += length;
     },
   };
-  await new PdfWriter(document, sink, context, { replacements, minimizesSize: true }).finish();
+  await new PdfWriter(document, sink, context, options).finish();
   return byteCount;
+}
+
+async function isOutputSmaller(
+  document: PdfDocument,
+  replacements: ImageReplacements,
+  originalBytes: number,
+  context: ProgressContext,
+): Promise<boolean> {
+  // Thorough packing takes seconds for a tagged file, so a quick one decides the clear cases.
+  const quickBytes = await measureOutput(
+    document,
+    { replacements },
+    scaleProgress(context, 0, 0.3),
+  );
+  if (quickBytes < CLEAR_SAVING_RATIO * originalBytes) return true;
+  const options = { replacements, minimizesSize: true };
+  return (await measureOutput(document, options, scaleProgress(context, 0.3, 1))) < originalBytes;
 }
 
 async function chooseReplacements(
@@ -67,7 +85,7 @@ async function chooseReplacements(
 
   const losslessBytes = await measureOutput(
     document,
-    NO_REPLACEMENTS,
+    { minimizesSize: true },
     scaleProgress(context, 0, 0.05),
   );
   const excessBytes = losslessBytes - options.targetBytes;
@@ -104,13 +122,13 @@ export async function compressPdf(
   );
   const keptPictureRefs = pictureRefs.filter((ref) => !replacements.has(ref));
   await repackStreams(document.context, keptPictureRefs, scaleProgress(context, 0.8, 0.85));
-  const rewrittenBytes = await measureOutput(
+
+  const isSmaller = await isOutputSmaller(
     document,
     replacements,
+    originalBytes,
     scaleProgress(context, 0.85, 0.9),
   );
-
-  const isSmaller = rewrittenBytes < originalBytes;
   if (isSmaller) {
     await writePdf(document, scaleProgress(context, 0.9, 0.95), {
       replacements,

@@ -35,7 +35,10 @@ function mergeTagged(...documents: TagSyntax[]) {
 }
 
 function readTags(bytes: Uint8Array) {
-  return readPages(bytes, async (page) => (await page.getStructTree())?.children ?? []);
+  return readPages(bytes, async (page) => {
+    const element = (await page.getStructTree())?.children[0];
+    return element && 'children' in element ? element.children : [];
+  });
 }
 
 test('each page and each annotation finds its own tags', async () => {

@@ -172,6 +172,10 @@ export class TokenParser {
   }
 
   private readToken(): string {
-    return decodeLatin1(this.bytes.subarray(this.offset, this.skipRegularBytes()));
+    let token = '';
+    for (let offset = this.offset, end = this.skipRegularBytes(); offset < end; offset++) {
+      token += String.fromCharCode(this.bytes[offset]!);
+    }
+    return token;
   }
 }

@@ -35,7 +35,7 @@ interface TableRow {
 
 const FREE_ENTRY: XrefEntry = { type: 'free' };
 const TAIL_LENGTH = 4096;
-const TABLE_ROWS_PER_STEP = 64;
+const TABLE_ROWS_PER_WINDOW = 64;
 const StreamEntryType = { Uncompressed: 1, Compressed: 2 };
 
 function createXrefError(reason: string): PdfError {
@@ -44,7 +44,7 @@ function createXrefError(reason: string): PdfError {
 
 function parseTableRows(parser: ObjectParser): { rows: TableRow[]; length: number } {
   const rows: TableRow[] = [];
-  while (rows.length < TABLE_ROWS_PER_STEP) {
+  while (rows.length < TABLE_ROWS_PER_WINDOW) {
     const first = parser.readUnsignedInteger();
     const second = parser.readUnsignedInteger();
     if (first === undefined || second === undefined) break;
@@ -106,7 +106,7 @@ class XrefReader {
     const freeNumbers: number[] = [];
     let objectNumber = 0;
     let offset = start;
-    for (let rowCount = TABLE_ROWS_PER_STEP; rowCount === TABLE_ROWS_PER_STEP;) {
+    for (let rowCount = TABLE_ROWS_PER_WINDOW; rowCount === TABLE_ROWS_PER_WINDOW;) {
       const { rows, length } = await this.parser.parseAt(offset, this.fileSize, parseTableRows);
       for (const { first, second, keyword } of rows) {
         if (keyword === 'n') this.addUncompressedEntry(objectNumber++, first, second);
