@@ -14,15 +14,17 @@ import type { FileView } from './useFileView';
 interface FileListProps {
   view: FileView;
   search: FileSearch;
+  isSearchFocused: boolean;
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
   header: ReactElement;
   actions: FileRowActions;
 }
 
-// In screen heights. Each keystroke of a search renders every mounted row again.
+// In screen heights.
 const WINDOW_SIZE = 5;
-const SEARCH_WINDOW_SIZE = 2;
+// Each keystroke renders every mounted row again. Dragging the list ends the typing.
+const TYPING_WINDOW_SIZE = 1;
 // Fills a phone's screen. These rows are never unmounted.
 const INITIAL_ROW_COUNT = 6;
 
@@ -34,6 +36,7 @@ function getMonthNumber(match: FileMatch | undefined): number | undefined {
 export function FileList({
   view,
   search: { matches, terms },
+  isSearchFocused,
   selectedIds,
   header,
   actions,
@@ -83,7 +86,7 @@ export function FileList({
       // New results update the mounted rows, which costs far less than replacing them.
       keyExtractor={(_match, index) => String(index)}
       renderItem={renderRow}
-      windowSize={terms.length > 0 ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
+      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
       initialNumToRender={INITIAL_ROW_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

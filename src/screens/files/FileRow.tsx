@@ -6,7 +6,7 @@ import { RowMenuButton } from '../../components/controls/RowMenuButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { FileSummary } from '../../components/files/FileSummary';
 import { Card } from '../../components/layout/Card';
-import { useMatchedChunk } from '../../hooks/fileIndexData';
+import { useStorage } from '../../hooks/services';
 import { useFileOpener } from '../../hooks/useFileOpener';
 import { findQuotedText, type FileMatch } from '../../jobs/fileIndex/searchFiles';
 import type { OutputFile } from '../../records/records';
@@ -37,8 +37,14 @@ export const FileRow = memo(function FileRow({
 }: FileRowProps): ReactNode {
   const palette = usePalette();
   const { openFile, shareFile } = useFileOpener();
-  const chunk = useMatchedChunk({ file, chunkId });
+  const storage = useStorage();
   const summary = <FileSummary file={file} chunkId={chunkId} terms={terms} />;
+
+  async function openAtMatch(): Promise<void> {
+    // An unreadable index must not keep the file from opening.
+    const bodyText = chunkId ? await storage.getChunkText(chunkId).catch(() => '') : '';
+    openFile(file, findQuotedText({ title: file.name, bodyText }, terms) || undefined);
+  }
 
   if (isSelected !== undefined) {
     return (
@@ -65,9 +71,7 @@ export const FileRow = memo(function FileRow({
       {(isRevealed) => (
         <Card style={styles.card}>
           <Touchable
-            onPress={
-              isRevealed ? undefined : () => openFile(file, chunk && findQuotedText(chunk, terms))
-            }
+            onPress={isRevealed ? undefined : openAtMatch}
             onLongPress={() => actions.openMenu(file)}
             style={[styles.main, styles.beforeMenu]}
           >

@@ -15,9 +15,10 @@ import type { FileView } from './useFileView';
 interface FileViewBarProps {
   view: FileView;
   onChange(changes: Partial<FileView>): void;
+  onSearchFocusChange(isFocused: boolean): void;
 }
 
-export function FileViewBar({ view, onChange }: FileViewBarProps): ReactNode {
+export function FileViewBar({ view, onChange, onSearchFocusChange }: FileViewBarProps): ReactNode {
   const { t } = useTranslation();
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
 
@@ -27,6 +28,7 @@ export function FileViewBar({ view, onChange }: FileViewBarProps): ReactNode {
         <SearchField
           label={t('files.search')}
           query={view.query}
+          onFocusChange={onSearchFocusChange}
           onChange={(query) => onChange({ query })}
         />
         <IconButton

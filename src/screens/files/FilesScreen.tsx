@@ -49,6 +49,7 @@ export function FilesScreen(): ReactNode {
   const transferRunner = useTransferRunner();
   const restoreBackup = useBackupRestore(transferRunner);
   const [overlay, setOverlay] = useState<FileOverlay>();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const { toggleId } = selection;
   const rowActions = useMemo<FileRowActions>(
     () => ({ toggleId, requestDeletion, openMenu: (file) => setOverlay({ kind: 'menu', file }) }),
@@ -114,6 +115,7 @@ export function FilesScreen(): ReactNode {
         key={additionCount}
         view={view}
         search={search}
+        isSearchFocused={isSearchFocused}
         selectedIds={selection.isActive ? selection.ids : undefined}
         header={<FileTotals matches={matches} onClearAll={onClearAll} />}
         actions={rowActions}
@@ -137,7 +139,9 @@ export function FilesScreen(): ReactNode {
       selectionActions={selectionActions}
       onSelectAll={() => selection.selectIds(matches.map(({ file }) => file.id))}
     >
-      {files.length > 0 && <FileViewBar view={view} onChange={changeView} />}
+      {files.length > 0 && (
+        <FileViewBar view={view} onChange={changeView} onSearchFocusChange={setIsSearchFocused} />
+      )}
       {isSearching && <IndexingNotice />}
       {renderContent()}
       {overlay?.kind === 'menu' && (

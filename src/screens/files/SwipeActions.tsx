@@ -1,41 +1,68 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type RefObject, type ReactNode } from 'react';
+import { createContext, memo, use, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { usePalette } from '../../theme/PaletteProvider';
+import { requireValue } from '../../utils/requireValue';
 
 /** Shared by the rows of a list, of which only one stays open. */
 export type OpenRowRef = RefObject<SwipeableMethods | null>;
 
-interface SwipeActionsProps {
-  openRowRef: OpenRowRef;
+interface RowParts {
   onShare(): void;
   onDelete(): void;
   children(isRevealed: boolean): ReactNode;
 }
 
-const ACTION_WIDTH = 72;
+interface SwipeableRowProps {
+  openRowRef: OpenRowRef;
+}
 
-/** Reveals Share and Delete when `children` is swiped to the left. */
-export function SwipeActions({
-  openRowRef,
-  onShare,
-  onDelete,
-  children,
-}: SwipeActionsProps): ReactNode {
+const ACTIONS_WIDTH = 144;
+
+// Swipeable is slow to render, so what changes with each search passes it by.
+const RowPartsContext = createContext<RowParts | undefined>(undefined);
+
+function useRowParts(): RowParts {
+  return requireValue(use(RowPartsContext), 'RowPartsContext');
+}
+
+function RowContent({ isRevealed }: { isRevealed: boolean }): ReactNode {
+  return useRowParts().children(isRevealed);
+}
+
+function ActionButtons({ swipeable }: { swipeable: SwipeableMethods }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  // Covered buttons stay unmounted, so that a screen reader does not stop on them.
-  const [isRevealed, setIsRevealed] = useState(false);
-  const rowRef = useRef<SwipeableMethods>(null);
+  const { onShare, onDelete } = useRowParts();
   const actions = [
     { label: t('common.share'), icon: Share2, fill: palette.accentFill, onPress: onShare },
     { label: t('common.delete'), icon: Trash, fill: palette.dangerFill, onPress: onDelete },
   ];
+
+  return actions.map(({ label, icon, fill, onPress }) => (
+    <IconButton
+      key={label}
+      icon={icon}
+      label={label}
+      color="onFill"
+      style={[styles.action, { backgroundColor: fill }]}
+      onPress={() => {
+        swipeable.close();
+        onPress();
+      }}
+    />
+  ));
+}
+
+const SwipeableRow = memo(function SwipeableRow({ openRowRef }: SwipeableRowProps): ReactNode {
+  // Covered buttons stay unmounted, so that a screen reader does not stop on them.
+  const [isRevealed, setIsRevealed] = useState(false);
+  const rowRef = useRef<SwipeableMethods>(null);
 
   function revealActions(): void {
     if (!isRevealed && openRowRef.current !== rowRef.current) openRowRef.current?.close();
@@ -43,41 +70,31 @@ export function SwipeActions({
     setIsRevealed(true);
   }
 
-  function renderActions(swipeable: SwipeableMethods): ReactNode {
-    return (
-      <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-        {isRevealed &&
-          actions.map(({ label, icon, fill, onPress }) => (
-            <IconButton
-              key={label}
-              icon={icon}
-              label={label}
-              color="onFill"
-              style={[styles.action, { backgroundColor: fill }]}
-              onPress={() => {
-                swipeable.close();
-                onPress();
-              }}
-            />
-          ))}
-      </View>
-    );
-  }
-
   return (
     <Swipeable
       ref={rowRef}
       overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <View style={styles.actions}>{isRevealed && <ActionButtons swipeable={swipeable} />}</View>
+      )}
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setIsRevealed(false)}
     >
-      {children(isRevealed)}
+      <RowContent isRevealed={isRevealed} />
     </Swipeable>
+  );
+});
+
+/** Reveals Share and Delete when `children` is swiped to the left. */
+export function SwipeActions({ openRowRef, ...parts }: SwipeableRowProps & RowParts): ReactNode {
+  return (
+    <RowPartsContext value={parts}>
+      <SwipeableRow openRowRef={openRowRef} />
+    </RowPartsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', width: ACTIONS_WIDTH },
   action: { flex: 1, marginLeft: 8, borderRadius: 12 },
 });
