@@ -18,6 +18,7 @@ const STYLESHEET = `
   p, .notice { margin: 0 0 1em; }
   p { white-space: pre-wrap; overflow-wrap: anywhere; tab-size: 6; }
   .notice { color: var(--secondaryText); font-size: 0.875rem; text-align: center; }
+  ::selection { background: color-mix(in srgb, var(--accentFill) 35%, transparent); }
   mark { border-radius: 2px; color: var(--warning); background: var(--warningTint); }
   mark[aria-current] { color: var(--onFill); background: var(--accentFill); }`;
 

@@ -11,6 +11,7 @@ import { blobUtilModule, multipleSharingModule, sharingModule } from './external
 import { fakePhone } from './fakePhone';
 import { fileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule } from './imageManipulatorModule';
+import { localizationModule } from './localizationModule';
 import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
 import { documentPickerModule, imagePickerModule } from './pickerModules';
@@ -56,6 +57,7 @@ registerFakes(jest.requireMock('expo-modules-core'), 'requireNativeModule', {
   ExpoCrypto: { randomUUID },
   ExpoDocumentPicker: documentPickerModule,
   ExpoImageManipulator: imageManipulatorModule,
+  ExpoLocalization: localizationModule,
   ExponentImagePicker: imagePickerModule,
   ExpoLocalAuthentication: localAuthenticationModule,
   ExpoScreenCapture: screenCaptureModule,

@@ -15,7 +15,7 @@ interface PageControlsProps {
   onGoToPage(pageIndex: number): void;
 }
 
-const FIELD_WIDTH = 164;
+const FIELD_WIDTH = 184;
 const MIN_INDICATOR_WIDTH = 96;
 
 export function PageControls({ reader, pageIndex, onGoToPage }: PageControlsProps): ReactNode {
