@@ -9,6 +9,7 @@ import type { ByteSource } from '../../utils/byteStreams';
 import { DeviceError } from '../../utils/DeviceError';
 import { logError } from '../../utils/errorLog/errorLog';
 import { throwIfCancelled, TimeSlicer } from '../../utils/TimeSlicer';
+import { EngineError } from '../../webview/engine/EngineError';
 import { renderPhotoThumbnail } from '../InputImages';
 import type { InputServices } from '../jobInput';
 import {
@@ -57,6 +58,12 @@ function hasText({ kind, mimeType }: OutputFile): boolean {
 
 function isPending({ needsPreview, textOffset }: IndexTask): boolean {
   return needsPreview || textOffset !== Infinity;
+}
+
+/** The file was renamed or the app was suspended meanwhile, so the next call tries again. */
+function isUnrelatedToContent(error: unknown): boolean {
+  if (error instanceof EngineError) return error.code === 'interrupted';
+  return error instanceof DeviceError && error.code === 'fileMissing';
 }
 
 async function savePreview(
@@ -179,9 +186,7 @@ export async function indexFiles(files: OutputFile[], context: IndexContext): Pr
       } catch (error) {
         throwIfCancelled(signal);
         logError('indexing', error);
-        // A file that was renamed meanwhile is read by the call that follows the rename.
-        const isMissing = error instanceof DeviceError && error.code === 'fileMissing';
-        if (!isMissing) postponedFileIds.add(task.file.id);
+        if (!isUnrelatedToContent(error)) postponedFileIds.add(task.file.id);
         tasks.delete(task);
       }
       if (!isPending(task)) tasks.delete(task);

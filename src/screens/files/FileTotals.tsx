@@ -6,7 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { FileMatch } from '../../jobs/fileIndex/searchFiles';
-import { CONTENT_COLUMN, GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 
 interface FileTotalsProps {
   matches: FileMatch[];
@@ -37,8 +37,6 @@ export function FileTotals({ matches, onClearAll }: FileTotalsProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: {
-    ...CONTENT_COLUMN,
-    paddingHorizontal: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -6,6 +6,7 @@ import { RenderError } from '../../../src/pdf/RenderError';
 import type { FileKind } from '../../../src/records/records';
 import type { ByteSource } from '../../../src/utils/byteStreams';
 import { CancelledError, throwIfCancelled } from '../../../src/utils/TimeSlicer';
+import { EngineError } from '../../../src/webview/engine/EngineError';
 import { createTestDevice } from '../../support/createTestDevice';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { addOutputFile } from '../../support/recordBuilders';
@@ -107,6 +108,16 @@ test('a damaged file, a crash and a damaged page stop nothing else', async () =>
   await runIndexing();
 
   expect(await findNames('rent')).toEqual(['C.pdf']);
+});
+
+test('reads a file again if the app was suspended during it', async () => {
+  await addFile('A', 'rent');
+  openDocument.mockRejectedValueOnce(new EngineError('interrupted'));
+  await runIndexing();
+
+  await runIndexing();
+
+  expect(await findNames('rent')).toEqual(['A.pdf']);
 });
 
 test('reads a short file before the rest of a book', async () => {
