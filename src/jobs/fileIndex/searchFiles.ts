@@ -46,14 +46,20 @@ function matchFile(
   return termChunks.includes(undefined) ? undefined : { file, chunkId: termChunks[0]?.id };
 }
 
-/** Returns the `files` that have every one of the folded `terms` in their name or their text. */
+/**
+ * Returns the `files` that have every one of the folded `terms` in their name or their text. Those
+ * whose name alone matches come first.
+ */
 export function searchFiles(
   files: readonly OutputFile[],
   index: WordIndex,
   terms: string[],
 ): FileMatch[] {
   if (terms.length === 0) return files.map((file) => ({ file }));
-  return files.flatMap((file) => matchFile(file, index.get(file.id) ?? [], terms) ?? []);
+  const isNameMatch = (file: OutputFile): boolean =>
+    terms.every((term) => getFoldedName(file).includes(term));
+  const rankedFiles = [...files.filter(isNameMatch), ...files.filter((file) => !isNameMatch(file))];
+  return rankedFiles.flatMap((file) => matchFile(file, index.get(file.id) ?? [], terms) ?? []);
 }
 
 /** Returns the terms as a phrase if `chunk` has it, or else the longest that its title lacks. */

@@ -44,6 +44,7 @@ export function FileList({
   const { formatMonth } = useFormatters();
   const listRef = useRef<FlatList<FileMatch>>(null);
   const openRowRef: OpenRowRef = useRef(null);
+  const isInDateOrder = view.order === 'date' && terms.length === 0;
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
@@ -52,7 +53,7 @@ export function FileList({
 
   function renderRow({ item: match, index }: ListRenderItemInfo<FileMatch>): ReactElement {
     const startsMonth =
-      view.order === 'date' && getMonthNumber(match) !== getMonthNumber(matches[index - 1]);
+      isInDateOrder && getMonthNumber(match) !== getMonthNumber(matches[index - 1]);
     return (
       <View style={styles.item}>
         {startsMonth && (

@@ -10,7 +10,7 @@ const FILES = ['Résumé.pdf', 'Scan.pdf', 'Bills.zip'].map(
   (name) => ({ id: name, name }) as OutputFile,
 );
 const INDEX = addToWordIndex(new Map(), [
-  { id: 'first', fileId: 'Scan.pdf', words: 'invoice plumber' },
+  { id: 'first', fileId: 'Scan.pdf', words: 'invoice plumber billed' },
   { id: 'second', fileId: 'Scan.pdf', words: 'invoice total 84.20' },
 ]);
 
@@ -20,6 +20,14 @@ test.each([
   ['by name and text together', 'scan 84.20', [['Scan.pdf', 'second']]],
   ['the chunk that has all terms', 'invoice total', [['Scan.pdf', 'second']]],
   ['terms that are far apart', 'plumber total', [['Scan.pdf', 'first']]],
+  [
+    'a name before a text',
+    'bill',
+    [
+      ['Bills.zip', undefined],
+      ['Scan.pdf', 'first'],
+    ],
+  ],
   ['nothing if one term is missing', 'invoice roofer', []],
 ])('finds %s', (_description, query, expected) => {
   const matches = searchFiles(FILES, INDEX, parseSearchTerms(query));
