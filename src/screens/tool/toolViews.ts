@@ -7,6 +7,7 @@ import type { ToolOptions } from '../../jobs/toolDefinition';
 import { isUnreadablePdfError } from '../../pdf/PdfError';
 import type { ToolId } from '../../records/records';
 import { FillSignFields } from './fillSign/FillSignFields';
+import { FillSignPreview } from './fillSign/FillSignPreview';
 import { FillSignStep } from './fillSign/FillSignStep';
 import { CompressionCard } from './job/CompressionCard';
 import { TextResult } from './job/TextResult';
@@ -116,7 +117,7 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
       method === 'images' ? 'tools.unlock.imagesToast' : undefined,
   },
   compress: { Fields: CompressFields, Result: CompressionCard },
-  fillSign: { Step: FillSignStep, Fields: FillSignFields },
+  fillSign: { Step: FillSignStep, Fields: FillSignFields, Preview: FillSignPreview },
   reorder: { PageList: ReorderPagesList },
   extractPages: { Fields: AttachmentSwitch, PageList: ExtractPagesList },
   toImages: {

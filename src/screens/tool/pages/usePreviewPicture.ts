@@ -13,6 +13,8 @@ import { useJobServices } from '../useJobServices';
 export interface PreviewedJob<Id extends ToolId> {
   toolId: Id;
   options: ToolOptions[Id];
+  /** For options that name pages: returns them for a document that has only that page. */
+  getPageOptions?(pageIndex: number): ToolOptions[Id];
 }
 
 const DEBOUNCE_MS = 200;
@@ -36,7 +38,8 @@ export function usePreviewPicture<Id extends ToolId>(
     async render(maxEdgePixels, signal) {
       await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_MS));
       throwIfCancelled(signal);
-      return previewer.renderPreview({ ...job, pageIndex, maxEdgePixels }, signal);
+      const options = job.getPageOptions?.(pageIndex) ?? job.options;
+      return previewer.renderPreview({ ...job, options, pageIndex, maxEdgePixels }, signal);
     },
   };
 }
