@@ -13,7 +13,6 @@ function leaveAndReturn(page: Page) {
   });
 }
 
-/** Playwright dismisses the stand-in prompt unless a test accepts it. */
 async function lockApp(page: Page) {
   const refusal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
   await leaveAndReturn(page);
@@ -48,6 +47,23 @@ test('the lock hides an open note, takes no typing and keeps its text', async ({
   await unlockApp(page);
 
   await expect(editorPage.body).toHaveText('Dear diary');
+});
+
+test('a hardware keyboard cannot use the controls behind the lock', async ({
+  app,
+  page,
+  editorPage,
+}) => {
+  await app.openTab('Notes');
+  await editorPage.openNewNote();
+  await editorPage.title.fill('Diary');
+  await lockApp(page);
+
+  await page.getByLabel('Title', { exact: true }).press('x');
+  await page.getByLabel('Back', { exact: true }).press('Enter');
+  await unlockApp(page);
+
+  await expect(editorPage.title).toHaveValue('Diary');
 });
 
 test('a job finishes behind the lock', async ({ page, toolPage }) => {

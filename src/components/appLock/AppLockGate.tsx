@@ -7,7 +7,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../hooks/services';
 import { useSetting } from '../../hooks/settingsData';
@@ -47,6 +47,8 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
       <View
         collapsable={false}
         aria-hidden={isCovered}
+        // A hardware keyboard can still tab into a hidden field.
+        onFocus={isCovered ? () => Keyboard.dismiss() : undefined}
         style={[styles.content, isCovered && styles.covered]}
       >
         <AppCoveredContext value={isCovered}>{children}</AppCoveredContext>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 
+import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { usePalette } from '../../theme/PaletteProvider';
 
 export interface AppSwitchProps {
@@ -13,6 +14,7 @@ export interface AppSwitchProps {
 /** The bare switch. `label` and `help` are only spoken. */
 export function AppSwitch({ label, help, value, onChange }: AppSwitchProps): ReactNode {
   const palette = usePalette();
+  const isAppCovered = useIsAppCovered();
   const colors = {
     trackColor: { false: palette.secondaryText, true: palette.accent },
     thumbColor: palette.onFill,
@@ -25,6 +27,7 @@ export function AppSwitch({ label, help, value, onChange }: AppSwitchProps): Rea
       // Unlike View, Switch does not translate `aria-label` for the native side.
       accessibilityLabel={label}
       accessibilityHint={help}
+      disabled={isAppCovered}
       value={value}
       onValueChange={onChange}
       style={styles.switch}

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useIsAppCovered } from '../../hooks/useIsAppCovered';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useGuardedPress } from './PressGuard';
 
@@ -26,10 +27,13 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const handleGuardedPress = useGuardedPress((event: GestureResponderEvent) => onPress?.(event));
+  // A hardware keyboard can still reach a control behind the app lock.
+  const isAppCovered = useIsAppCovered();
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      disabled={isAppCovered || pressableProps.disabled}
       onPress={onPress && !isRepeatable ? handleGuardedPress : onPress}
       style={({ pressed }) => [
         styles.target,

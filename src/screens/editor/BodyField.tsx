@@ -62,6 +62,7 @@ export function BodyField({
       case 'titleChanged':
         return draft.setTitle(event.title);
       case 'statusChanged':
+        if (isAppCovered && event.status.isFocused) connection.blurBody();
         return onStatusChange(event.status);
       case 'editRejected':
         return showToast({ tone: 'warning', message: t(`editor.rejections.${event.reason}`) });
