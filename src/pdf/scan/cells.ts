@@ -21,9 +21,10 @@ export function forEachPixel(
   visit: (offset: number, cellIndex: number) => void,
 ): void {
   for (let y = 0; y < height; y++) {
-    const firstCellIndex = ((y / grid.cellSize) | 0) * grid.width;
-    for (let x = 0; x < width; x++) {
-      visit(4 * (y * width + x), firstCellIndex + ((x / grid.cellSize) | 0));
+    let cellIndex = Math.floor(y / grid.cellSize) * grid.width;
+    for (let x = 0; x < width; cellIndex++) {
+      const cellEnd = Math.min(x + grid.cellSize, width);
+      for (; x < cellEnd; x++) visit(4 * (y * width + x), cellIndex);
     }
   }
 }

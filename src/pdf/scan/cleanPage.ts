@@ -1,14 +1,15 @@
 import type { Pixels } from '../image/offscreenCanvas';
 import { createCellGrid, forEachPixel, interpolateRow, type CellGrid } from './cells';
+import { eraseBorderStrips } from './eraseBorderStrips';
 import { estimatePaper } from './estimatePaper';
 import type { ScanColor } from './photoEdits';
 import { closePlane, createPlane, filterPlane, getLuminance } from './planes';
 
 const WHITE = 255;
 // As shares of the paper's brightness. The white point lies below the paper's grain and noise.
-const BLACK_POINT = 0.1;
+const BLACK_POINT = 0.15;
 const WHITE_POINT = 0.9;
-const GAMMA = 1.25;
+const GAMMA = 1.35;
 
 // The threshold lies this far from the background toward the darkest ink nearby.
 const THRESHOLD_DEPTH_SHARE = 0.4;
@@ -21,17 +22,31 @@ const TONE_CURVE = Uint8ClampedArray.from({ length: WHITE + 1 }, (_, value) => {
   return WHITE * tone ** GAMMA;
 });
 
+function getRow({ width, data }: Pixels, y: number): Uint8ClampedArray {
+  return data.subarray(4 * width * y, 4 * width * (y + 1));
+}
+
+function applyGains(row: Uint8ClampedArray, channel: number, gains: Float32Array): void {
+  for (let x = 0, offset = channel; x < gains.length; x++, offset += 4) {
+    const value = (row[offset]! * gains[x]!) | 0;
+    row[offset] = TONE_CURVE[value < 255 ? value : 255]!;
+  }
+}
+
+function applyThresholds(row: Uint8ClampedArray, thresholds: Float32Array): void {
+  for (let x = 0, offset = 0; x < thresholds.length; x++, offset += 4) {
+    row[offset] = row[offset + 1] = row[offset + 2] = row[offset]! < thresholds[x]! ? 0 : 255;
+  }
+}
+
 /** Divides by the paper's color, which removes shadows and the tint of the light. */
 function whitenPaper(pixels: Pixels, grid: CellGrid): void {
-  const { width, height, data } = pixels;
-  const rowGains = new Float32Array(width);
+  const rowGains = new Float32Array(pixels.width);
   estimatePaper(pixels, grid).forEach(({ values }, channel) => {
     const gains = createPlane(grid, (index) => WHITE / Math.max(1, values[index]!));
-    for (let y = 0, offset = channel; y < height; y++) {
+    for (let y = 0; y < pixels.height; y++) {
       interpolateRow(gains, grid, y, rowGains);
-      for (let x = 0; x < width; x++, offset += 4) {
-        data[offset] = TONE_CURVE[Math.min(WHITE, (data[offset]! * rowGains[x]!) | 0)]!;
-      }
+      applyGains(getRow(pixels, y), channel, rowGains);
     }
   });
 }
@@ -45,7 +60,7 @@ function convertToGray({ data }: Pixels): void {
 
 /** The threshold follows the ink and its background, so faint and highlighted print both survive. */
 function convertToBlackAndWhite(pixels: Pixels, grid: CellGrid): void {
-  const { width, height, data } = pixels;
+  const { data } = pixels;
   const minimums = createPlane(grid, () => WHITE);
   const maximums = createPlane(grid, () => 0);
   forEachPixel(pixels, grid, (offset, index) => {
@@ -61,13 +76,10 @@ function convertToBlackAndWhite(pixels: Pixels, grid: CellGrid): void {
     return Math.max(MIN_THRESHOLD, backgrounds[index]! - depth);
   });
 
-  const rowThresholds = new Float32Array(width);
-  for (let y = 0, offset = 0; y < height; y++) {
+  const rowThresholds = new Float32Array(pixels.width);
+  for (let y = 0; y < pixels.height; y++) {
     interpolateRow(thresholds, grid, y, rowThresholds);
-    for (let x = 0; x < width; x++, offset += 4) {
-      const value = data[offset]! < rowThresholds[x]! ? 0 : WHITE;
-      data[offset] = data[offset + 1] = data[offset + 2] = value;
-    }
+    applyThresholds(getRow(pixels, y), rowThresholds);
   }
 }
 
@@ -75,6 +87,7 @@ function convertToBlackAndWhite(pixels: Pixels, grid: CellGrid): void {
 export function cleanPage(pixels: Pixels, color: ScanColor): void {
   const grid = createCellGrid(pixels);
   whitenPaper(pixels, grid);
+  eraseBorderStrips(pixels);
   if (color !== 'color') convertToGray(pixels);
   if (color === 'blackAndWhite') convertToBlackAndWhite(pixels, grid);
 }

@@ -12,6 +12,9 @@ export interface EdgePoint {
 // In sample levels across two pixels.
 const MIN_GRADIENT = 3;
 const FULL_WEIGHT_GRADIENT = 12;
+// On a carpet or on wood grain, an edge has to stand out from the mean gradient around it.
+const TEXTURE_RADIUS = 10;
+const FULL_WEIGHT_TEXTURE_RATIO = 2.5;
 
 /** Returns the ridges of the color gradient. Paper can differ from a table in hue alone. */
 export function findEdges(planes: ColorPlanes): EdgePoint[] {
@@ -44,13 +47,19 @@ export function findEdges(planes: ColorPlanes): EdgePoint[] {
     }
   }
 
+  const textures = filterPlane(
+    { width, height, values: magnitudes },
+    TEXTURE_RADIUS,
+    'mean',
+  ).values;
   const points: EdgePoint[] = [];
   magnitudes.forEach((magnitude, index) => {
     if (magnitude < MIN_GRADIENT) return;
     const angle = angles[index]!;
     const step = Math.round(Math.cos(angle)) + Math.round(Math.sin(angle)) * width;
     if (magnitude < magnitudes[index - step]! || magnitude <= magnitudes[index + step]!) return;
-    const weight = Math.min(1, magnitude / FULL_WEIGHT_GRADIENT);
+    const prominence = Math.min(1, magnitude / (FULL_WEIGHT_TEXTURE_RATIO * textures[index]!));
+    const weight = Math.min(1, magnitude / FULL_WEIGHT_GRADIENT) * prominence ** 2;
     points.push({ x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5, angle, weight });
   });
   return points;

@@ -8,11 +8,6 @@ export interface Line {
   distance: number;
 }
 
-export interface EdgeLine extends Line {
-  /** Returns the length between two positions on the line along which there is an edge. */
-  measureSupport(start: number, end: number): number;
-}
-
 const MAX_LINE_COUNT = 28;
 const ANGLE_COUNT = 180;
 const VOTE_ANGLE_RADIUS = 8;
@@ -35,7 +30,7 @@ export function intersectLines(first: Line, second: Line): Point {
   };
 }
 
-function isOnLine({ x, y, angle }: EdgePoint, { cos, sin, distance }: Line): boolean {
+export function isOnLine({ x, y, angle }: EdgePoint, { cos, sin, distance }: Line): boolean {
   return (
     Math.abs(x * cos + y * sin - distance) <= MAX_EDGE_DISTANCE &&
     Math.abs(Math.cos(angle) * cos + Math.sin(angle) * sin) >= MIN_ALIGNMENT
@@ -56,26 +51,8 @@ function fitLine(points: readonly EdgePoint[]): Line {
   return { cos, sin, distance: meanX * cos + meanY * sin };
 }
 
-function addSupport(line: Line, edges: readonly EdgePoint[], diagonal: number): EdgeLine {
-  const totals = new Float32Array(2 * diagonal + 1);
-  const getIndex = (position: number): number =>
-    Math.min(Math.max(Math.round(position) + diagonal, 0), 2 * diagonal);
-  for (const edge of edges) {
-    if (!isOnLine(edge, line)) continue;
-    const index = getIndex(getPosition(line, edge));
-    totals[index] = Math.max(totals[index]!, Math.sqrt(edge.weight));
-  }
-  // The pixels of a slanted edge lie more than one unit apart.
-  const weights = totals.map((weight, index) => weight || (totals[index - 1] ?? 0));
-  weights.forEach((weight, index) => (totals[index] = weight + (totals[index - 1] ?? 0)));
-  return {
-    ...line,
-    measureSupport: (start, end) => Math.abs(totals[getIndex(end)]! - totals[getIndex(start)]!),
-  };
-}
-
 /** A Hough transform in which each line that is found takes its edge points out of the vote. */
-export function findLines(edges: readonly EdgePoint[], diagonal: number): EdgeLine[] {
+export function findLines(edges: readonly EdgePoint[], diagonal: number): Line[] {
   const directions = Array.from({ length: ANGLE_COUNT }, (_, index) => {
     const angle = (index * Math.PI) / ANGLE_COUNT;
     return { cos: Math.cos(angle), sin: Math.sin(angle) };
@@ -93,7 +70,7 @@ export function findLines(edges: readonly EdgePoint[], diagonal: number): EdgeLi
   }
   for (const edge of edges) addVotes(edge, edge.weight);
 
-  const lines: EdgeLine[] = [];
+  const lines: Line[] = [];
   let remainingEdges = edges;
   while (lines.length < MAX_LINE_COUNT) {
     let peakIndex = 0;
@@ -108,7 +85,7 @@ export function findLines(edges: readonly EdgePoint[], diagonal: number): EdgeLi
     const inliers = remainingEdges.filter((edge) => isOnLine(edge, peakLine));
     remainingEdges = remainingEdges.filter((edge) => !isOnLine(edge, peakLine));
     for (const edge of inliers) addVotes(edge, -edge.weight);
-    lines.push(addSupport(fitLine(inliers), edges, diagonal));
+    lines.push(fitLine(inliers));
   }
   return lines;
 }

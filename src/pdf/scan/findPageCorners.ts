@@ -1,4 +1,5 @@
 import type { Pixels } from '../image/offscreenCanvas';
+import { EdgeLine } from './EdgeLine';
 import { findEdges } from './findEdges';
 import { findLines } from './findLines';
 import { isWholePage, type Scene } from './isWholePage';
@@ -30,7 +31,10 @@ function separateMarks(photo: Pixels): Scene {
 export function findPageCorners(photo: Pixels): Corners | undefined {
   const { width, height } = photo;
   const scene = separateMarks(photo);
-  const lines = findLines(findEdges(scene.surfaces), Math.ceil(Math.hypot(width, height)));
+  const edges = findEdges(scene.surfaces);
+  const lines = findLines(edges, Math.ceil(Math.hypot(width, height))).map(
+    (line) => new EdgeLine(line, edges, scene.surfaces),
+  );
   const page = listOutlines(lines, photo)
     .slice(0, MAX_CANDIDATE_COUNT)
     .find((outline) => isWholePage(outline, scene));

@@ -28,8 +28,16 @@ const MAX_PAPER_CHROMA_DISTANCE = 0.1;
 const MIN_SHADOW_BRIGHTNESS = 0.4;
 // A side is that of a dark object if its inside has less than this share of the outside's light.
 const MIN_INSIDE_BRIGHTNESS = 0.75;
+// A sheet can go on beyond a dark band or a pen of this width.
+const MAX_OBSTACLE_WIDTH = 32;
 const MIN_MARK_SHARE = 0.001;
-const MAX_OUTSIDE_MARK_SHARE = 0.02;
+// These limit the marks beyond the sides, and then those on any light paper, as shares of the print.
+const ADJOINING_MARK_LIMITS = [
+  { maxGap: 0, maxShare: 0.02 },
+  { maxGap: MAX_OBSTACLE_WIDTH, maxShare: 0.2 },
+];
+const MAX_EXTERIOR_MARK_SHARE = 0.5;
+const MIN_EXTERIOR_PAPER_BRIGHTNESS = 0.85;
 
 function listRays(from: Point, to: Point, { width, height }: Plane): Ray[] {
   const length = Math.hypot(to.x - from.x, to.y - from.y);
@@ -41,59 +49,97 @@ function listRays(from: Point, to: Point, { width, height }: Plane): Ray[] {
   });
 }
 
-function sampleInterior({ corners }: Outline, { width, height }: Plane): number[] {
-  const indexes: number[] = [];
+function sampleAreas(
+  { corners }: Outline,
+  { width, height }: Plane,
+): { interior: number[]; exterior: number[] } {
+  const interior: number[] = [];
+  const exterior: number[] = [];
   for (let y = 0; y < height; y += SAMPLE_STEP) {
     for (let x = 0; x < width; x += SAMPLE_STEP) {
-      if (containsPoint(corners, { x, y })) indexes.push(y * width + x);
+      (containsPoint(corners, { x, y }) ? interior : exterior).push(y * width + x);
     }
   }
-  return indexes;
+  return { interior, exterior };
 }
 
 function isMostly<Item>(items: readonly Item[], predicate: (item: Item) => boolean): boolean {
   return 2 * items.filter(predicate).length > items.length;
 }
 
+function getSurfaceLuminance({ surfaces }: Scene, index: number | undefined): number {
+  return index === undefined ? NaN : getLuminance(...getColor(surfaces, index));
+}
+
+/** The brightness just inside a side, as a share of that just outside it. */
+function getInsideBrightness(scene: Scene, ray: Ray): number {
+  return (
+    getSurfaceLuminance(scene, ray(-SIDE_CLEARANCE)) /
+    getSurfaceLuminance(scene, ray(SIDE_CLEARANCE))
+  );
+}
+
+function canBePaper({ surfaces }: Scene, paper: Color, index: number | undefined): boolean {
+  if (index === undefined) return false;
+  const color = getColor(surfaces, index);
+  const brightness = getLuminance(...color) / getLuminance(...paper);
+  const hasPaperHue = getChromaDistance(color, paper) <= MAX_PAPER_CHROMA_DISTANCE;
+  return brightness >= (hasPaperHue ? MIN_SHADOW_BRIGHTNESS : 1);
+}
+
+/** Counts the marks along `ray` until what can be paper has a gap wider than `maxGap`. */
+function countAdjoiningMarks(scene: Scene, paper: Color, ray: Ray, maxGap: number): number {
+  let markCount = 0;
+  let maxDistance = SIDE_CLEARANCE + maxGap;
+  for (let distance = SIDE_CLEARANCE; distance <= maxDistance; distance += SAMPLE_STEP) {
+    const index = ray(distance);
+    if (!canBePaper(scene, paper, index)) continue;
+    markCount += scene.marks.values[index!]!;
+    maxDistance = distance + SAMPLE_STEP + maxGap;
+  }
+  return markCount;
+}
+
+/** True beside a carpet or a granite top, whose specks would pass for print in a shadow. */
+function leadsOntoSpecks(scene: Scene, ray: Ray): boolean {
+  if (getInsideBrightness(scene, ray) < 1 / MIN_INSIDE_BRIGHTNESS) return false;
+  for (let distance = SIDE_CLEARANCE; distance <= MAX_OBSTACLE_WIDTH; distance++) {
+    const index = ray(distance);
+    if (index === undefined || scene.marks.values[index]) return true;
+  }
+  return false;
+}
+
 /**
  * True if `outline` holds print on paper, and the print does not go on beyond it. It would if the
  * outline followed a fold, a shadow, a table or a picture within the page.
  */
-export function isWholePage(outline: Outline, { surfaces, marks }: Scene): boolean {
-  const interior = sampleInterior(outline, marks);
-  const paper = getMedianColor(interior.map((index) => getColor(surfaces, index)));
-  const insideMarkCount = interior.filter((index) => marks.values[index]).length;
-  if (insideMarkCount < MIN_MARK_SHARE * interior.length) return false;
+export function isWholePage(outline: Outline, scene: Scene): boolean {
+  const { corners, isBorder } = outline;
+  const { interior, exterior } = sampleAreas(outline, scene.marks);
+  const isMark = (index: number): boolean => scene.marks.values[index] === 1;
+  const markCount = interior.filter(isMark).length;
+  if (markCount < MIN_MARK_SHARE * interior.length) return false;
 
-  const getSurface = (index: number | undefined): Color =>
-    index === undefined ? paper : getColor(surfaces, index);
-  function canBePaper(index: number | undefined): boolean {
-    const color = getSurface(index);
-    const brightness = getLuminance(...color) / getLuminance(...paper);
-    const hasPaperHue = getChromaDistance(color, paper) <= MAX_PAPER_CHROMA_DISTANCE;
-    return brightness >= (hasPaperHue ? MIN_SHADOW_BRIGHTNESS : 1);
-  }
-  function isDarkInside(ray: Ray): boolean {
-    const outsideLuminance = getLuminance(...getSurface(ray(SIDE_CLEARANCE)));
-    return (
-      getLuminance(...getSurface(ray(-SIDE_CLEARANCE))) < MIN_INSIDE_BRIGHTNESS * outsideLuminance
-    );
-  }
+  const paper = getMedianColor(interior.map((index) => getColor(scene.surfaces, index)));
+  const minLuminance = MIN_EXTERIOR_PAPER_BRIGHTNESS * getLuminance(...paper);
+  const exteriorMarks = exterior.filter(
+    (index) => isMark(index) && getSurfaceLuminance(scene, index) >= minLuminance,
+  );
+  if (exteriorMarks.length > MAX_EXTERIOR_MARK_SHARE * markCount) return false;
 
-  let outsideMarkCount = 0;
-  for (const [sideIndex, corner] of outline.corners.entries()) {
-    const rays = listRays(corner, outline.corners[(sideIndex + 1) & 3]!, marks);
-    const isPageSide = outline.isBorder[sideIndex]
-      ? isMostly(rays, (ray) => canBePaper(ray(-SIDE_CLEARANCE)))
-      : !isMostly(rays, isDarkInside);
-    if (!isPageSide) return false;
-    for (const ray of rays) {
-      for (let distance = SIDE_CLEARANCE; ; distance += SAMPLE_STEP) {
-        const index = ray(distance);
-        if (index === undefined || !canBePaper(index)) break;
-        outsideMarkCount += marks.values[index]!;
-      }
-    }
-  }
-  return outsideMarkCount <= MAX_OUTSIDE_MARK_SHARE * insideMarkCount;
+  const sides = corners.map((corner, index) =>
+    listRays(corner, corners[(index + 1) & 3]!, scene.marks),
+  );
+  const hasPaperInside = sides.every((rays, index) =>
+    isBorder[index]
+      ? isMostly(rays, (ray) => canBePaper(scene, paper, ray(-SIDE_CLEARANCE)))
+      : !isMostly(rays, (ray) => getInsideBrightness(scene, ray) < MIN_INSIDE_BRIGHTNESS),
+  );
+  if (!hasPaperInside) return false;
+  if (sides.every((rays) => isMostly(rays, (ray) => leadsOntoSpecks(scene, ray)))) return true;
+  return ADJOINING_MARK_LIMITS.every(({ maxGap, maxShare }) => {
+    const counts = sides.flat().map((ray) => countAdjoiningMarks(scene, paper, ray, maxGap));
+    return counts.reduce((total, count) => total + count, 0) <= maxShare * markCount;
+  });
 }

@@ -1,17 +1,14 @@
 import type { Point } from '../../utils/geometry';
-import { getPosition, intersectLines, type EdgeLine, type Line } from './findLines';
-import { getArea, isConvex, type Corners } from './quadrilateral';
+import type { ImageSize } from '../image/offscreenCanvas';
+import { EdgeLine } from './EdgeLine';
+import { getPosition, intersectLines, type Line } from './findLines';
+import { getArea, isConvex, shiftCorners, type Corners } from './quadrilateral';
 
 export interface Outline {
   corners: Corners;
   /** For the side that starts at each corner: whether it is the border of the photo. */
   isBorder: boolean[];
   score: number;
-}
-
-interface ImageSize {
-  width: number;
-  height: number;
 }
 
 const toCosine = (degrees: number): number => Math.cos((degrees * Math.PI) / 180);
@@ -25,15 +22,20 @@ const MAX_BORDER_SIDE_COUNT = 2;
 const MAX_OVERHANG = 0.03;
 const MIN_AREA_SHARE = 0.06;
 const MIN_SIDE_SUPPORT = 0.55;
+// In sample levels between the two sides of an edge.
+const MIN_CONTRAST = 5;
+const FULL_CONTRAST = 80;
 // An edge that runs on past a corner for this share of the side suggests a larger object.
 const OVERRUN_SHARE = 0.15;
+const MIN_OVERRUN_SUPPORT = 0.7;
+const MIN_OVERRUN_CONTRAST_SHARE = 0.3;
 
 function getCosine(first: Line, second: Line): number {
   return Math.abs(first.cos * second.cos + first.sin * second.sin);
 }
 
 function isEdgeLine(line: Line): line is EdgeLine {
-  return 'measureSupport' in line;
+  return line instanceof EdgeLine;
 }
 
 function canMeet(first: Line, second: Line): boolean {
@@ -41,7 +43,7 @@ function canMeet(first: Line, second: Line): boolean {
   return getCosine(first, second) <= (hasBorder ? MAX_BORDER_CORNER_COSINE : MAX_CORNER_COSINE);
 }
 
-/** The length that has an edge, less the length that has none and any overrun. */
+/** The length that has an edge, weighted by its contrast, less the length that has none and any overrun. */
 function scoreSide(line: Line, from: Point, to: Point): number {
   if (!isEdgeLine(line)) return 0;
   const start = getPosition(line, from);
@@ -49,9 +51,35 @@ function scoreSide(line: Line, from: Point, to: Point): number {
   const length = Math.abs(end - start);
   const support = line.measureSupport(start, end);
   if (support < MIN_SIDE_SUPPORT * length) return -Infinity;
+  const contrast = line.measureContrast(start, end);
+  if (contrast < MIN_CONTRAST) return -Infinity;
   const margin = OVERRUN_SHARE * (end - start);
   const overrun = line.measureSupport(start - margin, end + margin) - support;
-  return support - (length - support) - overrun;
+  return support * Math.sqrt(Math.min(1, contrast / FULL_CONTRAST)) - (length - support) - overrun;
+}
+
+/** True if the edge from `from` goes on beyond `to`, at once or after something that covers it. */
+function runsOn(line: Line, from: Point, to: Point): boolean {
+  if (!isEdgeLine(line)) return false;
+  const end = getPosition(line, to);
+  const step = OVERRUN_SHARE * (end - getPosition(line, from));
+  return [end, end + step].some(
+    (start) =>
+      line.measureSupport(start, start + step) >= MIN_OVERRUN_SUPPORT * Math.abs(step) &&
+      line.measureContrast(start, start + step) >=
+        MIN_OVERRUN_CONTRAST_SHARE * line.measureContrast(getPosition(line, from), end),
+  );
+}
+
+/** True if both neighbors of a side run on beyond it, so that it only divides something larger. */
+function hasInnerSide(sides: readonly Line[], corners: Corners): boolean {
+  return sides.some((_side, index) => {
+    const [first, second, third, fourth] = shiftCorners(corners, index);
+    return (
+      runsOn(sides[(index + 3) & 3]!, fourth, first) &&
+      runsOn(sides[(index + 1) & 3]!, third, second)
+    );
+  });
 }
 
 function createOutline(sides: readonly Line[], { width, height }: ImageSize): Outline | undefined {
@@ -73,7 +101,9 @@ function createOutline(sides: readonly Line[], { width, height }: ImageSize): Ou
     (total, side, index) => total + scoreSide(side, corners[index]!, corners[(index + 1) & 3]!),
     0,
   );
-  return score > 0 ? { corners, isBorder, score } : undefined;
+  return score > -Infinity && !hasInnerSide(sides, corners)
+    ? { corners, isBorder, score }
+    : undefined;
 }
 
 /** Lists the quadrilaterals that `edgeLines` and the photo's borders form, best supported first. */

@@ -45,39 +45,46 @@ export function getStraightenedSize(corners: Corners, photo: ImageSize): ImageSi
   return { width: getLength(across) / nearestDepth, height: getLength(down) / nearestDepth };
 }
 
+/** Blends two packed RGBA pixels, two channels at a time. `weight` is that of `second`, of 256. */
+function blendPixels(first: number, second: number, weight: number): number {
+  const even = Math.imul(first & 0xff00ff, 256 - weight) + Math.imul(second & 0xff00ff, weight);
+  const odd =
+    Math.imul((first >> 8) & 0xff00ff, 256 - weight) + Math.imul((second >> 8) & 0xff00ff, weight);
+  return ((even >> 8) & 0xff00ff) | (odd & ~0xff00ff);
+}
+
 /** Resamples the part of `source` between `corners`, which are in its pixels, into a rectangle. */
 export function straightenPixels(source: Pixels, corners: Corners, size: ImageSize): Pixels {
   const { across, down, origin } = getHomography(corners);
   const { width, height } = size;
-  const input = source.data;
-  const data = new Uint8ClampedArray(4 * width * height).fill(255);
-  const maxX = source.width - 1;
-  const maxY = source.height - 1;
-  for (let row = 0, offset = 0; row < height; row++) {
+  const stride = source.width;
+  const input = new Int32Array(source.data.buffer);
+  const output = new Int32Array(width * height);
+  // Positions in `source` are counted in 256ths of a pixel.
+  const maxX = 256 * (source.width - 1);
+  const maxY = 256 * (source.height - 1);
+
+  function straightenRow(row: number): void {
     const v = (row + 0.5) / height;
-    for (let column = 0; column < width; column++, offset += 4) {
+    const [acrossX, acrossY, acrossDepth] = across;
+    const startX = v * down[0] + origin[0];
+    const startY = v * down[1] + origin[1];
+    const startDepth = v * down[2] + 1;
+    for (let column = 0; column < width; column++) {
       const u = (column + 0.5) / width;
-      const scale = 1 / (u * across[2] + v * down[2] + 1);
-      const x = Math.min(
-        Math.max((u * across[0] + v * down[0] + origin[0]) * scale - 0.5, 0),
-        maxX,
+      const scale = 256 / (startDepth + u * acrossDepth);
+      const x = Math.min(Math.max(((startX + u * acrossX) * scale - 128) | 0, 0), maxX);
+      const y = Math.min(Math.max(((startY + u * acrossY) * scale - 128) | 0, 0), maxY);
+      const upper = (y >> 8) * stride + (x >> 8);
+      const lower = y < maxY ? upper + stride : upper;
+      const step = x < maxX ? 1 : 0;
+      output[row * width + column] = blendPixels(
+        blendPixels(input[upper]!, input[upper + step]!, x & 255),
+        blendPixels(input[lower]!, input[lower + step]!, x & 255),
+        y & 255,
       );
-      const y = Math.min(
-        Math.max((u * across[1] + v * down[1] + origin[1]) * scale - 0.5, 0),
-        maxY,
-      );
-      const left = x | 0;
-      const top = y | 0;
-      const rightStep = left < maxX ? 4 : 0;
-      const downStep = top < maxY ? 4 * source.width : 0;
-      for (let channel = 0; channel < 3; channel++) {
-        const upper = 4 * (top * source.width + left) + channel;
-        const lower = upper + downStep;
-        const upperValue = input[upper]! + (input[upper + rightStep]! - input[upper]!) * (x - left);
-        const lowerValue = input[lower]! + (input[lower + rightStep]! - input[lower]!) * (x - left);
-        data[offset + channel] = upperValue + (lowerValue - upperValue) * (y - top);
-      }
     }
   }
-  return { width, height, data };
+  for (let row = 0; row < height; row++) straightenRow(row);
+  return { width, height, data: new Uint8ClampedArray(output.buffer) };
 }

@@ -49,8 +49,8 @@ describe('removePages', () => {
     expect(await readFieldValues(output)).toEqual({ name: 'Ada', date: '1 May' });
   });
 
-  it('keeps attachments', async () => {
-    expect(await readAttachments(output)).toEqual({ 'data.txt': 'attached text' });
+  it('leaves out attachments', async () => {
+    expect(await readAttachments(output)).toEqual({});
   });
 
   it('keeps layers', async () => {

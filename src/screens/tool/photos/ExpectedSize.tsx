@@ -52,5 +52,5 @@ export function ExpectedSize({ inputs, options }: ExpectedSizeProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  line: { paddingTop: 8, paddingHorizontal: GUTTER, borderTopWidth: 1, textAlign: 'center' },
+  line: { paddingVertical: 8, paddingHorizontal: GUTTER, borderTopWidth: 1, textAlign: 'center' },
 });
