@@ -4,6 +4,7 @@ interface TextRange {
   end: number;
 }
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // Accents, and the optional vowel points of Hebrew and Arabic. In other scripts a mark is a letter.
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]/g;
 // A soft hyphen, zero-width characters and direction marks, which come with pasted text.
@@ -31,6 +32,7 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 
 /** Removes the differences that search ignores: case, accents, ligatures, indices and quotes. */
 export function foldText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
