@@ -1,4 +1,4 @@
-// The keys of stored format 1. See docs/stored-format.md before changing any.
+// The keys of the stored format. See docs/stored-format.md before changing any.
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SETTINGS_RECORD_KEY = 'settings';
 export const FIRST_NOTE_IDS_KEY = 'firstNoteIds';

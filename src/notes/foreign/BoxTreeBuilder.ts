@@ -27,6 +27,12 @@ function getNodeText({ data, parent, prev }: Text): string {
   return followsPreTag ? data.replace(/^\r?\n?/, '') : data;
 }
 
+/** HTML 4 puts a table's footer before its body. */
+function listChildrenInDisplayOrder({ name, children }: Element): AnyNode[] {
+  const footer = name === 'table' && children.find((child) => isTag(child) && child.name === 'tfoot');
+  return footer ? [...children.filter((child) => child !== footer), footer] : children;
+}
+
 /** Turns the nodes of one document into the boxes that a browser would display. */
 export class BoxTreeBuilder {
   private readonly cascade: Cascade;
@@ -75,7 +81,7 @@ export class BoxTreeBuilder {
     if (replacementText !== undefined) this.current.addText(replacementText);
 
     return {
-      children: replacementText === undefined ? node.children : [],
+      children: replacementText === undefined ? listChildrenInDisplayOrder(node) : [],
       onLeave: () => {
         this.addPseudoElement(after, this.formatPseudoElement(element, after));
         this.counters.leaveElement(this.current.depth);

@@ -8,9 +8,9 @@ import {
   type TextBox,
   type TextStyle,
 } from './boxes';
-import { formatScript, getScriptPosition } from './characterMaps';
+import { formatScript } from './characterMaps';
 import type { ContentLog, ContentPosition } from './ContentLog';
-import { computeTextStyle, countColumns, getDisplay, getGap, type Display } from './elementLayout';
+import { computeTextStyle, countColumns, getBaselineShift, getDisplay, getGap, getScriptPosition, type Display } from './elementLayout';
 import { groupLooseItems, type ListNumbering } from './listLayout';
 import { layOutGrid, layOutTable, type TableCell, type TableRow } from './tableLayout';
 import { findLinkAddress } from './textEquivalents';
@@ -128,7 +128,10 @@ export class OpenBox {
 
   private convertContentToText(): void {
     const { element, log, start } = this;
-    const position = getScriptPosition(element);
+    const shift = this.box.type === 'block' ? undefined : getBaselineShift(element);
+    // Labels and icons are shifted too, merely to align them.
+    const isShiftedNumber = shift && /^\s*[-−]?\d+\s*$/.test(log.getText(start));
+    const position = getScriptPosition(element) ?? (isShiftedNumber ? shift : undefined);
     if (position && !log.isMultiline(start)) {
       log.replaceText(start, formatScript(log.getText(start), position));
     }
@@ -147,7 +150,7 @@ export class OpenBox {
     if (rows.length > 0 || columnCount !== null || this.display === 'row') {
       box.children = box.children.filter((child) => !isBlankText(child));
     }
-    if (columnCount !== null && this.display !== 'row') layOutGrid(box, columnCount);
+    if (columnCount !== null && this.display !== 'row') layOutGrid(box, columnCount, this.cells);
     if (rows.length === 0 || this.display === 'rowGroup') return;
     const { role } = this.element.attributes;
     const isPresentation = role === 'presentation' || role === 'none';
@@ -161,6 +164,8 @@ export class OpenBox {
       box.type = 'list';
     } else if (box.type === 'inlineBlock' && log.isMultiline(start)) {
       box.type = 'block';
+    } else if (element.name === 'img' && log.isEmpty(start)) {
+      box.gapAfter = display === 'cell' ? 'space' : 'margin';
     } else if (!this.isDropCap()) {
       if (box.type === 'inlineBlock') log.joinLines(start);
       box.gapBefore = getGap(element, display, 'left');

@@ -1,6 +1,4 @@
-import type { HtmlElement } from '../html/elementStyle';
-
-type ScriptPosition = 'super' | 'sub';
+export type ScriptPosition = 'super' | 'sub';
 
 function createCharacterMap(from: string, to: string): ReadonlyMap<string, string> {
   return new Map([...from].map((character, index) => [character, to.charAt(index)]));
@@ -36,14 +34,6 @@ const SYMBOL_FONT_FAMILY = /^["']?(symbol|wingdings)["']?(?:,|$)/;
 
 function mapCharacters(text: string, characters: ReadonlyMap<string, string>): string {
   return [...text].map((character) => characters.get(character) ?? character).join('');
-}
-
-export function getScriptPosition({ name, declarations }: HtmlElement): ScriptPosition | undefined {
-  // Stylesheets commonly reset the `vertical-align` of these two, and offset them instead.
-  if (name === 'sup') return 'super';
-  if (name === 'sub') return 'sub';
-  const alignment = declarations.get('vertical-align');
-  return alignment === 'super' || alignment === 'sub' ? alignment : undefined;
 }
 
 /** Returns raised or lowered `text` in Unicode's characters for it, or else as `^(…)` or `_(…)`. */

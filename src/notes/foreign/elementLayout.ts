@@ -2,6 +2,7 @@ import { computeStyle, hasClass, type HtmlElement } from '../html/elementStyle';
 import { BLOCK_TAGS, HIDDEN_TAGS } from '../html/htmlTags';
 import { NOTE_BODY_CLASS } from '../noteStylesheet';
 import type { Gap, TextStyle } from './boxes';
+import type { ScriptPosition } from './characterMaps';
 import { parseValue } from './css/parseCss';
 
 /** How an element is placed among its siblings. A `cell` stands beside them, and apart from them. */
@@ -44,6 +45,7 @@ function isClippedAway(element: HtmlElement): boolean {
     ['width', 'height', 'max-width', 'max-height'].some((name) => readLength(element, name) <= 1);
   return (
     isCollapsed ||
+    (declarations.get('opacity') === '0' && isOutOfFlow(element)) ||
     ['clip', 'clip-path'].some((name) => EMPTY_CLIP.test(declarations.get(name) ?? '')) ||
     ['left', 'top', 'text-indent'].some((name) => readLength(element, name) <= OFF_SCREEN_PIXELS)
   );
@@ -121,6 +123,22 @@ export function getGap(element: HtmlElement, display: Display, side: 'left' | 'r
   if (display === 'inlineBlock') properties.push('width', 'min-width');
   const hasGap = properties.some((property) => readLength(element, property) >= MIN_GAP_PIXELS);
   return hasGap || isOutOfFlow(element) ? 'margin' : 'none';
+}
+
+export function getScriptPosition({ name, declarations }: HtmlElement): ScriptPosition | undefined {
+  // Stylesheets commonly reset the `vertical-align` of these two, and offset them instead.
+  if (name === 'sup') return 'super';
+  if (name === 'sub') return 'sub';
+  const alignment = declarations.get('vertical-align');
+  return alignment === 'super' || alignment === 'sub' ? alignment : undefined;
+}
+
+/** Word's raised text, and the cents of a shop's price, are moved off the baseline by a length. */
+export function getBaselineShift(element: HtmlElement): ScriptPosition | undefined {
+  const isRelative = element.declarations.get('position') === 'relative';
+  const rise = isRelative ? -readLength(element, 'top') : readLength(element, 'vertical-align');
+  if (rise >= MIN_GAP_PIXELS) return 'super';
+  return rise <= -MIN_GAP_PIXELS ? 'sub' : undefined;
 }
 
 function readInheritedValue({ declarations }: HtmlElement, property: string): string | undefined {

@@ -83,13 +83,18 @@ export function layOutTable(rows: TableRow[], hasSpacerColumns: boolean): void {
   }
 }
 
-/** Puts each `columnCount` children of a grid container on a line of their own. */
-export function layOutGrid(grid: ContainerBox, columnCount: number): void {
-  const items = grid.children.filter((child) => !isBlankText(child));
-  grid.children = [];
-  for (let index = 0; index < items.length; index += columnCount) {
-    grid.children.push(
-      createContainer('block', grid.style, items.slice(index, index + columnCount)),
-    );
+/**
+ * Puts each `columnCount` children of a grid container on a line of their own. If some of `cells`
+ * are empty, the lines are a table's rows, so that the others keep their columns.
+ */
+export function layOutGrid(grid: ContainerBox, columnCount: number, cells: TableCell[]): void {
+  const items = grid.children;
+  const rows: TableRow[] = [];
+  for (let start = 0; start < items.length; start += columnCount) {
+    const box = createContainer('block', grid.style, items.slice(start, start + columnCount));
+    rows.push({ box, cells: cells.slice(start, start + columnCount), containsTable: false });
   }
+  grid.children = rows.map((row) => row.box);
+  const isTabular = rows.length > 1 && cells.length === items.length && !cells.some((cell) => cell.isMultiline);
+  if (isTabular && cells.some((cell) => cell.isEmpty)) layOutTable(rows, true);
 }

@@ -33,7 +33,7 @@ describe('structure and formatting', () => {
     ['source formatting', '<p>\n  a\n  <b> b </b>\n</p>\n<p></p>\n', '<p>a <b>b</b></p>'],
     ['preformatted text', '<pre>\r\na  b\r\n c\r\n</pre>', '<p>a  b</p><p> c</p>'],
     ['items without a list', '<li>a</li> <li>b</li>', '<ul><li>a</li><li>b</li></ul>'],
-    ['an image', 'a<img src="x" alt="Logo" onerror="run()">b', '<p>ab</p>'],
+    ['an image', 'a<img src="x" alt="Logo" onerror="run()">b', '<p>a b</p>'],
     [
       'scripts, styles and comments',
       '<script>run()</script><style>p{}</style><!-- c -->a<svg><text>t</text></svg>',
@@ -163,6 +163,8 @@ describe('words that are apart', () => {
 describe('a table', () => {
   test.each([
     ['empty first cells', buildTable(['a', 'b', 'c'], ['', '&nbsp;', '5']), 'a | b | c\n |  | 5'],
+    ['a footer before the body', '<table><tfoot><tr><td>Sum<td>3</tfoot><tbody><tr><td>a<td>3</table>', 'a | 3\nSum | 3'],
+    ['a grid for its layout', '<p style="display:grid;grid-template-columns:1fr 1fr"><b>a</b><b>b</b><i></i><i>2</i>', 'a | b\n | 2'],
     ['empty last cells', buildTable(['a', '', 'c'], ['1', '', '']), 'a |  | c\n1'],
     [
       'blocks in cells',
@@ -252,6 +254,7 @@ describe('what a note cannot represent stays as text', () => {
       '10<sup>1.5</sup> e<sup>x<sup>2</sup></sup>',
       '10^(1.5) e^(x²)',
     ],
+    ['raised cents', '$19<span style="position:relative;top:-.75em">99</span>', '$19⁹⁹'],
     ['an ordinal', '21<sup>st</sup>', '21st'],
     ['a replaced price', '<del>100</del><ins>80</ins>', '~~100~~80'],
     ['struck words', '<s>on <b>Monday</b> </s>Friday', '~~on Monday~~ Friday'],
@@ -315,6 +318,7 @@ test.each([
   'class="sr-only"',
   'style="display:none"',
   'style="font-size:0"',
+  'style="position:absolute;opacity:0"',
   'style="position:absolute;clip:rect(1px, 1px, 1px, 1px)"',
   'style="position:absolute;clip-path:inset(50%)"',
   'style="position:absolute;left:-10000px"',

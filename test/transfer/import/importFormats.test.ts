@@ -212,6 +212,8 @@ describe('Markdown', () => {
     '2*3*4 and 2**10 or 3**4',
     'git checkout <source> at <time>',
     '<address> is *\n<title>',
+    'C:\\Users\\_kim\\*.txt and \\\\server\\share',
+    '__init__.py',
     '<?php echo 1 ?>',
     '[Phone]: 555-1234',
     'a\n[Phone]: 555-1234\n[Fax]: 555-9',

@@ -22,11 +22,21 @@ const LEADING_FORMULA = new RegExp(`^(?:${FORMULA.source})`, 'u');
 const ESCAPE_OR_FORMULA = new RegExp(`(\\\\[\\\\$])|${FORMULA.source}`, 'gu');
 // As in 2*3*4 and 2**10.
 const ARITHMETIC_OPERATOR = /(?<=\d)\*+(?=\d)/g;
+const PATH_AFTER_DRIVE = /^\\[a-z\d]\S*/i;
+// As in \\server\share and __init__.py.
+const NETWORK_PATH_OR_PYTHON_NAME = /^(?:\\\\[a-z\d.-]+\\[a-z\d]\S*|__[a-z]+__(?=\.\w|\())/i;
 const ANY_TAG = /<\/?[a-z][^<>]*>/gi;
 const DEFINITION_LABEL = /^ *\[([^^\]][^\]]*)\]/;
 
 function formatAsTyped(text: string): string {
   return `<span style="white-space:pre-wrap">${escapeHtmlText(text)}</span>`;
+}
+
+/** Returns the operator, path, identifier or formula that `source` starts with. */
+function findLiteral(source: string, previousCharacter: string): string | undefined {
+  if (/\d/.test(previousCharacter)) return /^\*+(?=\d)/.exec(source)?.[0];
+  const drivePath = previousCharacter === ':' ? PATH_AFTER_DRIVE.exec(source) : null;
+  return (drivePath ?? NETWORK_PATH_OR_PYTHON_NAME.exec(source) ?? LEADING_FORMULA.exec(source))?.[0];
 }
 
 const BLOCK_FORMULA_EXTENSION: TokenizerAndRendererExtension = {
@@ -45,7 +55,7 @@ const LITERAL_EXTENSION: TokenizerAndRendererExtension = {
   start: (source) => source.indexOf('$'),
   tokenizer(source, tokens) {
     const previousCharacter = tokens.at(-1)?.raw.slice(-1) ?? '';
-    const raw = (/\d/.test(previousCharacter) ? /^\*+(?=\d)/ : LEADING_FORMULA).exec(source)?.[0];
+    const raw = findLiteral(source, previousCharacter);
     return raw === undefined ? undefined : { type: 'literal', raw };
   },
   renderer: ({ raw }) => formatAsTyped(raw),
