@@ -29,7 +29,8 @@ function getNodeText({ data, parent, prev }: Text): string {
 
 /** HTML 4 puts a table's footer before its body. */
 function listChildrenInDisplayOrder({ name, children }: Element): AnyNode[] {
-  const footer = name === 'table' && children.find((child) => isTag(child) && child.name === 'tfoot');
+  const footer =
+    name === 'table' && children.find((child) => isTag(child) && child.name === 'tfoot');
   return footer ? [...children.filter((child) => child !== footer), footer] : children;
 }
 

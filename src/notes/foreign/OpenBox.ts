@@ -10,7 +10,15 @@ import {
 } from './boxes';
 import { formatScript } from './characterMaps';
 import type { ContentLog, ContentPosition } from './ContentLog';
-import { computeTextStyle, countColumns, getBaselineShift, getDisplay, getGap, getScriptPosition, type Display } from './elementLayout';
+import {
+  computeTextStyle,
+  countColumns,
+  getBaselineShift,
+  getDisplay,
+  getGap,
+  getScriptPosition,
+  type Display,
+} from './elementLayout';
 import { groupLooseItems, type ListNumbering } from './listLayout';
 import { layOutGrid, layOutTable, type TableCell, type TableRow } from './tableLayout';
 import { findLinkAddress } from './textEquivalents';

@@ -95,6 +95,7 @@ export function layOutGrid(grid: ContainerBox, columnCount: number, cells: Table
     rows.push({ box, cells: cells.slice(start, start + columnCount), containsTable: false });
   }
   grid.children = rows.map((row) => row.box);
-  const isTabular = rows.length > 1 && cells.length === items.length && !cells.some((cell) => cell.isMultiline);
+  const isTabular =
+    rows.length > 1 && cells.length === items.length && !cells.some((cell) => cell.isMultiline);
   if (isTabular && cells.some((cell) => cell.isEmpty)) layOutTable(rows, true);
 }

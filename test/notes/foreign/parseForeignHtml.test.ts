@@ -163,8 +163,16 @@ describe('words that are apart', () => {
 describe('a table', () => {
   test.each([
     ['empty first cells', buildTable(['a', 'b', 'c'], ['', '&nbsp;', '5']), 'a | b | c\n |  | 5'],
-    ['a footer before the body', '<table><tfoot><tr><td>Sum<td>3</tfoot><tbody><tr><td>a<td>3</table>', 'a | 3\nSum | 3'],
-    ['a grid for its layout', '<p style="display:grid;grid-template-columns:1fr 1fr"><b>a</b><b>b</b><i></i><i>2</i>', 'a | b\n | 2'],
+    [
+      'a footer before the body',
+      '<table><tfoot><tr><td>Sum<td>3</tfoot><tbody><tr><td>a<td>3</table>',
+      'a | 3\nSum | 3',
+    ],
+    [
+      'a grid for its layout',
+      '<p style="display:grid;grid-template-columns:1fr 1fr"><b>a</b><b>b</b><i></i><i>2</i>',
+      'a | b\n | 2',
+    ],
     ['empty last cells', buildTable(['a', '', 'c'], ['1', '', '']), 'a |  | c\n1'],
     [
       'blocks in cells',

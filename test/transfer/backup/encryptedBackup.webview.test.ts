@@ -9,6 +9,7 @@ import { applyRestore } from '../../../src/transfer/backup/applyRestore';
 import { createBackup } from '../../../src/transfer/backup/createBackup';
 import { unwrapBackupKey } from '../../../src/transfer/backup/decryptBackup';
 import { planRestore } from '../../../src/transfer/backup/planRestore';
+import format2Contents from '../../fixtures/backup-format-2.json';
 import { setUpEngine } from '../../support/engineClients';
 import { addOutputFile, buildNoteRecord } from '../../support/recordBuilders';
 import { BACKUP_NAMES, createTransferContext } from '../../support/transferHelpers';
@@ -77,6 +78,27 @@ test('the password restores the notes and files', async () => {
   const [file] = await storage.listFiles();
   expect([...storage.notes.values()]).toEqual([NOTE]);
   expect(storage.fileSystem.getText(storage.getFileUri(file!))).toBe(FILE_CONTENT);
+});
+
+// Never regenerate this fixture: users hold backups in this format.
+test('the frozen format 2 backup is restored', async () => {
+  const getTime = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse(format2Contents.settings.lastBackupAt));
+  const bytes = readFileSync('test/fixtures/backup-format-2.zip.age');
+
+  const storage = await restoreBytes(bytes, await unwrapKey(bytes, PASSWORD));
+
+  getTime.mockRestore();
+  expect({
+    settings: storage.settings,
+    folders: await storage.getFolders(),
+    notes: [...storage.notes.values()],
+    files: (await storage.listFiles()).map((file) => ({
+      ...file,
+      content: storage.fileSystem.getText(storage.getFileUri(file)),
+    })),
+  }).toMatchObject(format2Contents);
 });
 
 test('a wrong password is rejected', async () => {

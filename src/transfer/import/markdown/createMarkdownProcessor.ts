@@ -36,7 +36,9 @@ function formatAsTyped(text: string): string {
 function findLiteral(source: string, previousCharacter: string): string | undefined {
   if (/\d/.test(previousCharacter)) return /^\*+(?=\d)/.exec(source)?.[0];
   const drivePath = previousCharacter === ':' ? PATH_AFTER_DRIVE.exec(source) : null;
-  return (drivePath ?? NETWORK_PATH_OR_PYTHON_NAME.exec(source) ?? LEADING_FORMULA.exec(source))?.[0];
+  return (drivePath ??
+    NETWORK_PATH_OR_PYTHON_NAME.exec(source) ??
+    LEADING_FORMULA.exec(source))?.[0];
 }
 
 const BLOCK_FORMULA_EXTENSION: TokenizerAndRendererExtension = {
