@@ -1,22 +1,30 @@
 import type { ByteSource } from './byteStreams';
 import { decodeLatin1, encodeLatin1 } from './latin1';
+import { WindowPrefetcher } from './WindowPrefetcher';
 
 // A read after a jump is short, since the rest is often a stream that is never needed. Each
 // further read in sequence is longer, since the round trip then costs more than the bytes.
 const MIN_READ_AHEAD_LENGTH = 8 * 1024;
 const MAX_READ_AHEAD_LENGTH = 512 * 1024;
 const READ_AHEAD_GROWTH = 4;
-const MIN_JUMP_LENGTH = 64 * 1024;
+const MAX_WHOLE_FILE_LENGTH = 256 * 1024;
+export const MIN_JUMP_LENGTH = 64 * 1024;
 
 /** Serves the parser's many small reads from one buffer, since each read is a round trip. */
 export class BufferedSource {
   readonly source: ByteSource;
   private buffer: Uint8Array = new Uint8Array(0);
   private bufferOffset = 0;
+  private prefetcher: WindowPrefetcher | undefined;
   private readAheadLength = MIN_READ_AHEAD_LENGTH;
 
   constructor(source: ByteSource) {
     this.source = source;
+  }
+
+  /** Announces reads at or shortly after each of the rising `offsets`. */
+  expectJumps(offsets: readonly number[]): void {
+    this.prefetcher = new WindowPrefetcher(this.source, offsets);
   }
 
   /**
@@ -37,6 +45,17 @@ export class BufferedSource {
     const view = this.peek(offset, minLength);
     if (view) return view;
     if (offset >= this.source.size) return new Uint8Array(0);
+    if (this.source.size <= MAX_WHOLE_FILE_LENGTH) {
+      this.buffer = await this.source.read(0, this.source.size);
+      return this.buffer.subarray(offset);
+    }
+    const prefetched = this.prefetcher?.findWindow(offset, minLength);
+    if (prefetched) {
+      this.buffer = await prefetched.bytes;
+      this.bufferOffset = prefetched.offset;
+      this.readAheadLength = MIN_READ_AHEAD_LENGTH;
+      return this.buffer.subarray(offset - prefetched.offset);
+    }
     const skippedLength = offset - (this.bufferOffset + this.buffer.length);
     const isSequential = offset >= this.bufferOffset && skippedLength < MIN_JUMP_LENGTH;
     this.readAheadLength = isSequential

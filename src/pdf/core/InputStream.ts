@@ -1,4 +1,4 @@
-import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib/cjs';
+import { PDFStream, type PDFContext, type PDFDict, type PDFRawStream } from 'pdf-lib/cjs';
 
 import type { ByteRange } from '../../utils/byteStreams';
 import { getNumber } from './pdfObjects';
@@ -28,6 +28,17 @@ export function getStreamLength(stream: PDFStream): number {
   return typeof stream.data === 'function'
     ? (getNumber(stream.dict, 'Length') ?? 0)
     : stream.data.length;
+}
+
+/** A stream in memory that is written as `parts`, so that ranges of an input need not be sent. */
+export class SplicedStream extends InputStream {
+  readonly parts: readonly StreamData[];
+
+  /** `parts` must hold the same bytes as `stream`. */
+  constructor(stream: PDFRawStream, parts: readonly StreamData[]) {
+    super(stream.dict, stream.contents);
+    this.parts = parts;
+  }
 }
 
 /** Like `readStreamBytes`, but leaves bytes that need no decryption in their file. */

@@ -6,7 +6,7 @@ import { createEncryptor } from './encryption/createEncryptor';
 import { declareEncryption } from './encryption/declareEncryption';
 import { takeCryptFilter } from './encryption/exemptions';
 import { deflateBytes, deflateThoroughly } from './flate';
-import { getStreamData, readStreamBytes } from './InputStream';
+import { getStreamData, readStreamBytes, SplicedStream } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
 import { RefMap } from './RefMap';
 import { FileWriter } from './write/FileWriter';
@@ -162,6 +162,7 @@ export class PdfWriter {
     // One that is left in an unencrypted input would mark the ciphertext as plaintext.
     if (encryptor) takeCryptFilter(dict);
     const entries = serializeEntries(dict, this.serializeOptions, PDFName.Length);
-    this.file.addStream(objectNumber, entries, data);
+    const parts = stream instanceof SplicedStream && !encryptor ? stream.parts : [data];
+    this.file.addStream(objectNumber, entries, parts);
   }
 }

@@ -1,4 +1,4 @@
-import { concatBytes } from '../../utils/byteStreams';
+import { concatBytes, type ByteSource } from '../../utils/byteStreams';
 import { hasSignature } from './hasSignature';
 import { JPEG_MARKERS, readJpegSegments, type JpegSegment } from './jpegSegments';
 import { readOrientation } from './orientation';
@@ -61,7 +61,8 @@ function hasFalseMarker(file: Uint8Array, segments: readonly JpegSegment[]): boo
     .some(({ bytes }) => file[bytes.byteOffset - file.byteOffset + bytes.length] !== 0xff);
 }
 
-export function parseJpeg(file: Uint8Array): ImageParseResult {
+/** `source` is where `file` was read from. */
+export function parseJpeg(file: Uint8Array, source?: ByteSource): ImageParseResult {
   const segments = readJpegSegments(file);
   const hasScan = segments.some(({ marker }) => marker === JPEG_MARKERS.startOfScan);
   if (!hasScan || segments.at(-1)?.marker !== JPEG_MARKERS.endOfImage) return 'damaged';
@@ -85,6 +86,11 @@ export function parseJpeg(file: Uint8Array): ImageParseResult {
     pdfImage: {
       ...size,
       bytes: concatBytes(segments.map(getDecodingBytes)),
+      parts: source && segments.map((segment) =>
+        segment.marker === JPEG_MARKERS.startOfScan
+          ? { source, offset: segment.bytes.byteOffset - file.byteOffset, length: segment.bytes.length }
+          : getDecodingBytes(segment),
+      ),
       encoding: 'jpeg',
       bitsPerComponent,
       componentCount,

@@ -1,5 +1,6 @@
 import type { PDFContext, PDFObject, PDFRef } from 'pdf-lib/cjs';
 
+import { SplicedStream, type StreamData } from '../core/InputStream';
 import type { EncodedImage, PixelSize } from '../renderer';
 
 export type ComponentCount = 1 | 3 | 4;
@@ -14,6 +15,8 @@ export interface PdfImage extends EncodedImage {
   palette?: Uint8Array;
   iccProfile?: { bytes: Uint8Array; isDeflated: boolean };
   isInvertedCmyk?: boolean;
+  /** The same as `bytes`, with what is unchanged given as a range of the image's file. */
+  parts?: StreamData[];
 }
 
 /** A parsed JPEG or PNG file. Its size is that of the stored pixels, before `orientation`. */
@@ -82,5 +85,5 @@ export function registerImage(context: PDFContext, image: PdfImage): PDFRef {
     Filter: image.encoding === 'jpeg' ? 'DCTDecode' : 'FlateDecode',
     DecodeParms: image.encoding === 'png' ? pngParameters : undefined,
   });
-  return context.register(stream);
+  return context.register(image.parts ? new SplicedStream(stream, image.parts) : stream);
 }

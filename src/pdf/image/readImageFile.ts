@@ -15,8 +15,8 @@ export interface ImageInput {
 }
 
 /** Goes by the first bytes, because Android's picker names HEIC files `.jpeg`. */
-function parseImage(file: Uint8Array): ImageParseResult {
-  if (isJpeg(file)) return parseJpeg(file);
+function parseImage(file: Uint8Array, source?: ByteSource): ImageParseResult {
+  if (isJpeg(file)) return parseJpeg(file, source);
   if (isPng(file)) return parsePng(file);
   return 'unsupported';
 }
@@ -32,7 +32,7 @@ async function convertImage(input: ImageInput): Promise<Uint8Array> {
 
 export async function readImageFile(input: ImageInput): Promise<ImageFile> {
   const { name, source } = input;
-  let result = parseImage(await source.read(0, source.size));
+  let result = parseImage(await source.read(0, source.size), source);
   if (result === 'unsupported') result = parseImage(await convertImage(input));
   if (typeof result === 'string') throw new RenderError('imageUnreadable', { name });
   return result;

@@ -1,5 +1,6 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
+import { MIN_JUMP_LENGTH } from '../../../utils/BufferedSource';
 import { createProgressCounter } from '../../../utils/progress';
 import { PdfError } from '../../PdfError';
 import type { ObjectDecryptor } from '../encryption/ObjectDecryptor';
@@ -10,6 +11,8 @@ import type { NumberMap } from './NumberMap';
 import { ObjectStream } from './ObjectStream';
 import type { UncompressedEntry, Xref, XrefEntry } from './readXref';
 
+// Longer than `endstream` and `endobj` with their whitespace.
+const OBJECT_END_LENGTH = 64;
 const OBJECT_STREAM_KEYS = ['N', 'First', 'Filter', 'DecodeParms'].map((key) => PDFName.of(key));
 
 /** Parses a file's indirect objects into its context, on demand or all at once. */
@@ -86,6 +89,7 @@ export class ObjectLoader {
   async loadAllObjects(reportProgress: (fraction: number) => void): Promise<void> {
     const { refs } = this.parser;
     const advanceProgress = createProgressCounter(this.entries.size, reportProgress);
+    this.announceLargeObjectEnds();
 
     for (const entry of this.layout.limitsByEntry.keys()) {
       const ref = refs.getRef(entry.objectNumber, entry.generation);
@@ -98,6 +102,15 @@ export class ObjectLoader {
       this.objectStreamCache.delete(streamNumber);
       members.forEach(advanceProgress);
     }
+  }
+
+  /** The parser skips a large stream's data, and goes on at its `endstream`. */
+  private announceLargeObjectEnds(): void {
+    const offsets: number[] = [];
+    this.layout.limitsByEntry.forEach((limit, { offset }) => {
+      if (limit - offset >= MIN_JUMP_LENGTH) offsets.push(limit - OBJECT_END_LENGTH);
+    });
+    this.parser.file.expectJumps(offsets);
   }
 
   private deferMembers(

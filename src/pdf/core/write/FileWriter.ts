@@ -85,11 +85,12 @@ export class FileWriter {
     return stream.body;
   }
 
-  /** `entries` are those of the stream's dictionary, without /Length. `data` is written as it is. */
-  addStream(objectNumber: number, entries: string, data: StreamData): void {
+  /** `entries` are those of the stream's dictionary, without /Length. `parts` are its data. */
+  addStream(objectNumber: number, entries: string, parts: readonly StreamData[]): void {
+    const length = parts.reduce((total, part) => total + part.length, 0);
     this.beginObject(objectNumber);
-    this.sink.appendText(`<<${entries}/Length ${data.length}>>\nstream\n`);
-    this.sink.appendData(data);
+    this.sink.appendText(`<<${entries}/Length ${length}>>\nstream\n`);
+    for (const part of parts) this.sink.appendData(part);
     this.sink.appendText('\nendstream\nendobj\n');
   }
 
@@ -134,7 +135,7 @@ export class FileWriter {
     body.appendText('\n');
     const entries = `/Type/ObjStm/N ${objectCount}/First ${header.length}/Filter/FlateDecode`;
     const bytes = this.encoders.deflate(concatBytes([header.takeBytes(), body.takeBytes()]));
-    this.addStream(objectNumber, entries, this.encoders.encryptor?.encryptBytes(bytes) ?? bytes);
+    this.addStream(objectNumber, entries, [this.encoders.encryptor?.encryptBytes(bytes) ?? bytes]);
   }
 
   private async addXrefTable(trailerEntries: string): Promise<void> {
@@ -156,7 +157,7 @@ export class FileWriter {
     this.addStream(
       objectNumber,
       `/Type/XRef${entries}${trailerEntries}/Filter/FlateDecode`,
-      this.encoders.deflate(bytes),
+      [this.encoders.deflate(bytes)],
     );
   }
 }
