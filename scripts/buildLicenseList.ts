@@ -12,7 +12,7 @@ const LICENSE_FILE_NAME = /^licen[cs]e/i;
 // Meta publishes these under the same MIT notice as React Native, without the file.
 const META_PACKAGE_NAME = /^(@react-native\/|metro-runtime$|deprecated-react-native-prop-types$)/;
 
-// No source map shows these: they are inside the WebView pages and JSZip's prebuilt file.
+// No source map shows these: they are inside the WebViews' assets and JSZip's prebuilt file.
 const EMBEDDED_PACKAGES = [
   '@expo-google-fonts/arimo',
   '@fontsource-variable/inter',
@@ -21,15 +21,22 @@ const EMBEDDED_PACKAGES = [
   'setimmediate',
 ];
 
-// What pdf.js brings with it, as name, licence and file under node_modules.
-const PDFJS_COMPONENTS = [
-  ['Adobe CMaps', 'BSD-3-Clause', 'pdfjs-dist/cmaps/LICENSE'],
-  ['Foxit fonts', 'BSD-3-Clause', 'pdfjs-dist/standard_fonts/LICENSE_FOXIT'],
-  ['PDFium JBIG2 decoder', 'BSD-3-Clause', 'pdfjs-dist/wasm/LICENSE_JBIG2'],
-  ['OpenJPEG', 'BSD-2-Clause', 'pdfjs-dist/wasm/LICENSE_OPENJPEG'],
-  ['OpenJPEG bindings', 'BSD-2-Clause', 'pdfjs-dist/wasm/LICENSE_PDFJS_OPENJPEG'],
-  ['PDFium JBIG2 bindings', 'Apache-2.0', 'pdfjs-dist/wasm/LICENSE_PDFJS_JBIG2'],
-  ['core-js', 'MIT', 'core-js-compat/LICENSE'],
+// What pdf.js and Tesseract bring with them, as name, licence and file.
+const EMBEDDED_COMPONENTS = [
+  ['Adobe CMaps', 'BSD-3-Clause', 'node_modules/pdfjs-dist/cmaps/LICENSE'],
+  ['Foxit fonts', 'BSD-3-Clause', 'node_modules/pdfjs-dist/standard_fonts/LICENSE_FOXIT'],
+  ['PDFium JBIG2 decoder', 'BSD-3-Clause', 'node_modules/pdfjs-dist/wasm/LICENSE_JBIG2'],
+  ['OpenJPEG', 'BSD-2-Clause', 'node_modules/pdfjs-dist/wasm/LICENSE_OPENJPEG'],
+  ['OpenJPEG bindings', 'BSD-2-Clause', 'node_modules/pdfjs-dist/wasm/LICENSE_PDFJS_OPENJPEG'],
+  ['PDFium JBIG2 bindings', 'Apache-2.0', 'node_modules/pdfjs-dist/wasm/LICENSE_PDFJS_JBIG2'],
+  ['core-js', 'MIT', 'node_modules/core-js-compat/LICENSE'],
+  ['Tesseract language data', 'Apache-2.0', 'node_modules/tesseract.js-core/LICENSE'],
+  ['GIFLIB', 'MIT', 'scripts/licenses/giflib.txt'],
+  ['Leptonica', 'BSD-2-Clause', 'scripts/licenses/leptonica.txt'],
+  ['libjpeg', 'IJG', 'scripts/licenses/libjpeg.txt'],
+  ['LibTIFF', 'libtiff', 'scripts/licenses/libtiff.txt'],
+  ['libwebp', 'BSD-3-Clause', 'scripts/licenses/libwebp.txt'],
+  ['OpenLibm', 'MIT AND BSD-2-Clause AND ISC', 'scripts/licenses/openlibm.txt'],
 ] as const;
 
 function readProjectFile(relativePath: string): string {
@@ -75,10 +82,10 @@ export async function buildLicenseList(): Promise<void> {
   const names = new Set([...Object.keys(dependencies), ...bundledPackages, ...EMBEDDED_PACKAGES]);
   const notices: LicenseNotice[] = [
     ...[...names].map((name) => createPackageNotice(name, installedDirectories)),
-    ...PDFJS_COMPONENTS.map(([name, license, filePath]) => ({
+    ...EMBEDDED_COMPONENTS.map(([name, license, filePath]) => ({
       name,
       license,
-      text: readLicenseText(`node_modules/${filePath}`),
+      text: readLicenseText(filePath),
     })),
   ];
   const collator = new Intl.Collator('en', { ignorePunctuation: true });

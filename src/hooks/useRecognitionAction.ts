@@ -7,13 +7,16 @@ import { useToolOpener } from './useToolOpener';
 /** Returns a button's action that opens Recognise Text on a file, and leads on to `nextToolId`. */
 export function useRecognitionAction(
   { uri, name, sizeBytes, password }: FileReference,
-  nextToolId?: ToolId,
+  { nextToolId, onOpen }: { nextToolId?: ToolId; onOpen?(): void } = {},
 ): { label: string; onPress(): void } {
   const { t } = useTranslation();
   const openTool = useToolOpener();
   const inputs = [{ uri, name, sizeBytes, password }];
   return {
     label: t('tools.names.ocr'),
-    onPress: () => openTool({ toolId: 'ocr', inputs, nextToolId }),
+    onPress() {
+ onOpen?.();
+ openTool({ toolId: 'ocr', inputs, nextToolId });
+ },
   };
 }

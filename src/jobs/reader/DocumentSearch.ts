@@ -21,7 +21,8 @@ export interface SearchState {
   activeIndex: number | undefined;
   searchedPageCount: number;
   damagedPageCount: number;
-  hasText: boolean;
+  /** Pages without any text, such as scans. */
+  emptyPageCount: number;
   error: unknown;
 }
 
@@ -36,7 +37,7 @@ const IDLE_STATE: SearchState = {
   activeIndex: undefined,
   searchedPageCount: 0,
   damagedPageCount: 0,
-  hasText: false,
+  emptyPageCount: 0,
   error: undefined,
 };
 
@@ -88,7 +89,7 @@ export class DocumentSearch extends ObservableState<SearchState> {
     const findRanges = createTextFinder(query);
     const slicer = new TimeSlicer(signal);
     const matches: TextMatch[] = [];
-    const progress = { searchedPageCount: 0, damagedPageCount: 0, hasText: false };
+    const progress = { searchedPageCount: 0, damagedPageCount: 0, emptyPageCount: 0 };
     let nextUpdateTime = Date.now() + UPDATE_INTERVAL_MS;
 
     while (progress.searchedPageCount < this.pageCount && matches.length < MAX_MATCH_COUNT) {
@@ -101,7 +102,7 @@ export class DocumentSearch extends ObservableState<SearchState> {
         progress.damagedPageCount++;
         continue;
       }
-      progress.hasText ||= text !== '';
+      if (text === '') progress.emptyPageCount++;
       for (const range of findRanges(text).slice(0, MAX_MATCH_COUNT - matches.length)) {
         matches.push({ pageIndex, start: range.start, snippet: createSnippet(text, range) });
       }

@@ -15,6 +15,7 @@ import type { FileReference } from '../../storage/createFileReference';
 import { MatchBanner } from './find/MatchBanner';
 import { FormBanner } from './FormBanner';
 import { usePositionSaving, type StartingPosition } from './readingPosition';
+import { RecognitionBanner } from './textView/RecognitionBanner';
 import { useExternalLinkOpener } from './useExternalLinkOpener';
 import { useFileActions } from './useFileActions';
 import { useReader } from './useReader';
@@ -107,6 +108,7 @@ export function DocumentViewer({
       {hasBars && !textTarget && (
         <MatchBanner search={reader.search} onPress={() => setSheetName('find')} />
       )}
+      {hasBars && textTarget && <RecognitionBanner file={file} reader={reader} pageIndex={pageIndex} />}
       <View style={styles.fill}>
         {/* Stays mounted under the text view, which would otherwise cost a reload. */}
         <View aria-hidden={textTarget !== undefined} style={styles.fill}>

@@ -9,7 +9,7 @@ import type { OptionsProps } from '../options/optionsProps';
 /** Shown before PDF to Text runs, if its input has pages without text. */
 export function RecognitionOffer({ input }: OptionsProps<'toText'>): ReactNode {
   const { t } = useTranslation();
-  const action = useRecognitionAction(input, 'toText');
+  const action = useRecognitionAction(input, { nextToolId: 'toText' });
   const count = usePageTexts(input).pages.filter(({ isSearchable }) => !isSearchable).length;
   return (
     count > 0 && <Notice tone="warning" message={t('tools.ocr.offer', { count })} action={action} />

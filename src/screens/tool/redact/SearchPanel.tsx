@@ -24,7 +24,7 @@ const MAX_TERM_LENGTH = 200;
 
 export function SearchPanel({ input, options, search, onChange }: SearchPanelProps): ReactNode {
   const { t } = useTranslation();
-  const recognitionAction = useRecognitionAction(input, 'redact');
+  const recognitionAction = useRecognitionAction(input, { nextToolId: 'redact' });
   const addTerm = (): void => onChange({ terms: listRedactedTerms(options), query: '' });
 
   return (

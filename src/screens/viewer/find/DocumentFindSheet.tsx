@@ -8,29 +8,31 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/controls/SearchField';
 import { EmptyState } from '../../../components/display/EmptyState';
 import { ErrorState } from '../../../components/display/ErrorState';
+import { useRecognitionAction } from '../../../hooks/useRecognitionAction';
+import type { FileReference } from '../../../storage/createFileReference';
 import { GUTTER } from '../../../theme/metrics';
+import { ActionBanner } from '../ActionBanner';
 import { TallSheet } from '../TallSheet';
 import type { Reader } from '../useReader';
 import { MatchList } from './MatchList';
 import { SearchStatus } from './SearchStatus';
 
-interface ResultsProps {
+interface DocumentFindSheetProps {
+  file: FileReference;
   reader: Reader;
   onSelect(matchIndex: number): void;
-}
-
-interface DocumentFindSheetProps extends ResultsProps {
   /** Also called after `onSelect`. */
   onClose(): void;
 }
 
 const TYPING_DELAY_MS = 200;
 
-function SearchResults({ reader, onSelect }: ResultsProps): ReactNode {
+function SearchResults({ file, reader, onSelect, onClose }: DocumentFindSheetProps): ReactNode {
   const { search, pageCount, pageLabels } = reader;
   const { t } = useTranslation();
   const state = useSyncExternalStore(search.subscribe, search.getState);
-  const { status, matches, query } = state;
+  const { status, matches, query, emptyPageCount } = state;
+  const recognitionAction = useRecognitionAction(file, { onOpen: onClose });
 
   if (status === 'idle') {
     return (
@@ -50,19 +52,18 @@ function SearchResults({ reader, onSelect }: ResultsProps): ReactNode {
       />
     );
   }
+  if (status === 'done' && emptyPageCount === pageCount) {
+    return <EmptyState icon={ScanText} title={t('viewer.find.noTextTitle')} hint={t('viewer.find.noTextHint')} action={recognitionAction} />;
+  }
+  const emptyPagesBanner = status === 'done' && emptyPageCount > 0 && (
+    <ActionBanner message={t('viewer.find.emptyPages', { count: emptyPageCount })} action={recognitionAction} />
+  );
   if (status === 'done' && matches.length === 0 && state.damagedPageCount === 0) {
-    return state.hasText ? (
-      <EmptyState
-        icon={SearchX}
-        title={t('editor.find.noMatches')}
-        hint={t('viewer.find.noMatchesHint')}
-      />
-    ) : (
-      <EmptyState
-        icon={ScanText}
-        title={t('viewer.find.noTextTitle')}
-        hint={t('viewer.find.noTextHint')}
-      />
+    return (
+      <>
+        <EmptyState icon={SearchX} title={t('editor.find.noMatches')} hint={t('viewer.find.noMatchesHint')} />
+        {emptyPagesBanner}
+      </>
     );
   }
   return (
@@ -75,11 +76,13 @@ function SearchResults({ reader, onSelect }: ResultsProps): ReactNode {
         pageLabels={pageLabels}
         onSelect={onSelect}
       />
+      {emptyPagesBanner}
     </>
   );
 }
 
 export function DocumentFindSheet({
+  file,
   reader,
   onSelect,
   onClose,
@@ -109,7 +112,7 @@ export function DocumentFindSheet({
           onChange={setQuery}
         />
       </View>
-      <SearchResults reader={reader} onSelect={selectMatch} />
+      <SearchResults file={file} reader={reader} onSelect={selectMatch} onClose={onClose} />
     </TallSheet>
   );
 }
