@@ -15,8 +15,8 @@ export function useRecognitionAction(
   return {
     label: t('tools.names.ocr'),
     onPress() {
- onOpen?.();
- openTool({ toolId: 'ocr', inputs, nextToolId });
- },
+      onOpen?.();
+      openTool({ toolId: 'ocr', inputs, nextToolId });
+    },
   };
 }

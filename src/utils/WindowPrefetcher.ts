@@ -30,7 +30,9 @@ export class WindowPrefetcher {
       this.startReads();
     }
     const [first] = windows;
-    return first && offset >= first.offset && offset + length <= first.offset + WINDOW_LENGTH ? first : undefined;
+    return first && offset >= first.offset && offset + length <= first.offset + WINDOW_LENGTH
+      ? first
+      : undefined;
   }
 
   private startReads(): void {

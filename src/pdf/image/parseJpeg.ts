@@ -86,11 +86,17 @@ export function parseJpeg(file: Uint8Array, source?: ByteSource): ImageParseResu
     pdfImage: {
       ...size,
       bytes: concatBytes(segments.map(getDecodingBytes)),
-      parts: source && segments.map((segment) =>
-        segment.marker === JPEG_MARKERS.startOfScan
-          ? { source, offset: segment.bytes.byteOffset - file.byteOffset, length: segment.bytes.length }
-          : getDecodingBytes(segment),
-      ),
+      parts:
+        source &&
+        segments.map((segment) =>
+          segment.marker === JPEG_MARKERS.startOfScan
+            ? {
+                source,
+                offset: segment.bytes.byteOffset - file.byteOffset,
+                length: segment.bytes.length,
+              }
+            : getDecodingBytes(segment),
+        ),
       encoding: 'jpeg',
       bitsPerComponent,
       componentCount,

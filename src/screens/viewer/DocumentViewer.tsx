@@ -108,7 +108,9 @@ export function DocumentViewer({
       {hasBars && !textTarget && (
         <MatchBanner search={reader.search} onPress={() => setSheetName('find')} />
       )}
-      {hasBars && textTarget && <RecognitionBanner file={file} reader={reader} pageIndex={pageIndex} />}
+      {hasBars && textTarget && (
+        <RecognitionBanner file={file} reader={reader} pageIndex={pageIndex} />
+      )}
       <View style={styles.fill}>
         {/* Stays mounted under the text view, which would otherwise cost a reload. */}
         <View aria-hidden={textTarget !== undefined} style={styles.fill}>

@@ -72,7 +72,12 @@ export function ViewerSheet(props: ViewerSheetProps): ReactNode {
       return <ThumbnailSheet {...pageListProps} />;
     case 'find':
       return (
-        <DocumentFindSheet file={file} reader={reader} onSelect={navigation.goToMatch} onClose={onClose} />
+        <DocumentFindSheet
+          file={file}
+          reader={reader}
+          onSelect={navigation.goToMatch}
+          onClose={onClose}
+        />
       );
     case 'menu':
       return <ViewerMenu {...props} />;

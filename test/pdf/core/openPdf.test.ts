@@ -138,7 +138,7 @@ describe('openPdf with a malformed file structure', () => {
   });
 
   it('reads an object that is longer than the read buffer', async () => {
-    const array = `[${' 123456789'.repeat(30_000)}]`;
+    const array = `[1${' 123456789'.repeat(30_000)}]`;
     expect(toText(await rewritePdf(buildFile({ [EXTRA]: array })))).toContain(array);
   });
 

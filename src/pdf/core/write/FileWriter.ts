@@ -154,10 +154,8 @@ export class FileWriter {
     const objectNumber = this.allocateObjectNumber();
     this.markLocation(objectNumber);
     const { entries, bytes } = encodeXrefStream([types, positions, indexes]);
-    this.addStream(
-      objectNumber,
-      `/Type/XRef${entries}${trailerEntries}/Filter/FlateDecode`,
-      [this.encoders.deflate(bytes)],
-    );
+    this.addStream(objectNumber, `/Type/XRef${entries}${trailerEntries}/Filter/FlateDecode`, [
+      this.encoders.deflate(bytes),
+    ]);
   }
 }

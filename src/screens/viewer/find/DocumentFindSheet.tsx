@@ -53,15 +53,29 @@ function SearchResults({ file, reader, onSelect, onClose }: DocumentFindSheetPro
     );
   }
   if (status === 'done' && emptyPageCount === pageCount) {
-    return <EmptyState icon={ScanText} title={t('viewer.find.noTextTitle')} hint={t('viewer.find.noTextHint')} action={recognitionAction} />;
+    return (
+      <EmptyState
+        icon={ScanText}
+        title={t('viewer.find.noTextTitle')}
+        hint={t('viewer.find.noTextHint')}
+        action={recognitionAction}
+      />
+    );
   }
   const emptyPagesBanner = status === 'done' && emptyPageCount > 0 && (
-    <ActionBanner message={t('viewer.find.emptyPages', { count: emptyPageCount })} action={recognitionAction} />
+    <ActionBanner
+      message={t('viewer.find.emptyPages', { count: emptyPageCount })}
+      action={recognitionAction}
+    />
   );
   if (status === 'done' && matches.length === 0 && state.damagedPageCount === 0) {
     return (
       <>
-        <EmptyState icon={SearchX} title={t('editor.find.noMatches')} hint={t('viewer.find.noMatchesHint')} />
+        <EmptyState
+          icon={SearchX}
+          title={t('editor.find.noMatches')}
+          hint={t('viewer.find.noMatchesHint')}
+        />
         {emptyPagesBanner}
       </>
     );
