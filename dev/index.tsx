@@ -6,7 +6,6 @@ import { createStorage } from '../src/storage/createStorage';
 import { browserDevice } from './browserDevice';
 import { browserFileSystem } from './browserFileSystem';
 import { browserKeyValueStore } from './browserKeyValueStore';
-import { PhoneFrame } from './PhoneFrame';
 
 const storage = createStorage({
   keyValueStore: browserKeyValueStore,
@@ -18,11 +17,7 @@ const storage = createStorage({
 Object.assign(globalThis, { deckle: { storage, device: browserDevice } });
 
 function DevApp(): ReactNode {
-  return (
-    <PhoneFrame>
-      <App storage={storage} device={browserDevice} />
-    </PhoneFrame>
-  );
+  return <App storage={storage} device={browserDevice} />;
 }
 
 async function restartWithSampleData(): Promise<void> {

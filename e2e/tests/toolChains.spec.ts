@@ -50,14 +50,14 @@ test('"Change and run again" keeps the input and the options', async ({ toolPage
 
 test('a tool has its last options after a restart', async ({ toolPage }) => {
   await toolPage.openToolWith('Watermark', [createPdfUpload('Letter', 1)]);
-  await toolPage.getField('Watermark text').fill('COPY');
+  await toolPage.getField('Text').fill('COPY');
   await toolPage.runTool('Add watermark');
   await toolPage.getButton('Go to Files').click();
 
   await toolPage.launch();
   await toolPage.openToolWith('Watermark', [createPdfUpload('Lease', 1)]);
 
-  await expect(toolPage.getField('Watermark text')).toHaveValue('COPY');
+  await expect(toolPage.getField('Text')).toHaveValue('COPY');
 });
 
 test('a preview pages and enlarges', async ({ toolPage }) => {

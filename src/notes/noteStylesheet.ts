@@ -13,6 +13,8 @@ export const TEXT_SIZE_SCALES: Record<TextSize, number> = {
 
 /** A multiple of the font size. */
 export const LINE_HEIGHT = 1.5;
+/** A multiple of the font size. */
+export const PARAGRAPH_SPACING = 0.4;
 
 export function getSizeClass(size: TextSize): string {
   return `size-${size}`;
@@ -52,7 +54,8 @@ export const NOTE_STYLESHEET = `
 .${NOTE_BODY_CLASS}, .${NOTE_BODY_CLASS} p, .${NOTE_BODY_CLASS} div, .${NOTE_BODY_CLASS} li {
   unicode-bidi: plaintext;
 }
-.${NOTE_BODY_CLASS} p { margin: 0; }
+.${NOTE_BODY_CLASS} p { margin: 0 0 ${PARAGRAPH_SPACING}rem; }
+.${NOTE_BODY_CLASS} li p { margin-bottom: ${PARAGRAPH_SPACING / 2}rem; }
 ${LIST_RULES}
 .${NOTE_BODY_CLASS} hr { margin: 0.75em 0; border: 0; border-top: 1px solid; color: inherit; opacity: 0.3; }
 ${SIZE_RULES}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { getOptionColors } from '../../theme/palette';
 import { usePalette } from '../../theme/PaletteProvider';
@@ -17,7 +17,17 @@ interface ChoiceGroupProps<Value> extends ChoiceProps<Value> {
   help?: string;
 }
 
-/** A labelled form field with one choice among a few. The options wrap when they do not fit. */
+const GAP = 8;
+const OPTION_PADDING = 8;
+
+/** Options that do not fit in one row are spread evenly over several. */
+function getOptionWidth(optionCount: number, labelWidth: number, rowWidth: number): number {
+  const fittingCount = Math.floor((rowWidth + GAP) / (labelWidth + 2 * (OPTION_PADDING + 2) + GAP));
+  const rowCount = Math.ceil(optionCount / Math.max(1, fittingCount));
+  return Math.floor((rowWidth + GAP) / Math.ceil(optionCount / rowCount) - GAP);
+}
+
+/** A labelled form field with one choice among a few. The options are equally wide. */
 export function ChoiceGroup<Value extends string | number>({
   label,
   options,
@@ -26,11 +36,26 @@ export function ChoiceGroup<Value extends string | number>({
   help,
 }: ChoiceGroupProps<Value>): ReactNode {
   const palette = usePalette();
+  const [rowWidth, setRowWidth] = useState(0);
+  const [labelWidth, setLabelWidth] = useState(0);
+  const sizeStyle =
+    rowWidth > 0 && labelWidth > 0
+      ? { width: getOptionWidth(options.length, labelWidth, rowWidth) }
+      : styles.unmeasured;
+
+  function measureLabel({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setLabelWidth((widest) => Math.max(widest, layout.width));
+  }
 
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+        style={styles.options}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -39,9 +64,14 @@ export function ChoiceGroup<Value extends string | number>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.option, getOptionColors(palette, isSelected)]}
+              style={[styles.option, sizeStyle, getOptionColors(palette, isSelected)]}
             >
-              <AppText variant="label" color={isSelected ? 'accent' : 'text'} style={styles.text}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'accent' : 'text'}
+                onLayout={measureLabel}
+                style={styles.text}
+              >
                 {option.label}
               </AppText>
             </Touchable>
@@ -59,12 +89,12 @@ export function ChoiceGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   field: { gap: 8 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  unmeasured: { flexGrow: 1, maxWidth: '100%' },
   option: {
-    flexGrow: 1,
-    maxWidth: '100%',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: OPTION_PADDING,
     paddingVertical: 8,
     borderRadius: 8,
     borderWidth: 1,

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN } from '../../theme/metrics';
+import { useIsShortWindow } from '../../hooks/windowLayout';
+import { CONTENT_COLUMN, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../controls/IconButton';
 
 interface ScreenLayoutProps {
-  /** A stack screen has a Back button. Below a tab screen, the tab bar covers the bottom inset. */
-  kind: 'tab' | 'stack';
+  /** A stack screen has a Back button, which a pane leaves to the sidebar beside it. */
+  kind: 'tab' | 'stack' | 'pane';
   title?: string;
   /** Replaces the Back button. */
   leadingAction?: ReactNode;
@@ -40,6 +41,8 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isWindowShort = useIsShortWindow();
+  const tabBarEdge = kind === 'tab' && (isWindowShort ? 'left' : 'bottom');
   const backButton = kind === 'stack' && (
     <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
   );
@@ -50,12 +53,19 @@ export function ScreenLayout({
       style={[
         styles.fill,
         { backgroundColor: palette.page },
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        { paddingTop: insets.top, paddingRight: insets.right },
+        tabBarEdge !== 'left' && { paddingLeft: insets.left },
       ]}
     >
       {/* Android is edge-to-edge, so it needs the padding behaviour just as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.header, isHeaderHidden && styles.hidden]}>
+        <View
+          style={[
+            styles.header,
+            isWindowShort && styles.shortHeader,
+            isHeaderHidden && styles.hidden,
+          ]}
+        >
           {leadingButton}
           <View style={[styles.title, !leadingButton && styles.titleAtGutter]}>
             {title !== undefined && (
@@ -83,7 +93,7 @@ export function ScreenLayout({
           </View>
         )}
       </KeyboardAvoidingView>
-      {kind === 'stack' && (
+      {tabBarEdge !== 'bottom' && (
         <View
           style={{
             height: insets.bottom,
@@ -105,6 +115,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: 4,
   },
+  shortHeader: { minHeight: MIN_TARGET_SIZE },
   title: { flex: 1, paddingHorizontal: 4 },
   titleAtGutter: { paddingLeft: 12 },
   footer: { borderTopWidth: 1 },

@@ -3,14 +3,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHiddenTabBar } from '../../hooks/tabBarVisibility';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { IconButton } from '../controls/IconButton';
 import { ScreenLayout } from './ScreenLayout';
-import { SelectionBar } from './SelectionBar';
 import { Touchable } from '../controls/Touchable';
 
 export interface SelectionAction {
@@ -58,7 +58,7 @@ function SelectionActionButton({
   );
 }
 
-/** A tab screen whose header and footer switch to the selection's controls in selection mode. */
+/** A tab screen whose header and tab bar give way to the selection's controls in selection mode. */
 export function SelectableScreenLayout({
   title,
   actions,
@@ -68,6 +68,7 @@ export function SelectableScreenLayout({
   children,
 }: SelectableScreenLayoutProps): ReactNode {
   const { t } = useTranslation();
+  useHiddenTabBar(selection.isActive);
 
   if (!selection.isActive) {
     return (
@@ -79,14 +80,14 @@ export function SelectableScreenLayout({
 
   return (
     <ScreenLayout
-      kind="tab"
+      kind="stack"
       title={t('common.selectedCount', { count: selection.ids.size })}
       leadingAction={
         <IconButton icon={X} label={t('common.cancelSelection')} onPress={selection.endSelection} />
       }
       actions={<IconButton icon={ListChecks} label={t('common.selectAll')} onPress={onSelectAll} />}
       footer={
-        <SelectionBar style={styles.bar}>
+        <View style={styles.bar}>
           {selectionActions.map((action) => (
             <SelectionActionButton
               key={action.label}
@@ -94,7 +95,7 @@ export function SelectableScreenLayout({
               isDisabled={action.isDisabled || selection.ids.size === 0}
             />
           ))}
-        </SelectionBar>
+        </View>
       }
     >
       {children}

@@ -12,8 +12,9 @@ import { Card } from '../layout/Card';
 interface CardControlsProps {
   /** Makes the card a checkbox, without a menu. */
   isSelected?: boolean;
+  isOpen?: boolean;
   onPress(): void;
-  onOpenMenu(): void;
+  onOpenMenu?(): void;
 }
 
 const ContentContext = createContext<ReactNode>(null);
@@ -24,16 +25,21 @@ function CardContent(): ReactNode {
 
 const CardControls = memo(function CardControls({
   isSelected,
+  isOpen,
   onPress,
   onOpenMenu,
 }: CardControlsProps): ReactNode {
   const palette = usePalette();
   const isSelectable = isSelected !== undefined;
   return (
-    <Card role="article" style={[styles.card, isSelected && { borderColor: palette.accent }]}>
+    <Card
+      role="article"
+      style={[styles.card, (isSelected || isOpen) && { borderColor: palette.accent }]}
+    >
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelected}
+        accessibilityState={{ selected: isOpen }}
         onPress={onPress}
         onLongPress={isSelectable ? undefined : onOpenMenu}
         style={styles.content}
@@ -44,7 +50,7 @@ const CardControls = memo(function CardControls({
         {isSelectable ? (
           <CheckboxIndicator isChecked={isSelected} />
         ) : (
-          <RowMenuButton onPress={onOpenMenu} />
+          onOpenMenu && <RowMenuButton onPress={onOpenMenu} />
         )}
       </View>
     </Card>
@@ -57,15 +63,21 @@ const CardControls = memo(function CardControls({
  */
 export function NoteCardFrame({
   isSelected,
+  isOpen,
   onPress,
   onOpenMenu,
   children,
 }: CardControlsProps & { children: ReactNode }): ReactNode {
   const handlePress = useStableCallback(onPress);
-  const handleMenuPress = useStableCallback(onOpenMenu);
+  const handleMenuPress = useStableCallback(() => onOpenMenu?.());
   return (
     <ContentContext value={children}>
-      <CardControls isSelected={isSelected} onPress={handlePress} onOpenMenu={handleMenuPress} />
+      <CardControls
+        isSelected={isSelected}
+        onPress={handlePress}
+        isOpen={isOpen}
+        onOpenMenu={onOpenMenu && handleMenuPress}
+      />
     </ContentContext>
   );
 }

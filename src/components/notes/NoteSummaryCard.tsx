@@ -20,8 +20,10 @@ interface NoteSummaryCardProps {
   terms?: string[];
   /** Makes the card a checkbox, without a menu. */
   isSelected?: boolean;
+  /** The note is open in the editor beside the list. */
+  isOpen?: boolean;
   onPress(noteId: string): void;
-  onOpenMenu(noteId: string): void;
+  onOpenMenu?(noteId: string): void;
 }
 
 // Text beyond the one visible line would still be searched and laid out.
@@ -32,6 +34,7 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
   caption,
   terms = [],
   isSelected,
+  isOpen,
   onPress,
   onOpenMenu,
 }: NoteSummaryCardProps): ReactNode {
@@ -45,7 +48,8 @@ export const NoteSummaryCard = memo(function NoteSummaryCard({
     <NoteCardFrame
       isSelected={isSelected}
       onPress={() => onPress(note.id)}
-      onOpenMenu={() => onOpenMenu(note.id)}
+      isOpen={isOpen}
+      onOpenMenu={onOpenMenu && (() => onOpenMenu(note.id))}
     >
       <View style={styles.titleRow}>
         <AppText variant="cardTitle" role="heading" numberOfLines={1} style={styles.title}>

@@ -1,12 +1,6 @@
 import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
-import {
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastController } from '../../hooks/toasts';
@@ -29,11 +23,14 @@ interface ModalLayerProps extends DismissalProps {
   label: string;
   position: 'bottom' | 'center';
   panelStyle: StyleProp<ViewStyle>;
+  /** How far the panel has been moved down, towards its dismissal. */
+  dismissalOffset?: SharedValue<number>;
   children: ReactNode;
 }
 
 const SLIDE_DISTANCES = { bottom: 48, center: 12 };
 const TOP_MARGIN = 16;
+const SCRIM_FADE_DISTANCE = 500;
 
 /** Mounts `children` in a later render, which React splits into time slices. */
 function DeferredMount({ children }: { children: ReactNode }): ReactNode {
@@ -47,6 +44,7 @@ export function ModalLayer({
   panelStyle,
   onClose,
   hasUserInput = false,
+  dismissalOffset,
   children,
 }: ModalLayerProps): ReactNode {
   const palette = usePalette();
@@ -59,6 +57,13 @@ export function ModalLayer({
     // A sheet extends behind the system's bottom bar, and pads its own content.
     marginBottom: position === 'center' ? insets.bottom : 0,
   };
+
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dismissalOffset?.get() ?? 0 }],
+  }));
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - (dismissalOffset?.get() ?? 0) / SCRIM_FADE_DISTANCE),
+  }));
 
   useBackAction(() => onClose?.());
   // Runs before the portal mounts `children`, so an autofocused field keeps its keyboard.
@@ -74,16 +79,21 @@ export function ModalLayer({
   return (
     <OverlayPortal>
       <SlideIn distance={0} aria-hidden style={StyleSheet.absoluteFill}>
-        <Pressable
-          tabIndex={-1}
-          onPress={handleScrimPress}
-          style={[styles.scrim, { backgroundColor: palette.scrim }]}
-        />
+        <Animated.View style={[styles.scrim, scrimStyle]}>
+          <Pressable
+            tabIndex={-1}
+            onPress={handleScrimPress}
+            style={[styles.scrim, { backgroundColor: palette.scrim }]}
+          />
+        </Animated.View>
       </SlideIn>
       {/* The scrim alone answers the tap and blocks the next one. */}
       <DeferredMount>
         <KeyboardAvoidingLayer style={styles.layer}>
-          <View style={[styles.layer, styles[position], safeAreaStyle]}>
+          <Animated.View
+            pointerEvents="box-none"
+            style={[styles.layer, styles[position], safeAreaStyle, offsetStyle]}
+          >
             <SlideIn
               distance={SLIDE_DISTANCES[position]}
               role="dialog"
@@ -94,7 +104,7 @@ export function ModalLayer({
             >
               {children}
             </SlideIn>
-          </View>
+          </Animated.View>
         </KeyboardAvoidingLayer>
       </DeferredMount>
     </OverlayPortal>

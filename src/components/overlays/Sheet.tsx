@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '../../theme/metrics';
@@ -10,6 +10,7 @@ import { usePalette } from '../../theme/PaletteProvider';
 import { IconButton } from '../controls/IconButton';
 import { ModalLayer, type DismissalProps } from './ModalLayer';
 import { ModalTitle } from './ModalTitle';
+import { useSheetDismissal } from './useSheetDismissal';
 
 interface SheetProps extends DismissalProps {
   title: string;
@@ -33,13 +34,14 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const closeGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  const { offset, dragGesture, slideAway } = useSheetDismissal(onClose);
 
   return (
     <ModalLayer
       label={title}
       position="bottom"
-      onClose={onClose}
+      onClose={slideAway}
+      dismissalOffset={offset}
       hasUserInput={hasUserInput}
       panelStyle={[
         styles.panel,
@@ -47,7 +49,7 @@ export function Sheet({
         { paddingBottom: insets.bottom },
       ]}
     >
-      <GestureDetector gesture={closeGesture}>
+      <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: palette.border }]} />
           <View style={styles.header}>
@@ -59,7 +61,7 @@ export function Sheet({
               size={20}
               color="secondaryText"
               label={t('common.close')}
-              onPress={onClose}
+              onPress={slideAway}
             />
           </View>
         </View>

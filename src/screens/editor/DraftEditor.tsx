@@ -1,11 +1,20 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import {
+  lazy,
+  Suspense,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useHaptic } from '../../hooks/useHaptic';
+import { useIsShortWindow } from '../../hooks/windowLayout';
 import type { SearchQuery } from '../../notes/findMatches';
 import { CONTENT_COLUMN } from '../../theme/metrics';
 import type { EditorStatus } from '../../webview/editor/messages';
@@ -22,22 +31,27 @@ import { TitleField } from './TitleField';
 import { useDraftValue, useNoteDraft } from './useNoteDraft';
 import { useSaveOnLeave } from './useSaveOnLeave';
 
-interface DraftEditorProps {
+export interface DraftEditorHandle {
+  /** Saves the note, and resolves with false if the user stays because that failed. */
+  prepareToLeave(): Promise<boolean>;
+}
+
+export interface DraftEditorProps {
+  ref: Ref<DraftEditorHandle>;
+  layoutKind: 'stack' | 'pane';
   source: DraftSource;
   /** The folded words of the search that led to this note. */
   searchTerms?: string[];
 }
 
 const EMPTY_QUERY: SearchQuery = { text: '', matchCase: false };
-// In a shorter window, such as a phone in landscape, the title and keyboard leave the body no room.
-const MIN_FULL_LAYOUT_HEIGHT = 500;
 // The find sheet's fields and buttons share a row only if each keeps a usable width.
 const MIN_COMPACT_FIND_WIDTH = 560;
 
 // Keeps the editor's HTML out of the launch.
 const BodyField = lazy(async () => ({ default: (await import('./BodyField')).BodyField }));
 
-export function DraftEditor({ source, searchTerms }: DraftEditorProps): ReactNode {
+export function DraftEditor({ ref, layoutKind, source, searchTerms }: DraftEditorProps): ReactNode {
   const { t } = useTranslation();
   const draft = useNoteDraft(source);
   const fields = useDraftValue(draft, 'fields');
@@ -50,12 +64,17 @@ export function DraftEditor({ source, searchTerms }: DraftEditorProps): ReactNod
   const playHaptic = useHaptic();
   const titleRef = useRef<TextInput>(null);
   const windowSize = useWindowDimensions();
-  const isWindowShort = windowSize.height < MIN_FULL_LAYOUT_HEIGHT;
+  const isWindowShort = useIsShortWindow();
   const isTitleVisible = !query && !(isWindowShort && status?.isFocused);
 
   // While the WebView can edit, a change may be in transit. Otherwise iOS keeps its native back swipe.
   const canWebViewEdit = status?.isFocused === true || query !== null;
-  useSaveOnLeave(draft, connection, canWebViewEdit || saveStatus.state !== 'saved');
+  const prepareToLeave = useSaveOnLeave(
+    draft,
+    connection,
+    canWebViewEdit || saveStatus.state !== 'saved',
+  );
+  useImperativeHandle(ref, () => ({ prepareToLeave }));
 
   function changeQuery(nextQuery: SearchQuery | null): void {
     setQuery(nextQuery);
@@ -89,7 +108,7 @@ export function DraftEditor({ source, searchTerms }: DraftEditorProps): ReactNod
 
   return (
     <ScreenLayout
-      kind="stack"
+      kind={layoutKind}
       actions={
         <>
           {/* The iOS keyboard has no key that closes it. */}

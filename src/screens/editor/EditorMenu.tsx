@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import PaletteIcon from 'lucide-react-native/icons/palette';
@@ -102,7 +102,7 @@ export function EditorMenu({
       onPress: onTogglePin,
     },
     ...(draft.isEmpty() ? [] : copyItems),
-    { icon: FileOutput, label: t('notes.export'), onPress: () => onSheetChange('export') },
+    { icon: FileUp, label: t('notes.export'), onPress: () => onSheetChange('export') },
     { icon: History, label: t('versions.title'), onPress: openHistory },
     { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: deleteDraft },
   ];

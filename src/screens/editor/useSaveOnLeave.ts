@@ -8,12 +8,15 @@ import { CodedError } from '../../utils/CodedError';
 import type { EditorConnection } from '../../webview/editor/EditorConnection';
 import type { NoteDraft } from './NoteDraft';
 
-/** While `isEnabled`, navigation waits for the save, and asks the user if it fails. */
+/**
+ * While `isEnabled`, navigation waits for the save, and asks the user if it fails. Returns the same
+ * check, for a change of note within the screen.
+ */
 export function useSaveOnLeave(
   draft: NoteDraft,
   connection: EditorConnection,
   isEnabled: boolean,
-): void {
+): () => Promise<boolean> {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
@@ -45,4 +48,5 @@ export function useSaveOnLeave(
     isLeavingRef.current = false;
     if (canLeave) navigation.dispatch(data.action);
   });
+  return prepareToLeave;
 }

@@ -1,13 +1,12 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '../../components/controls/ChipRow';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/controls/SearchField';
+import { FilterLayout } from '../../components/layout/FilterLayout';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
-import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { FILE_FILTERS } from './fileFilters';
 import { FILE_ORDERS } from './sortFiles';
 import type { FileView } from './useFileView';
@@ -23,28 +22,29 @@ export function FileViewBar({ view, onChange, onSearchFocusChange }: FileViewBar
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.searchRow}>
-        <SearchField
-          label={t('files.search')}
-          query={view.query}
-          onFocusChange={onSearchFocusChange}
-          onChange={(query) => onChange({ query })}
+    <FilterLayout
+      chips={
+        <ChipRow
+          label={t('files.filter.label')}
+          options={FILE_FILTERS.map((value) => ({ value, label: t(`files.filter.${value}`) }))}
+          value={view.filter}
+          onChange={(filter) => onChange({ filter })}
         />
-        <IconButton
-          icon={ArrowDownUp}
-          size={22}
-          color={view.order === 'date' ? 'secondaryText' : 'accent'}
-          label={t('files.sort.label')}
-          accessibilityHint={t(`files.sort.${view.order}`)}
-          onPress={() => setIsOrderSheetOpen(true)}
-        />
-      </View>
-      <ChipRow
-        label={t('files.filter.label')}
-        options={FILE_FILTERS.map((value) => ({ value, label: t(`files.filter.${value}`) }))}
-        value={view.filter}
-        onChange={(filter) => onChange({ filter })}
+      }
+    >
+      <SearchField
+        label={t('files.search')}
+        query={view.query}
+        onFocusChange={onSearchFocusChange}
+        onChange={(query) => onChange({ query })}
+      />
+      <IconButton
+        icon={ArrowDownUp}
+        size={22}
+        color={view.order === 'date' ? 'secondaryText' : 'accent'}
+        label={t('files.sort.label')}
+        accessibilityHint={t(`files.sort.${view.order}`)}
+        onPress={() => setIsOrderSheetOpen(true)}
       />
       {isOrderSheetOpen && (
         <MenuSheet
@@ -57,17 +57,6 @@ export function FileViewBar({ view, onChange, onSearchFocusChange }: FileViewBar
           onClose={() => setIsOrderSheetOpen(false)}
         />
       )}
-    </View>
+    </FilterLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { gap: 4 },
-  searchRow: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    gap: 4,
-    paddingLeft: GUTTER,
-    paddingRight: 4,
-  },
-});

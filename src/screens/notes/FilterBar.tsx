@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { ColorSheet } from '../../components/notes/ColorSheet';
 import { Icon } from '../../components/display/Icon';
 import { SearchField } from '../../components/controls/SearchField';
+import { FilterLayout } from '../../components/layout/FilterLayout';
 import { Touchable } from '../../components/controls/Touchable';
 import type { Folder } from '../../records/records';
-import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { STRIPE_COLORS } from '../../theme/palette';
 import { FolderChips } from './FolderChips';
 import type { NoteFilter } from './noteSelectors';
@@ -53,22 +53,21 @@ export function FilterBar({
     : t('notes.filterByColor');
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.searchRow}>
-        <NoteSearchField search={search} onQueryChange={onQueryChange} />
-        <Touchable
-          aria-label={colorLabel}
-          onPress={() => setIsColorSheetOpen(true)}
-          style={styles.colorButton}
-        >
-          {color ? (
-            <View style={[styles.swatch, { backgroundColor: color.hex }]} />
-          ) : (
-            <Icon icon={Palette} color="secondaryText" />
-          )}
-        </Touchable>
-      </View>
-      <FolderChips folders={folders} folderId={filters.folderId} onChange={onChange} />
+    <FilterLayout
+      chips={<FolderChips folders={folders} folderId={filters.folderId} onChange={onChange} />}
+    >
+      <NoteSearchField search={search} onQueryChange={onQueryChange} />
+      <Touchable
+        aria-label={colorLabel}
+        onPress={() => setIsColorSheetOpen(true)}
+        style={styles.colorButton}
+      >
+        {color ? (
+          <View style={[styles.swatch, { backgroundColor: color.hex }]} />
+        ) : (
+          <Icon icon={Palette} color="secondaryText" />
+        )}
+      </Touchable>
       {isColorSheetOpen && (
         <ColorSheet
           title={t('notes.filterByColor')}
@@ -78,19 +77,11 @@ export function FilterBar({
           onClose={() => setIsColorSheetOpen(false)}
         />
       )}
-    </View>
+    </FilterLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 4, paddingBottom: 2 },
-  searchRow: {
-    ...CONTENT_COLUMN,
-    flexDirection: 'row',
-    gap: 4,
-    paddingLeft: GUTTER,
-    paddingRight: 8,
-  },
   colorButton: { alignItems: 'center', justifyContent: 'center' },
   swatch: { width: 28, height: 28, borderRadius: 14 },
 });

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
 import Pin from 'lucide-react-native/icons/pin';
@@ -73,7 +73,7 @@ export function NoteActionSheet({
       { label: t('folders.moveToFolder'), icon: FolderInput, onPress: () => openSheet('folder') },
       { label: t('notes.duplicate'), icon: Copy, onPress: () => duplicateAsNewNote(note) },
       { label: t('notes.sendAsText'), icon: Share2, onPress: () => sendNoteText(note) },
-      { label: t('notes.export'), icon: FileOutput, onPress: () => openSheet('export') },
+      { label: t('notes.export'), icon: FileUp, onPress: () => openSheet('export') },
       { label: t('common.select'), icon: SquareCheck, onPress: () => selection.selectIds(ids) },
       {
         label: t('common.delete'),

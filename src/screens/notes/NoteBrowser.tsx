@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Palette from 'lucide-react-native/icons/palette';
 import Trash from 'lucide-react-native/icons/trash';
@@ -136,7 +136,7 @@ export const NoteBrowser = memo(function NoteBrowser({
   const selectionActions: SelectionAction[] = [
     { label: t('notes.move'), icon: FolderInput, onPress: () => openSelectionSheet('folder') },
     { label: t('notes.color'), icon: Palette, onPress: () => openSelectionSheet('color') },
-    { label: t('notes.export'), icon: FileOutput, onPress: () => openSelectionSheet('export') },
+    { label: t('notes.export'), icon: FileUp, onPress: () => openSelectionSheet('export') },
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: deleteSelection },
   ];
 

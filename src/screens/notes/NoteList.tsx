@@ -18,9 +18,10 @@ interface NoteListProps {
   folders: Folder[];
   search: SearchStore;
   /** Undefined outside selection mode. */
-  selectedIds: ReadonlySet<string> | undefined;
+  selectedIds?: ReadonlySet<string>;
+  openNoteId?: string;
   onPress(noteId: string): void;
-  onOpenMenu(noteId: string): void;
+  onOpenMenu?(noteId: string): void;
   renderEmpty(hasTerms: boolean): ReactNode;
 }
 
@@ -38,6 +39,7 @@ export function NoteList({
   folders,
   search,
   selectedIds,
+  openNoteId,
   onPress,
   onOpenMenu,
   renderEmpty,
@@ -75,6 +77,7 @@ export function NoteList({
           caption={formatCaption(note)}
           terms={terms}
           isSelected={selectedIds?.has(note.id)}
+          isOpen={note.id === openNoteId}
           onPress={onPress}
           onOpenMenu={onOpenMenu}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/windowLayout';
 import { describeError } from '../../i18n/describeError';
 import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/display/AppText';
 import { PagePicture } from '../../../components/display/PagePicture';
 import { CONTROLS_HEIGHT, FloatingControls } from '../../../components/pageCanvas/CanvasControls';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useIsWideLayout } from '../../../hooks/windowLayout';
 import { useRenderedImage } from '../../../hooks/useRenderedImage';
 import type { ListedInput } from '../../../jobs/InputList';
 import type { ToolId } from '../../../records/records';

@@ -1,4 +1,4 @@
-import { LINE_HEIGHT } from '../../../notes/noteStylesheet';
+import { LINE_HEIGHT, PARAGRAPH_SPACING } from '../../../notes/noteStylesheet';
 import type { TextRange } from '../model/editorState';
 import { buildTree, type Line, type LinePatch, type LineSpan } from '../model/lines';
 import { estimateRowCount, mapSectionStart, splitIntoSections } from '../model/sections';
@@ -35,8 +35,9 @@ function createSectionElement(): HTMLElement {
 }
 
 function fillSection(element: HTMLElement, lines: readonly Line[], lineElements: Element[]): void {
+  const height = estimateRowCount(lines) * LINE_HEIGHT + lines.length * PARAGRAPH_SPACING;
   // With `auto`, the estimate holds only until the section has been laid out once.
-  element.style.containIntrinsicHeight = `auto ${estimateRowCount(lines) * LINE_HEIGHT}rem`;
+  element.style.containIntrinsicHeight = `auto ${height}rem`;
   for (const list of element.querySelectorAll('ol[start]')) list.removeAttribute('start');
   arrangeElements(element, buildTree(lines), lineElements);
 }
