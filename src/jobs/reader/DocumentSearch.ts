@@ -75,6 +75,15 @@ export class DocumentSearch extends ObservableState<SearchState> {
     }
   }
 
+  /** Reads pages ahead while the user types, until a search starts or `signal` is aborted. */
+  async preloadPages(signal: AbortSignal): Promise<void> {
+    for (let pageIndex = 0; pageIndex < this.pageCount; pageIndex++) {
+      if (signal.aborted || this.getState().status !== 'idle') return;
+      // The search reads a failed page again, and reports it.
+      if ((await this.readPageText(pageIndex).catch(() => undefined)) === undefined) return;
+    }
+  }
+
   getActiveMatch(): TextMatch | undefined {
     const { matches, activeIndex } = this.getState();
     return activeIndex === undefined ? undefined : matches[activeIndex];

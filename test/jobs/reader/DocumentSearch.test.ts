@@ -65,3 +65,15 @@ test('stops at 2,000 matches and says so', async () => {
 
   expect([status, matches.length]).toEqual(['limitReached', 2000]);
 });
+
+test('preloading stops when its signal is aborted', async () => {
+  const controller = new AbortController();
+  const readPageText = jest.fn(async (pageIndex: number) => {
+    if (pageIndex === 1) controller.abort();
+    return 'cat';
+  });
+
+  await new DocumentSearch(9, readPageText).preloadPages(controller.signal);
+
+  expect(readPageText.mock.calls).toEqual([[0], [1]]);
+});

@@ -106,6 +106,11 @@ export function DocumentFindSheet({
   const [query, setQuery] = useState(search.getState().query);
 
   useEffect(() => {
+    const controller = new AbortController();
+    void search.preloadPages(controller.signal);
+    return () => controller.abort();
+  }, [search]);
+  useEffect(() => {
     if (query === search.getState().query) return undefined;
     const timer = setTimeout(() => search.searchFor(query), TYPING_DELAY_MS);
     return () => clearTimeout(timer);
