@@ -44,8 +44,12 @@ function hasDependentMask(imageDict: PDFDict): boolean {
   );
 }
 
+function isJpeg2000(imageDict: PDFDict): boolean {
+  return getStreamFilters(imageDict).at(-1)?.name === 'JPXDecode';
+}
+
 function hasContinuousTones(imageDict: PDFDict): boolean {
-  if (getStreamFilters(imageDict).at(-1)?.name === 'JPXDecode') {
+  if (isJpeg2000(imageDict)) {
     // Readers disagree on whether /Decode applies to JPEG 2000.
     return getArray(imageDict, 'Decode') === undefined;
   }
@@ -69,7 +73,8 @@ async function describeImage(
   if (byteCount < MIN_IMAGE_BYTES || !hasSupportedFilters(dict)) return undefined;
   if (hasDependentMask(dict) || !hasContinuousTones(dict)) return undefined;
   const colors = await colorSpaceReader.readImageColors(dict);
-  if (!colors) return undefined;
+  // A JPEG 2000 decoder may convert the inks, or take the fourth for transparency.
+  if (!colors || (colors.componentCount === 4 && isJpeg2000(dict))) return undefined;
   return {
     ...size,
     ...colors,

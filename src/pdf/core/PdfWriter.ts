@@ -1,4 +1,4 @@
-import { PDFName, PDFNull, PDFStream, type PDFObject, type PDFRef } from 'pdf-lib/cjs';
+import { PDFName, PDFNull, PDFRef, PDFStream, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
 import type { OutputSink } from '../../utils/byteStreams';
 import { createProgressCounter, type ProgressContext } from '../../utils/progress';
@@ -8,13 +8,16 @@ import { takeCryptFilter } from './encryption/exemptions';
 import { deflateBytes, deflateThoroughly } from './flate';
 import { getStreamData, readStreamBytes, SplicedStream } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
+import { getDict } from './pdfObjects';
 import { RefMap } from './RefMap';
 import { FileWriter } from './write/FileWriter';
 import { serializeEntries, serializeObject, type SerializeOptions } from './write/serializeObject';
 
+/** Objects to write instead of those in the context. `PDFNull` leaves out any but the page tree and the catalog. */
+export type Replacements = Pick<ReadonlyMap<PDFRef, PDFObject>, 'get'>;
+
 export interface WriteOptions {
-  /** Objects to write instead of those in the context. `PDFNull` leaves out any but a page or the catalog. */
-  replacements?: ReadonlyMap<PDFRef, PDFObject>;
+  replacements?: Replacements;
   /** Spends several times as long on packing the objects. */
   minimizesSize?: boolean;
   /** Called for each stream just before it is written, so only one result is in memory. */
@@ -77,10 +80,11 @@ export class PdfWriter {
   /** Writes the remaining objects and the trailer. */
   async finish(): Promise<void> {
     const { context, catalogRef, catalog, info, fileId, pages } = this.document;
-    // In a damaged file, what a tool left out as an annotation can really be a page or the catalog.
+    // In a damaged file, what a tool left out as an annotation can really be one of these.
     this.requiredObjects.set(catalogRef, catalog);
     for (const { ref, dict } of pages) {
       this.requiredObjects.set(ref, dict);
+      this.requireAncestors(dict);
     }
 
     let trailerEntries = `/Root${serializeObject(catalogRef, this.plaintextOptions)}`;
@@ -97,6 +101,14 @@ export class PdfWriter {
     );
     await this.file.finish(trailerEntries);
     this.context.reportProgress(1);
+  }
+
+  private requireAncestors(node: PDFDict): void {
+    const parentRef = node.get(PDFName.Parent);
+    const parent = getDict(node, 'Parent');
+    if (!parent || !(parentRef instanceof PDFRef) || this.requiredObjects.has(parentRef)) return;
+    this.requiredObjects.set(parentRef, parent);
+    this.requireAncestors(parent);
   }
 
   /** Schedules the object when it is first referenced. */

@@ -16,7 +16,7 @@ import { checkDecodedLength } from './limits';
 import { getOneOrMany } from './pdfObjects';
 import { reversePredictor } from './reversePredictor';
 
-export interface StreamFilter {
+interface StreamFilter {
   name: string;
   parameters?: PDFDict;
 }

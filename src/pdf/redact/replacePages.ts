@@ -8,6 +8,7 @@ import { buildLookupTree, NAME_TREE } from '../catalog/lookupTrees';
 import { getPage, setPages } from '../core/pageTree';
 import type { PdfPage } from '../core/pdfDocument';
 import { getDict, getName } from '../core/pdfObjects';
+import type { Replacements } from '../core/PdfWriter';
 import { createPageSelection } from '../select/pageSelection';
 import { pruneRemovedPages } from '../select/pruneRemovedPages';
 import { readStructureTree } from '../select/readStructureTree';
@@ -71,7 +72,7 @@ export async function replacePages(
   index: DocumentIndex,
   plans: readonly PagePlan[],
   scrubText: TextScrubber,
-): Promise<ReadonlyMap<PDFRef, PDFObject>> {
+): Promise<Replacements> {
   const { document } = index;
   const allPages = [...document.pages];
   const outputIndexes = [...allPages.keys()];

@@ -1,6 +1,7 @@
 import { PDFName, PDFNull, PDFRef, type PDFDict, type PDFObject } from 'pdf-lib/cjs';
 
 import { getOneOrMany } from '../core/pdfObjects';
+import { RefMap } from '../core/RefMap';
 
 interface UndoRecord {
   dict: PDFDict;
@@ -16,7 +17,7 @@ function assignEntry({ dict, key, value }: UndoRecord): void {
 /** Edits dictionaries in place with an undo log, so that Split parses its input only once. */
 export class ReversibleEditor {
   /** For the writer, which then follows no omitted reference, whichever object still holds it. */
-  readonly replacements = new Map<PDFRef, PDFObject>();
+  readonly replacements = new RefMap<PDFObject>();
   private readonly omittedDirectObjects = new Set<PDFObject | undefined>();
   private readonly undoLog: UndoRecord[] = [];
 
@@ -28,7 +29,7 @@ export class ReversibleEditor {
 
   isOmitted(entry: PDFObject | undefined): boolean {
     return entry instanceof PDFRef
-      ? this.replacements.has(entry)
+      ? this.replacements.get(entry) !== undefined
       : this.omittedDirectObjects.has(entry);
   }
 

@@ -1,4 +1,4 @@
-import { PDFName, PDFNull } from 'pdf-lib/cjs';
+import { PDFName, PDFNull, type PDFRef } from 'pdf-lib/cjs';
 
 import { editPdf } from '../../../src/pdf/core/editPdf';
 import { openPdf } from '../../../src/pdf/core/openPdf';
@@ -100,6 +100,14 @@ describe('PdfWriter', () => {
       await new PdfWriter(document, withRangeCopy({ write }), context).finish();
     });
     expect(maxPendingLength).toBeLessThanOrEqual(streamLength);
+  });
+
+  it('keeps a page tree node that a tool took for something to leave out', async () => {
+    const document = await openDocument(buildLabeledPdf({ pageCount: 1 }));
+    const rootRef = document.catalog.get(PDFName.of('Pages')) as PDFRef;
+    const replacements = new Map([[rootRef, PDFNull]]);
+    const { output } = await runTool((context) => writePdf(document, context, { replacements }));
+    expect(await readPageTexts(output)).toEqual(['Page 1']);
   });
 
   it('reports progress that rises in steps to 1', async () => {

@@ -1,10 +1,11 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib/cjs';
 
 import { checkNestingDepth } from '../limits';
+import { IS_REGULAR } from './byteClasses';
 import { TokenParser } from './TokenParser';
 
 /** A reference, and the range of bytes that spells it. */
-export interface RefToken {
+interface RefToken {
   ref: PDFRef;
   start: number;
   end: number;
@@ -69,6 +70,8 @@ export class ObjectParser extends TokenParser {
     } else {
       const ref = this.parseScalar(byte);
       if (ref instanceof PDFRef) tokens.push({ ref, start, end: this.offset });
+      // Not every reader separates tokens such as `R2`.
+      this.hasRepairedToken ||= IS_REGULAR[byte]! && IS_REGULAR[this.getByte(this.offset)]!;
     }
   }
 

@@ -44,7 +44,7 @@ describe('copyObjectAt', () => {
     expect(await copyText(text)).toEqual({ isCopied: true, text: expected });
   });
 
-  it.each(['[7 0 R nan]', '[--5]', '<</A>>', '<</A 1 2>>', '[1', '(open'])(
+  it.each(['[7 0 R nan]', '[--5]', '[7 0 R7 0 R]', '<</A>>', '<</A 1 2>>', '[1', '(open'])(
     'copies nothing of %s',
     async (text) => {
       expect(await copyText(text)).toEqual({ isCopied: false, text: '' });
