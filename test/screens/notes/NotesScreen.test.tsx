@@ -125,10 +125,11 @@ test('a double tap on Continue does not confirm Clear all data twice', async () 
   renderApp();
   fireEvent.press(await screen.findByText('Settings'));
   await pressControl('Clear all data');
+  const tap = { nativeEvent: { pageX: 300, pageY: 480 } };
   jest.useFakeTimers();
 
-  await act(async () => fireEvent.press(screen.getByText('Continue')));
-  await act(async () => fireEvent.press(screen.getByText('Erase everything')));
+  await act(async () => fireEvent.press(screen.getByText('Continue'), tap));
+  await act(async () => fireEvent.press(screen.getByText('Erase everything'), tap));
   jest.useRealTimers();
 
   expect(screen.getByText('Erase everything for good?')).toBeOnTheScreen();
