@@ -7,8 +7,8 @@ export type ComponentCount = 1 | 3 | 4;
 
 /** Image data in an encoding that a PDF can hold as it is. */
 export interface PdfImage extends EncodedImage {
-  /** `png` is a zlib stream of rows that each start with a PNG filter byte. */
-  encoding: 'jpeg' | 'png';
+  /** `png` is a zlib stream of rows that each start with a PNG filter byte. `fax` is Group 4. */
+  encoding: 'jpeg' | 'png' | 'fax';
   bitsPerComponent: number;
   /** Gray, RGB or CMYK. With a palette, it describes the palette's entries. */
   componentCount: ComponentCount;
@@ -33,6 +33,7 @@ export interface ImageFile extends PixelSize {
 export type ImageParseResult = ImageFile | 'damaged' | 'unsupported';
 
 const DEVICE_COLOR_SPACES = { 1: 'DeviceGray', 3: 'DeviceRGB', 4: 'DeviceCMYK' };
+const FILTERS = { jpeg: 'DCTDecode', png: 'FlateDecode', fax: 'CCITTFaxDecode' };
 const INVERTED_CMYK_DECODE = [1, 0, 1, 0, 1, 0, 1, 0];
 const PNG_PREDICTOR = 15;
 
@@ -74,6 +75,8 @@ export function registerImage(context: PDFContext, image: PdfImage): PDFRef {
     BitsPerComponent: image.bitsPerComponent,
     Columns: image.widthPixels,
   };
+  const faxParameters = { K: -1, Columns: image.widthPixels, Rows: image.heightPixels };
+  const parameters = { jpeg: undefined, png: pngParameters, fax: faxParameters };
   const stream = context.stream(image.bytes, {
     Type: 'XObject',
     Subtype: 'Image',
@@ -82,8 +85,8 @@ export function registerImage(context: PDFContext, image: PdfImage): PDFRef {
     BitsPerComponent: image.bitsPerComponent,
     ColorSpace: createColorSpace(context, image),
     Decode: image.isInvertedCmyk ? INVERTED_CMYK_DECODE : undefined,
-    Filter: image.encoding === 'jpeg' ? 'DCTDecode' : 'FlateDecode',
-    DecodeParms: image.encoding === 'png' ? pngParameters : undefined,
+    Filter: FILTERS[image.encoding],
+    DecodeParms: parameters[image.encoding],
   });
   return context.register(image.parts ? new SplicedStream(stream, image.parts) : stream);
 }

@@ -3,7 +3,7 @@ import { updateCrc32 } from '../../utils/crc32';
 import { decodeLatin1, encodeLatin1 } from '../../utils/latin1';
 import { hasSignature } from './hasSignature';
 
-export interface PngChunk {
+interface PngChunk {
   type: string;
   /** A view of the whole chunk, from its length to its checksum. */
   bytes: Uint8Array;

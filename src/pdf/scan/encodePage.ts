@@ -1,5 +1,4 @@
-import { deflate } from 'pako';
-
+import { encodeGroup4 } from '../image/encodeGroup4';
 import { encodeImageFile, type Pixels } from '../image/offscreenCanvas';
 import { createRgbImage, type PdfImage } from '../image/pdfImage';
 import type { ScanColor } from './photoEdits';
@@ -9,18 +8,6 @@ const SCAN_QUALITY_FACTORS = [0.85, 0.65, 0.5, 0.35, 0.25];
 // This is 387 KB for an A4 page at 200 dpi.
 const MAX_SCAN_BYTES_PER_PIXEL = 0.1;
 const MIN_SCAN_BUDGET_BYTES = 300_000;
-
-/** Packs rows of 1 bit per pixel, each after the byte of a PNG filter. */
-function packBits({ width, height, data }: Pixels): Uint8Array {
-  const stride = 1 + Math.ceil(width / 8);
-  const rows = new Uint8Array(stride * height);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      rows[y * stride + 1 + (x >> 3)]! |= data[4 * (y * width + x)]! & (0x80 >> (x & 7));
-    }
-  }
-  return rows;
-}
 
 async function encodeScanJpeg(pixels: Pixels, jpegQuality: number): Promise<Uint8Array> {
   const budget = Math.max(
@@ -42,8 +29,8 @@ export async function encodePage(
 ): Promise<PdfImage> {
   const size = { widthPixels: pixels.width, heightPixels: pixels.height };
   if (scanColor === 'blackAndWhite') {
-    const bytes = deflate(packBits(pixels));
-    return { ...size, bytes, encoding: 'png', bitsPerComponent: 1, componentCount: 1 };
+    const bytes = encodeGroup4(pixels);
+    return { ...size, bytes, encoding: 'fax', bitsPerComponent: 1, componentCount: 1 };
   }
   const bytes = scanColor
     ? await encodeScanJpeg(pixels, jpegQuality)

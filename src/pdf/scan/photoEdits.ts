@@ -12,7 +12,7 @@ export interface PhotoEdit {
 export const NO_EDIT: PhotoEdit = { quarterTurns: 0 };
 
 /** Returns where `corners` lie once their photo has been turned clockwise. */
-export function turnCorners(corners: Corners, quarterTurns: number): Corners {
+function turnCorners(corners: Corners, quarterTurns: number): Corners {
   if (quarterTurns === 0) return corners;
   const turnedCorners = mapCorners(shiftCorners(corners, -1), ({ x, y }) => ({ x: 1 - y, y: x }));
   return turnCorners(turnedCorners, quarterTurns - 1);
