@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset that is required */
+
 /** Returns Metro's module for each file that `scripts/buildEngineAssets.ts` writes. */
 export const ASSET_PACK_MODULES = {
   scripts: () => require('../../assets/generated/scripts.pack'),

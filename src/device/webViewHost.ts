@@ -1,13 +1,13 @@
 import type { Ref } from 'react';
 
 export interface WebViewHostHandle {
-  /** Delivers `message` to the page's `listenToHost` callback. */
+  /** Delivers `message` to the WebView's side of the channel. */
   postMessage(message: string): void;
   /** Gives the native view input focus, which Android needs before it shows the keyboard. */
   requestFocus(): void;
 }
 
-/** A host shows one self-contained page and exchanges string messages with it. */
+/** A host shows one self-contained HTML document and exchanges string messages with it. */
 export interface WebViewHostProps {
   ref: Ref<WebViewHostHandle>;
   /** Read once, at mount. */

@@ -2,6 +2,7 @@ import { PdfError } from '../../pdf/PdfError';
 import { RenderError } from '../../pdf/RenderError';
 import { CodedError, type ErrorParams } from '../../utils/CodedError';
 import { DeviceError } from '../../utils/DeviceError';
+import { EngineError } from '../engine/EngineError';
 
 export interface EncodedError {
   name: string;
@@ -15,7 +16,12 @@ export interface EncodedError {
 type CodedErrorClass = new (code: never, params?: ErrorParams, options?: ErrorOptions) => Error;
 
 // Keyed explicitly, because the minifier renames classes.
-const CODED_ERROR_CLASSES: Record<string, CodedErrorClass> = { DeviceError, PdfError, RenderError };
+const CODED_ERROR_CLASSES: Record<string, CodedErrorClass> = {
+  DeviceError,
+  EngineError,
+  PdfError,
+  RenderError,
+};
 
 export function encodeError(error: unknown): EncodedError {
   if (!(error instanceof Error)) return { name: 'Error', message: String(error) };

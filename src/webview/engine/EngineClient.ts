@@ -30,6 +30,7 @@ export class EngineClient implements Engine {
   private readonly startWebView: StartWebView;
   private readonly assets: AssetReader;
   private readonly sources = new SourceRegistry();
+  private readonly assetHandles = new Map<AssetPath, SourceHandle>();
   private readonly sessions = new Map<number, OperationSession>();
   private readonly scheduler = new CallScheduler();
   private readonly startQueue = new SerialQueue();
@@ -131,7 +132,10 @@ export class EngineClient implements Engine {
   }
 
   private async openAsset(path: AssetPath): Promise<SourceHandle> {
-    return this.sources.registerSource(await this.assets.openAsset(path));
+    const source = await this.assets.openAsset(path);
+    const handle = this.assetHandles.get(path) ?? this.sources.registerSource(source);
+    this.assetHandles.set(path, handle);
+    return handle;
   }
 
   private createAppMethods(): AppMethods {

@@ -95,6 +95,15 @@ test('a closed document draws nothing more', async () => {
   await expect(document.renderThumbnail(0, 100)).rejects.toThrow(CancelledError);
 });
 
+test('a WebView that refuses workers fails an operation as not started', async () => {
+  client = new EngineClient(
+    (options) => startWebView({ ...options, html: options.html.replace('worker-src blob:;', '') }),
+    openAssetPack,
+  );
+
+  await expect(client.runOperation('zipPdfs', [[]])).rejects.toMatchObject({ code: 'startFailed' });
+});
+
 test("the WebView's policy blocks a request to the test's own server", async () => {
   const onRequest = jest.fn((_request, response) => response.end());
   const server = createServer(onRequest);

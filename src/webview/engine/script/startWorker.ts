@@ -1,5 +1,6 @@
 import { Endpoint, type CallMethod, type Methods } from '../../channel/Endpoint';
 import type { AssetPath } from '../AssetReader';
+import { EngineError } from '../EngineError';
 import { readAsset } from './app';
 
 export interface RunningWorker<Remote extends Methods> {
@@ -45,7 +46,7 @@ export function startWorker<Local extends Methods, Remote extends Methods>(
     isTerminated = true;
     worker?.terminate();
     endpoint.close(reason);
-    startup.reject(reason);
+    startup.reject(new EngineError('startFailed', {}, { cause: reason }));
   }
 
   function runScript(url: string): void {
