@@ -1,3 +1,4 @@
+import { DEFAULT_PHOTO_OPTIONS } from '../../src/jobs/photoOptions';
 import { runJob, type JobRequest } from '../../src/jobs/runJob';
 import { DeviceError } from '../../src/utils/DeviceError';
 import { CancelledError } from '../../src/utils/TimeSlicer';
@@ -87,7 +88,7 @@ test('the JPEG converted from another format is deleted after use', async () => 
     async () => harness.putFile(buildJpeg(createQuadrants()), 'converted.jpg').uri,
   );
   const inputs = [await harness.loadInput('imagesToPdf', toBytes('\0\0\0\x18ftypheic'))];
-  const options = { pageSize: 'a4', quality: 'original' } as const;
+  const options = { ...DEFAULT_PHOTO_OPTIONS, quality: 'original' } as const;
 
   await runJob({ toolId: 'imagesToPdf', inputs, options, getOutputName: () => 'Photos' }, harness);
 
