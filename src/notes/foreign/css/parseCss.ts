@@ -18,7 +18,7 @@ type Longhand = [property: string, value: string];
 const PARSE_OPTIONS = { parseValue: false, parseRulePrelude: false, parseAtrulePrelude: false };
 // Most rules of a site set none of these, and are never matched against an element.
 const TEXT_PROPERTY =
-  /^(?:clip|content|counter|display|flex-[df]|float|font|grid|(?:m..-)?(?:height|width)|left|list|margin|mso-list|overflow|padding|position|text-[adi]|top|vertical|visibility|white)/;
+  /^(?:clip|content|counter|display|flex-[df]|float|font|grid|(?:m..-)?(?:height|width)|left|list|margin|mso-list|opacity|overflow|padding|position|text-[adi]|top|vertical|visibility|white)/;
 const UNCONDITIONAL_MEDIA = /(?:^|,)\s*(?:only\s+)?(?:all|screen)\s*(?:,|$)/i;
 const VARIABLE_WITH_FALLBACK = /var\([^(),]*,([^()]*)\)/g;
 const CDATA_DELIMITER = /<!\[CDATA\[|\]\]>/g;
