@@ -33,9 +33,20 @@ export class OperationSession {
     return this.functions.push(byteFunction) - 1;
   }
 
+  /** The result is released once it has been read, since a backup passes through here whole. */
   async callArgument(functionIndex: number, args: unknown[]): Promise<SourceHandle> {
     const byteFunction = requireValue(this.functions[functionIndex], `function ${functionIndex}`);
-    return this.registerSource(createMemorySource(await byteFunction(...args)));
+    const result = createMemorySource(await byteFunction(...args));
+    let unreadByteCount = result.size;
+    const handle = this.registerSource({
+      size: result.size,
+      read: (offset, length) => {
+        unreadByteCount -= length;
+        if (unreadByteCount <= 0) this.sources.releaseSource(handle);
+        return result.read(offset, length);
+      },
+    });
+    return handle;
   }
 
   reportProgress(fraction: number): void {
