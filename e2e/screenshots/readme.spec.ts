@@ -29,13 +29,12 @@ test('tools grid', async ({ page, app }) => {
   await saveScreenshot(page, 'tools');
 });
 
-test('watermark', async ({ page, filesPage, toolPage }) => {
+test('redact', async ({ page, filesPage, toolPage }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await filesPage.open();
   await filesPage.chooseMenuItem('Bank statement.pdf', 'Use in another tool');
-  await filesPage.pressInDialog('Watermark');
-  const plainPreview = await toolPage.readPreview();
-  await toolPage.getField('Text').fill('Copy for letting agent');
-  await expect.poll(() => toolPage.readPreview()).not.toBe(plainPreview);
-  await saveScreenshot(page, 'watermark');
+  await filesPage.pressInDialog('Redact');
+  await toolPage.getField('Word or number to black out').fill('Salary');
+  await expect(page.getByRole('checkbox', { name: 'Salary' }).first()).toBeVisible();
+  await saveScreenshot(page, 'redact');
 });

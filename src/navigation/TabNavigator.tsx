@@ -19,7 +19,7 @@ import { usePalette } from '../theme/PaletteProvider';
 import type { TabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
-const RAIL_WIDTH = 96;
+const RAIL_WIDTH = 108;
 const TABS = [
   { name: 'Notes', labelKey: 'app.tabs.notes', icon: NotebookPen, component: NotesScreen },
   { name: 'Tools', labelKey: 'app.tabs.tools', icon: LayoutGrid, component: ToolGridScreen },
