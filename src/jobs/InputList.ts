@@ -50,6 +50,7 @@ export class InputList {
   private readonly toolId: ToolId;
   private readonly services: ListServices;
   private readonly ownedUris = new Set<string>();
+  private readonly restorableInputs = new Set<ListedInput>();
   private batchController: AbortController | undefined;
   private readonly store = new ObservableState<InputListState>({
     inputs: [],
@@ -107,12 +108,26 @@ export class InputList {
     this.store.updateState({ inputs });
   }
 
-  async removeInput(input: ListedInput): Promise<void> {
+  /** Keeps the picker's copy until `clear`, and returns a function that lists the input again. */
+  unlistInput(input: ListedInput): () => void {
+    const index = this.getState().inputs.findIndex(({ id }) => id === input.id);
     this.store.updateState({
       inputs: this.getState().inputs.filter(({ id }) => id !== input.id),
       rejections: [],
     });
     input.images.close();
+    this.restorableInputs.add(input);
+    return () => {
+      if (!this.restorableInputs.delete(input)) return;
+      const inputs = [...this.getState().inputs];
+      inputs.splice(index, 0, input);
+      this.store.updateState({ inputs });
+    };
+  }
+
+  async removeInput(input: ListedInput): Promise<void> {
+    this.unlistInput(input);
+    this.restorableInputs.delete(input);
     await this.deleteUnlistedCopies([input]);
   }
 
@@ -123,7 +138,9 @@ export class InputList {
     passwordRequest?.dismiss();
     this.store.updateState({ inputs: [], isLoading: false, rejections: [] });
     for (const { images } of inputs) images.close();
-    await this.deleteUnlistedCopies(inputs);
+    const files = [...inputs, ...this.restorableInputs];
+    this.restorableInputs.clear();
+    await this.deleteUnlistedCopies(files);
   }
 
   private loadBatch(getFiles: () => Promise<readonly FileReference[]>): Promise<void> {

@@ -87,6 +87,27 @@ test('removing a picked input deletes its copy', async () => {
   expect(countCopies()).toBe(1);
 });
 
+test('an unlisted input returns to its position', async () => {
+  const { list, pickFiles } = createList('merge');
+  await pickFiles([PLAIN, PLAIN]);
+  const { inputs } = list.getState();
+
+  const restoreInput = list.unlistInput(inputs[0]!);
+  restoreInput();
+
+  expect(list.getState().inputs).toEqual(inputs);
+});
+
+test('clearing deletes the copy of an unlisted input', async () => {
+  const { list, pickFiles, countCopies } = createList('merge');
+  await pickFiles([PLAIN, PLAIN]);
+  list.unlistInput(list.getState().inputs[0]!);
+
+  await list.clear();
+
+  expect(countCopies()).toBe(0);
+});
+
 test('clearing deletes picked copies, but no file from Files', async () => {
   const { harness, list, pickFiles } = createList('merge');
   await list.addFiles([harness.putFile(PLAIN.content, 'exported.pdf')]);

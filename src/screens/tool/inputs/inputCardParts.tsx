@@ -15,6 +15,7 @@ import type { InputList, ListedInput } from '../../../jobs/InputList';
 import { usePalette } from '../../../theme/PaletteProvider';
 import { createDiscardQuestion } from '../leaveQuestions';
 import { useRenderedImage, type RenderImage } from '../../../hooks/useRenderedImage';
+import { useInputRemoval } from './useInputRemoval';
 
 interface InputPartProps {
   input: ListedInput;
@@ -88,11 +89,12 @@ export function RemoveInputButton({
 }: RemoveInputButtonProps): ReactNode {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
+  const removeInput = useInputRemoval(list);
 
   async function requestRemoval(): Promise<void> {
     const message = t('tools.unsaved.removeMessage', { name: input.name });
     if (hasEdits && !(await requestConfirmation(createDiscardQuestion(message, t)))) return;
-    await list.removeInput(input);
+    await removeInput(input);
   }
 
   return (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import type { InputListProps } from '../inputs/useInputList';
+import { useInputRemoval } from '../inputs/useInputRemoval';
 
 interface PhotoMenuProps extends Pick<InputListProps, 'inputList'> {
   inputId: string;
@@ -24,6 +25,7 @@ export function PhotoMenu({
   const input = inputs[index];
   if (!input) return null;
 
+  const removeInput = useInputRemoval(list);
   const moves = [
     { icon: ArrowLeftToLine, label: t('tools.reorder.moveToStart'), toIndex: 0 },
     { icon: ArrowLeft, label: t('tools.reorder.moveEarlier'), toIndex: index - 1 },
@@ -38,7 +40,7 @@ export function PhotoMenu({
       icon: X,
       label: t('tools.photos.remove'),
       isDestructive: true,
-      onPress: () => list.removeInput(input),
+      onPress: () => removeInput(input),
     },
   ];
   return <MenuSheet title={input.name} items={items} onClose={onClose} />;
