@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import type { Point } from '../../utils/geometry';
 
 type ActionName = 'moveUp' | 'moveDown' | 'moveLeft' | 'moveRight' | 'larger' | 'smaller';
-export type ActionHandlers = Partial<Record<ActionName | 'activate', () => void>>;
+type ActionHandlers = Partial<Record<ActionName | 'activate', () => void>>;
 
 /** How far one action moves a box or a corner. */
 export const MOVE_STEP = 0.02;

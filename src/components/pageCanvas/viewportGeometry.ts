@@ -16,7 +16,7 @@ const MAX_ZOOM = 8;
 const LEGIBLE_PAGE_WIDTH = 900;
 const FOCUS_MARGIN = 24;
 
-export function getFitWidth(layout: ViewportLayout): number {
+function getFitWidth(layout: ViewportLayout): number {
   'worklet';
   const { width, height, margin, bottomMargin, aspectRatio } = layout;
   return Math.max(1, Math.min(width - 2 * margin, (height - margin - bottomMargin) * aspectRatio));

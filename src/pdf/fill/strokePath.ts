@@ -1,7 +1,7 @@
 import type { Point } from '../../utils/geometry';
 
 /** One point is a move or a line, and three are a cubic Bézier curve. */
-export interface PathSegment {
+interface PathSegment {
   command: 'move' | 'line' | 'curve';
   points: Point[];
 }
