@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 
-export interface DiffSegment {
+interface DiffSegment {
   kind: 'unchanged' | 'added' | 'removed';
   text: string;
 }

@@ -55,7 +55,12 @@ export function parsePng(file: Uint8Array): ImageParseResult {
   const hasTransparency = colorType >= COLOR_TYPES.grayAlpha || findData('tRNS') !== undefined;
   if (isInterlaced || hasTransparency) return imageFile;
   // Data that passes through meets no decoder, so only the checksums can show damage.
-  const pixelChunks = chunks.filter(({ type }) => PIXEL_CHUNK_TYPES.includes(type));
+  // A chunk beside an IDAT may be another one whose type is damaged.
+  const pixelChunks = chunks.filter(
+    ({ type }, index) =>
+      PIXEL_CHUNK_TYPES.includes(type) ||
+      [chunks[index - 1]?.type, chunks[index + 1]?.type].includes('IDAT'),
+  );
   if (!pixelChunks.every(hasValidChecksum)) return 'damaged';
 
   const pdfImage: PdfImage = {

@@ -2,7 +2,7 @@ import { PdfError } from '../PdfError';
 import { runWithDocument } from '../runWithDocument';
 import type { PdfInput, ToolContext } from '../toolContext';
 
-export interface TextSummary {
+interface TextSummary {
   /** Pages that show something whose text is not in the result. */
   unreadPageIndexes: number[];
 }
