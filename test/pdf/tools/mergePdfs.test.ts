@@ -1,9 +1,5 @@
 import { mergePdfs } from '../../../src/pdf/tools/mergePdfs';
-import {
-  buildLabeledPdf,
-  formatAnnotation,
-  formatFormXObject,
-} from '../../support/buildLabeledPdf';
+import { buildLabeledPdf, formatAnnotation } from '../../support/buildLabeledPdf';
 import { formatStream, toBytes } from '../../support/buildPdf';
 import {
   mergeDocuments,

@@ -1,7 +1,6 @@
 import { splitPdf } from '../../../src/pdf/tools/splitPdf';
 import { buildLabeledPdf, formatFormXObject, type PdfSyntax } from '../../support/buildLabeledPdf';
 import {
-  readAttachments,
   readBookmarks,
   readFieldValues,
   readNamedDestinations,

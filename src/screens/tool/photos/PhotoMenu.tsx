@@ -21,11 +21,11 @@ export function PhotoMenu({
   onClose,
 }: PhotoMenuProps): ReactNode {
   const { t } = useTranslation();
+  const removeInput = useInputRemoval(list);
   const index = inputs.findIndex(({ id }) => id === inputId);
   const input = inputs[index];
   if (!input) return null;
 
-  const removeInput = useInputRemoval(list);
   const moves = [
     { icon: ArrowLeftToLine, label: t('tools.reorder.moveToStart'), toIndex: 0 },
     { icon: ArrowLeft, label: t('tools.reorder.moveEarlier'), toIndex: index - 1 },
