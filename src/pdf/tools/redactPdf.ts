@@ -15,6 +15,7 @@ import { drawRedactedPage } from '../redact/drawRedactedPage';
 import type { RedactionSummary, RedactOptions } from '../redact/marks';
 import { listAnnotationsUnder } from '../redact/listAnnotationsUnder';
 import { planRedaction, type PagePlan } from '../redact/planRedaction';
+import { planSharedContent } from '../redact/planSharedContent';
 import { removeHiddenData } from '../redact/removeHiddenData';
 import { replacePages } from '../redact/replacePages';
 import { scrubBookmarks } from '../redact/scrubBookmarks';
@@ -55,9 +56,10 @@ async function writeRedactedPdf(
   const rebuiltPlans = plans.filter(({ isRebuilt }) => isRebuilt);
   const scrubText = createTextScrubber(terms);
   const document = await openPdf(input, scaleProgress(context, 0, 0.1));
+  rebuiltPlans.push(...(await planSharedContent(document, rebuiltPlans)));
   await assertIntactPages(
     document,
-    plans.map(({ pageIndex }) => pageIndex),
+    new Set([...plans, ...rebuiltPlans].map(({ pageIndex }) => pageIndex)),
   );
   removeHiddenData(document);
   const index = indexDocument(document);
