@@ -23,7 +23,12 @@ async function launchLockedApp() {
 
 async function setLockSwitch(value: boolean) {
   await pressControl(/^Settings/, IS_IOS ? 'button' : 'tab');
-  fireEvent(await screen.findByRole('switch', { name: 'App lock' }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText('App lock'), 'valueChange', value);
+}
+
+/** The testing library's switch role and matcher know only the iOS view. */
+function isLockSwitchOn() {
+  return screen.getByLabelText('App lock').props[IS_IOS ? 'value' : 'on'];
 }
 
 function changeAppState(appState: AppStateStatus) {
@@ -53,7 +58,7 @@ test('the lock cannot be turned on without a passcode', async () => {
   await setLockSwitch(true);
 
   await screen.findByText(/^Set a screen lock/);
-  expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  expect(isLockSwitchOn()).toBe(false);
 });
 
 test('the lock stays on if the prompt for turning it off fails', async () => {
@@ -64,7 +69,7 @@ test('the lock stays on if the prompt for turning it off fails', async () => {
   await setLockSwitch(false);
 
   await screen.findByText(/^The phone couldn't confirm/);
-  expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+  expect(isLockSwitchOn()).toBe(true);
 });
 
 test('notes are hidden from a screen reader until the owner is confirmed', async () => {
