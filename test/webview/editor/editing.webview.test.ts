@@ -151,7 +151,7 @@ describe('clipboard', () => {
 
     await editor.paste({ html: '<span style="color:red"><em>x</em><img src="x.png">y</span>' });
 
-    expect(await editor.readMarkedHtml()).toBe('<p>a<i>x</i>y|b</p>');
+    expect(await editor.readMarkedHtml()).toBe('<p>a<i>x</i> y|b</p>');
   });
 
   it('pastes plain text as items of the list at the caret', async () => {
