@@ -125,6 +125,7 @@ test('a double tap runs one job, which plays one haptic and leaves no temporary 
   });
 
   await expect(toolPage.resultCards).toHaveCount(1);
+  await toolPage.getButton('Go to Files').click();
   await expect
     .poll(() => toolPage.readStoredState())
     .toEqual({ recordNames: ['A clean.pdf'], exportNames: ['A clean.pdf'], temporaryFileCount: 0 });
