@@ -7,9 +7,10 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getFolderLabels } from '../i18n/getFolderLabels';
 import { findConfusableNameError } from '../storage/findFolderNameError';
 import { getNextSortOrder } from '../storage/getNextSortOrder';
-import { LANGUAGE_CODES, type Folder } from '../records/records';
+import type { Folder } from '../records/records';
 import type { NoteListing } from '../storage/storage';
 import { CACHE_KEYS } from './queryCache';
 import { useDevice, useStorage } from './services';
@@ -43,11 +44,7 @@ export function useSaveFolder(): UseMutationResult<string, Error, FolderNameChan
     mutationFn: async ({ name, folder }) => {
       const folders = await storage.getFolders();
       const otherFolders = folders.filter(({ id }) => id !== folder?.id);
-      // The labels of the two built-in chips, in every language that the user may switch to.
-      const reservedNames = LANGUAGE_CODES.flatMap((lng) => [
-        t('notes.allFolders', { lng }),
-        t('folders.unfiled', { lng }),
-      ]);
+      const { reservedNames } = getFolderLabels(t);
       const nameError = findConfusableNameError(name, otherFolders, reservedNames);
       if (nameError) throw nameError;
 

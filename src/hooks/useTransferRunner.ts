@@ -8,6 +8,7 @@ import { useDevice, useStorage } from './services';
 import { useShowToast } from './toasts';
 import { useTaskRunner, type RunningTask } from './useTaskRunner';
 import { describeError } from '../i18n/describeError';
+import { getFolderLabels } from '../i18n/getFolderLabels';
 import { RESUMABLE_TRANSFERS } from '../records/records';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import type { TransferContext } from '../transfer/transferContext';
@@ -73,7 +74,14 @@ export function useTransferRunner(): TransferRunner {
         setTitle(t(`transfer.tasks.${name}.running`));
         const unfinishedTransfer = RESUMABLE_TRANSFERS.find((transfer) => transfer === name);
         if (unfinishedTransfer) await storage.updateSettings({ unfinishedTransfer });
-        const context = { storage, device, engine, slicer: new TimeSlicer(signal), reportProgress };
+        const context = {
+          storage,
+          device,
+          engine,
+          folderLabels: getFolderLabels(t),
+          slicer: new TimeSlicer(signal),
+          reportProgress,
+        };
         return task(context).finally(() => attemptCleanup(finishTask()));
       },
       changedKeys: CHANGED_QUERY_KEYS[name],

@@ -1,4 +1,5 @@
 import type { Device } from '../device/device';
+import type { FolderLabels } from '../storage/findFolderNameError';
 import type { Storage } from '../storage/storage';
 import type { ProgressContext } from '../utils/progress';
 import type { TimeSlicer } from '../utils/TimeSlicer';
@@ -12,6 +13,7 @@ export interface TransferContext extends SlicedContext {
   storage: Storage;
   device: Pick<Device, 'createId' | 'fileSystem'>;
   engine: Engine;
+  folderLabels: FolderLabels;
 }
 
 /** Reports progress after a unit of work, and yields to the UI if the time slice has expired. */

@@ -32,6 +32,7 @@ export function createTransferContext(signal?: AbortSignal) {
     storage,
     device: { fileSystem, createId: (): string => randomUUID() },
     engine: MISSING_ENGINE,
+    folderLabels: { reservedNames: ['All', 'Unfiled'], untitledName: 'Untitled' },
     slicer: new TimeSlicer(signal),
     reportProgress: (_fraction: number) => {},
     pickFile: (name: string, content: Uint8Array | string): PickedFile => ({

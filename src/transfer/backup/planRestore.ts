@@ -97,7 +97,11 @@ async function planRecords(file: PickedFile, context: TransferContext): Promise<
   const backup = await readBackup(file, scaleProgress(context, 0, READ_PROGRESS_SHARE));
   const localFolders = await storage.getFolders();
   const localFolderIds = new Set(localFolders.map((folder) => folder.id));
-  const { addedFolders, folderIds } = planFolders(backup.folders, localFolders);
+  const { addedFolders, folderIds } = planFolders(
+    backup.folders,
+    localFolders,
+    context.folderLabels,
+  );
   const mapFolderId = (note: BackupNote): BackupNote => ({
     ...note,
     folderId: folderIds.get(note.folderId ?? '') ?? null,

@@ -1,5 +1,6 @@
 import { parsePlainText } from '../../notes/parseNote';
 import { serializeNoteBody } from '../../notes/serializeNote';
+import { createUsableFolderName } from '../../storage/findFolderNameError';
 import { getNextSortOrder } from '../../storage/getNextSortOrder';
 import { assertNoteSize } from '../../storage/noteRules';
 import {
@@ -20,6 +21,9 @@ import { collapseWhitespace, createTooLongError, type ImportedNote } from './imp
 export class ImportWriter {
   private readonly context: TransferContext;
   private readonly folders: Folder[];
+  private readonly foldersByFoldedLabel = new Map<string, Folder>();
+  /** Of the folders in `foldersByFoldedLabel`, so that two labels never share one. */
+  private readonly foldedNamesInUse = new Set<string>();
   private readonly existingNotes: NoteMatcher;
   private readonly batch: Note[] = [];
   private batchLength = 0;
@@ -76,9 +80,31 @@ export class ImportWriter {
   private async resolveFolderId(label: string): Promise<string | null> {
     const name = truncateText(collapseWhitespace(label), MAX_FOLDER_NAME_LENGTH);
     if (name === '') return null;
+    const foldedLabel = foldName(name);
+    const folder =
+      this.foldersByFoldedLabel.get(foldedLabel) ?? (await this.findOrCreateFolder(name));
+    this.foldersByFoldedLabel.set(foldedLabel, folder);
+    this.foldedNamesInUse.add(foldName(folder.name));
+    return folder.id;
+  }
+
+  private findFolder(name: string): Folder | undefined {
     const foldedName = foldName(name);
-    const existingFolder = this.folders.find((folder) => foldName(folder.name) === foldedName);
-    if (existingFolder) return existingFolder.id;
+    return this.folders.find((folder) => foldName(folder.name) === foldedName);
+  }
+
+  private async findOrCreateFolder(label: string): Promise<Folder> {
+    const { foldedNamesInUse } = this;
+    // A stored folder is reused even if its name is reserved.
+    const hasStoredFolder =
+      !foldedNamesInUse.has(foldName(label)) && this.findFolder(label) !== undefined;
+    const name = hasStoredFolder
+      ? label
+      : createUsableFolderName(label, foldedNamesInUse, this.context.folderLabels);
+    return this.findFolder(name) ?? this.addFolder(name);
+  }
+
+  private async addFolder(name: string): Promise<Folder> {
     const folder = {
       id: this.context.device.createId(),
       name,
@@ -87,6 +113,6 @@ export class ImportWriter {
     };
     await this.context.storage.saveFolder(folder);
     this.folders.push(folder);
-    return folder.id;
+    return folder;
   }
 }

@@ -297,6 +297,32 @@ describe('restore', () => {
     expect(listNotes(target)).toMatchObject([{ folderId: localFolder.id }]);
   });
 
+  test('renames each new folder whose name is reserved or invisible, and keeps its notes', async () => {
+    const folders = ['All', 'All (2)', '\u200b', '\u2060'].map((name, sortOrder) =>
+      buildFolderRecord({ name, sortOrder }),
+    );
+    const notes = folders.map(({ id }) => buildNoteRecord({ folderId: id }));
+    const target = createContext();
+
+    await restoreBytes(await createBackupBytes(createContext(notes, folders)), target);
+
+    const { storage } = target;
+    const folderNames = notes.map(
+      ({ id }) => storage.folders.get(storage.notes.get(id)!.folderId!)?.name,
+    );
+    expect(folderNames).toEqual(['All (3)', 'All (2)', 'Untitled', 'Untitled (2)']);
+  });
+
+  test('reuses a local folder whose name is reserved', async () => {
+    const localFolder = buildFolderRecord({ name: 'All' });
+    const target = createContext([], [localFolder]);
+    const source = createContext([], [buildFolderRecord({ name: 'All' })]);
+
+    await restoreBytes(await createBackupBytes(source), target);
+
+    expect(await target.storage.getFolders()).toEqual([localFolder]);
+  });
+
   test('puts every note back in a deleted folder, also one that was saved since', async () => {
     const folder = buildFolderRecord();
     const [untouched, pinned] = ['A', 'B'].map((title) =>

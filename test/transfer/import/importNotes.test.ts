@@ -86,6 +86,45 @@ test('files a label in the existing folder of that name', async () => {
   });
 });
 
+describe('a label that cannot name a new folder', () => {
+  async function importLabels(labels: string[], context = createTransferContext()) {
+    const files = labels.map((name, index) => [
+      `${index}.json`,
+      buildKeepJson({ title: context.device.createId(), labels: [{ name }] }),
+    ]);
+    const { notes, folders } = await runImport(Object.fromEntries(files), context);
+    return notes.map(({ folderId }) => folders.find(({ id }) => id === folderId)?.name);
+  }
+
+  test.each([
+    ['All', 'All (2)'],
+    ['un\u200bfiled', 'unfiled (2)'],
+    ['\u200b', 'Untitled'],
+  ])('%j files its notes in %j', async (label, expected) => {
+    expect(await importLabels([label, label])).toEqual([expected, expected]);
+  });
+
+  test('does not share its folder with another label', async () => {
+    const folderNames = await importLabels(['All', 'All (2)', 'Untitled', '\u200b', '\u2060']);
+
+    expect(new Set(folderNames).size).toBe(5);
+  });
+
+  test('gets the same folder in a later import', async () => {
+    const context = createTransferContext();
+    await importLabels(['All'], context);
+
+    expect(await importLabels(['All'], context)).toEqual(['All (2)', 'All (2)']);
+  });
+
+  test('reuses a stored folder of that name', async () => {
+    const context = createTransferContext();
+    await context.storage.saveFolder(buildFolderRecord({ name: 'All' }));
+
+    expect(await importLabels(['all'], context)).toEqual(['All']);
+  });
+});
+
 test('keeps a title that is too long whole in the body', async () => {
   const title = `a${'😀'.repeat(150)}`;
   const { notes } = await runImport({ 'a.json': buildKeepJson({ title }) });
