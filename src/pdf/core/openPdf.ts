@@ -90,6 +90,7 @@ export async function openPdf(
   }
   const document = await readPdfFile(input, pdfContext, async (file) => ({
     ...(await loadDocument(file, { reportProgress })),
+    fileName: input.name,
     lock:
       file.encryption && !input.dropsLock ? readLock(file.encryption, input.password) : undefined,
   }));

@@ -14,6 +14,8 @@ export interface PdfPage {
 export interface PdfDocument {
   /** Several documents may share one context. A reference without an object in it means null. */
   context: LazyContext;
+  /** The name of the input, for errors. */
+  fileName?: string;
   catalogRef: PDFRef;
   catalog: PDFDict;
   info?: PDFDict;

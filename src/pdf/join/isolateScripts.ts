@@ -3,6 +3,7 @@ import { PDFName, PDFStream, type PDFDict } from 'pdf-lib/cjs';
 import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { createTextString, decodeTextBytes, decodeTextString } from '../catalog/textStrings';
+import { runAtLocation } from '../errorLocation';
 import { NameRegistry, type NameScope } from './NameRegistry';
 import { createFieldGetterScript, listDeclaredFunctions, rewriteScript } from './rewriteScript';
 
@@ -41,7 +42,8 @@ export async function isolateScripts(
 ): Promise<void> {
   const functionRegistry = new NameRegistry();
   for (const [input, fieldScope] of fieldScopeByInput) {
-    const scriptByAction = await readScripts(input);
+    const { fileName } = input.document;
+    const scriptByAction = await runAtLocation({ fileName }, () => readScripts(input));
     const scripts = [...scriptByAction.values()];
     const functionScope = functionRegistry.createScope();
     for (const name of scripts.flatMap(listDeclaredFunctions)) functionScope.claimName(name);

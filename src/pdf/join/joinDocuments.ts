@@ -9,6 +9,7 @@ import { joinLocks } from '../core/encryption/pdfLock';
 import { setPages } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getName } from '../core/pdfObjects';
+import { runAtLocation } from '../errorLocation';
 import { concatArrays } from './concatArrays';
 import { joinForms } from './joinForms';
 import { joinLayers } from './joinLayers';
@@ -76,7 +77,9 @@ export async function joinDocuments(documents: readonly PdfDocument[]): Promise<
   const form = await joinForms(inputs, context);
   const outlineItems = inputs.flatMap(({ outline }) => outline);
   const pageLabels = inputs.flatMap((input) => input.pageLabels);
-  const editedMetadata = await copyXmpWithout(first.catalog, XMP_CONFORMANCE_PATTERN);
+  const editedMetadata = await runAtLocation({ fileName: first.fileName }, () =>
+    copyXmpWithout(first.catalog, XMP_CONFORMANCE_PATTERN),
+  );
   const catalog = context.obj({
     Type: 'Catalog',
     ...pickEntries([first.catalog], OPENING_KEYS),

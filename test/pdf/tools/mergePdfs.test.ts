@@ -1,6 +1,10 @@
+import { deflateSync } from 'node:zlib';
+
+import { PDFName } from 'pdf-lib/cjs';
+
 import { mergePdfs } from '../../../src/pdf/tools/mergePdfs';
 import { buildLabeledPdf, formatAnnotation } from '../../support/buildLabeledPdf';
-import { formatStream, toBytes } from '../../support/buildPdf';
+import { buildPdf, formatStream, toBytes, toText } from '../../support/buildPdf';
 import {
   mergeDocuments,
   readAttachments,
@@ -143,6 +147,54 @@ describe('mergePdfs', () => {
     const inputs = [buildLabeledPdf(), toBytes('<html>')].map((bytes) => createPdfInput(bytes));
     await expect(runTool((context) => mergePdfs(inputs, context))).rejects.toMatchObject({
       code: 'unreadable',
+    });
+  });
+});
+
+describe('an error after the inputs are open names the file', () => {
+  const form = '/AcroForm<</Fields[@field]>>';
+  const field = '<</FT/Tx/T(name)>>';
+  const intactInput = createPdfInput(buildLabeledPdf({ catalog: form, objects: { field } }));
+  const oversizedStream = formatStream(
+    toText(deflateSync(new Uint8Array(33 * 1024 * 1024))),
+    '/Filter/FlateDecode',
+  );
+
+  function mergeWithIntactInput(bytes: Uint8Array, index: number) {
+    const inputs = [intactInput];
+    inputs.splice(index, 0, createPdfInput(bytes, { name: 'faulty.pdf' }));
+    return runTool((context) => mergePdfs(inputs, context));
+  }
+
+  it.each([
+    ['joined', 'Annots'],
+    ['compared', 'Group'],
+    ['written', 'PieceInfo'],
+  ])('with an object that proves too deep as it is %s', async (_step, key) => {
+    const bytes = await buildPdf({
+      useObjectStreams: true,
+      edit(document) {
+        let array = document.context.obj([]);
+        for (let depth = 0; depth < 600; depth++) array = document.context.obj([array]);
+        document.getPage(0).node.set(PDFName.of(key), document.context.register(array));
+      },
+    });
+
+    await expect(mergeWithIntactInput(bytes, 1)).rejects.toMatchObject({
+      code: 'nestingTooDeep',
+      params: { fileName: 'faulty.pdf' },
+    });
+  });
+
+  it.each([
+    ['script', `${form}/OpenAction<</S/JavaScript/JS @oversizedStream>>`, 1],
+    ['XMP stream', '/Metadata @oversizedStream', 0],
+  ])('with an oversized %s', async (_kind, catalog, index) => {
+    const bytes = buildLabeledPdf({ catalog, objects: { field, oversizedStream } });
+
+    await expect(mergeWithIntactInput(bytes, index)).rejects.toMatchObject({
+      code: 'streamTooLarge',
+      params: { fileName: 'faulty.pdf' },
     });
   });
 });

@@ -1,6 +1,7 @@
 import type { PDFObject, PDFStream } from 'pdf-lib/cjs';
 
 import type { ByteBuilder } from '../../../utils/ByteBuilder';
+import { locateError } from '../../errorLocation';
 import { isMalformedPdfError } from '../../PdfError';
 import { decodeStream } from '../decodeStream';
 import type { DeferredObjects, GetObjectNumber } from '../LazyContext';
@@ -42,13 +43,13 @@ export class ObjectStream implements DeferredObjects {
   }
 
   parseObjectAt(index: number): PDFObject | undefined {
-    return this.createParser(index).readObject();
+    return this.runParser(() => this.createParser(index).readObject());
   }
 
   copyObjectAt(index: number, output: ByteBuilder, getObjectNumber: GetObjectNumber): boolean {
     const parser = this.createParser(index);
     let offset = parser.getOffset();
-    const tokens = parser.scanObject();
+    const tokens = this.runParser(() => parser.scanObject());
     if (!tokens) return false;
     for (const { ref, start, end } of tokens) {
       output.appendRange(this.bytes, offset, start);
@@ -59,6 +60,15 @@ export class ObjectStream implements DeferredObjects {
     }
     output.appendRange(this.bytes, offset, parser.getOffset());
     return true;
+  }
+
+  /** A deferred object is parsed by whichever step needs it first, which cannot tell its file. */
+  private runParser<Result>(parse: () => Result): Result {
+    try {
+      return parse();
+    } catch (error) {
+      throw locateError(error, { fileName: this.refs.fileName });
+    }
   }
 
   private createParser(index: number): ObjectParser {

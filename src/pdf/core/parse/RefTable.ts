@@ -17,13 +17,15 @@ const GENERATION_FACTOR = 2 ** 32;
  */
 export class RefTable {
   readonly context: LazyContext;
+  readonly fileName: string | undefined;
   private readonly refsByKey = new NumberMap<PDFRef>();
   /** Indexed by a reference's number minus `firstRefNumber`. */
   private readonly keys: number[] = [];
   private readonly firstRefNumber: number;
 
-  constructor(context: LazyContext) {
+  constructor(context: LazyContext, fileName?: string) {
     this.context = context;
+    this.fileName = fileName;
     this.firstRefNumber = context.largestObjectNumber + 1;
   }
 
