@@ -58,10 +58,11 @@ export class ContentScanner {
       }
     }
     this.offset = offset;
+    this.operandsEnd = offset;
     return undefined;
   }
 
-  /** Returns all the text that precedes the last operator. */
+  /** Returns all the text that precedes the last operator or, at the end, that follows it. */
   getOperandBytes(): Uint8Array {
     return this.bytes.subarray(this.operandsStart, this.operandsEnd);
   }

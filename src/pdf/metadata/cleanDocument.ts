@@ -5,6 +5,8 @@ import { createFileId, type PdfDocument } from '../core/pdfDocument';
 import { getName, getOneOrMany } from '../core/pdfObjects';
 import type { WriteOptions } from '../core/PdfWriter';
 import { visitDicts } from '../core/visitDicts';
+import { getResourceContent } from '../select/resources';
+import { removeContentPaths } from './removeContentPaths';
 import { removeImageMetadata } from './removeImageMetadata';
 import { removeMetadataEntries } from './removeMetadataEntries';
 import { removePathEntries, removePathKeys } from './removePathEntries';
@@ -38,7 +40,7 @@ export async function cleanDocument(document: PdfDocument): Promise<CleanedDocum
       .map((entry) => context.lookup(entry)),
   );
   async function transformStream(stream: PDFStream): Promise<PDFStream> {
-    if (pageContents.has(stream)) return stream;
+    if (pageContents.has(stream) || getResourceContent(stream)) return removeContentPaths(stream);
     // XMP gets this far only if something other than a /Metadata entry refers to it.
     if (getName(stream.dict, 'Type') === 'Metadata') return context.stream('');
     return removeUntypedPhotoMetadata(await removeImageMetadata(stream));

@@ -7,9 +7,14 @@ import { removeLocalPaths, shortenHomePaths, shortenLocalPaths } from './localPa
 
 const FILE_KEYS = ['F', 'UF', 'DOS', 'Mac', 'Unix', 'Desc', 'URI'];
 const LABEL_KEYS = ['Name', 'NM', 'Title', 'TU'];
-const CLEANERS_BY_KEY = new Map([
+/** For the texts that both a tag and marked content can have. */
+export const TAG_CLEANERS_BY_KEY = new Map([
   // Word and PowerPoint describe a picture by the path that it was inserted from.
   [PDFName.of('Alt'), removeLocalPaths],
+  [PDFName.of('ActualText'), shortenHomePaths],
+]);
+const CLEANERS_BY_KEY = new Map([
+  ...TAG_CLEANERS_BY_KEY,
   ...FILE_KEYS.map((key) => [PDFName.of(key), shortenLocalPaths] as const),
   ...LABEL_KEYS.map((key) => [PDFName.of(key), shortenHomePaths] as const),
 ]);

@@ -1,5 +1,7 @@
 import { deflateSync } from 'node:zlib';
 
+import { PDFHexString } from 'pdf-lib/cjs';
+
 import { listUncleanableAttachments, removeMetadata } from '../../../src/pdf/tools/removeMetadata';
 import { appendRevision } from '../../support/appendRevision';
 import {
@@ -53,6 +55,11 @@ function createImageSyntax(data: string, entries: string): PdfSyntax {
 
 function createPageSyntax(entries: string): PdfSyntax {
   return { pages: { 1: { entries } }, objects: { xmp: XMP } };
+}
+
+function createContentSyntax(content: string): PdfSyntax {
+  const data = toText(deflateSync(toBytes(content)));
+  return { objects: { content1: formatStream(data, '/Filter/FlateDecode') } };
 }
 
 function createCommentSyntax(entries: string): PdfSyntax {
@@ -129,6 +136,28 @@ describe('removeMetadata', () => {
       "a path in a picture's description",
       { catalog: '/StructTreeRoot<</K<</Alt(/home/SECRET/a.png)>>>>' },
     ],
+    [
+      "a path in a tag's replacement text",
+      { catalog: '/StructTreeRoot<</K<</ActualText(/home/SECRET/a.png)>>>>' },
+    ],
+    [
+      'a path in the description of marked content',
+      createContentSyntax('/Figure<</Alt (C:\\\\Users\\\\SECRET\\\\a.png)>>BDC EMC'),
+    ],
+    [
+      "a path in a form's marked content",
+      createXObjectSyntax(formatFormXObject('/Span<</ActualText(/Users/SECRET/a.png)>>DP')),
+    ],
+    [
+      'a path in marked content whose operator is in the next stream',
+      {
+        objects: {
+          content1: '[@operands @operator]',
+          operands: formatStream('/Figure<</Alt(/home/SECRET/a.png)>>'),
+          operator: formatStream('BDC EMC'),
+        },
+      },
+    ],
     ["a linked file's directory", createCommentSyntax('/A<</S/URI/URI(file:///C:/SECRET/a.doc)>>')],
   ])('removes %s from the bytes', async (_, syntax) => {
     expect(await readCleanedContent(syntax)).not.toContain('SECRET');
@@ -172,6 +201,23 @@ describe('removeMetadata', () => {
       'a palette that starts like a JPEG',
       createXfaImageSyntax('\xff\xd8\xff\xfe\0\x04ab'),
       '\xfe\0\x04ab',
+    ],
+    [
+      'the content around a UTF-16 path in marked content',
+      createContentSyntax(
+        `q/Span<</ActualText${PDFHexString.fromText('/home/zoë/a.png')}/Alt(Logo)/MCID 1>>BDC EMC Q`,
+      ),
+      'q/Span<</ActualText(a.png)/Alt(Logo)/MCID 1>>BDC EMC Q',
+    ],
+    [
+      'a system path in replacement text',
+      createContentSyntax('/Span<</ActualText(/var/log/a.log)>>BDC EMC'),
+      '(/var/log/a.log)',
+    ],
+    [
+      'a path that a page shows',
+      createContentSyntax('BT(/Alt(/home/ada/a.png))Tj ET'),
+      '/home/ada/a.png',
     ],
     [
       'a tag named Author',
