@@ -5,6 +5,7 @@ import type { Renderer } from '../../../src/pdf/renderer';
 import { RenderError } from '../../../src/pdf/RenderError';
 import type { FileKind } from '../../../src/records/records';
 import type { ByteSource } from '../../../src/utils/byteStreams';
+import { DeviceError } from '../../../src/utils/DeviceError';
 import { CancelledError, throwIfCancelled } from '../../../src/utils/TimeSlicer';
 import { EngineError } from '../../../src/webview/engine/EngineError';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -80,6 +81,51 @@ test("stores a PDF's page count and thumbnail", async () => {
   expect(await storage.getFilePreview(id)).toMatchObject({
     pageCount: 2,
     thumbnailUri: 'data:,page',
+  });
+});
+
+describe('an image file', () => {
+  const imageConverter = {
+    convertToJpeg: jest.fn(async () => storage.fileSystem.putFile('cache', 'small.jpg', 'small')),
+  };
+
+  beforeEach(() => imageConverter.convertToJpeg.mockClear());
+
+  test.each(['jpg', 'png'] as const)(
+    'of kind %s gets a small JPEG as its thumbnail',
+    async (kind) => {
+      const file = await addFile('Photo', 'pixels', kind);
+
+      await runIndexing({ imageConverter });
+
+      expect(imageConverter.convertToJpeg).toHaveBeenCalledWith(
+        storage.getFileUri(file),
+        expect.objectContaining({ maxEdgePixels: 200 }),
+      );
+      expect(await storage.getFilePreview(file.id)).toEqual({
+        id: file.id,
+        status: 'readable',
+        thumbnailUri: `data:image/jpeg;base64,${btoa('small')}`,
+      });
+    },
+  );
+
+  test('is converted only once', async () => {
+    await addFile('Photo', 'pixels', 'jpg');
+
+    await runIndexing({ imageConverter });
+    await runIndexing({ imageConverter });
+
+    expect(imageConverter.convertToJpeg).toHaveBeenCalledTimes(1);
+  });
+
+  test('is marked unreadable if it cannot be decoded', async () => {
+    const { id } = await addFile('Photo', 'damaged', 'jpg');
+    imageConverter.convertToJpeg.mockRejectedValueOnce(new DeviceError('imageConversionFailed'));
+
+    await runIndexing({ imageConverter });
+
+    expect(await storage.getFilePreview(id)).toEqual({ id, status: 'unreadable' });
   });
 });
 
