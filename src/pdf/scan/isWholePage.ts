@@ -5,6 +5,7 @@ import {
   getColor,
   getLuminance,
   getMedianColor,
+  mapChannels,
   type Color,
   type ColorPlanes,
   type Plane,
@@ -38,6 +39,9 @@ const ADJOINING_MARK_LIMITS = [
 ];
 const MAX_EXTERIOR_MARK_SHARE = 0.5;
 const MIN_EXTERIOR_PAPER_BRIGHTNESS = 0.85;
+// An edge goes on if it has this length beyond a corner, with a contrast within this share of its own.
+const EXTENSION_LENGTH = 32;
+const MAX_EXTENSION_CONTRAST_DEVIATION = 0.2;
 
 function listRays(from: Point, to: Point, { width, height }: Plane): Ray[] {
   const length = Math.hypot(to.x - from.x, to.y - from.y);
@@ -71,11 +75,10 @@ function getSurfaceLuminance({ surfaces }: Scene, index: number | undefined): nu
   return index === undefined ? NaN : getLuminance(...getColor(surfaces, index));
 }
 
-/** The brightness just inside a side, as a share of that just outside it. */
-function getInsideBrightness(scene: Scene, ray: Ray): number {
+/** The brightness just inside a side, as a share of that at `distance` outside it. */
+function getInsideBrightness(scene: Scene, ray: Ray, distance = SIDE_CLEARANCE): number {
   return (
-    getSurfaceLuminance(scene, ray(-SIDE_CLEARANCE)) /
-    getSurfaceLuminance(scene, ray(SIDE_CLEARANCE))
+    getSurfaceLuminance(scene, ray(-SIDE_CLEARANCE)) / getSurfaceLuminance(scene, ray(distance))
   );
 }
 
@@ -102,7 +105,11 @@ function countAdjoiningMarks(scene: Scene, paper: Color, ray: Ray, maxGap: numbe
 
 /** True beside a carpet or a granite top, whose specks would pass for print in a shadow. */
 function leadsOntoSpecks(scene: Scene, ray: Ray): boolean {
-  if (getInsideBrightness(scene, ray) < 1 / MIN_INSIDE_BRIGHTNESS) return false;
+  // The noise in a black band looks like specks too, but it is light again beyond the band.
+  const isLightOutside = [SIDE_CLEARANCE, SIDE_CLEARANCE + MAX_OBSTACLE_WIDTH].some(
+    (distance) => getInsideBrightness(scene, ray, distance) < 1 / MIN_INSIDE_BRIGHTNESS,
+  );
+  if (isLightOutside) return false;
   for (let distance = SIDE_CLEARANCE; distance <= MAX_OBSTACLE_WIDTH; distance++) {
     const index = ray(distance);
     if (index === undefined || scene.marks.values[index]) return true;
@@ -110,8 +117,38 @@ function leadsOntoSpecks(scene: Scene, ray: Ray): boolean {
   return false;
 }
 
+/** The logarithm of the ratio of the colors inside and outside a side. A shadow does not change it. */
+function getContrast({ surfaces }: Scene, ray: Ray): Color {
+  const [inside, outside] = [ray(-SIDE_CLEARANCE), ray(SIDE_CLEARANCE)];
+  if (inside === undefined || outside === undefined) return [0, 0, 0];
+  return mapChannels((channel) => {
+    const { values } = surfaces[channel];
+    return Math.log1p(values[inside]!) - Math.log1p(values[outside]!);
+  });
+}
+
+/** True if the same two surfaces also meet beyond an end of the side, at once or after an obstacle. */
+function extendsBeyondCorner(scene: Scene, from: Point, to: Point): boolean {
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const getPoint = (position: number): Point => ({
+    x: from.x + ((to.x - from.x) * position) / length,
+    y: from.y + ((to.y - from.y) * position) / length,
+  });
+  const getMedianContrast = (start: number, end: number): Color =>
+    getMedianColor(
+      listRays(getPoint(start), getPoint(end), scene.marks).map((ray) => getContrast(scene, ray)),
+    );
+  const sideContrast = getMedianContrast(0, length);
+  const matchesSide = (contrast: Color): boolean =>
+    Math.hypot(...mapChannels((channel) => contrast[channel] - sideContrast[channel])) <
+    MAX_EXTENSION_CONTRAST_DEVIATION * Math.hypot(...sideContrast);
+  return [0, MAX_OBSTACLE_WIDTH]
+    .flatMap((gap) => [-gap - EXTENSION_LENGTH, length + gap])
+    .some((start) => matchesSide(getMedianContrast(start, start + EXTENSION_LENGTH)));
+}
+
 /**
- * True if `outline` holds print on paper, and the print does not go on beyond it. It would if the
+ * True if `outline` holds print on paper, and neither goes on beyond it. They would if the
  * outline followed a fold, a shadow, a table or a picture within the page.
  */
 export function isWholePage(outline: Outline, scene: Scene): boolean {
@@ -137,6 +174,11 @@ export function isWholePage(outline: Outline, scene: Scene): boolean {
       : !isMostly(rays, (ray) => getInsideBrightness(scene, ray) < MIN_INSIDE_BRIGHTNESS),
   );
   if (!hasPaperInside) return false;
+  const hasExtendedSide = corners.some(
+    (corner, index) =>
+      !isBorder[index] && extendsBeyondCorner(scene, corner, corners[(index + 1) & 3]!),
+  );
+  if (hasExtendedSide) return false;
   if (sides.every((rays) => isMostly(rays, (ray) => leadsOntoSpecks(scene, ray)))) return true;
   return ADJOINING_MARK_LIMITS.every(({ maxGap, maxShare }) => {
     const counts = sides.flat().map((ray) => countAdjoiningMarks(scene, paper, ray, maxGap));
