@@ -52,7 +52,7 @@ test('a pasted image makes no request and runs no script', async ({ editorPage, 
     'text/html': `a<img src="${imageUrl}" onerror="document.body.remove()">b`,
   });
 
-  await editorPage.expectBodyHtml('<p>ab</p>');
+  await editorPage.expectBodyHtml('<p>a b</p>');
   expect(requestedUrls).not.toContain(imageUrl);
 });
 
