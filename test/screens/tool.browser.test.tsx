@@ -39,7 +39,7 @@ describe('while a job runs', () => {
       await resumption;
       return phoneFileSystem.createWriter(uri);
     });
-    await pressControl('PDFs to ZIP');
+    await pressControl('Create ZIP');
     await screen.findByRole('progressbar', { name: 'Progress' });
   });
 
