@@ -11,9 +11,9 @@ export type SourceMethods = {
 };
 
 // Without a JIT, the app encodes a chunk in under 10 ms.
-const READ_CHUNK_BYTES = 512 * 1024;
+const READ_CHUNK_BYTES = 128 * 1024;
 // Both sides and the bridge then work at the same time.
-const PARALLEL_READ_COUNT = 3;
+const PARALLEL_READ_COUNT = 6;
 
 /** The sources that the other side of a channel may read. */
 export class SourceRegistry {

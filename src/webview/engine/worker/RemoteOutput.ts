@@ -2,10 +2,10 @@ import { withRangeCopy, type ByteSource, type OutputSink } from '../../../utils/
 import type { OutputSegment } from '../messages';
 
 // The app handles a message without yielding, so each limit is about 10 ms of its time.
-const MAX_NEW_BYTES = 256 * 1024;
+const MAX_NEW_BYTES = 128 * 1024;
 const MAX_COPIED_BYTES = 4 * 1024 * 1024;
 // The worker runs ahead of the app by at most this many messages.
-const MAX_PENDING_MESSAGES = 3;
+const MAX_PENDING_MESSAGES = 4;
 
 /** Sends an operation's output to the app in batches. A range of an input is sent as a reference. */
 export class RemoteOutput implements OutputSink {
