@@ -1,4 +1,5 @@
 import type { JpegConversion } from '../device/device';
+import { encodeScanRange } from '../pdf/image/jpegScanRange';
 import { attemptCleanup } from '../storage/attemptCleanup';
 import type { ImageServices, InputServices, JobInput } from './jobInput';
 import type { OpenedInput } from './toolDefinition';
@@ -21,9 +22,11 @@ export async function readAsJpeg(
 }
 
 export async function openInput(input: JobInput, services: InputServices): Promise<OpenedInput> {
+  const source = await services.fileSystem.openSource(input.uri);
   return {
     ...input,
-    source: await services.fileSystem.openSource(input.uri),
+    source,
+    locateJpegScan: async () => encodeScanRange(await source.read(0, source.size)),
     convertToJpeg: () => readAsJpeg(input.uri, FULL_SIZE_CONVERSION, services),
   };
 }

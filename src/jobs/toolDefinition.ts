@@ -68,6 +68,7 @@ export interface OpenedInput extends JobInput, PdfInput {
   /** In a preview, `source` has only this page, and the facts are those of the whole file. */
   previewPageIndex?: number;
   convertToJpeg(): Promise<Uint8Array>;
+  locateJpegScan(): Promise<Uint8Array>;
 }
 
 export interface ToolDefinition<Options, Result> {

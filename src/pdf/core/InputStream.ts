@@ -1,6 +1,6 @@
-import { PDFStream, type PDFContext, type PDFDict, type PDFRawStream } from 'pdf-lib/cjs';
+import { PDFStream, type PDFContext, type PDFDict } from 'pdf-lib/cjs';
 
-import type { ByteRange } from '../../utils/byteStreams';
+import { concatBytes, type ByteRange } from '../../utils/byteStreams';
 import { getNumber } from './pdfObjects';
 
 /** A stream's bytes, or the range of an input file that holds them as they are. */
@@ -30,13 +30,12 @@ export function getStreamLength(stream: PDFStream): number {
     : stream.data.length;
 }
 
-/** A stream in memory that is written as `parts`, so that ranges of an input need not be sent. */
+/** A stream that is written as `parts`, so that ranges of an input need not be read. */
 export class SplicedStream extends InputStream {
   readonly parts: readonly StreamData[];
 
-  /** `parts` must hold the same bytes as `stream`. */
-  constructor(stream: PDFRawStream, parts: readonly StreamData[]) {
-    super(stream.dict, stream.contents);
+  constructor(dict: PDFDict, parts: readonly StreamData[]) {
+    super(dict, async () => concatBytes(await Promise.all(parts.map(readStreamData))));
     this.parts = parts;
   }
 }
@@ -45,6 +44,10 @@ export class SplicedStream extends InputStream {
 export async function getStreamData(stream: PDFStream): Promise<StreamData> {
   if (!(stream instanceof InputStream)) return stream.getContents();
   return typeof stream.data === 'function' ? stream.data() : stream.data;
+}
+
+export async function getStreamParts(stream: PDFStream): Promise<readonly StreamData[]> {
+  return stream instanceof SplicedStream ? stream.parts : [await getStreamData(stream)];
 }
 
 async function readStreamData(data: StreamData): Promise<Uint8Array> {

@@ -6,7 +6,7 @@ import { createEncryptor } from './encryption/createEncryptor';
 import { declareEncryption } from './encryption/declareEncryption';
 import { takeCryptFilter } from './encryption/exemptions';
 import { deflateBytes, deflateThoroughly } from './flate';
-import { getStreamData, readStreamBytes, SplicedStream } from './InputStream';
+import { getStreamParts, readStreamBytes } from './InputStream';
 import type { PdfDocument } from './pdfDocument';
 import { getDict } from './pdfObjects';
 import { RefMap } from './RefMap';
@@ -167,14 +167,13 @@ export class PdfWriter {
     const { transformStream } = this.options;
     const stream = transformStream ? await transformStream(original) : original;
     const { encryptor } = this.serializeOptions;
-    const data = encryptor
-      ? encryptor.encryptBytes(await readStreamBytes(stream))
-      : await getStreamData(stream);
+    const parts = encryptor
+      ? [encryptor.encryptBytes(await readStreamBytes(stream))]
+      : await getStreamParts(stream);
     const dict = encryptor ? stream.dict.clone() : stream.dict;
     // One that is left in an unencrypted input would mark the ciphertext as plaintext.
     if (encryptor) takeCryptFilter(dict);
     const entries = serializeEntries(dict, this.serializeOptions, PDFName.Length);
-    const parts = stream instanceof SplicedStream && !encryptor ? stream.parts : [data];
     this.file.addStream(objectNumber, entries, parts);
   }
 }

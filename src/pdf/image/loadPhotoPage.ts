@@ -13,6 +13,7 @@ import {
   QUALITY_LEVELS,
   type ImageQuality,
 } from './imageQuality';
+import { parseJpegHeader } from './jpegScanRange';
 import type { ImageSize } from './offscreenCanvas';
 import { getUprightSize, turnOrientation } from './orientation';
 import { createRgbImage, type ImageFile, type PdfImage } from './pdfImage';
@@ -114,8 +115,11 @@ export async function loadPhotoPage(
 ): Promise<ImagePage> {
   const { name } = input;
   const { quality, scanColor, edit = NO_EDIT } = options;
-  const file = await readImageFile(input);
-  if (scanColor || isCropped(edit.corners)) {
+  const isEdited = scanColor !== undefined || isCropped(edit.corners);
+  const scanRange = !isEdited && quality === 'original' && (await input.locateJpegScan?.());
+  const file =
+    (scanRange && (await parseJpegHeader(input.source, scanRange))) || (await readImageFile(input));
+  if (isEdited) {
     return runWithDecodedPhoto(file, name, (photo) => createEditedPage(photo, options));
   }
 

@@ -15,7 +15,7 @@ export interface PdfImage extends EncodedImage {
   palette?: Uint8Array;
   iccProfile?: { bytes: Uint8Array; isDeflated: boolean };
   isInvertedCmyk?: boolean;
-  /** The same as `bytes`, with what is unchanged given as a range of the image's file. */
+  /** Written instead of `bytes`, with what is unchanged given as a range of the image's file. */
   parts?: StreamData[];
 }
 
@@ -88,5 +88,5 @@ export function registerImage(context: PDFContext, image: PdfImage): PDFRef {
     Filter: FILTERS[image.encoding],
     DecodeParms: parameters[image.encoding],
   });
-  return context.register(image.parts ? new SplicedStream(stream, image.parts) : stream);
+  return context.register(image.parts ? new SplicedStream(stream.dict, image.parts) : stream);
 }

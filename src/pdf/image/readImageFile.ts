@@ -12,6 +12,8 @@ export interface ImageInput {
   source: ByteSource;
   /** Converts the image with the platform's decoders. Only called for other formats, like HEIC. */
   convertToJpeg(): Promise<Uint8Array>;
+  /** Runs `encodeScanRange` on the app's side of the bridge. */
+  locateJpegScan?(): Promise<Uint8Array>;
 }
 
 /** Goes by the first bytes, because Android's picker names HEIC files `.jpeg`. */
