@@ -19,14 +19,12 @@ const TEXT_START = { x: 180, y: 180 };
 /** Returns a JPEG of `text`, which starts at the page's center. */
 async function photographText(text: string, clockwiseDegrees = 0) {
   const pdf = await PDFDocument.create();
-  pdf
-    .addPage(PAGE_SIZE)
-    .drawText(text, {
-      ...TEXT_START,
-      size: 11,
-      lineHeight: 14,
-      rotate: degrees(-clockwiseDegrees),
-    });
+  pdf.addPage(PAGE_SIZE).drawText(text, {
+    ...TEXT_START,
+    size: 11,
+    lineHeight: 14,
+    rotate: degrees(-clockwiseDegrees),
+  });
   const request = { pageIndex: 0, dotsPerInch: 200, jpegQuality: 0.9 };
   const input = createPdfInput(await pdf.save());
   return (
