@@ -104,6 +104,8 @@ test.describe('in a long note', () => {
   test('Enter at the start of a section does not move the line above', async ({ editorPage }) => {
     const lineIndex = await moveToSectionStart(editorPage.body);
     const lineAbove = editorPage.body.getByText(LINE_TEXTS[lineIndex - 1]!);
+    // The click can leave the caret at the bottom edge, where Enter has to scroll.
+    await lineAbove.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await waitForFrames(editorPage.body);
     const boxBefore = await lineAbove.boundingBox();
     await editorPage.pressKeys('Enter', 'Enter');
