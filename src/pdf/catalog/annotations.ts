@@ -1,9 +1,10 @@
 import { PDFDict, PDFName, PDFStream, type PDFArray, type PDFObject } from 'pdf-lib/cjs';
 
 import type { PdfPage } from '../core/pdfDocument';
-import { getArray, getDict } from '../core/pdfObjects';
+import { getArray, getDict, getNumber } from '../core/pdfObjects';
 
 const ANNOTATION_KEYS = ['Rect', 'FT', 'Dest'].map((key) => PDFName.of(key));
+const HIDDEN_OR_NO_VIEW_FLAGS = 0b10_0010;
 
 export interface Annotation {
   /** The object as the page lists it: a reference, or `dict` itself. */
@@ -26,6 +27,10 @@ export function listAnnotations(pages: readonly PdfPage[]): Annotation[] {
     }
   }
   return annotations;
+}
+
+export function isHiddenAnnotation(annotation: PDFDict): boolean {
+  return ((getNumber(annotation, 'F') ?? 0) & HIDDEN_OR_NO_VIEW_FLAGS) !== 0;
 }
 
 function resolveValues(dict: PDFDict | undefined): (PDFObject | undefined)[] {

@@ -47,7 +47,7 @@ function listStreamResources(resources: PDFDict | undefined): ResourceUse[] {
   });
 }
 
-export function scanResourceUses(bytes: Uint8Array): ResourceUse[] {
+function scanResourceUses(bytes: Uint8Array): ResourceUse[] {
   const scanner = new ContentScanner(bytes);
   const uses: ResourceUse[] = [];
   const savedMatrices: Matrix[] = [];

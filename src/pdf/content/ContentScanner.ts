@@ -62,6 +62,11 @@ export class ContentScanner {
     return undefined;
   }
 
+  /** Returns the offset at which the last operator starts. */
+  getOperatorOffset(): number {
+    return this.operandsEnd;
+  }
+
   /** Returns all the text that precedes the last operator or, at the end, that follows it. */
   getOperandBytes(): Uint8Array {
     return this.bytes.subarray(this.operandsStart, this.operandsEnd);

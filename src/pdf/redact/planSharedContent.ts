@@ -1,151 +1,147 @@
-import { PDFStream, type PDFContext } from 'pdf-lib/cjs';
+import type { PDFObject } from 'pdf-lib/cjs';
 
-import { scanResourceUses } from '../compress/measureDrawnImages';
-import { decodeContent } from '../content/decodeContent';
-import type { Matrix } from '../contentStream';
-import { getStreamLength } from '../core/InputStream';
 import { getPage } from '../core/pageTree';
-import type { PdfDocument, PdfPage } from '../core/pdfDocument';
-import { getDict, getName } from '../core/pdfObjects';
+import type { PdfDocument } from '../core/pdfDocument';
+import { getDict } from '../core/pdfObjects';
 import {
   intersectBoxes,
   invertMatrix,
   multiplyMatrices,
-  readBox,
-  readMatrix,
   transformBox,
   type Box,
 } from '../geometry';
 import { getPageFrame } from '../getPageFrame';
-import type { Size } from '../pageSizes';
-import { isUnreadablePdfError } from '../PdfError';
-import { getPageContent, getResource, getResourceContent, type Content } from '../select/resources';
+import { shareDuplicates } from '../share/shareDuplicates';
+import { listPagePaints } from './listPagePaints';
+import { listPageSources } from './listPageSources';
+import { intersectOptionalBoxes, type Paint } from './paintState';
 import type { PagePlan } from './planRedaction';
 
-/** A content stream, a form or an image on one page. */
-interface Placement {
-  stream: PDFStream;
-  /** Maps the stream's space to the page's frame. */
-  matrix: Matrix;
-  /** In the stream's space. A content stream has none. */
-  bounds?: Box;
+export interface SharedContentPlan {
+  /** For the further pages that become pictures. */
+  plans: PagePlan[];
+  /** The objects that hold marked content which no page shows. None may be in the output. */
+  secretSources: ReadonlySet<PDFObject>;
 }
 
-/** The marks on one placement, in the frame of its page. */
-interface MarkedPlacement extends Placement {
-  boxes: Box[];
+/** The part of a paint that lies under a mark, in the frame of its page. */
+interface MarkedPart {
+  paint: Paint;
+  box: Box;
 }
 
-const UNIT_BOX: Box = { left: 0, bottom: 0, right: 1, top: 1 };
 const TOLERANCE_POINTS = 1;
+// A thumbnail holds the content without showing it legibly.
+const MIN_SHOWN_SCALE = 0.5;
 
-/** `pruneResources` fails the job if unreadable content may use a marked page's resources. */
-async function readContent(context: PDFContext, { streams }: Content): Promise<Uint8Array> {
-  try {
-    return await decodeContent(context, streams);
-  } catch (error) {
-    if (isUnreadablePdfError(error)) return new Uint8Array();
-    throw error;
-  }
+function createUnmarkedPlan(pageIndex: number): PagePlan {
+  return {
+    pageIndex,
+    isRebuilt: true,
+    isSearchable: false,
+    markCount: 0,
+    marks: [],
+    coveredTexts: [],
+    skippedMatchCount: 0,
+    skippedRectangles: [],
+  };
 }
 
-async function listPlacements(page: PdfPage, includesXObjects: boolean): Promise<Placement[]> {
-  const { context } = page.dict;
-  const pageContent = getPageContent(page.dict);
-  const pageMatrix = invertMatrix(getPageFrame(page).matrix);
-  // Only the largest content stream counts, because unrelated pages share ones such as `q` and `Q`.
-  const placements: Placement[] = pageContent.streams
-    .map((entry) => context.lookup(entry))
-    .filter((stream) => stream instanceof PDFStream)
-    .sort((first, second) => getStreamLength(second) - getStreamLength(first))
-    .slice(0, 1)
-    .map((stream) => ({ stream, matrix: pageMatrix }));
-  if (!includesXObjects) return placements;
-
-  const visitedForms = new Set<PDFStream>();
-  // The loop also visits the forms that it appends.
-  const contents = [{ ...pageContent, matrix: pageMatrix }];
-  for (const content of contents) {
-    const xObjects = getDict(content.resources ?? pageContent.resources, 'XObject');
-    if (!xObjects) continue;
-    for (const use of scanResourceUses(await readContent(context, content))) {
-      const stream = use.category === 'XObject' && getResource(xObjects, use.name);
-      if (!(stream instanceof PDFStream) || visitedForms.has(stream)) continue;
-      const formContent = getResourceContent(stream);
-      const useMatrix = multiplyMatrices(use.matrix, content.matrix);
-      const matrix = multiplyMatrices(readMatrix(stream.dict), useMatrix);
-      const bounds = formContent ? readBox(stream.dict, 'BBox') : UNIT_BOX;
-      placements.push({ stream, matrix, bounds });
-      if (!formContent) continue;
-      visitedForms.add(stream);
-      contents.push({ ...formContent, matrix });
-    }
-  }
-  return placements;
-}
-
-async function listMarkedPlacements(
-  page: PdfPage,
-  { marks }: PagePlan,
-): Promise<MarkedPlacement[]> {
-  const { width, height } = getPageFrame(page);
-  const pageBox = { left: 0, bottom: 0, right: width, top: height };
-  const markBoxes = marks.flatMap(
-    ({ left, top, right, bottom }) =>
-      intersectBoxes({ left, right, top: height - top, bottom: height - bottom }, pageBox) ?? [],
+function listMarkedParts(paints: readonly Paint[], markBoxes: readonly Box[]): MarkedPart[] {
+  return paints.flatMap((paint) =>
+    markBoxes
+      .flatMap((markBox) => intersectOptionalBoxes(markBox, paint.bounds) ?? [])
+      .map((box) => ({ paint, box })),
   );
-  return (await listPlacements(page, true)).flatMap((placement) => {
-    const bounds = placement.bounds ? transformBox(placement.bounds, placement.matrix) : pageBox;
-    const boxes = markBoxes.flatMap((box) => intersectBoxes(box, bounds) ?? []);
-    return boxes.length > 0 ? { ...placement, boxes } : [];
-  });
 }
 
-/** True if `matrix` puts a marked part of the stream outside a page of `size`. */
-function isMarkCropped(marked: MarkedPlacement, matrix: Matrix, size: Size): boolean {
-  const frameMatrix = multiplyMatrices(invertMatrix(marked.matrix), matrix);
-  return marked.boxes.some((box) => {
-    const { left, bottom, right, top } = transformBox(box, frameMatrix);
-    return Math.max(-left, -bottom, right - size.width, top - size.height) > TOLERANCE_POINTS;
-  });
+function isCoveredBy(box: Box, { canCover, bounds }: Paint): boolean {
+  const overlap = canCover && bounds && intersectBoxes(box, bounds);
+  if (!overlap) return false;
+  return Math.min(overlap.right - overlap.left, overlap.top - overlap.bottom) > TOLERANCE_POINTS;
+}
+
+/** True if the paint at `index` shows all of `part`: legibly, unclipped and with nothing over it. */
+function isShownBy(part: MarkedPart, paints: readonly Paint[], index: number): boolean {
+  const { key, matrix, unclippedBox: limits } = paints[index]!;
+  if (key !== part.paint.key || !limits) return false;
+  const frameMatrix = multiplyMatrices(invertMatrix(part.paint.matrix), matrix);
+  const [a, b, c, d] = frameMatrix;
+  const box = transformBox(part.box, frameMatrix);
+  const overhang = Math.max(
+    limits.left - box.left,
+    limits.bottom - box.bottom,
+    box.right - limits.right,
+    box.top - limits.top,
+  );
+  return (
+    Math.min(Math.hypot(a, b), Math.hypot(c, d)) >= MIN_SHOWN_SCALE &&
+    overhang <= TOLERANCE_POINTS &&
+    !paints.some((paint, laterIndex) => laterIndex > index && isCoveredBy(box, paint))
+  );
+}
+
+/** Removes the parts that `paints` show from `partsBySource`, and each source that has none left. */
+function removeShownParts(
+  partsBySource: Map<PDFObject, MarkedPart[]>,
+  paints: readonly Paint[],
+): void {
+  for (const [index, { source }] of paints.entries()) {
+    const parts = partsBySource.get(source)?.filter((part) => !isShownBy(part, paints, index));
+    if (parts?.length) partsBySource.set(source, parts);
+    else partsBySource.delete(source);
+  }
 }
 
 /**
- * Plans the rebuilding of each further page that holds marked content beyond its edges. A long
- * screenshot or a split spread is one image or stream, of which each page shows a different part.
+ * An object with content under a mark stays in the file only if an unmarked page plainly shows that
+ * content, as with a letterhead. Otherwise every page that draws the object becomes a picture too.
  */
 export async function planSharedContent(
   document: PdfDocument,
   rebuiltPlans: readonly PagePlan[],
-): Promise<PagePlan[]> {
-  const markedByStream = new Map<PDFStream, MarkedPlacement[]>();
-  for (const plan of rebuiltPlans) {
-    for (const marked of await listMarkedPlacements(getPage(document, plan.pageIndex), plan)) {
-      if (!markedByStream.has(marked.stream)) markedByStream.set(marked.stream, []);
-      markedByStream.get(marked.stream)?.push(marked);
+): Promise<SharedContentPlan> {
+  // A page may hold a copy of its own.
+  await shareDuplicates(document, { reportProgress: () => {} });
+  const defaultResources = getDict(getDict(document.catalog, 'AcroForm'), 'DR');
+  const rebuiltIndexes = new Set(rebuiltPlans.map(({ pageIndex }) => pageIndex));
+  const keptPages = [...document.pages.entries()].filter(([index]) => !rebuiltIndexes.has(index));
+  const keptSources = new Set<PDFObject>();
+  for (const [, page] of keptPages) {
+    for (const source of listPageSources(page, defaultResources)) keptSources.add(source);
+  }
+
+  const partsBySource = new Map<PDFObject, MarkedPart[]>();
+  for (const { pageIndex, marks } of rebuiltPlans) {
+    const page = getPage(document, pageIndex);
+    if (!listPageSources(page, defaultResources).some((source) => keptSources.has(source)))
+      continue;
+    const { height } = getPageFrame(page);
+    const markBoxes = marks.map(({ left, top, right, bottom }) => {
+      return { left, right, top: height - top, bottom: height - bottom };
+    });
+    const paints = await listPagePaints(page, defaultResources);
+    const sharedPaints = paints.filter(({ source }) => keptSources.has(source));
+    for (const part of listMarkedParts(sharedPaints, markBoxes)) {
+      if (!partsBySource.has(part.paint.source)) partsBySource.set(part.paint.source, []);
+      partsBySource.get(part.paint.source)?.push(part);
     }
   }
-  const hasMarkedXObject = [...markedByStream.keys()].some(({ dict }) => getName(dict, 'Subtype'));
-  const rebuiltIndexes = new Set(rebuiltPlans.map(({ pageIndex }) => pageIndex));
-  const plans: PagePlan[] = [];
-  for (const [pageIndex, page] of document.pages.entries()) {
-    if (rebuiltIndexes.has(pageIndex)) continue;
-    const frame = getPageFrame(page);
-    const hasCroppedMark = (await listPlacements(page, hasMarkedXObject)).some(
-      ({ stream, matrix }) =>
-        markedByStream.get(stream)?.some((marked) => isMarkCropped(marked, matrix, frame)),
-    );
-    if (!hasCroppedMark) continue;
-    plans.push({
-      pageIndex,
-      isRebuilt: true,
-      isSearchable: false,
-      markCount: 0,
-      marks: [],
-      coveredTexts: [],
-      skippedMatchCount: 0,
-      skippedRectangles: [],
-    });
+
+  const isSecret = (source: PDFObject): boolean => partsBySource.has(source);
+  const drawnSourcesByPage = new Map<number, PDFObject[]>();
+  for (const [pageIndex, page] of keptPages) {
+    if (partsBySource.size === 0) break;
+    if (!listPageSources(page, defaultResources).some(isSecret)) continue;
+    const paints = await listPagePaints(page, defaultResources);
+    removeShownParts(partsBySource, paints);
+    const drawnSources = new Set(paints.map(({ source }) => source));
+    drawnSourcesByPage.set(pageIndex, [...drawnSources].filter(isSecret));
   }
-  return plans;
+  return {
+    plans: [...drawnSourcesByPage]
+      .filter(([, sources]) => sources.some(isSecret))
+      .map(([pageIndex]) => createUnmarkedPlan(pageIndex)),
+    secretSources: new Set(partsBySource.keys()),
+  };
 }

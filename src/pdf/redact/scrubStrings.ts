@@ -1,9 +1,10 @@
 import { PDFArray, PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
+import { isHiddenAnnotation } from '../catalog/annotations';
 import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
 import type { DocumentIndex } from '../catalog/documentIndex';
 import { createTextString, decodeTextBytes, decodeTextString } from '../catalog/textStrings';
-import { createByteString, getDict, getName, getNumber } from '../core/pdfObjects';
+import { createByteString, getDict, getName } from '../core/pdfObjects';
 import { visitDicts } from '../core/visitDicts';
 import type { TextScrubber } from './createTextScrubber';
 
@@ -18,7 +19,6 @@ const VALUE_KEYS = ['V', 'DV'].map((key) => PDFName.of(key));
 const APPEARANCE = PDFName.of('AP');
 const APPEARANCE_STATE = PDFName.of('AS');
 const ADDRESS = PDFName.of('URI');
-const HIDDEN_OR_NO_VIEW_FLAGS = 2 | 32;
 
 /** A long field value may be a stream. */
 async function convertValuesToStrings({ fields }: DocumentIndex): Promise<void> {
@@ -64,9 +64,8 @@ function removeUnsearchedAppearances({ annotations, fields }: DocumentIndex): vo
     const appearances = getDict(dict, 'AP');
     appearances?.delete(PDFName.of('D'));
     appearances?.delete(PDFName.of('R'));
-    const isHidden = ((getNumber(dict, 'F') ?? 0) & HIDDEN_OR_NO_VIEW_FLAGS) !== 0;
     const hasStates = getDict(appearances, 'N') !== undefined;
-    if ((isHidden || !listedDicts.has(dict)) && !hasStates) dict.delete(APPEARANCE);
+    if ((isHiddenAnnotation(dict) || !listedDicts.has(dict)) && !hasStates) dict.delete(APPEARANCE);
   }
 }
 

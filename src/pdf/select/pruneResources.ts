@@ -5,14 +5,7 @@ import type { PdfPage } from '../core/pdfDocument';
 import { getDict, getStringBytes } from '../core/pdfObjects';
 import type { PageSelection } from './pageSelection';
 import { filterNameTree } from './pruneNames';
-import {
-  getPageContent,
-  getResource,
-  getResourceContent,
-  getResourceLists,
-  hasOwnContent,
-  type Content,
-} from './resources';
+import { collectListedResources, getPageContent, getResource, type Content } from './resources';
 import { ResourceTracker } from './ResourceTracker';
 
 const DEFAULT_APPEARANCE = PDFName.of('DA');
@@ -49,28 +42,6 @@ function getFormContent(selection: PageSelection): Content {
     if (bytes) content.streams.push(context.stream(bytes));
   }
   return content;
-}
-
-/** Collects the resources with content of their own that `roots` list, directly or not. */
-function collectListedResources(roots: readonly Content[]): Set<PDFObject> {
-  const resources = new Set<PDFObject>();
-  const visited = new Set<PDFObject>();
-  const stack = [...roots];
-  for (let content = stack.pop(); content; content = stack.pop()) {
-    for (const list of getResourceLists(content)) {
-      if (visited.has(list)) continue;
-      visited.add(list);
-      for (const name of list.keys()) {
-        const resource = getResource(list, name);
-        if (!resource || visited.has(resource)) continue;
-        visited.add(resource);
-        if (hasOwnContent(resource)) resources.add(resource);
-        const nestedContent = getResourceContent(resource);
-        if (nestedContent) stack.push(nestedContent);
-      }
-    }
-  }
-  return resources;
 }
 
 /** Removes each resource that `candidateContents` list and that `keptContents` do not use. */

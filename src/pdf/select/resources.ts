@@ -58,7 +58,29 @@ export function getResource(list: PDFDict | undefined, name: PDFName): PDFObject
 }
 
 /** False for a resource that tells nothing about a page, such as a standard font or a line width. */
-export function hasOwnContent(resource: PDFObject): boolean {
+function hasOwnContent(resource: PDFObject): boolean {
   if (resource instanceof PDFDict) return CONTENT_KEYS.some((key) => resource.has(key));
   return resource instanceof PDFStream;
+}
+
+/** Collects the resources with content of their own that `roots` list, directly or not. */
+export function collectListedResources(roots: readonly Content[]): Set<PDFObject> {
+  const resources = new Set<PDFObject>();
+  const visited = new Set<PDFObject>();
+  const stack = [...roots];
+  for (let content = stack.pop(); content; content = stack.pop()) {
+    for (const list of getResourceLists(content)) {
+      if (visited.has(list)) continue;
+      visited.add(list);
+      for (const name of list.keys()) {
+        const resource = getResource(list, name);
+        if (!resource || visited.has(resource)) continue;
+        visited.add(resource);
+        if (hasOwnContent(resource)) resources.add(resource);
+        const nestedContent = getResourceContent(resource);
+        if (nestedContent) stack.push(nestedContent);
+      }
+    }
+  }
+  return resources;
 }

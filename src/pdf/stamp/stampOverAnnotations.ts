@@ -10,7 +10,7 @@ import {
 } from 'pdf-lib/cjs';
 
 import { encodeLatin1 } from '../../utils/latin1';
-import { listAnnotations } from '../catalog/annotations';
+import { isHiddenAnnotation, listAnnotations } from '../catalog/annotations';
 import { getAppearancePlacement, getFormBounds } from '../catalog/appearances';
 import { copyEntries } from '../catalog/copyEntries';
 import { decodeOptionalStream } from '../catalog/decodeOptionalStream';
@@ -18,7 +18,7 @@ import { isWidget } from '../catalog/formFields';
 import { ContentScanner } from '../content/ContentScanner';
 import { formatNumbers, formatTransform, registerContent } from '../contentStream';
 import type { PdfDocument, PdfPage } from '../core/pdfDocument';
-import { getDict, getName, getNumber, getOneOrMany } from '../core/pdfObjects';
+import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
 import { intersectBoxes, invertMatrix, readBox, readNumbers, type Box } from '../geometry';
 import { scanResourcePaths } from '../select/scanResourcePaths';
 import type { Stamp } from './PageStamper';
@@ -27,8 +27,6 @@ type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;
 
 const AREA_OPERATORS = new Set(['f', 'F', 'f*', 'b', 'b*', 'B', 'B*', 'sh', 'Do', 'BI']);
 const TRANSPARENT_SUBTYPES = new Set<string | undefined>(['Highlight', 'Link', 'Popup']);
-// Hidden and NoView.
-const HIDDEN_FLAGS = 0b10_0010;
 const FILL_COLOR_OPERATORS: Record<number, string | undefined> = { 1: 'g', 3: 'rg', 4: 'k' };
 
 function registerForm(context: PDFContext, box: Box, operators: string, entries: Entries): PDFRef {
@@ -144,8 +142,7 @@ export async function stampOverAnnotations(
   const overlays: PDFRef[] = [];
   let backgrounds = '';
   for (const { dict } of listAnnotations([page])) {
-    const isHidden = ((getNumber(dict, 'F') ?? 0) & HIDDEN_FLAGS) !== 0;
-    if (isHidden || TRANSPARENT_SUBTYPES.has(getName(dict, 'Subtype'))) continue;
+    if (isHiddenAnnotation(dict) || TRANSPARENT_SUBTYPES.has(getName(dict, 'Subtype'))) continue;
     const box = readBox(dict, 'Rect');
     if (!box || !stamp.boxes.some((stampBox) => intersectBoxes(box, stampBox))) continue;
     const getStampCopy = (): PDFRef => registerStampCopy(page, stamp, box);

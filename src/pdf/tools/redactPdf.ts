@@ -28,6 +28,7 @@ import type { PdfInput, ToolContext } from '../toolContext';
 
 const PLAN_END_PROGRESS = 0.2;
 const WRITE_END_PROGRESS = 0.85;
+const EMPTY_FORM = { Subtype: 'Form', BBox: [0, 0, 0, 0] };
 
 /** A comment or a field that shows an unticked match keeps its text. */
 function collectSkippedDicts(document: PdfDocument, plans: readonly PagePlan[]): Set<PDFDict> {
@@ -56,7 +57,8 @@ async function writeRedactedPdf(
   const rebuiltPlans = plans.filter(({ isRebuilt }) => isRebuilt);
   const scrubText = createTextScrubber(terms);
   const document = await openPdf(input, scaleProgress(context, 0, 0.1));
-  rebuiltPlans.push(...(await planSharedContent(document, rebuiltPlans)));
+  const sharedContent = await planSharedContent(document, rebuiltPlans);
+  rebuiltPlans.push(...sharedContent.plans);
   await assertIntactPages(
     document,
     new Set([...plans, ...rebuiltPlans].map(({ pageIndex }) => pageIndex)),
@@ -75,6 +77,9 @@ async function writeRedactedPdf(
   const finishContext = scaleProgress(context, 0.9, 1);
   const writer = new PdfWriter(document, await context.createOutput(), finishContext, {
     replacements,
+    // No page draws these any longer, but something that is never drawn can still refer to them.
+    transformStream: async (stream) =>
+      sharedContent.secretSources.has(stream) ? document.context.stream('', EMPTY_FORM) : stream,
   });
   const textWriter = new InvisibleTextWriter(document.context);
   const { reportProgress } = scaleProgress(context, 0.1, 0.9);
