@@ -5,9 +5,9 @@ import { createUniqueFileName } from '../utils/fileNames';
 import { attemptCleanup } from './attemptCleanup';
 import {
   applyFileName,
-  compareNewestFirst,
   createOutputFiles,
   EXPORTS_DIRECTORY,
+  sortNewestFirst,
   type WrittenOutput,
 } from './outputFiles';
 import type { OutputFile } from '../records/records';
@@ -25,9 +25,11 @@ function listPossibleNames({ name, pendingName }: FileRecord): string[] {
 
 /** Returns `record` under the name that its file has on disk, or undefined if it has no file. */
 function locateFile(record: FileRecord, diskNames: ReadonlySet<string>): OutputFile | undefined {
+  // The same object, so that a new listing renders no row again.
+  if (record.pendingName === undefined) return diskNames.has(record.name) ? record : undefined;
   const { pendingName, ...file } = record;
   if (diskNames.has(file.name)) return file;
-  return pendingName && diskNames.has(pendingName) ? applyFileName(file, pendingName) : undefined;
+  return diskNames.has(pendingName) ? applyFileName(file, pendingName) : undefined;
 }
 
 /**
@@ -43,7 +45,7 @@ export class FileRepository {
   constructor(store: KeyValueStore, fileSystem: FileSystem, deleteDependents: DeleteDependents) {
     this.deleteDependents = deleteDependents;
     this.fileSystem = fileSystem;
-    this.records = new RecordTable(store, FILE_KEY_PREFIX, fileRecordSchema);
+    this.records = new RecordTable(store, FILE_KEY_PREFIX, fileRecordSchema, { isCached: true });
     this.journals = new RecordTable(store, JOURNAL_KEY_PREFIX, journalSchema);
   }
 
@@ -64,7 +66,7 @@ export class FileRepository {
       if (file && record.pendingName) await attemptCleanup(this.records.writeRow(file));
     }
     await attemptCleanup(this.deleteRecords(missingIds));
-    return files.sort(compareNewestFirst);
+    return sortNewestFirst(files);
   }
 
   async renameFile(id: string, typedName: string): Promise<OutputFile> {

@@ -22,7 +22,7 @@ export class NoteRepository {
   constructor(store: KeyValueStore, versions: NoteVersionRepository) {
     this.store = store;
     this.versions = versions;
-    this.notes = new RecordTable(store, NOTE_KEY_PREFIX, noteSchema);
+    this.notes = new RecordTable(store, NOTE_KEY_PREFIX, noteSchema, { isCached: true });
     this.folders = new RecordTable(store, FOLDER_KEY_PREFIX, folderSchema);
   }
 

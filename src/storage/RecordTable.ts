@@ -18,11 +18,20 @@ export class RecordTable<Row extends { id: string }> {
   private readonly store: KeyValueStore;
   private readonly keyPrefix: string;
   private readonly schema: v.GenericSchema<unknown, Row>;
+  /** By key. The list of keys decides which records exist, so a deletion needs no change here. */
+  private readonly cachedRows: Map<string, Row> | undefined;
 
-  constructor(store: KeyValueStore, keyPrefix: string, schema: v.GenericSchema<unknown, Row>) {
+  /** With `isCached`, for a table that the app holds in memory anyway, a record is read once. */
+  constructor(
+    store: KeyValueStore,
+    keyPrefix: string,
+    schema: v.GenericSchema<unknown, Row>,
+    { isCached = false } = {},
+  ) {
     this.store = store;
     this.keyPrefix = keyPrefix;
     this.schema = schema;
+    this.cachedRows = isCached ? new Map() : undefined;
   }
 
   /** Includes the ids of unreadable records. */
@@ -37,27 +46,28 @@ export class RecordTable<Row extends { id: string }> {
 
   async readRows(): Promise<TableContents<Row>> {
     const keys = await this.listKeys();
+    const rowsByKey = await this.fetchRows(keys.filter((key) => !this.cachedRows?.has(key)));
     const rows: Row[] = [];
-    let pendingEntries = this.readEntries(keys.slice(0, READ_BATCH_SIZE));
-    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      const entries = await pendingEntries;
-      // The store reads the next batch on its own thread while this one is parsed.
-      const nextStart = start + READ_BATCH_SIZE;
-      pendingEntries = this.readEntries(keys.slice(nextStart, nextStart + READ_BATCH_SIZE));
-      for (const entry of entries) {
-        const row = this.parseEntry(entry);
-        if (row) rows.push(row);
-      }
+    for (const key of keys) {
+      const row = rowsByKey.get(key) ?? this.cachedRows?.get(key);
+      if (row) rows.push(row);
     }
+    this.cachedRows?.clear();
+    this.addToCache(rows);
     return { rows, unreadableCount: keys.length - rows.length };
   }
 
   async writeRow(row: Row): Promise<void> {
-    await this.store.setItem(...this.encodeEntry(row));
+    const validRow = this.prepareWrite(row);
+    await this.store.setItem(...this.encodeEntry(validRow));
+    this.addToCache([validRow]);
   }
 
   async writeRows(rows: readonly Row[]): Promise<void> {
-    if (rows.length > 0) await this.store.multiSet(rows.map((row) => this.encodeEntry(row)));
+    if (rows.length === 0) return;
+    const validRows = rows.map((row) => this.prepareWrite(row));
+    await this.store.multiSet(validRows.map((row) => this.encodeEntry(row)));
+    this.addToCache(validRows);
   }
 
   deleteRow(id: string): Promise<void> {
@@ -69,8 +79,35 @@ export class RecordTable<Row extends { id: string }> {
   }
 
   /** Validates `row`, so that nothing is acknowledged that could not be read back. */
+  private prepareWrite(row: Row): Row {
+    // After a failed write, only the store knows which value it has.
+    this.cachedRows?.delete(this.keyPrefix + row.id);
+    return v.parse(this.schema, row);
+  }
+
+  private addToCache(rows: readonly Row[]): void {
+    for (const row of rows) this.cachedRows?.set(this.keyPrefix + row.id, row);
+  }
+
   private encodeEntry(row: Row): [key: string, value: string] {
-    return [this.keyPrefix + row.id, JSON.stringify(v.parse(this.schema, row))];
+    return [this.keyPrefix + row.id, JSON.stringify(row)];
+  }
+
+  /** Resolves with the readable rows by key. */
+  private async fetchRows(keys: string[]): Promise<Map<string, Row>> {
+    const rowsByKey = new Map<string, Row>();
+    let pendingEntries = this.readEntries(keys.slice(0, READ_BATCH_SIZE));
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      const entries = await pendingEntries;
+      // The store reads the next batch on its own thread while this one is parsed.
+      const nextStart = start + READ_BATCH_SIZE;
+      pendingEntries = this.readEntries(keys.slice(nextStart, nextStart + READ_BATCH_SIZE));
+      for (const entry of entries) {
+        const row = this.parseEntry(entry);
+        if (row) rowsByKey.set(entry[0], row);
+      }
+    }
+    return rowsByKey;
   }
 
   private parseEntry([key, json]: Entry): Row | undefined {

@@ -13,12 +13,14 @@ import type { LaunchReport, OutputProducer, Storage, StorageDependencies } from 
 import { FILE_KEY_PREFIX, FORMAT_VERSION_KEY } from './storageKeys';
 import { appendToErrorLog, readErrorLog } from './storedErrorLog';
 import { mergeSettings, readSettings } from './storedSettings';
+import { withKeyCache } from './withKeyCache';
 
 export function createStorage({
-  keyValueStore,
+  keyValueStore: uncachedStore,
   fileSystem,
   createId,
 }: StorageDependencies): Storage {
+  const keyValueStore = withKeyCache(uncachedStore);
   const versions = new NoteVersionRepository(fileSystem);
   const notes = new NoteRepository(keyValueStore, versions);
   const signatures = new SignatureRepository(keyValueStore);

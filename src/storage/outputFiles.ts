@@ -43,7 +43,14 @@ export function createOutputFiles(
 }
 
 /** The outputs of one job share a timestamp, and are ordered by name. */
-export function compareNewestFirst(first: OutputFile, second: OutputFile): number {
-  const ageDifference = Date.parse(second.createdAt) - Date.parse(first.createdAt);
-  return ageDifference || first.name.localeCompare(second.name);
+export function sortNewestFirst(files: readonly OutputFile[]): OutputFile[] {
+  // On Hermes, `localeCompare` constructs a native collator for each comparison.
+  const collator = new Intl.Collator();
+  return files
+    .map((file) => ({ file, time: Date.parse(file.createdAt) }))
+    .sort(
+      (first, second) =>
+        second.time - first.time || collator.compare(first.file.name, second.file.name),
+    )
+    .map(({ file }) => file);
 }

@@ -14,11 +14,15 @@ function createProcessStorage(): Storage {
   return createStorage({ keyValueStore, fileSystem, createId: randomUUID });
 }
 
+async function restartProcess(): Promise<void> {
+  storage = createProcessStorage();
+  await storage.open();
+}
+
 beforeEach(async () => {
   keyValueStore = new MemoryKeyValueStore();
   fileSystem = new MemoryFileSystem();
-  storage = createProcessStorage();
-  await storage.open();
+  await restartProcess();
 });
 
 describe('notes', () => {
@@ -43,7 +47,7 @@ describe('notes', () => {
     await storage.saveNote(note);
     keyValueStore.values.set('note:damaged', value);
 
-    await storage.open();
+    await restartProcess();
 
     expect(await storage.getNotes()).toEqual({ notes: [note], unreadableCount: 1 });
     expect(keyValueStore.values.get('note:damaged')).toBe(value);
@@ -66,7 +70,33 @@ describe('notes', () => {
   test('a failure to list keys is not taken for an empty store', async () => {
     jest.spyOn(keyValueStore, 'getAllKeys').mockRejectedValue(new Error('database is locked'));
 
-    await expect(storage.getNotes()).rejects.toThrow('database is locked');
+    await expect(createProcessStorage().getNotes()).rejects.toThrow('database is locked');
+  });
+
+  test('a further listing reads nothing from the store', async () => {
+    await storage.saveNote(buildNoteRecord({ id: 'a' }));
+    await restartProcess();
+    await storage.getNotes();
+    await storage.saveNote(buildNoteRecord({ id: 'b' }));
+    const getAllKeys = jest.spyOn(keyValueStore, 'getAllKeys');
+    const multiGet = jest.spyOn(keyValueStore, 'multiGet');
+
+    const { notes } = await storage.getNotes();
+
+    expect(notes.map(({ id }) => id)).toEqual(['a', 'b']);
+    expect([...getAllKeys.mock.calls, ...multiGet.mock.calls]).toEqual([]);
+  });
+
+  test('a listing after a batch that failed halfway has the part that was written', async () => {
+    await storage.saveNote(buildNoteRecord({ id: 'a', title: 'old' }));
+    keyValueStore.beforeWrite = (key) => {
+      if (key === 'note:c') throw new Error('disk is full');
+    };
+    const batch = ['a', 'b', 'c'].map((id) => buildNoteRecord({ id, title: 'new' }));
+
+    await expect(storage.saveNotes(batch)).rejects.toThrow('disk is full');
+
+    expect((await storage.getNotes()).notes).toEqual(batch.slice(0, 2));
   });
 });
 
@@ -112,7 +142,7 @@ describe('files', () => {
     const file = await addOutputFile(storage, { name: 'Report' }, 'original');
     keyValueStore.values.set(`file:${file.id}`, '{');
 
-    await storage.open();
+    await restartProcess();
     await addOutputFile(storage, { name: 'Report' }, 'newer');
 
     expect(fileSystem.getText(storage.getFileUri(file))).toBe('original');

@@ -8,11 +8,7 @@ import {
   clearDanglingFolderId,
   isPastRetention,
 } from '../../src/storage/noteRules';
-import {
-  applyFileName,
-  compareNewestFirst,
-  createOutputFiles,
-} from '../../src/storage/outputFiles';
+import { applyFileName, createOutputFiles, sortNewestFirst } from '../../src/storage/outputFiles';
 import {
   DEFAULT_SETTINGS,
   type Folder,
@@ -131,7 +127,7 @@ export class MemoryStorage implements Storage {
   async listFiles(): Promise<OutputFile[]> {
     const paths = new Set(this.fileSystem.listPaths('documents'));
     for (const file of this.files.values()) if (!paths.has(file.path)) this.files.delete(file.id);
-    return [...this.files.values()].sort(compareNewestFirst);
+    return sortNewestFirst([...this.files.values()]);
   }
 
   getFileUri(file: OutputFile): string {

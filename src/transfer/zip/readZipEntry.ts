@@ -11,6 +11,18 @@ const METHOD_DEFLATED = 8;
 const STORED_CHUNK_LENGTH = 256 * 1024;
 // A chunk can inflate to a thousand times its length.
 const DEFLATED_CHUNK_LENGTH = 16 * 1024;
+const MIN_WINDOW_BITS = 8;
+const MAX_WINDOW_BITS = 15;
+
+/** Allocates no more than `size` needs, since an archive can have thousands of small entries. */
+function createInflater(size: number): Inflate {
+  const sizeBits = Math.ceil(Math.log2(size + 1));
+  return new Inflate({
+    raw: true,
+    chunkSize: Math.min(size + 1, STORED_CHUNK_LENGTH),
+    windowBits: Math.min(Math.max(sizeBits, MIN_WINDOW_BITS), MAX_WINDOW_BITS),
+  });
+}
 
 async function findDataOffset({ source }: ZipInput, header: ZipEntryHeader): Promise<number> {
   const localHeader = await readView(source, header.localHeaderOffset, LOCAL_HEADER_LENGTH);
@@ -35,8 +47,7 @@ export async function copyZipEntry(
   }
 
   const contentChunks: Uint8Array[] = [];
-  const chunkSize = Math.min(size + 1, STORED_CHUNK_LENGTH);
-  const inflater = method === METHOD_DEFLATED ? new Inflate({ raw: true, chunkSize }) : null;
+  const inflater = method === METHOD_DEFLATED ? createInflater(size) : null;
   if (inflater) inflater.onData = (chunk: Uint8Array) => contentChunks.push(chunk);
   const chunkLength = inflater ? DEFLATED_CHUNK_LENGTH : STORED_CHUNK_LENGTH;
   const dataOffset = await findDataOffset(input, header);
