@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { RendererDocument } from '../pdf/renderer';
-import { RenderError } from '../pdf/RenderError';
+import { skipDamagedPage } from '../pdf/RenderError';
 import { runWithDocument } from '../pdf/runWithDocument';
 import type { PageText } from '../pdf/text/pageLayout';
 import { useRenderer } from './EngineProvider';
@@ -19,11 +19,6 @@ export interface PageTexts {
 const INITIAL_STATE: PageTexts = { pages: [], pageCount: 0, isComplete: false };
 const UPDATE_INTERVAL_MS = 250;
 
-function mapDamagedPage(error: unknown): PageText {
-  if (!(error instanceof RenderError && error.code === 'pageUndecodable')) throw error;
-  return { text: '', isSearchable: false };
-}
-
 async function readPages(
   document: RendererDocument,
   signal: AbortSignal,
@@ -33,7 +28,8 @@ async function readPages(
   const pages: PageText[] = [];
   let updateTime = 0;
   while (pages.length < pageCount) {
-    pages.push(await document.readPageText(pages.length, signal).catch(mapDamagedPage));
+    const page = await document.readPageText(pages.length, signal).catch(skipDamagedPage);
+    pages.push(page ?? { text: '', isSearchable: false });
     if (Date.now() - updateTime < UPDATE_INTERVAL_MS) continue;
     updateTime = Date.now();
     onUpdate({ pages: [...pages], pageCount, isComplete: false });

@@ -1,6 +1,7 @@
 import { parseSearchTerms } from '../../notes/search/searchNotes';
 import { PdfError } from '../../pdf/PdfError';
 import type { RendererDocument } from '../../pdf/renderer';
+import { skipDamagedPage } from '../../pdf/RenderError';
 import { runWithDocument } from '../../pdf/runWithDocument';
 import type { ChunkWords, FilePreview } from '../../records/fileIndex';
 import type { OutputFile } from '../../records/records';
@@ -16,7 +17,6 @@ import {
   extractHtmlText,
   readPdfChunk,
   readPlainTextChunk,
-  skipDamagedPage,
   type ChunkContent,
 } from './readTextChunks';
 

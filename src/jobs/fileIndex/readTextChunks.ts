@@ -1,6 +1,6 @@
 import { getBodyText } from '../../notes/noteTree';
 import type { RendererDocument } from '../../pdf/renderer';
-import { RenderError } from '../../pdf/RenderError';
+import { skipDamagedPage } from '../../pdf/RenderError';
 import type { TextChunk } from '../../records/fileIndex';
 import { createMemorySource, type ByteSource } from '../../utils/byteStreams';
 import { TimeSlicer } from '../../utils/TimeSlicer';
@@ -15,12 +15,6 @@ const SPACE_BYTE = 0x20;
 
 function isCharacterStart(byte: number): boolean {
   return (byte & 0xc0) !== 0x80;
-}
-
-/** For `catch`: a damaged page gives no result, and any other error is rethrown. */
-export function skipDamagedPage(error: unknown): undefined {
-  if (error instanceof RenderError && error.code === 'pageUndecodable') return undefined;
-  throw error;
 }
 
 export async function readPdfChunk(

@@ -1,4 +1,4 @@
-import { RenderError } from '../../pdf/RenderError';
+import { skipDamagedPage } from '../../pdf/RenderError';
 import { createTextFinder } from '../../pdf/text/findTextRanges';
 import { logError } from '../../utils/errorLog/errorLog';
 import { ObservableState } from '../../utils/ObservableState';
@@ -40,11 +40,6 @@ const IDLE_STATE: SearchState = {
   emptyPageCount: 0,
   error: undefined,
 };
-
-function ignoreDamagedPage(error: unknown): undefined {
-  if (error instanceof RenderError && error.code === 'pageUndecodable') return undefined;
-  throw error;
-}
 
 /** Searches a PDF page by page. Its state gains the matches while the search runs. */
 export class DocumentSearch extends ObservableState<SearchState> {
@@ -105,7 +100,7 @@ export class DocumentSearch extends ObservableState<SearchState> {
       // Cached pages resolve without a turn of the event loop.
       if (slicer.isSliceExpired()) await slicer.yieldToEventLoop();
       const pageIndex = progress.searchedPageCount++;
-      const text = await this.readPageText(pageIndex).catch(ignoreDamagedPage);
+      const text = await this.readPageText(pageIndex).catch(skipDamagedPage);
       throwIfCancelled(signal);
       if (text === undefined) {
         progress.damagedPageCount++;

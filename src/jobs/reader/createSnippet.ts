@@ -1,4 +1,5 @@
 import type { TextRange } from '../../pdf/text/findTextRanges';
+import { collapseWhitespace } from '../../utils/collapseWhitespace';
 
 /** A match with the words around it, on one line. */
 export interface Snippet {
@@ -12,10 +13,6 @@ const MAX_LENGTH_AFTER = 80;
 // The rest of a word that was cut, or in a script without spaces, of a surrogate pair.
 const LEADING_FRAGMENT = /^\S*\s+|^[\udc00-\udfff]?/;
 const TRAILING_FRAGMENT = /\s+\S*$|[\ud800-\udbff]?$/;
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
-}
 
 export function createSnippet(text: string, { start, end }: TextRange): Snippet {
   let before = text.slice(Math.max(0, start - MAX_LENGTH_BEFORE), start);

@@ -14,7 +14,7 @@ import type {
   RendererDocument,
   ResampleRequest,
 } from '../renderer';
-import { RenderError } from '../RenderError';
+import { skipDamagedPage } from '../RenderError';
 import { runWithDocument } from '../runWithDocument';
 import type { CompressibleImage } from './findCompressibleImages';
 
@@ -88,15 +88,10 @@ async function renderJpeg(
 }
 
 /** Lets pdf.js decode what a browser cannot. Resolves with undefined if it cannot either. */
-export async function resampleWithPdfJs(
+export function resampleWithPdfJs(
   image: CompressibleImage,
   request: ResampleRequest,
   renderer: Renderer,
 ): Promise<EncodedImage | undefined> {
-  try {
-    return await renderJpeg(image, request, renderer);
-  } catch (error) {
-    if (error instanceof RenderError && error.code === 'pageUndecodable') return undefined;
-    throw error;
-  }
+  return renderJpeg(image, request, renderer).catch(skipDamagedPage);
 }

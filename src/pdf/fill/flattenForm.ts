@@ -8,7 +8,7 @@ import { formatTransform } from '../contentStream';
 import type { PdfDocument, PdfPage } from '../core/pdfDocument';
 import { getDict } from '../core/pdfObjects';
 import type { WriteOptions } from '../core/PdfWriter';
-import { invertMatrix } from '../geometry';
+import { invertMatrix } from '../matrix';
 import { getPageFrame } from '../getPageFrame';
 import { createPageSelection } from '../select/pageSelection';
 import { pruneStructureTree } from '../select/pruneStructureTree';

@@ -1,6 +1,6 @@
 import type { Rect } from '../../utils/geometry';
 import type { Renderer } from '../renderer';
-import { RenderError } from '../RenderError';
+import { skipDamagedPage } from '../RenderError';
 import type { PdfInput } from '../toolContext';
 import { findCaption, listPhrases } from './findCaption';
 import type { FormField, FormWidget } from './fillModel';
@@ -43,9 +43,7 @@ async function createCaptionFinders(
   const document = await renderer.openDocument(source, password);
   try {
     for (const pageIndex of pageIndexes) {
-      const layout = await document.readPageLayout(pageIndex).catch((error: unknown) => {
-        if (!(error instanceof RenderError && error.code === 'pageUndecodable')) throw error;
-      });
+      const layout = await document.readPageLayout(pageIndex).catch(skipDamagedPage);
       if (!layout) continue;
       const phrases = listPhrases(layout.words);
       findersByPage.set(pageIndex, ({ x, y, width, height }, isButton) => {

@@ -7,7 +7,8 @@ import { decodeTextBytes, decodeTextString } from '../catalog/textStrings';
 import { getPageRotation } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
-import { invertMatrix, readBox, transformBox } from '../geometry';
+import { readBox, transformBox } from '../geometry';
+import { invertMatrix } from '../matrix';
 import { getPageFrame } from '../getPageFrame';
 import {
   findOnState,

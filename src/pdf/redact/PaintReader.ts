@@ -5,7 +5,8 @@ import { decodeContentStreams, joinContentStreams } from '../content/decodeConte
 import type { Matrix } from '../contentStream';
 import { checkNestingDepth } from '../core/limits';
 import { getDict, getName } from '../core/pdfObjects';
-import { multiplyMatrices, readBox, readMatrix, type Box } from '../geometry';
+import { readBox, readMatrix, type Box } from '../geometry';
+import { multiplyMatrices } from '../matrix';
 import { PdfError } from '../PdfError';
 import type { Content } from '../select/resources';
 import { applyStateOperator } from './applyStateOperator';

@@ -2,7 +2,8 @@ import { PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
 import type { Matrix } from '../contentStream';
 import { getDict, getNumber, getStream } from '../core/pdfObjects';
-import { multiplyMatrices, readMatrix } from '../geometry';
+import { readMatrix } from '../geometry';
+import { multiplyMatrices } from '../matrix';
 import { listContentSources } from './listPageSources';
 import type { OperandReader, ResourceChain } from './OperandReader';
 import { changeSettings, DEFAULT_SETTINGS, type PaintState, type Texture } from './paintState';

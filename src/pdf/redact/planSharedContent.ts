@@ -3,13 +3,8 @@ import type { PDFObject } from 'pdf-lib/cjs';
 import { getPage } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict } from '../core/pdfObjects';
-import {
-  intersectBoxes,
-  invertMatrix,
-  multiplyMatrices,
-  transformBox,
-  type Box,
-} from '../geometry';
+import { intersectBoxes, transformBox, type Box } from '../geometry';
+import { invertMatrix, multiplyMatrices } from '../matrix';
 import { getPageFrame } from '../getPageFrame';
 import { shareDuplicates } from '../share/shareDuplicates';
 import { listPagePaints } from './listPagePaints';

@@ -19,7 +19,8 @@ import { ContentScanner } from '../content/ContentScanner';
 import { formatNumbers, formatTransform, registerContent } from '../contentStream';
 import type { PdfDocument, PdfPage } from '../core/pdfDocument';
 import { getDict, getName, getOneOrMany } from '../core/pdfObjects';
-import { intersectBoxes, invertMatrix, readBox, readNumbers, type Box } from '../geometry';
+import { intersectBoxes, readBox, readNumbers, type Box } from '../geometry';
+import { invertMatrix } from '../matrix';
 import { scanResourcePaths } from '../select/scanResourcePaths';
 import type { Stamp } from './PageStamper';
 

@@ -37,7 +37,8 @@ function getWidth({ left, right }: LevelBox): number {
 /** Justified prose stretches all its spaces, and those after a sentence the most. */
 function getMinCellGap(words: readonly LevelWord[]): number {
   const gaps = words
-    .flatMap((word, index) => (index > 0 ? getGap(words[index - 1] ?? word, word) : []))
+    .slice(1)
+    .map((word, index) => getGap(words[index] ?? word, word))
     .sort((first, second) => first - second);
   const medianGap = gaps[Math.floor(gaps.length / 2)] ?? 0;
   return medianGap < MAX_JUSTIFIED_GAP ? Math.max(MIN_CELL_GAP, 4 * medianGap) : MIN_CELL_GAP;
@@ -63,7 +64,8 @@ function createLine(runs: readonly TextRun[]): Line {
   const minCellGap = getMinCellGap(visualWords);
   const words = toLogicalOrder(visualWords, LETTER).map((word, index, items): PageWord => {
     const next = items[index + 1];
-    return { ...word.word, separator: next ? getSeparator(word, next, minCellGap) : '\n' };
+    word.word.separator = next ? getSeparator(word, next, minCellGap) : '\n';
+    return word.word;
   });
   const longestRun = runs.reduce((first, second) =>
     second.characterCount > first.characterCount ? second : first,
@@ -136,7 +138,7 @@ function joinWrappedLine(lastWord: PageWord, nextText: string): void {
   lastWord.glyphEdges = [...glyphEdges.slice(0, -3), ...glyphEdges.slice(-1)];
 }
 
-/** Returns the words of one region row by row, each with the separator that follows it. */
+/** Returns the words of one region row by row, and sets the separator that follows each. */
 export function flowLines(runs: readonly TextRun[]): PageWord[] {
   const lines = groupLines(runs);
   const regionWidth = Math.max(...lines.map(getWidth));

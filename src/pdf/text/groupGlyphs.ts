@@ -10,6 +10,7 @@ const MAX_OVERPRINT_SHIFT = 0.08;
 const MAX_ANGLE_DIFFERENCE = 0.05;
 
 const BLANK_TEXT = /^\s+$/;
+const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
 const MARKS_ONLY = /^\p{M}+$/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 // Kangxi radicals, ligatures and the positional forms of Arabic, which nobody types.
@@ -31,12 +32,18 @@ const COMBINING_MARK_BY_ACCENT = new Map([
   ['¸', '\u0327'],
 ]);
 
+/** Nearly every glyph is one visible ASCII character, which no pattern above needs to test. */
+function isPlainGlyph({ text }: Glyph): boolean {
+  const code = text.charCodeAt(0);
+  return text.length === 1 && code > 0x20 && code < 0x7f;
+}
+
 /** Returns where `glyph` starts, along and across the baseline of `origin`. */
 function getOffset(origin: Glyph, glyph: Glyph): { along: number; across: number } {
-  const cos = Math.cos(origin.angle);
-  const sin = Math.sin(origin.angle);
   const deltaX = glyph.x - origin.x;
   const deltaY = glyph.y - origin.y;
+  const cos = origin.angle === 0 ? 1 : Math.cos(origin.angle);
+  const sin = origin.angle === 0 ? 0 : Math.sin(origin.angle);
   return { along: deltaX * cos + deltaY * sin, across: deltaY * cos - deltaX * sin };
 }
 
@@ -45,7 +52,7 @@ function combineGlyphs(previous: Glyph, glyph: Glyph): Glyph | undefined {
   const { along, across } = getOffset(previous, glyph);
   const lineHeight = getLineHeight(previous);
   if (Math.abs(across) > lineHeight / 2 || Math.abs(along) > 2 * lineHeight) return undefined;
-  if (MARKS_ONLY.test(glyph.text) && glyph.width < MIN_WORD_GAP * lineHeight) {
+  if (glyph.width < MIN_WORD_GAP * lineHeight && MARKS_ONLY.test(glyph.text)) {
     return { ...previous, text: (previous.text + glyph.text).normalize() };
   }
   if (Math.abs(along) >= previous.width / 2) return undefined;
@@ -67,20 +74,28 @@ function continuesWord(previous: Glyph, glyph: Glyph): boolean {
   );
 }
 
+function cleanGlyphText(text: string): string {
+  return text
+    .replace(CONTROL_CHARACTERS, '\ufffd')
+    .replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC'));
+}
+
 function createWord(glyphs: [Glyph, ...Glyph[]]): PageWord {
   const [origin] = glyphs;
-  const word: PageWord = { ...origin, text: '', glyphEdges: [], separator: ' ' };
-  for (const glyph of toLogicalOrder(glyphs, LETTER_OR_DIGIT)) {
+  const { x, y, angle } = origin;
+  let { width, ascent, descent } = origin;
+  let text = '';
+  const glyphEdges: number[] = [];
+  const isPlain = glyphs.every(isPlainGlyph);
+  for (const glyph of isPlain ? glyphs : toLogicalOrder(glyphs, LETTER_OR_DIGIT)) {
     const { along, across } = getOffset(origin, glyph);
-    word.text += glyph.text.replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC'));
-    word.width = Math.max(word.width, along + glyph.width);
-    word.ascent = Math.max(word.ascent, glyph.ascent - across);
-    word.descent = Math.max(word.descent, glyph.descent + across);
-    while (word.glyphEdges.length < 2 * word.text.length) {
-      word.glyphEdges.push(along, along + glyph.width);
-    }
+    text += isPlain ? glyph.text : cleanGlyphText(glyph.text);
+    width = Math.max(width, along + glyph.width);
+    ascent = Math.max(ascent, glyph.ascent - across);
+    descent = Math.max(descent, glyph.descent + across);
+    while (glyphEdges.length < 2 * text.length) glyphEdges.push(along, along + glyph.width);
   }
-  return word;
+  return { text, x, y, angle, width, ascent, descent, glyphEdges, separator: ' ' };
 }
 
 /** Groups glyphs, given in drawing order, into words in the same order. */
@@ -88,7 +103,7 @@ export function groupGlyphs(glyphs: readonly Glyph[]): PageWord[] {
   const groups: [Glyph, ...Glyph[]][] = [];
   let group: [Glyph, ...Glyph[]] | undefined;
   for (const glyph of glyphs) {
-    if (BLANK_TEXT.test(glyph.text)) {
+    if (!isPlainGlyph(glyph) && BLANK_TEXT.test(glyph.text)) {
       group = undefined;
       continue;
     }

@@ -9,13 +9,14 @@ import {
   type Folder,
   type Note,
 } from '../../records/records';
+import { collapseWhitespace } from '../../utils/collapseWhitespace';
 import { foldName } from '../../utils/fileNames';
 import { truncateText } from '../../utils/truncateText';
 import { BATCH_CHARACTER_COUNT, estimateRecordLength } from '../noteBatches';
 import { NoteMatcher } from '../NoteMatcher';
 import type { TransferContext } from '../transferContext';
 import { TransferError } from '../TransferError';
-import { collapseWhitespace, createTooLongError, type ImportedNote } from './importedNote';
+import { createTooLongError, type ImportedNote } from './importedNote';
 
 /** Saves imported notes in batches, and creates the folders that they name. */
 export class ImportWriter {
@@ -60,7 +61,7 @@ export class ImportWriter {
   }
 
   private createRecord(imported: ImportedNote): Note {
-    const fullTitle = collapseWhitespace(imported.title);
+    const fullTitle = collapseWhitespace(imported.title).trim();
     const title = truncateText(fullTitle, MAX_TITLE_LENGTH);
     const overflow = title === fullTitle ? [] : parsePlainText(fullTitle);
     const updatedAt = imported.updatedAt ?? imported.createdAt ?? new Date().toISOString();
@@ -78,7 +79,7 @@ export class ImportWriter {
   }
 
   private async resolveFolderId(label: string): Promise<string | null> {
-    const name = truncateText(collapseWhitespace(label), MAX_FOLDER_NAME_LENGTH);
+    const name = truncateText(collapseWhitespace(label).trim(), MAX_FOLDER_NAME_LENGTH);
     if (name === '') return null;
     const foldedLabel = foldName(name);
     const folder =

@@ -6,6 +6,7 @@ import {
 } from '../../notes/noteTree';
 import { MAX_NOTE_BYTES } from '../../storage/noteRules';
 import { BYTES_PER_MEGABYTE } from '../../utils/byteUnits';
+import { collapseWhitespace } from '../../utils/collapseWhitespace';
 import { TransferError } from '../TransferError';
 
 /** A note as read from a file. An optional field is absent if the source does not have it. */
@@ -43,18 +44,13 @@ export function findColorIndex(colorName: string): number | undefined {
   return index < 0 ? undefined : index;
 }
 
-/** Control characters count as whitespace. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-}
-
 function isLineWithText(block: Block | undefined, text: string): boolean {
   if (block?.type !== 'paragraph') return false;
-  return collapseWhitespace(getParagraphText(block)).normalize() === text.normalize();
+  return collapseWhitespace(getParagraphText(block)).trim().normalize() === text.normalize();
 }
 
 /** Removes a first line that repeats `title`, and one blank line after it. */
 export function separateTitle(title: string, tree: NoteTree): NoteDocument {
-  if (!isLineWithText(tree[0], collapseWhitespace(title))) return { title, tree };
+  if (!isLineWithText(tree[0], collapseWhitespace(title).trim())) return { title, tree };
   return { title, tree: tree.slice(isLineWithText(tree[1], '') ? 2 : 1) };
 }

@@ -5,6 +5,7 @@ import { CodedError } from '../../utils/CodedError';
 import { CancelledError } from '../../utils/TimeSlicer';
 import type { CallMethod } from '../channel/Endpoint';
 import type { SourceRegistry } from '../channel/remoteSources';
+import { createPageTextReader } from './createPageTextReader';
 import type { RendererMethods } from './messages';
 
 type RunCall = <Result>(
@@ -66,8 +67,9 @@ export function createRemoteRenderer(channel: RendererChannel): Renderer {
           run((call) => call('renderPagePixels', handle, request), signal),
         readOverview: () => run((call) => call('readOverview', handle), undefined),
         readOutline: () => run((call) => call('readOutline', handle), undefined),
-        readPageText: (pageIndex, signal) =>
-          run((call) => call('readPageText', handle, { pageIndex }), signal),
+        readPageText: createPageTextReader((request, signal) =>
+          run((call) => call('readPageTexts', handle, request), signal),
+        ),
         readPageLayout: (pageIndex, signal) =>
           run((call) => call('readPageLayout', handle, { pageIndex }), signal),
         close,

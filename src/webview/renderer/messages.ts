@@ -26,6 +26,11 @@ export interface ThumbnailRequest {
   region?: Rect;
 }
 
+export interface PageTextsRequest {
+  firstPageIndex: number;
+  maxPageCount: number;
+}
+
 /** `Renderer` as the hidden WebView's main thread offers it to the app and to the worker. */
 export type RendererMethods = {
   openDocument(document: DocumentHandle): Promise<DocumentSummary>;
@@ -35,7 +40,7 @@ export type RendererMethods = {
   renderPagePixels(document: DocumentHandle, request: PagePixelsRequest): Promise<PageImage>;
   readOverview(document: DocumentHandle): Promise<DocumentOverview>;
   readOutline(document: DocumentHandle): Promise<OutlineEntry[]>;
-  readPageText(document: DocumentHandle, request: { pageIndex: number }): Promise<PageText>;
+  readPageTexts(document: DocumentHandle, request: PageTextsRequest): Promise<PageText[]>;
   readPageLayout(document: DocumentHandle, request: { pageIndex: number }): Promise<PageLayout>;
   drawTextMask(request: TextMaskRequest): Promise<TextMask>;
   flattenImage(file: Uint8Array): Promise<EncodedImage | undefined>;

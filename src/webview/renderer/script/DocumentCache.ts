@@ -1,10 +1,10 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { RenderError } from '../../../pdf/RenderError';
 import { SerialQueue } from '../../../utils/SerialQueue';
 import { createRemoteSource, type SourceMethods } from '../../channel/remoteSources';
 import type { DocumentHandle } from '../messages';
 import { loadPdf, type LoadedPdf, type LoadPurpose } from './loadPdf';
+import { runWithPage } from './runWithPage';
 
 // Shared by all caches, because a loss report covers whatever pdf.js does while it is open.
 const pdfJsQueue = new SerialQueue();
@@ -41,17 +41,11 @@ export class DocumentCache {
     operation: (page: PDFPageProxy, request: Request) => Promise<Result>,
     purpose?: LoadPurpose,
   ): (handle: DocumentHandle, request: Request) => Promise<Result> {
-    return this.createDocumentMethod(async ({ pdf }, request: Request) => {
-      const pageNumber = request.pageIndex + 1;
-      const page = await pdf.getPage(pageNumber).catch(() => {
-        throw new RenderError('pageUndecodable', { page: pageNumber });
-      });
-      try {
-        return await operation(page, request);
-      } finally {
-        page.cleanup();
-      }
-    }, purpose);
+    return this.createDocumentMethod(
+      ({ pdf }, request: Request) =>
+        runWithPage(pdf, request.pageIndex, (page) => operation(page, request)),
+      purpose,
+    );
   }
 
   closeDocument(sourceId: number): Promise<void> {

@@ -4,7 +4,7 @@ import { readOutline, readOverview } from './documentStructure';
 import { drawTextMask } from './drawTextMask';
 import { flattenImage, resampleImage } from './imageDecoding';
 import { renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
-import { readPageLayout, readPageText } from './pageText';
+import { readPageLayout, readPageTexts } from './pageText';
 
 export function createRendererMethods(documents: DocumentCache): RendererMethods {
   return {
@@ -15,7 +15,7 @@ export function createRendererMethods(documents: DocumentCache): RendererMethods
     renderPagePixels: documents.createPageMethod(renderPagePixels),
     readOverview: documents.createDocumentMethod(({ pdf }) => readOverview(pdf)),
     readOutline: documents.createDocumentMethod(({ pdf }) => readOutline(pdf)),
-    readPageText: documents.createPageMethod(readPageText, 'text'),
+    readPageTexts: documents.createDocumentMethod(readPageTexts, 'text'),
     readPageLayout: documents.createPageMethod(readPageLayout, 'text'),
     drawTextMask,
     flattenImage,

@@ -26,15 +26,25 @@ export type LoadPurpose = 'drawing' | 'text';
 
 const RANGE_CHUNK_BYTES = 32 * 1024;
 
+// A standard font would otherwise cross the bridge for each document. All the files are 3 MB.
+const dataFiles = new Map<string, Uint8Array>();
+
+/** Resolves with a copy, since pdf.js may change or detach it. */
+async function readDataFile(fileName: string): Promise<Uint8Array> {
+  const bytes = dataFiles.get(fileName) ?? (await readAsset(`pdfjs/${fileName}`));
+  dataFiles.set(fileName, bytes);
+  return bytes.slice();
+}
+
 class CMapReaderFactory {
   async fetch({ name }: { name: string }): Promise<{ cMapData: Uint8Array; isCompressed: true }> {
-    return { cMapData: await readAsset(`pdfjs/${name}.bcmap`), isCompressed: true };
+    return { cMapData: await readDataFile(`${name}.bcmap`), isCompressed: true };
   }
 }
 
 class DataFileFactory {
   fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    return readAsset(`pdfjs/${filename}`);
+    return readDataFile(filename);
   }
 }
 

@@ -1,11 +1,11 @@
 // pdf.js's text content has one box for a whole run and omits form fields. Its operator list has
 // the width of every glyph that is drawn, so this module follows the text operators of
 // ISO 32000-1, 9.4 through that list.
-import { OPS, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import type { Matrix } from '../../../pdf/contentStream';
+import { IDENTITY_MATRIX, multiplyMatrices } from '../../../pdf/matrix';
 import type { Glyph } from '../../../pdf/text/groupGlyphs';
-
-type Matrix = [number, number, number, number, number, number];
 
 interface Font {
   ascent?: number;
@@ -38,13 +38,7 @@ interface TextState {
   rise: number;
 }
 
-const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 const DEFAULT_FONT_MATRIX: Matrix = [0.001, 0, 0, 0.001, 0, 0];
-const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
-
-function multiplyMatrices(outer: Matrix, inner: Matrix): Matrix {
-  return Util.transform(outer, inner) as Matrix;
-}
 
 function createTextState(transform: Matrix): TextState {
   return {
@@ -75,15 +69,19 @@ function getFontExtent(font: Font): { ascent: number; descent: number } {
   };
 }
 
+function translateMatrix(matrix: Matrix, x: number, y: number): Matrix {
+  return multiplyMatrices([1, 0, 0, 1, x, y], matrix);
+}
+
 function moveLine(state: TextState, x: number, y: number): void {
-  state.lineMatrix = multiplyMatrices(state.lineMatrix, [1, 0, 0, 1, x, y]);
+  state.lineMatrix = translateMatrix(state.lineMatrix, x, y);
   state.textMatrix = state.lineMatrix;
 }
 
 /** Appends the glyphs of one string to `glyphs`, and advances the text matrix past them. */
 function showText(state: TextState, items: (FontGlyph | number)[], glyphs: Glyph[]): void {
   const { font, fontSize, rise } = state;
-  const [a, b, c, d, e, f] = multiplyMatrices(state.transform, state.textMatrix);
+  const [a, b, c, d, e, f] = multiplyMatrices(state.textMatrix, state.transform);
   // The direction of writing in text space, and on the page.
   const [textX, textY] = font.vertical ? [0, -1] : [state.horizontalScale, 0];
   const pageX = a * textX + c * textY;
@@ -104,7 +102,7 @@ function showText(state: TextState, items: (FontGlyph | number)[], glyphs: Glyph
     const verticalAdvance = font.vertical && (item.vmetric ?? font.defaultVMetrics)?.[0];
     const advance = (verticalAdvance ? -verticalAdvance : item.width || 0) * widthScale;
     glyphs.push({
-      text: item.unicode.replace(CONTROL_CHARACTERS, '\ufffd'),
+      text: item.unicode,
       x: e + c * rise + pageX * offset,
       y: f + d * rise + pageY * offset,
       angle,
@@ -115,14 +113,7 @@ function showText(state: TextState, items: (FontGlyph | number)[], glyphs: Glyph
     const spacing = state.characterSpacing + (item.isSpace ? state.wordSpacing : 0);
     offset += advance + spacingSign * spacing;
   }
-  state.textMatrix = multiplyMatrices(state.textMatrix, [
-    1,
-    0,
-    0,
-    1,
-    textX * offset,
-    textY * offset,
-  ]);
+  state.textMatrix = translateMatrix(state.textMatrix, textX * offset, textY * offset);
 }
 
 /** Applies an operator that only changes a matrix or a text parameter. */
@@ -130,7 +121,7 @@ function updateTextState(state: TextState, operator: number, operands: unknown[]
   const [first, second] = operands as [number, number];
   switch (operator) {
     case OPS.transform:
-      state.transform = multiplyMatrices(state.transform, operands as Matrix);
+      state.transform = multiplyMatrices(operands as unknown as Matrix, state.transform);
       break;
     case OPS.beginText:
       state.textMatrix = state.lineMatrix = IDENTITY_MATRIX;
@@ -176,7 +167,7 @@ function findFontOperands(operator: number, operands: unknown[]): [string, numbe
 /** Lists the glyphs of the page and of its annotations and form fields, in drawing order. */
 export async function readGlyphs(page: PDFPageProxy): Promise<Glyph[]> {
   const { fnArray, argsArray } = await page.getOperatorList();
-  const pageTransform = page.getViewport({ scale: 1 }).transform as Matrix;
+  const pageTransform = page.getViewport({ scale: 1 }).transform as unknown as Matrix;
   const glyphs: Glyph[] = [];
   const savedStates: TextState[] = [];
   let state = createTextState(pageTransform);
@@ -192,12 +183,12 @@ export async function readGlyphs(page: PDFPageProxy): Promise<Glyph[]> {
       showText(state, operands[0] as (FontGlyph | number)[], glyphs);
     } else if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) {
       savedStates.push({ ...state });
-      if (operands[0]) state.transform = multiplyMatrices(state.transform, operands[0] as Matrix);
+      if (operands[0]) state.transform = multiplyMatrices(operands[0] as Matrix, state.transform);
     } else if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) {
       state = savedStates.pop() ?? state;
     } else if (operator === OPS.beginAnnotation) {
       const [, , placement, formMatrix] = operands as [string, unknown, Matrix, Matrix];
-      state = createTextState([placement, formMatrix].reduce(multiplyMatrices, pageTransform));
+      state = createTextState([formMatrix, placement, pageTransform].reduce(multiplyMatrices));
     } else {
       updateTextState(state, operator, operands);
     }
