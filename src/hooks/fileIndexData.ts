@@ -1,4 +1,10 @@
-import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type FetchQueryOptions,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 import { hasPreview, indexFiles, type IndexContext } from '../jobs/fileIndex/indexFiles';
@@ -11,6 +17,7 @@ import {
 import { parseSearchTerms, type NoteText } from '../notes/search/searchNotes';
 import type { FilePreview } from '../records/fileIndex';
 import type { OutputFile } from '../records/records';
+import type { Storage } from '../storage/storage';
 import { logError } from '../utils/errorLog/errorLog';
 import { SerialQueue } from '../utils/SerialQueue';
 import { useBackgroundRenderer } from './EngineProvider';
@@ -33,6 +40,8 @@ const PENDING_COUNT_KEY = [...CACHE_KEYS.fileIndex, 'pendingCount'];
 const EMPTY_INDEX: WordIndex = new Map();
 // Long enough to scroll back, and short enough that a long list does not fill the memory.
 const ROW_RETENTION_MS = 30_000;
+// Fills a phone's screen.
+const PREFETCHED_ROW_COUNT = 6;
 // The first screen, and then a list of files, are drawn before their background work starts.
 const INDEXING_DELAY_MS = 1000;
 const WORD_LOADING_DELAY_MS = 300;
@@ -100,16 +109,33 @@ export function usePendingFileCount(): number {
   return useQuery<number>({ queryKey: PENDING_COUNT_KEY, queryFn: skipToken }).data ?? 0;
 }
 
-/** Undefined until the file has been read, and for a kind of file that has no preview. */
-export function useFilePreview(file: OutputFile): FilePreview | undefined {
-  const storage = useStorage();
-  const { data } = useQuery({
+function getPreviewOptions(
+  storage: Storage,
+  file: OutputFile,
+): FetchQueryOptions<FilePreview | null> {
+  return {
     queryKey: getPreviewKey(file.id),
     queryFn: async () => (await storage.getFilePreview(file.id)) ?? null,
-    enabled: hasPreview(file),
     gcTime: ROW_RETENTION_MS,
-  });
-  return data ?? undefined;
+  };
+}
+
+function getChunkOptions(
+  storage: Storage,
+  { name }: OutputFile,
+  chunkId: string,
+): FetchQueryOptions<NoteText> {
+  return {
+    queryKey: [...CACHE_KEYS.fileIndex, 'text', chunkId, name],
+    queryFn: async () => ({ title: name, bodyText: await storage.getChunkText(chunkId) }),
+    gcTime: ROW_RETENTION_MS,
+  };
+}
+
+/** Undefined until the file has been read, and for a kind of file that has no preview. */
+export function useFilePreview(file: OutputFile): FilePreview | undefined {
+  const options = getPreviewOptions(useStorage(), file);
+  return useQuery({ ...options, enabled: hasPreview(file) }).data ?? undefined;
 }
 
 export function useFileSearch(files: OutputFile[], query: string): FileSearch {
@@ -129,13 +155,22 @@ export function useFileSearch(files: OutputFile[], query: string): FileSearch {
 }
 
 /** Loads the text that a match quotes. Its title is the file's name. */
-export function useMatchedChunk({ file, chunkId }: FileMatch): NoteText | undefined {
+export function useMatchedChunk({ file, chunkId }: Required<FileMatch>): NoteText | undefined {
+  return useQuery(getChunkOptions(useStorage(), file, chunkId)).data;
+}
+
+/** Returns a function that loads what the first results of a query show. It never rejects. */
+export function useResultPrefetch(files: OutputFile[]): (query: string) => Promise<void> {
   const storage = useStorage();
-  return useQuery({
-    queryKey: [...CACHE_KEYS.fileIndex, 'text', chunkId, file.name],
-    queryFn: chunkId
-      ? async () => ({ title: file.name, bodyText: await storage.getChunkText(chunkId) })
-      : skipToken,
-    gcTime: ROW_RETENTION_MS,
-  }).data;
+  const queryClient = useQueryClient();
+  return async (query) => {
+    const index = queryClient.getQueryData<WordIndex>(WORDS_KEY) ?? EMPTY_INDEX;
+    const matches = searchFiles(files, index, parseSearchTerms(query), PREFETCHED_ROW_COUNT);
+    await Promise.all(
+      matches.flatMap(({ file, chunkId }) => [
+        hasPreview(file) && queryClient.prefetchQuery(getPreviewOptions(storage, file)),
+        chunkId && queryClient.prefetchQuery(getChunkOptions(storage, file, chunkId)),
+      ]),
+    );
+  };
 }

@@ -15,10 +15,13 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
  */
 export class TimeSlicer {
   readonly signal: AbortSignal | undefined;
-  private deadline = Date.now() + SLICE_DURATION_MS;
+  private readonly sliceDurationMs: number;
+  private deadline: number;
 
-  constructor(signal?: AbortSignal) {
+  constructor(signal?: AbortSignal, sliceDurationMs = SLICE_DURATION_MS) {
     this.signal = signal;
+    this.sliceDurationMs = sliceDurationMs;
+    this.deadline = Date.now() + sliceDurationMs;
   }
 
   isSliceExpired(): boolean {
@@ -30,6 +33,6 @@ export class TimeSlicer {
     // setImmediate is a microtask in React Native and would not let the UI render.
     await new Promise((resolve) => setTimeout(resolve, 0));
     throwIfCancelled(this.signal);
-    this.deadline = Date.now() + SLICE_DURATION_MS;
+    this.deadline = Date.now() + this.sliceDurationMs;
   }
 }

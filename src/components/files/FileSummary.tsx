@@ -47,7 +47,7 @@ export const FileSummary = memo(function FileSummary({
 
   return (
     <View style={styles.row}>
-      <FileThumbnail file={file} />
+      <FileThumbnail file={file} preview={preview} />
       <View style={styles.text}>
         <AppText variant="cardTitle" numberOfLines={2}>
           <HighlightedText text={file.name} terms={terms} />

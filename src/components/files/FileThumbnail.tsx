@@ -10,13 +10,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useFilePreview } from '../../hooks/fileIndexData';
+import type { FilePreview } from '../../records/fileIndex';
 import type { FileKind, OutputFile } from '../../records/records';
 import { usePalette } from '../../theme/PaletteProvider';
 import { Icon } from '../display/Icon';
 
 interface FileThumbnailProps {
   file: OutputFile;
+  preview: FilePreview | undefined;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,9 +38,8 @@ function getTone({ kind, mimeType }: OutputFile): 'accent' | 'success' | 'warnin
 }
 
 /** The first page of a PDF or the picture itself, and otherwise the icon of the file's kind. */
-export function FileThumbnail({ file, style }: FileThumbnailProps): ReactNode {
+export function FileThumbnail({ file, preview, style }: FileThumbnailProps): ReactNode {
   const palette = usePalette();
-  const preview = useFilePreview(file);
   const tone = getTone(file);
   const colors = { backgroundColor: palette[`${tone}Tint`], borderColor: palette.border };
 

@@ -19,9 +19,16 @@ const MAX_LINE_LENGTH = 120;
 const foldedNames = new WeakMap<OutputFile, string>();
 
 function getFoldedName(file: OutputFile): string {
-  const name = foldedNames.get(file) ?? foldText(file.name);
-  foldedNames.set(file, name);
+  let name = foldedNames.get(file);
+  if (name === undefined) {
+    name = foldText(file.name);
+    foldedNames.set(file, name);
+  }
   return name;
+}
+
+function containsTerms(text: string, terms: string[]): boolean {
+  return terms.every((term) => text.includes(term));
 }
 
 export function addToWordIndex(index: WordIndex, chunks: readonly ChunkWords[]): WordIndex {
@@ -37,9 +44,10 @@ function matchFile(
   chunks: readonly ChunkWords[],
   terms: string[],
 ): FileMatch | undefined {
-  const textTerms = terms.filter((term) => !getFoldedName(file).includes(term));
+  const name = getFoldedName(file);
+  const textTerms = terms.filter((term) => !name.includes(term));
   const quotedTerms = textTerms.length > 0 ? textTerms : terms;
-  const fullChunk = chunks.find(({ words }) => quotedTerms.every((term) => words.includes(term)));
+  const fullChunk = chunks.find(({ words }) => containsTerms(words, quotedTerms));
   if (fullChunk || textTerms.length === 0) return { file, chunkId: fullChunk?.id };
   if (textTerms.length === 1 || chunks.length === 1) return undefined;
   const termChunks = textTerms.map((term) => chunks.find(({ words }) => words.includes(term)));
@@ -47,19 +55,28 @@ function matchFile(
 }
 
 /**
- * Returns the `files` that have every one of the folded `terms` in their name or their text. Those
- * whose name alone matches come first.
+ * Returns the first `maxCount` of the `files` that have every one of the folded `terms` in their
+ * name or their text. Those whose name alone matches come first.
  */
 export function searchFiles(
   files: readonly OutputFile[],
   index: WordIndex,
   terms: string[],
+  maxCount = Infinity,
 ): FileMatch[] {
-  if (terms.length === 0) return files.map((file) => ({ file }));
-  const isNameMatch = (file: OutputFile): boolean =>
-    terms.every((term) => getFoldedName(file).includes(term));
-  const rankedFiles = [...files.filter(isNameMatch), ...files.filter((file) => !isNameMatch(file))];
-  return rankedFiles.flatMap((file) => matchFile(file, index.get(file.id) ?? [], terms) ?? []);
+  if (terms.length === 0) return files.slice(0, maxCount).map((file) => ({ file }));
+  const nameMatches: OutputFile[] = [];
+  const otherFiles: OutputFile[] = [];
+  for (const file of files) {
+    (containsTerms(getFoldedName(file), terms) ? nameMatches : otherFiles).push(file);
+  }
+  const matches: FileMatch[] = [];
+  for (const file of nameMatches.concat(otherFiles)) {
+    if (matches.length === maxCount) break;
+    const match = matchFile(file, index.get(file.id) ?? [], terms);
+    if (match) matches.push(match);
+  }
+  return matches;
 }
 
 /** Returns the terms as a phrase if `chunk` has it, or else the longest that its title lacks. */

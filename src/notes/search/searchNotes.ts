@@ -6,6 +6,9 @@ export interface NoteText {
   bodyText: string;
 }
 
+// A keystroke waits for the slice to end.
+const INDEXING_SLICE_MS = 12;
+
 // Records are immutable, so an entry is valid for as long as its record is referenced.
 const foldedNotes = new WeakMap<NoteText, NoteText>();
 
@@ -20,7 +23,7 @@ export function getFoldedNote(note: NoteText): NoteText {
 
 /** Folds `notes` in time slices until `signal` aborts, so that the first search need not. */
 export async function indexNotes(notes: readonly NoteText[], signal: AbortSignal): Promise<void> {
-  const slicer = new TimeSlicer();
+  const slicer = new TimeSlicer(undefined, INDEXING_SLICE_MS);
   await slicer.yieldToEventLoop();
   for (const note of notes) {
     if (signal.aborted) return;

@@ -27,6 +27,8 @@ const WINDOW_SIZE = 5;
 const TYPING_WINDOW_SIZE = 1;
 // Fills a phone's screen. These rows are never unmounted.
 const INITIAL_ROW_COUNT = 6;
+// A row that can be swiped is slow to mount, and a tap waits for the batch.
+const BATCH_ROW_COUNT = 3;
 
 function getMonthNumber(match: FileMatch | undefined): number | undefined {
   const date = match && new Date(match.file.createdAt);
@@ -66,15 +68,13 @@ export function FileList({
             {formatMonth(match.file.createdAt)}
           </AppText>
         )}
-        <View role="article">
-          <FileRow
-            {...match}
-            terms={terms}
-            isSelected={selectedIds?.has(match.file.id)}
-            openRowRef={openRowRef}
-            actions={actions}
-          />
-        </View>
+        <FileRow
+          {...match}
+          terms={terms}
+          isSelected={selectedIds?.has(match.file.id)}
+          openRowRef={openRowRef}
+          actions={actions}
+        />
       </View>
     );
   }
@@ -89,6 +89,7 @@ export function FileList({
       renderItem={renderRow}
       windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}

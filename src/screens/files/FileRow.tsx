@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, memo, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckboxIndicator } from '../../components/controls/CheckboxIndicator';
 import { RowMenuButton } from '../../components/controls/RowMenuButton';
@@ -8,6 +8,7 @@ import { FileSummary } from '../../components/files/FileSummary';
 import { Card } from '../../components/layout/Card';
 import { useStorage } from '../../hooks/services';
 import { useFileOpener } from '../../hooks/useFileOpener';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { findQuotedText, type FileMatch } from '../../jobs/fileIndex/searchFiles';
 import type { OutputFile } from '../../records/records';
 import { usePalette } from '../../theme/PaletteProvider';
@@ -27,6 +28,59 @@ interface FileRowProps extends FileMatch {
   actions: FileRowActions;
 }
 
+interface RowControlsProps extends Pick<FileRowProps, 'isSelected' | 'openRowRef'> {
+  onPress(): void;
+  onOpenMenu(): void;
+  onShare(): void;
+  onDelete(): void;
+}
+
+// Each search puts another file into every row, and the controls are slow to render.
+const SummaryContext = createContext<ReactNode>(null);
+
+function RowSummary(): ReactNode {
+  return use(SummaryContext);
+}
+
+const RowControls = memo(function RowControls({
+  isSelected,
+  onPress,
+  onOpenMenu,
+  ...swipeProps
+}: RowControlsProps): ReactNode {
+  const palette = usePalette();
+
+  if (isSelected !== undefined) {
+    return (
+      <Card role="article" style={[styles.card, isSelected && { borderColor: palette.accent }]}>
+        <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.main}>
+          <RowSummary />
+          <CheckboxIndicator isChecked={isSelected} />
+        </Touchable>
+      </Card>
+    );
+  }
+
+  return (
+    <View role="article">
+      <SwipeActions {...swipeProps}>
+        {(isRevealed) => (
+          <Card style={styles.card}>
+            <Touchable
+              onPress={isRevealed ? undefined : onPress}
+              onLongPress={onOpenMenu}
+              style={[styles.main, styles.beforeMenu]}
+            >
+              <RowSummary />
+            </Touchable>
+            <RowMenuButton onPress={onOpenMenu} />
+          </Card>
+        )}
+      </SwipeActions>
+    </View>
+  );
+});
+
 export const FileRow = memo(function FileRow({
   file,
   chunkId,
@@ -35,10 +89,8 @@ export const FileRow = memo(function FileRow({
   openRowRef,
   actions,
 }: FileRowProps): ReactNode {
-  const palette = usePalette();
   const { openFile, shareFile } = useFileOpener();
   const storage = useStorage();
-  const summary = <FileSummary file={file} chunkId={chunkId} terms={terms} />;
 
   async function openAtMatch(): Promise<void> {
     // An unreadable index must not keep the file from opening.
@@ -46,41 +98,19 @@ export const FileRow = memo(function FileRow({
     openFile(file, findQuotedText({ title: file.name, bodyText }, terms) || undefined);
   }
 
-  if (isSelected !== undefined) {
-    return (
-      <Card style={[styles.card, isSelected && { borderColor: palette.accent }]}>
-        <Touchable
-          role="checkbox"
-          aria-checked={isSelected}
-          onPress={() => actions.toggleId(file.id)}
-          style={styles.main}
-        >
-          {summary}
-          <CheckboxIndicator isChecked={isSelected} />
-        </Touchable>
-      </Card>
-    );
-  }
+  const handlers = {
+    onPress: useStableCallback(() =>
+      isSelected === undefined ? openAtMatch() : actions.toggleId(file.id),
+    ),
+    onOpenMenu: useStableCallback(() => actions.openMenu(file)),
+    onShare: useStableCallback(() => shareFile(file)),
+    onDelete: useStableCallback(() => actions.requestDeletion([file])),
+  };
 
   return (
-    <SwipeActions
-      openRowRef={openRowRef}
-      onShare={() => shareFile(file)}
-      onDelete={() => actions.requestDeletion([file])}
-    >
-      {(isRevealed) => (
-        <Card style={styles.card}>
-          <Touchable
-            onPress={isRevealed ? undefined : openAtMatch}
-            onLongPress={() => actions.openMenu(file)}
-            style={[styles.main, styles.beforeMenu]}
-          >
-            {summary}
-          </Touchable>
-          <RowMenuButton onPress={() => actions.openMenu(file)} />
-        </Card>
-      )}
-    </SwipeActions>
+    <SummaryContext value={<FileSummary file={file} chunkId={chunkId} terms={terms} />}>
+      <RowControls isSelected={isSelected} openRowRef={openRowRef} {...handlers} />
+    </SummaryContext>
   );
 });
 

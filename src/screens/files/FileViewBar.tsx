@@ -1,62 +1,96 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '../../components/controls/ChipRow';
 import { IconButton } from '../../components/controls/IconButton';
-import { SearchField } from '../../components/controls/SearchField';
+import { FileSearchField } from '../../components/files/FileSearchField';
 import { FilterLayout } from '../../components/layout/FilterLayout';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
-import { FILE_FILTERS } from './fileFilters';
-import { FILE_ORDERS } from './sortFiles';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import type { OutputFile } from '../../records/records';
+import { FILE_FILTERS, type FileFilter } from './fileFilters';
+import { FILE_ORDERS, type FileOrder } from './sortFiles';
 import type { FileView } from './useFileView';
 
 interface FileViewBarProps {
   view: FileView;
+  /** Filtered and sorted, but not searched. */
+  files: OutputFile[];
   onChange(changes: Partial<FileView>): void;
   onSearchFocusChange(isFocused: boolean): void;
 }
 
-export function FileViewBar({ view, onChange, onSearchFocusChange }: FileViewBarProps): ReactNode {
-  const { t } = useTranslation();
-  const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
+type ChangeView = FileViewBarProps['onChange'];
 
+const FilterChips = memo(function FilterChips({
+  filter,
+  onChange,
+}: {
+  filter: FileFilter;
+  onChange: ChangeView;
+}): ReactNode {
+  const { t } = useTranslation();
   return (
-    <FilterLayout
-      chips={
-        <ChipRow
-          label={t('files.filter.label')}
-          options={FILE_FILTERS.map((value) => ({ value, label: t(`files.filter.${value}`) }))}
-          value={view.filter}
-          onChange={(filter) => onChange({ filter })}
-        />
-      }
-    >
-      <SearchField
-        label={t('files.search')}
-        query={view.query}
-        onFocusChange={onSearchFocusChange}
-        onChange={(query) => onChange({ query })}
-      />
+    <ChipRow
+      label={t('files.filter.label')}
+      options={FILE_FILTERS.map((value) => ({ value, label: t(`files.filter.${value}`) }))}
+      value={filter}
+      onChange={(value) => onChange({ filter: value })}
+    />
+  );
+});
+
+const OrderButton = memo(function OrderButton({
+  order,
+  onChange,
+}: {
+  order: FileOrder;
+  onChange: ChangeView;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
       <IconButton
         icon={ArrowDownUp}
         size={22}
-        color={view.order === 'date' ? 'secondaryText' : 'accent'}
+        color={order === 'date' ? 'secondaryText' : 'accent'}
         label={t('files.sort.label')}
-        accessibilityHint={t(`files.sort.${view.order}`)}
-        onPress={() => setIsOrderSheetOpen(true)}
+        accessibilityHint={t(`files.sort.${order}`)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOrderSheetOpen && (
+      {isSheetOpen && (
         <MenuSheet
           title={t('files.sort.label')}
-          items={FILE_ORDERS.map((order) => ({
-            label: t(`files.sort.${order}`),
-            isSelected: order === view.order,
-            onPress: () => onChange({ order }),
+          items={FILE_ORDERS.map((value) => ({
+            label: t(`files.sort.${value}`),
+            isSelected: value === order,
+            onPress: () => onChange({ order: value }),
           }))}
-          onClose={() => setIsOrderSheetOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
+    </>
+  );
+});
+
+export function FileViewBar({
+  view,
+  files,
+  onChange,
+  onSearchFocusChange,
+}: FileViewBarProps): ReactNode {
+  const changeView = useStableCallback(onChange);
+  return (
+    <FilterLayout chips={<FilterChips filter={view.filter} onChange={changeView} />}>
+      <FileSearchField
+        files={files}
+        query={view.query}
+        onFocusChange={onSearchFocusChange}
+        onChange={(query) => changeView({ query })}
+      />
+      <OrderButton order={view.order} onChange={changeView} />
     </FilterLayout>
   );
 }

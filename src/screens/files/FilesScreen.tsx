@@ -42,7 +42,7 @@ export function FilesScreen(): ReactNode {
   const navigation = useNavigation();
   const storage = useStorage();
   const { data: files = NO_FILES, status, error, refetch } = useOutputFiles();
-  const { view, search, additionCount, updateView } = useFileView(files);
+  const { view, listedFiles, search, additionCount, updateView } = useFileView(files);
   const { requestDeletion, requestClearAll } = useFileDeletion();
   const selection = useMultiSelection();
   const selectionActions = useFileSelectionActions(files, selection);
@@ -140,7 +140,12 @@ export function FilesScreen(): ReactNode {
       onSelectAll={() => selection.selectIds(matches.map(({ file }) => file.id))}
     >
       {files.length > 0 && (
-        <FileViewBar view={view} onChange={changeView} onSearchFocusChange={setIsSearchFocused} />
+        <FileViewBar
+          view={view}
+          files={listedFiles}
+          onChange={changeView}
+          onSearchFocusChange={setIsSearchFocused}
+        />
       )}
       {isSearching && <IndexingNotice />}
       {renderContent()}

@@ -1,44 +1,35 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, memo, use, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { IconButton } from '../../components/controls/IconButton';
 import { usePalette } from '../../theme/PaletteProvider';
-import { requireValue } from '../../utils/requireValue';
 
 /** Shared by the rows of a list, of which only one stays open. */
 export type OpenRowRef = RefObject<SwipeableMethods | null>;
 
-interface RowParts {
+interface ActionHandlers {
   onShare(): void;
   onDelete(): void;
-  children(isRevealed: boolean): ReactNode;
 }
 
-interface SwipeableRowProps {
+interface SwipeActionsProps extends ActionHandlers {
   openRowRef: OpenRowRef;
+  children(isRevealed: boolean): ReactNode;
 }
 
 const ACTIONS_WIDTH = 144;
 
-// Swipeable is slow to render, so what changes with each search passes it by.
-const RowPartsContext = createContext<RowParts | undefined>(undefined);
-
-function useRowParts(): RowParts {
-  return requireValue(use(RowPartsContext), 'RowPartsContext');
-}
-
-function RowContent({ isRevealed }: { isRevealed: boolean }): ReactNode {
-  return useRowParts().children(isRevealed);
-}
-
-function ActionButtons({ swipeable }: { swipeable: SwipeableMethods }): ReactNode {
+function ActionButtons({
+  swipeable,
+  onShare,
+  onDelete,
+}: ActionHandlers & { swipeable: SwipeableMethods }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { onShare, onDelete } = useRowParts();
   const actions = [
     { label: t('common.share'), icon: Share2, fill: palette.accentFill, onPress: onShare },
     { label: t('common.delete'), icon: Trash, fill: palette.dangerFill, onPress: onDelete },
@@ -59,7 +50,8 @@ function ActionButtons({ swipeable }: { swipeable: SwipeableMethods }): ReactNod
   ));
 }
 
-const SwipeableRow = memo(function SwipeableRow({ openRowRef }: SwipeableRowProps): ReactNode {
+/** Reveals Share and Delete when `children` is swiped to the left. */
+export function SwipeActions({ openRowRef, children, ...handlers }: SwipeActionsProps): ReactNode {
   // Covered buttons stay unmounted, so that a screen reader does not stop on them.
   const [isRevealed, setIsRevealed] = useState(false);
   const rowRef = useRef<SwipeableMethods>(null);
@@ -75,22 +67,15 @@ const SwipeableRow = memo(function SwipeableRow({ openRowRef }: SwipeableRowProp
       ref={rowRef}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => (
-        <View style={styles.actions}>{isRevealed && <ActionButtons swipeable={swipeable} />}</View>
+        <View style={styles.actions}>
+          {isRevealed && <ActionButtons swipeable={swipeable} {...handlers} />}
+        </View>
       )}
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setIsRevealed(false)}
     >
-      <RowContent isRevealed={isRevealed} />
+      {children(isRevealed)}
     </Swipeable>
-  );
-});
-
-/** Reveals Share and Delete when `children` is swiped to the left. */
-export function SwipeActions({ openRowRef, ...parts }: SwipeableRowProps & RowParts): ReactNode {
-  return (
-    <RowPartsContext value={parts}>
-      <SwipeableRow openRowRef={openRowRef} />
-    </RowPartsContext>
   );
 }
 

@@ -14,6 +14,8 @@ export interface FileView {
 
 interface FileViewState {
   view: FileView;
+  /** Filtered and sorted, but not searched. */
+  listedFiles: OutputFile[];
   search: FileSearch;
   /** Changes whenever files are added, which also resets the view. */
   additionCount: number;
@@ -42,6 +44,7 @@ export function useFileView(files: OutputFile[]): FileViewState {
   );
   return {
     view,
+    listedFiles,
     search: useFileSearch(listedFiles, view.query),
     additionCount,
     updateView: (changes) => setView((current) => ({ ...current, ...changes })),

@@ -8,6 +8,7 @@ import { AppText } from '../../components/display/AppText';
 import { FileThumbnail } from '../../components/files/FileThumbnail';
 import { Card } from '../../components/layout/Card';
 import { useOutputFiles } from '../../hooks/fileData';
+import { useFilePreview } from '../../hooks/fileIndexData';
 import { CACHE_KEYS } from '../../hooks/queryCache';
 import { useStorage } from '../../hooks/services';
 import { useFileOpener } from '../../hooks/useFileOpener';
@@ -26,12 +27,13 @@ const CARD_WIDTH = 220;
 function RecentCard({ file, position }: RecentPdf): ReactNode {
   const { t } = useTranslation();
   const { openFile } = useFileOpener();
+  const preview = useFilePreview(file);
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const width = Math.min(CARD_WIDTH * fontScale, windowWidth - 3 * GUTTER);
   return (
     <Touchable onPress={() => openFile(file)} style={[styles.item, { width }]}>
       <Card style={styles.card}>
-        <FileThumbnail file={file} />
+        <FileThumbnail file={file} preview={preview} />
         <View style={styles.text}>
           <AppText variant="label" numberOfLines={2}>
             {file.name}

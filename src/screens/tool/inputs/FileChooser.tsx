@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
-import { SearchField } from '../../../components/controls/SearchField';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Spinner } from '../../../components/display/Spinner';
+import { FileSearchField } from '../../../components/files/FileSearchField';
 import { IndexingNotice, NoMatchingFiles } from '../../../components/files/fileSearchStates';
 import { FileSummary } from '../../../components/files/FileSummary';
 import { useFileSearch } from '../../../hooks/fileIndexData';
@@ -43,7 +43,7 @@ export function FileChooser({ files, selectedIds, onPress }: FileChooserProps): 
       style={[styles.chooser, isSearching && { height: Math.max(fullHeight, MIN_SEARCH_HEIGHT) }]}
     >
       <View style={styles.searchRow}>
-        <SearchField label={t('files.search')} query={query} onChange={setQuery} />
+        <FileSearchField files={files} query={query} onChange={setQuery} />
       </View>
       {isSearching && <IndexingNotice />}
       {matches.length === 0 ? (
