@@ -1,4 +1,4 @@
-import { PDFHexString, PDFName, PDFStream, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
+import { PDFName, PDFStream, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
 import { scaleProgress, type ProgressContext } from '../../utils/progress';
 import {
@@ -9,23 +9,23 @@ import {
 } from '../catalog/xmpMetadata';
 import { isSignatureContents } from '../core/encryption/exemptions';
 import type { PdfDocument } from '../core/pdfDocument';
-import { createByteString, getName, getStream } from '../core/pdfObjects';
+import { createByteString, getName, getStream, isString } from '../core/pdfObjects';
 import { visitDicts } from '../core/visitDicts';
 import { subsetFonts } from '../font/subsetFonts';
 import { shareDuplicates } from '../share/shareDuplicates';
+import { inlineObjects } from './inlineObjects';
+import { readStandardClaims } from './readStandardClaims';
 import { isDeflated, repackStreams } from './repackStreams';
 
 /** What editors store to reopen the file as their own, and a list that no reader uses. */
 const UNNEEDED_KEYS = [PDFName.of('PieceInfo'), PDFName.of('ProcSet')];
 const METADATA = PDFName.of('Metadata');
-const STANDARD_CLAIM_PATTERN = /pdfaid:part|GTS_PDFXVersion/;
-/** These standards are based on PDF 1.4 or earlier. */
-const OLD_STANDARD_CLAIM_PATTERN = /pdfaid:part\W+1|PDF\/X-[13]/;
 
 function trimDict(dict: PDFDict): void {
   for (const key of UNNEEDED_KEYS) dict.delete(key);
   dict.forEach((value, key) => {
-    if (value instanceof PDFHexString && !isSignatureContents(dict, key))
+    // Hexadecimal digits and octal escapes take two and four bytes for one.
+    if (isString(value) && !isSignatureContents(dict, key))
       dict.set(key, createByteString(value.asBytes()));
   });
 }
@@ -52,15 +52,15 @@ export async function shrinkLosslessly(
   progressContext: ProgressContext,
 ): Promise<PDFRef[]> {
   const { catalog, catalogRef, context, info } = document;
-  const claims = `${await readXmp(catalog)} ${info?.toString() ?? ''}`;
-  const meetsOldStandard = OLD_STANDARD_CLAIM_PATTERN.test(claims);
+  const { meetsStandard, meetsOldStandard } = await readStandardClaims(document);
   document.usesObjectStreams ||= !meetsOldStandard;
   visitDicts(context, info ? [catalogRef, info] : [catalogRef], trimDict);
   for (const { dict } of document.pages) dict.delete(PDFName.of('Thumb'));
   await trimXmp(document);
   await shareDuplicates(document, scaleProgress(progressContext, 0, 0.2));
   // PDF/A and PDF/X have further rules for a font subset.
-  if (!STANDARD_CLAIM_PATTERN.test(claims)) await subsetFonts(document);
+  if (!meetsStandard) await subsetFonts(document);
+  if (!document.usesObjectStreams) inlineObjects(document);
 
   const plaintextXmp = meetsOldStandard ? getStream(catalog, 'Metadata') : undefined;
   const pictureRefs: PDFRef[] = [];

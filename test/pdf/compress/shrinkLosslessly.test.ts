@@ -65,3 +65,26 @@ test('a PDF/A-1 file gets neither object streams nor deflated XMP', async () => 
   expect(text).toContain(xmp);
   expect(text).not.toMatch(/ObjStm|ledgerledger/);
 });
+
+test('a string loses its escapes and keeps its text', async () => {
+  const output = await compressDocument({
+    catalog: '/Data @data',
+    info: String.raw`/Title(\101\142 \050c\\)`,
+    objects: { data: formatStream(DATA) },
+  });
+  expect(readAllContent(output)).toContain(String.raw`/Title(Ab \(c\\)`);
+});
+
+test('a PDF/A-1 file holds an object in the place of its only reference', async () => {
+  const output = await compressDocument({
+    catalog:
+      '/Metadata @xmp/Data @data/StructTreeRoot<</K[<</A @own>><</A @shared>><</A @shared>>]>>',
+    objects: {
+      xmp: formatStream('<pdfaid:part>1</pdfaid:part>'),
+      data: formatStream(DATA),
+      own: '<</O/Layout>>',
+      shared: '<</O/Table>>',
+    },
+  });
+  expect(toText(output)).toMatch(/\[<<\/A<<\/O\/Layout>>>><<\/A (\d+) 0 R>><<\/A \1 0 R>>\]/);
+});
