@@ -1,10 +1,13 @@
 import type { PDFDict, PDFStream } from 'pdf-lib/cjs';
 
 import { isAttachment } from '../attachments/listAttachments';
+import { listAnnotations, listAppearanceStreams } from '../catalog/annotations';
+import { listPageSources } from '../content/listPageSources';
 import { createFileId, type PdfDocument } from '../core/pdfDocument';
 import { getName, getOneOrMany } from '../core/pdfObjects';
 import type { WriteOptions } from '../core/PdfWriter';
 import { visitDicts } from '../core/visitDicts';
+import { locateError } from '../errorLocation';
 import { getResourceContent } from '../select/resources';
 import { removeContentPaths } from './removeContentPaths';
 import { removeImageMetadata } from './removeImageMetadata';
@@ -18,6 +21,11 @@ interface CleanedDocument {
   attachments: PDFDict[];
   /** Streams are cleaned as they are written. */
   writeOptions: WriteOptions;
+}
+
+function findPageNumber({ pages }: PdfDocument, stream: PDFStream): number | undefined {
+  const pageIndex = pages.findIndex((page) => listPageSources(page, undefined).includes(stream));
+  return pageIndex < 0 ? undefined : pageIndex + 1;
 }
 
 /** Earlier revisions need no work: the writer copies only what the current one references. */
@@ -34,13 +42,18 @@ export async function cleanDocument(document: PdfDocument): Promise<CleanedDocum
   removePathKeys(document.catalog);
   await removeXfaMetadata(document);
 
-  const pageContents = new Set(
-    document.pages
+  const contentStreams = new Set([
+    ...document.pages
       .flatMap(({ dict }) => getOneOrMany(dict, 'Contents'))
       .map((entry) => context.lookup(entry)),
-  );
+    ...listAnnotations(document.pages).flatMap(({ dict }) => listAppearanceStreams(dict)),
+  ]);
   async function transformStream(stream: PDFStream): Promise<PDFStream> {
-    if (pageContents.has(stream) || getResourceContent(stream)) return removeContentPaths(stream);
+    if (contentStreams.has(stream) || getResourceContent(stream)) {
+      return removeContentPaths(stream).catch((error: unknown) => {
+        throw locateError(error, { pageNumber: findPageNumber(document, stream) });
+      });
+    }
     // XMP gets this far only if something other than a /Metadata entry refers to it.
     if (getName(stream.dict, 'Type') === 'Metadata') return context.stream('');
     return removeUntypedPhotoMetadata(await removeImageMetadata(stream));

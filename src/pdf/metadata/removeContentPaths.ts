@@ -1,14 +1,17 @@
+import { Inflate } from 'pako';
 import type { PDFStream } from 'pdf-lib/cjs';
 
 import { concatBytes } from '../../utils/byteStreams';
 import { encodeLatin1 } from '../../utils/latin1';
 import { createTextString, decodeTextString } from '../catalog/textStrings';
 import { ContentScanner } from '../content/ContentScanner';
+import { getStreamFilters } from '../core/decodeStream';
+import { readStreamBytes } from '../core/InputStream';
 import { LazyContext } from '../core/LazyContext';
 import { matchesText } from '../core/parse/internName';
 import { ObjectParser } from '../core/parse/ObjectParser';
 import { RefTable } from '../core/parse/RefTable';
-import { isUnreadablePdfError } from '../PdfError';
+import { PdfError } from '../PdfError';
 import { TAG_CLEANERS_BY_KEY } from './removePathEntries';
 import { transformFileStream } from './transformFileStream';
 
@@ -22,6 +25,7 @@ const TEXT_KEYS = Array.from(TAG_CLEANERS_BY_KEY, ([key, cleanText]) => ({
   token: key.asString(),
   cleanText,
 }));
+const MAX_TOKEN_LENGTH = Math.max(...TEXT_KEYS.map(({ token }) => token.length));
 
 function findTextEntries(bytes: Uint8Array): TextEntry[] {
   const entries: TextEntry[] = [];
@@ -71,13 +75,32 @@ function cleanContent(content: Uint8Array): Uint8Array | undefined {
   return parts.length > 0 ? concatBytes([...parts, content.subarray(copiedLength)]) : undefined;
 }
 
-/** Removes the paths on the author's computer from the marked-content properties in `stream`. */
+/** Searches content of any length, one chunk at a time. True also if it cannot tell. */
+async function mayHaveTextEntries(stream: PDFStream): Promise<boolean> {
+  const [filter, ...otherFilters] = getStreamFilters(stream.dict);
+  if (filter?.name !== 'FlateDecode' || filter.parameters || otherFilters.length > 0) return true;
+  let hasEntries = false;
+  let overlap = new Uint8Array();
+  const inflater = new Inflate();
+  inflater.onData = (chunk) => {
+    const bytes = concatBytes([overlap, chunk as Uint8Array]);
+    hasEntries ||= findTextEntries(bytes).length > 0;
+    overlap = bytes.slice(-MAX_TOKEN_LENGTH);
+  };
+  inflater.push(await readStreamBytes(stream), true);
+  return hasEntries || inflater.err !== 0;
+}
+
+/**
+ * Removes the paths on the author's computer from the marked-content properties in `stream`.
+ * Rejects with a `PdfError` if content that may hold one is damaged or too large to decode.
+ */
 export async function removeContentPaths(stream: PDFStream): Promise<PDFStream> {
   try {
     return (await transformFileStream(stream, cleanContent)) ?? stream;
   } catch (error) {
-    // Content that is damaged or too large to decode must not keep the rest from being cleaned.
-    if (isUnreadablePdfError(error)) return stream;
+    const isTooLarge = error instanceof PdfError && error.code === 'streamTooLarge';
+    if (isTooLarge && !(await mayHaveTextEntries(stream))) return stream;
     throw error;
   }
 }

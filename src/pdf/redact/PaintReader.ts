@@ -2,6 +2,7 @@ import { PDFStream, type PDFContext, type PDFObject } from 'pdf-lib/cjs';
 
 import { ContentScanner } from '../content/ContentScanner';
 import { decodeContentStreams, joinContentStreams } from '../content/decodeContent';
+import { listImageMasks } from '../content/listPageSources';
 import type { Matrix } from '../contentStream';
 import { checkNestingDepth } from '../core/limits';
 import { getDict, getName } from '../core/pdfObjects';
@@ -10,7 +11,6 @@ import { multiplyMatrices } from '../matrix';
 import { PdfError } from '../PdfError';
 import type { Content } from '../select/resources';
 import { applyStateOperator } from './applyStateOperator';
-import { listImageMasks } from './listPageSources';
 import { OperandReader, type ResourceChain } from './OperandReader';
 import {
   changeSettings,

@@ -1,10 +1,10 @@
 import { PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib/cjs';
 
+import { listContentSources } from '../content/listPageSources';
 import type { Matrix } from '../contentStream';
 import { getDict, getNumber, getStream } from '../core/pdfObjects';
 import { readMatrix } from '../geometry';
 import { multiplyMatrices } from '../matrix';
-import { listContentSources } from './listPageSources';
 import type { OperandReader, ResourceChain } from './OperandReader';
 import { changeSettings, DEFAULT_SETTINGS, type PaintState, type Texture } from './paintState';
 

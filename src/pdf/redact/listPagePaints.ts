@@ -2,6 +2,7 @@ import type { PDFDict, PDFObject } from 'pdf-lib/cjs';
 
 import { isHiddenAnnotation, listAnnotations, listAppearanceStreams } from '../catalog/annotations';
 import { getAppearancePlacement } from '../catalog/appearances';
+import { getAnnotationSource, listPageSources } from '../content/listPageSources';
 import type { Matrix } from '../contentStream';
 import type { PdfPage } from '../core/pdfDocument';
 import { getDict, getName, getStream } from '../core/pdfObjects';
@@ -10,7 +11,6 @@ import { invertMatrix, multiplyMatrices } from '../matrix';
 import { getPageFrame } from '../getPageFrame';
 import { isUnreadablePdfError } from '../PdfError';
 import { getPageContent } from '../select/resources';
-import { getAnnotationSource, listPageSources } from './listPageSources';
 import { PaintReader } from './PaintReader';
 import {
   changeSettings,

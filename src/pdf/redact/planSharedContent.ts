@@ -1,5 +1,6 @@
 import type { PDFObject } from 'pdf-lib/cjs';
 
+import { listPageSources } from '../content/listPageSources';
 import { getPage } from '../core/pageTree';
 import type { PdfDocument } from '../core/pdfDocument';
 import { getDict } from '../core/pdfObjects';
@@ -8,7 +9,6 @@ import { invertMatrix, multiplyMatrices } from '../matrix';
 import { getPageFrame } from '../getPageFrame';
 import { shareDuplicates } from '../share/shareDuplicates';
 import { listPagePaints } from './listPagePaints';
-import { listPageSources } from './listPageSources';
 import { intersectOptionalBoxes, type Paint } from './paintState';
 import type { PagePlan } from './planRedaction';
 
