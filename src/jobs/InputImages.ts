@@ -1,5 +1,6 @@
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
 import { runWithDocument } from '../pdf/runWithDocument';
+import type { PageMargins } from '../pdf/stamp/marginSearch';
 import type { PageLayout } from '../pdf/text/pageLayout';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
@@ -72,6 +73,10 @@ export class InputImages {
 
   async readPageLayout(pageIndex: number, signal: AbortSignal): Promise<PageLayout> {
     return (await this.getDocument()).readPageLayout(pageIndex, signal);
+  }
+
+  async readPageMargins(pageIndex: number, signal: AbortSignal): Promise<PageMargins> {
+    return (await this.getDocument()).readPageMargins(pageIndex, signal);
   }
 
   close(): void {

@@ -1,5 +1,6 @@
 import type { ByteSource } from '../utils/byteStreams';
 import type { Rect } from '../utils/geometry';
+import type { PageMargins } from './stamp/marginSearch';
 import type { PageLayout, PageText } from './text/pageLayout';
 
 export interface PixelSize {
@@ -82,6 +83,7 @@ export interface RendererDocument extends DocumentSummary {
   renderPageImage(request: PageImageRequest, signal?: AbortSignal): Promise<PageImage>;
   /** Like `renderPageImage`, as RGBA rows. Too large for the bridge, so only for the worker. */
   renderPagePixels(request: PagePixelsRequest, signal?: AbortSignal): Promise<PageImage>;
+  readPageMargins(pageIndex: number, signal?: AbortSignal): Promise<PageMargins>;
   readOverview(): Promise<DocumentOverview>;
   /** In display order, without the entries that lead to no page. */
   readOutline(): Promise<OutlineEntry[]>;

@@ -1,5 +1,5 @@
 import type { Size } from '../pageSizes';
-import { getWordBounds, hasOverlap, type PageLayout, type Rectangle } from '../text/pageLayout';
+import { hasOverlap, type Rectangle } from '../text/pageLayout';
 import {
   getDefaultPosition,
   layOutMarginLine,
@@ -10,8 +10,8 @@ import {
 } from './marginLayout';
 
 export interface PageMargins extends Size {
-  /** The words in the top and bottom margins. */
-  wordBounds: Rectangle[];
+  /** Whatever the page shows in its top and bottom margins. */
+  inkBounds: Rectangle[];
   /** How many lines earlier runs have put in each margin. */
   earlierLineCounts?: Record<MarginKind, number>;
 }
@@ -23,10 +23,10 @@ export interface MarginLine {
 
 // Many printers cannot print nearer to the edge than the first of these.
 const INSETS = [12, 15, 18, 21, 24, 30, 36, 42, 48, 54, 60];
-const MARGIN_DEPTH = Math.max(...INSETS) + 2 * MARGIN_FONT_SIZE;
+export const MARGIN_DEPTH = Math.max(...INSETS) + 2 * MARGIN_FONT_SIZE;
 // As a move, a corner of the margin counts as this many points.
 const CORNER_DISTANCE = 7;
-// A line that is nearer than this to the page's own text reads as a part of it.
+// A line that is nearer than this to the page's own print reads as a part of it.
 const CLEARANCE = { x: 12, y: 1.5 };
 
 function getDistanceFromDefault({ alignment, inset }: MarginPosition): number {
@@ -36,15 +36,6 @@ function getDistanceFromDefault({ alignment, inset }: MarginPosition): number {
 const POSITIONS = (['center', 'right', 'left'] as const)
   .flatMap((alignment) => INSETS.map((inset) => ({ alignment, inset })))
   .sort((first, second) => getDistanceFromDefault(first) - getDistanceFromDefault(second));
-
-export function getPageMargins({ width, height, words }: PageLayout): PageMargins {
-  const wordBounds = words
-    .map((word) => getWordBounds(word))
-    .filter(({ top, bottom }) => top < MARGIN_DEPTH || bottom > height - MARGIN_DEPTH)
-    // The bounds of a diagonal watermark are mostly empty.
-    .filter(({ top, bottom }) => bottom - top < height / 2);
-  return { width, height, wordBounds };
-}
 
 function isTaken(
   page: PageMargins,
@@ -59,10 +50,10 @@ function isTaken(
     top: page.height - box.top - clearance.y,
     bottom: page.height - box.bottom + clearance.y,
   };
-  return page.wordBounds.some((word) => hasOverlap(word, bounds));
+  return page.inkBounds.some((ink) => hasOverlap(ink, bounds));
 }
 
-/** Returns the index of the first page on which `line` would print over text, or -1. */
+/** Returns the index of the first page on which `line` would print over ink, or -1. */
 export function findTakenPage(
   pages: readonly PageMargins[],
   line: MarginLine,

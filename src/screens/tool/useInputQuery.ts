@@ -15,16 +15,18 @@ export function useInputQuery<Result>(
     input: OpenedInput,
     runOperation: RunOperation,
     signal: AbortSignal,
+    setPartialResult: (result: Result) => void,
   ) => Promise<Result> | Result,
 ): UseQueryResult<Result> {
   const services = useJobServices();
   return useQuery({
     queryKey: [...CACHE_KEYS.inputFacts, input.id, ...key],
-    queryFn: async ({ signal }) =>
+    queryFn: async ({ client, queryKey, signal }) =>
       query(
         await openInput(input, services),
         bindOperationOptions(services.engine, { signal }),
         signal,
+        (result) => client.setQueryData(queryKey, result),
       ),
     gcTime: 0,
   });

@@ -65,6 +65,8 @@ export function createRemoteRenderer(channel: RendererChannel): Renderer {
           run((call) => call('renderPageImage', handle, request), signal),
         renderPagePixels: (request, signal) =>
           run((call) => call('renderPagePixels', handle, request), signal),
+        readPageMargins: (pageIndex, signal) =>
+          run((call) => call('readPageMargins', handle, { pageIndex }), signal),
         readOverview: () => run((call) => call('readOverview', handle), undefined),
         readOutline: () => run((call) => call('readOutline', handle), undefined),
         readPageText: createPageTextReader((request, signal) =>

@@ -11,6 +11,7 @@ import type {
   TextMask,
   TextMaskRequest,
 } from '../../pdf/renderer';
+import type { PageMargins } from '../../pdf/stamp/marginSearch';
 import type { PageLayout, PageText } from '../../pdf/text/pageLayout';
 import type { Rect } from '../../utils/geometry';
 import type { SourceHandle } from '../channel/remoteSources';
@@ -38,6 +39,7 @@ export type RendererMethods = {
   renderThumbnail(document: DocumentHandle, request: ThumbnailRequest): Promise<PageThumbnail>;
   renderPageImage(document: DocumentHandle, request: PageImageRequest): Promise<PageImage>;
   renderPagePixels(document: DocumentHandle, request: PagePixelsRequest): Promise<PageImage>;
+  readPageMargins(document: DocumentHandle, request: { pageIndex: number }): Promise<PageMargins>;
   readOverview(document: DocumentHandle): Promise<DocumentOverview>;
   readOutline(document: DocumentHandle): Promise<OutlineEntry[]>;
   readPageTexts(document: DocumentHandle, request: PageTextsRequest): Promise<PageText[]>;

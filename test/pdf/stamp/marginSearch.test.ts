@@ -8,13 +8,13 @@ const FOOTER = { kind: 'Footer', widthEm: 3 } as const;
 
 /** Each word is given by its left and right edges, and the distances of its bottom and top from the page's bottom. */
 function createPage(...words: [number, number, number, number][]): PageMargins {
-  const wordBounds = words.map(([left, right, bottom, top]) => ({
+  const inkBounds = words.map(([left, right, bottom, top]) => ({
     left,
     right,
     top: 800 - top,
     bottom: 800 - bottom,
   }));
-  return { width: 600, height: 800, wordBounds };
+  return { width: 600, height: 800, inkBounds };
 }
 
 const CENTERED_FOOTER_PAGE = createPage([250, 350, 22, 32]);

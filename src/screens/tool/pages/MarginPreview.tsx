@@ -21,7 +21,7 @@ interface MarginPreviewProps {
   onChange(changes: { positions: MarginPositions | undefined }): void;
 }
 
-/** Previews the first page on which a stamp would print over text, and offers to move the stamp. */
+/** Previews the first page on which a stamp would print over ink, and offers to move the stamp. */
 export function MarginPreview({
   toolId,
   input,
@@ -61,7 +61,7 @@ export function MarginPreview({
           }
         />
       )}
-      {!isTaken && options.positions && (
+      {!isTaken && !conflicts.isChecking && options.positions && (
         <Notice
           tone="info"
           message={t('tools.margins.moved')}

@@ -8,7 +8,6 @@ import type { MarginKind, MarginPositions } from '../../../pdf/stamp/marginLayou
 import {
   findFreePosition,
   findTakenPage,
-  getPageMargins,
   type MarginLine,
   type PageMargins,
 } from '../../../pdf/stamp/marginSearch';
@@ -20,12 +19,15 @@ export interface MarginText {
 }
 
 interface MarginConflicts {
-  /** The first page on which a line would print over text, or would have before it was moved. */
+  /** The first page on which a line would print over ink, or would have before it was moved. */
   pageIndex?: number;
   isTaken?: boolean;
-  /** Set if the lines that print over text can be moved. */
+  /** Set if the lines that print over ink can be moved. */
   freePositions?: MarginPositions;
 }
+
+// A long scan takes minutes, so what has been found shows meanwhile.
+const UPDATE_INTERVAL_MS = 1000;
 
 function findConflicts(
   pages: readonly PageMargins[],
@@ -56,15 +58,26 @@ export function useMarginConflicts(
   positions: MarginPositions | undefined,
 ): MarginConflicts & { isChecking: boolean } {
   const engine = useEngine();
-  const margins = useInputQuery(input, ['margins'], async (openedInput, runOperation, signal) => {
-    const pages: PageMargins[] = [];
-    for (let pageIndex = 0; pageIndex < input.pageCount; pageIndex++) {
-      pages.push(getPageMargins(await input.images.readPageLayout(pageIndex, signal)));
-    }
-    if (pages.every(({ wordBounds }) => wordBounds.length === 0)) return pages;
-    const counts = await runOperation('countEarlierMarginLines', openedInput);
-    return pages.map((page, pageIndex) => ({ ...page, earlierLineCounts: counts[pageIndex] }));
-  });
+  const margins = useInputQuery<PageMargins[]>(
+    input,
+    ['margins'],
+    async (openedInput, runOperation, signal, setPartialResult) => {
+      const pages: PageMargins[] = [];
+      let counts: Record<MarginKind, number>[] | undefined;
+      let updateTime = Date.now();
+      for (let pageIndex = 0; pageIndex < input.pageCount; pageIndex++) {
+        const page = await input.images.readPageMargins(pageIndex, signal);
+        if (page.inkBounds.length > 0) {
+          counts ??= await runOperation('countEarlierMarginLines', openedInput);
+        }
+        pages.push({ ...page, earlierLineCounts: counts?.[pageIndex] });
+        if (Date.now() - updateTime < UPDATE_INTERVAL_MS) continue;
+        updateTime = Date.now();
+        setPartialResult([...pages]);
+      }
+      return pages;
+    },
+  );
 
   // Without a signal: a measurement takes less time than the restart of a cancelled worker.
   const measureLine = async ({ kind, text }: MarginText): Promise<MarginLine> => ({
@@ -82,5 +95,5 @@ export function useMarginConflicts(
     () => findConflicts(margins.data ?? [], lines ?? [], positions),
     [margins.data, lines, positions],
   );
-  return { ...conflicts, isChecking: margins.isPending };
+  return { ...conflicts, isChecking: margins.isFetching };
 }

@@ -3,7 +3,7 @@ import type { DocumentCache } from './DocumentCache';
 import { readOutline, readOverview } from './documentStructure';
 import { drawTextMask } from './drawTextMask';
 import { flattenImage, resampleImage } from './imageDecoding';
-import { renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
+import { readPageMargins, renderPageImage, renderPagePixels, renderThumbnail } from './pageImages';
 import { readPageLayout, readPageTexts } from './pageText';
 
 export function createRendererMethods(documents: DocumentCache): RendererMethods {
@@ -13,6 +13,7 @@ export function createRendererMethods(documents: DocumentCache): RendererMethods
     renderThumbnail: documents.createPageMethod(renderThumbnail),
     renderPageImage: documents.createPageMethod(renderPageImage),
     renderPagePixels: documents.createPageMethod(renderPagePixels),
+    readPageMargins: documents.createPageMethod(readPageMargins),
     readOverview: documents.createDocumentMethod(({ pdf }) => readOverview(pdf)),
     readOutline: documents.createDocumentMethod(({ pdf }) => readOutline(pdf)),
     readPageTexts: documents.createDocumentMethod(readPageTexts, 'text'),

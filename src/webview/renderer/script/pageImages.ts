@@ -9,6 +9,8 @@ import type {
   PageThumbnail,
 } from '../../../pdf/renderer';
 import { RenderError } from '../../../pdf/RenderError';
+import { findInkBounds } from '../../../pdf/stamp/findInkBounds';
+import { MARGIN_DEPTH, type PageMargins } from '../../../pdf/stamp/marginSearch';
 import { UNIT_RECT } from '../../../utils/geometry';
 import type { ThumbnailRequest } from '../messages';
 import { encodeJpeg, encodeJpegUri, runWithCanvas } from './canvas';
@@ -75,5 +77,31 @@ export function renderPagePixels(
   return renderWholePage(page, dotsPerInch, (context) => {
     const { width, height } = context.canvas;
     return new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+  });
+}
+
+/** Draws only the top and bottom margins, at one pixel for each point. */
+export function readPageMargins(page: PDFPageProxy): Promise<PageMargins> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const size = fitCanvasSize(width, height);
+  const scale = height / size.heightPixels;
+  const depthPixels = Math.min(size.heightPixels, Math.ceil(MARGIN_DEPTH / scale));
+  const stripTops = [0, size.heightPixels - depthPixels];
+  return runWithCanvas(size, async (context) => {
+    for (const stripTop of stripTops) context.rect(0, stripTop, size.widthPixels, depthPixels);
+    context.clip();
+    context.beginPath();
+    await paintPage(page, context.canvas);
+    const inkBounds = stripTops.flatMap((stripTop) =>
+      findInkBounds(context.getImageData(0, stripTop, size.widthPixels, depthPixels)).map(
+        ({ left, top, right, bottom }) => ({
+          left: left * scale,
+          top: (stripTop + top) * scale,
+          right: right * scale,
+          bottom: (stripTop + bottom) * scale,
+        }),
+      ),
+    );
+    return { width, height, inkBounds };
   });
 }
