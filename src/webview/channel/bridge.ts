@@ -1,5 +1,6 @@
 import { Endpoint, type Methods } from './Endpoint';
 import { decodeMessage, encodeMessage } from './messageCodec';
+import { limitScriptCache } from './scriptCache';
 
 /** The globals through which a WebView and the app exchange string messages. */
 interface BridgeGlobals {
@@ -18,7 +19,10 @@ export function connectToApp<Local extends Methods, Remote extends Methods>(
     methods,
     sendMessage: (message) => bridgeGlobals.ReactNativeWebView.postMessage(encodeMessage(message)),
   });
-  bridgeGlobals.receiveHostMessage = (text) => endpoint.receiveMessage(decodeMessage(text));
+  bridgeGlobals.receiveHostMessage = (text) => {
+    endpoint.receiveMessage(decodeMessage(text));
+    limitScriptCache(text);
+  };
   return endpoint;
 }
 
