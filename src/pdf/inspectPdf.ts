@@ -25,6 +25,9 @@ export type PdfInspection =
       encryptionKey?: Uint8Array;
     };
 
+// Once this many nodes have proved to hold the pages that they count, the others are trusted.
+const SAMPLED_LEAF_NODE_COUNT = 2;
+
 async function loadDict(
   loader: ObjectLoader,
   dict: PDFDict | undefined,
@@ -51,13 +54,10 @@ async function loadCount(
   return value instanceof PDFNumber ? value.asNumber() : undefined;
 }
 
-/** True if /Count says that each kid of `node` is one page, and the first and the last kid are. */
-async function hasOnlyPages(
+async function areOuterKidsPages(
   loader: ObjectLoader,
-  node: PDFDict,
   kids: readonly PDFObject[],
 ): Promise<boolean> {
-  if ((await loadCount(loader, node)) !== kids.length) return false;
   for (const value of [kids[0], kids[kids.length - 1]]) {
     const kid = await loader.loadObject(value);
     if (!(kid instanceof PDFDict) || kid.has(PDFName.of('Kids'))) return false;
@@ -74,14 +74,23 @@ async function countPages(loader: ObjectLoader): Promise<number | undefined> {
   const visitedNodes = new Set<PDFDict>();
   const stack: (PDFObject | undefined)[] = [root];
   let pageCount = 0;
+  let leafNodeCount = 0;
   while (stack.length > 0) {
     const node = await loader.loadObject(stack.pop());
     if (!(node instanceof PDFDict) || visitedNodes.has(node)) return undefined;
     visitedNodes.add(node);
     const kids = await loadElements(loader, node, 'Kids');
-    if (!kids) pageCount++;
-    else if (await hasOnlyPages(loader, node, kids)) pageCount += kids.length;
-    else kids.forEach((kid) => stack.push(kid));
+    if (!kids) {
+      pageCount++;
+    } else if (
+      (await loadCount(loader, node)) === kids.length &&
+      (leafNodeCount >= SAMPLED_LEAF_NODE_COUNT || (await areOuterKidsPages(loader, kids)))
+    ) {
+      leafNodeCount++;
+      pageCount += kids.length;
+    } else {
+      kids.forEach((kid) => stack.push(kid));
+    }
   }
   return pageCount > 0 && pageCount === (await loadCount(loader, root)) ? pageCount : undefined;
 }

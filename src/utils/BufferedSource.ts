@@ -1,13 +1,15 @@
-import type { ByteSource } from './byteStreams';
+import { concatBytes, type ByteSource } from './byteStreams';
 import { decodeLatin1, encodeLatin1 } from './latin1';
-import { WindowPrefetcher } from './WindowPrefetcher';
+import { holdsRange, startWindowRead, WindowPrefetcher, type ByteWindow } from './WindowPrefetcher';
 
 // A read after a jump is short, since the rest is often a stream that is never needed. Each
 // further read in sequence is longer, since the round trip then costs more than the bytes.
 const MIN_READ_AHEAD_LENGTH = 8 * 1024;
-const MAX_READ_AHEAD_LENGTH = 512 * 1024;
+const MAX_READ_AHEAD_LENGTH = 256 * 1024;
 const READ_AHEAD_GROWTH = 4;
 const MAX_WHOLE_FILE_LENGTH = 256 * 1024;
+const HEAD_LENGTH = 32 * 1024;
+const TAIL_LENGTH = 64 * 1024;
 export const MIN_JUMP_LENGTH = 64 * 1024;
 
 /** Serves the parser's many small reads from one buffer, since each read is a round trip. */
@@ -15,11 +17,22 @@ export class BufferedSource {
   readonly source: ByteSource;
   private buffer: Uint8Array = new Uint8Array(0);
   private bufferOffset = 0;
+  private endWindows: ByteWindow[] = [];
   private prefetcher: WindowPrefetcher | undefined;
   private readAheadLength = MIN_READ_AHEAD_LENGTH;
 
   constructor(source: ByteSource) {
     this.source = source;
+  }
+
+  /** Announces repeated reads near both ends of the file, which are then fetched together and kept. */
+  expectEnds(): void {
+    const { source } = this;
+    if (source.size <= MAX_WHOLE_FILE_LENGTH) return;
+    this.endWindows = [
+      startWindowRead(source, 0, HEAD_LENGTH),
+      startWindowRead(source, source.size - TAIL_LENGTH, TAIL_LENGTH),
+    ];
   }
 
   /** Announces reads at or shortly after each of the rising `offsets`. */
@@ -49,11 +62,14 @@ export class BufferedSource {
       this.buffer = await this.source.read(0, this.source.size);
       return this.buffer.subarray(offset);
     }
-    const prefetched = this.prefetcher?.findWindow(offset, minLength);
+    const neededLength = Math.min(minLength, this.source.size - offset);
+    const prefetched =
+      this.endWindows.find((endWindow) => holdsRange(endWindow, offset, neededLength)) ??
+      this.prefetcher?.findWindow(offset, neededLength);
     if (prefetched) {
       this.buffer = await prefetched.bytes;
       this.bufferOffset = prefetched.offset;
-      this.readAheadLength = MIN_READ_AHEAD_LENGTH;
+      this.readAheadLength = Math.max(MIN_READ_AHEAD_LENGTH, prefetched.length);
       return this.buffer.subarray(offset - prefetched.offset);
     }
     const skippedLength = offset - (this.bufferOffset + this.buffer.length);
@@ -62,7 +78,9 @@ export class BufferedSource {
       ? Math.min(READ_AHEAD_GROWTH * this.readAheadLength, MAX_READ_AHEAD_LENGTH)
       : MIN_READ_AHEAD_LENGTH;
     const length = Math.min(Math.max(minLength, this.readAheadLength), this.source.size - offset);
-    this.buffer = await this.source.read(offset, length);
+    const rest = this.peek(offset, 0) ?? new Uint8Array(0);
+    const bytes = await this.source.read(offset + rest.length, length - rest.length);
+    this.buffer = rest.length > 0 ? concatBytes([rest, bytes]) : bytes;
     this.bufferOffset = offset;
     return this.buffer;
   }

@@ -1,12 +1,25 @@
 import type { ByteSource } from './byteStreams';
 
-interface ByteWindow {
+/** A range of a source that is being read before it is needed. */
+export interface ByteWindow {
   offset: number;
+  length: number;
   bytes: Promise<Uint8Array>;
 }
 
 const WINDOW_LENGTH = 4 * 1024;
 const PREFETCH_COUNT = 32;
+
+export function startWindowRead(source: ByteSource, offset: number, length: number): ByteWindow {
+  const bytes = source.read(offset, length);
+  // A failure matters only if the window is used, and is thrown then.
+  bytes.catch(() => undefined);
+  return { offset, length, bytes };
+}
+
+export function holdsRange(byteWindow: ByteWindow, offset: number, length: number): boolean {
+  return offset >= byteWindow.offset && offset + length <= byteWindow.offset + byteWindow.length;
+}
 
 /** Reads short windows that will be needed in order, many at a time, so that their latencies overlap. */
 export class WindowPrefetcher {
@@ -30,18 +43,13 @@ export class WindowPrefetcher {
       this.startReads();
     }
     const [first] = windows;
-    return first && offset >= first.offset && offset + length <= first.offset + WINDOW_LENGTH
-      ? first
-      : undefined;
+    return first && holdsRange(first, offset, length) ? first : undefined;
   }
 
   private startReads(): void {
     while (this.windows.length < PREFETCH_COUNT && this.nextIndex < this.offsets.length) {
       const offset = this.offsets[this.nextIndex++]!;
-      const bytes = this.source.read(offset, WINDOW_LENGTH);
-      // A failure matters only if the window is used, and is thrown then.
-      bytes.catch(() => undefined);
-      this.windows.push({ offset, bytes });
+      this.windows.push(startWindowRead(this.source, offset, WINDOW_LENGTH));
     }
   }
 }

@@ -14,6 +14,7 @@ test('any sequence of reads gives the bytes of the file', async () => {
   await fc.assert(
     fc.asyncProperty(reads, async (ranges) => {
       const file = new BufferedSource(createMemorySource(FILE));
+      file.expectEnds();
       file.expectJumps([100_000, 200_000, 399_900]);
       for (const [offset, length] of ranges) {
         const bytes = (await file.read(offset, length)).subarray(0, length);
@@ -32,6 +33,19 @@ test('an expected jump needs no further read', async () => {
 
   await file.read(100_010, 32);
   await file.read(200_010, 32);
+
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('returning to either end needs no further read', async () => {
+  const source = createMemorySource(FILE);
+  const file = new BufferedSource(source);
+  file.expectEnds();
+  await file.read(200_000, 32);
+  const read = jest.spyOn(source, 'read');
+
+  await file.read(399_990, 32);
+  await file.read(10, 32);
 
   expect(read).not.toHaveBeenCalled();
 });

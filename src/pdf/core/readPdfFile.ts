@@ -57,6 +57,7 @@ export async function readPdfFile<Result>(
 
   async function openFile(isXrefRebuilt: boolean): Promise<PdfFile> {
     const parser = new FileParser(input.source, new RefTable(context, input.name));
+    parser.file.expectEnds();
     const { offset, version } = await readHeader(parser);
     const rebuiltXref = isXrefRebuilt ? await rebuildXref(parser, offset) : undefined;
     const xref = rebuiltXref ?? (await readXref(parser, offset));
