@@ -90,7 +90,7 @@ const config: ExpoConfig = {
         ios: {
           // Without the scene life cycle, a build made with Xcode 27 exits at launch.
           enableSceneSupport: true,
-          // A precompiled expo-image-picker would not contain the fix in patches/.
+          // A precompiled Expo module would not contain its fix in patches/.
           usePrecompiledModules: false,
         },
       },

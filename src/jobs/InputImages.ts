@@ -1,10 +1,11 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { PageThumbnail, Renderer, RendererDocument } from '../pdf/renderer';
 import { runWithDocument } from '../pdf/runWithDocument';
 import type { PageMargins } from '../pdf/stamp/marginSearch';
 import type { PageLayout } from '../pdf/text/pageLayout';
 import type { PdfInput } from '../pdf/toolContext';
 import { attemptCleanup } from '../storage/attemptCleanup';
-import { encodeBase64 } from '../utils/base64';
 import type { Rect } from '../utils/geometry';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
@@ -37,7 +38,7 @@ export async function renderPhotoThumbnail(
   services: ImageServices,
 ): Promise<{ uri: string }> {
   const jpeg = await readAsJpeg(uri, { maxEdgePixels, quality: PHOTO_THUMBNAIL_QUALITY }, services);
-  return { uri: `data:image/jpeg;base64,${encodeBase64(jpeg)}` };
+  return { uri: `data:image/jpeg;base64,${toBase64(jpeg)}` };
 }
 
 /** Renders the thumbnails of one input. They are `data:` URIs, so none is left on disk. */

@@ -1,6 +1,7 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { PageThumbnail } from '../pdf/renderer';
 import type { PhotoInspection, PhotoPreviewRequest } from '../pdf/scan/photoQueries';
-import { encodeBase64 } from '../utils/base64';
 import { createMemorySource } from '../utils/byteStreams';
 import { SerialQueue } from '../utils/SerialQueue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
@@ -42,7 +43,7 @@ export function renderPhotoPreview(
       photo,
       request,
     ]);
-    return { ...size, uri: `data:image/jpeg;base64,${encodeBase64(bytes)}` };
+    return { ...size, uri: `data:image/jpeg;base64,${toBase64(bytes)}` };
   });
 }
 

@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+// The current API reads only a whole file as base64.
+import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -12,6 +14,8 @@ import { toNativePath } from './toNativePath';
 
 // Android copies each chunk through the Java heap, which is far smaller than a large PDF.
 const CHUNK_BYTES = 2 * 1024 * 1024;
+// Android takes the position of a base64 read as a 32-bit integer.
+const MAX_BASE64_POSITION = 2 ** 31 - 1;
 
 const APP_CACHE_NAME = 'Deckle';
 // Not the whole cache directory: it also holds WebView and font files that are in use.
@@ -48,10 +52,18 @@ async function readRange(uri: string, offset: number, length: number): Promise<U
   }
 }
 
+async function readRangeAsBase64(uri: string, position: number, length: number): Promise<string> {
+  return readAsStringAsync(getExistingFile(uri).uri, { encoding: 'base64', position, length });
+}
+
 async function openSource(uri: string): Promise<ByteSource> {
+  const { size } = getExistingFile(uri);
+  // iOS parses the decoded path as a URL, which can fail for a name with `%`.
+  const canReadBase64 = size <= MAX_BASE64_POSITION && !uri.includes('%25');
   return {
-    size: getExistingFile(uri).size,
+    size,
     read: (offset, length) => readRange(uri, offset, length),
+    readBase64: canReadBase64 ? (...range) => readRangeAsBase64(uri, ...range) : undefined,
   };
 }
 
@@ -64,6 +76,10 @@ function createWriter(uri: string): FileWriter {
       for (let start = 0; start < chunk.length; start += CHUNK_BYTES) {
         await runNativeWrite(() => handle.writeBytes(chunk.subarray(start, start + CHUNK_BYTES)));
       }
+    },
+    writeBase64: async (base64) => {
+      await runNativeWrite(() => file.write(base64, { encoding: 'base64', append: true }));
+      handle.offset = handle.size;
     },
     close: () => runNativeWrite(() => handle.close()),
   };

@@ -28,10 +28,7 @@ export class StagingArea {
         const writer = await this.fileSystem.createWriter(this.getOutputUri(output.id));
         openWriters.add(writer);
         return {
-          write: (chunk) => {
-            output.sizeBytes += chunk.length;
-            return writer.write(chunk);
-          },
+          ...writer,
           reopen: async () => {
             if (openWriters.delete(writer)) await writer.close();
             return this.fileSystem.openSource(this.getOutputUri(output.id));
@@ -42,8 +39,10 @@ export class StagingArea {
         openWriters.delete(writer);
         await writer.close();
       }
-      for (const { id, draft } of this.outputs) {
-        if (draft.isTemporary) await this.fileSystem.deleteEntry(this.getOutputUri(id));
+      for (const output of this.outputs) {
+        const uri = this.getOutputUri(output.id);
+        if (output.draft.isTemporary) await this.fileSystem.deleteEntry(uri);
+        else output.sizeBytes = (await this.fileSystem.openSource(uri)).size;
       }
       return this.outputs.filter(({ draft }) => !draft.isTemporary);
     } finally {

@@ -1,15 +1,11 @@
-// `btoa` and `atob` are native in Hermes. Without a JIT they encode 14 times faster than base64-js.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
-import { decodeLatin1 } from './latin1';
+import type { ByteSink, ByteSource } from './byteStreams';
 
-export function encodeBase64(bytes: Uint8Array): string {
-  return btoa(decodeLatin1(bytes));
+export function readAsBase64(source: ByteSource, offset: number, length: number): Promise<string> {
+  return source.readBase64?.(offset, length) ?? source.read(offset, length).then(toBase64);
 }
 
-export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
-  const binary = atob(base64);
-  const byteCount = binary.length;
-  const bytes = new Uint8Array(byteCount);
-  for (let index = 0; index < byteCount; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
+export function writeFromBase64(sink: ByteSink, base64: string): Promise<void> {
+  return sink.writeBase64?.(base64) ?? sink.write(fromBase64(base64));
 }

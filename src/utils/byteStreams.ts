@@ -3,11 +3,15 @@ export interface ByteSource {
   readonly size: number;
   /** Resolves with a new array that the caller owns. It is shorter than `length` only at the end. */
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** A file can encode natively, which is many times faster than Hermes. Call `readAsBase64`. */
+  readBase64?(offset: number, length: number): Promise<string>;
 }
 
 /** Sequential output. The caller may reuse `chunk` once `write` has resolved. */
 export interface ByteSink {
   write(chunk: Uint8Array): Promise<void>;
+  /** A file can decode natively, which is many times faster than Hermes. Call `writeFromBase64`. */
+  writeBase64?(base64: string): Promise<void>;
 }
 
 /** A sink that can also take its bytes from a source, so that they never pass through the caller. */

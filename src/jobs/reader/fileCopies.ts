@@ -49,7 +49,7 @@ export async function writeUnlockedCopy(
       signal,
       onProgress: reportProgress,
       createOutput: async () => ({
-        write: (chunk) => writer.write(chunk),
+        ...writer,
         reopen: () => fileSystem.openSource(copyUri),
       }),
     });

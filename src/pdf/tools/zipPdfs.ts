@@ -2,7 +2,7 @@ import { createUniqueFileName } from '../../utils/fileNames';
 import { ZipEncoder } from '../../utils/ZipEncoder';
 import type { OutputContext, PdfInput } from '../toolContext';
 
-const READ_LENGTH = 4 * 1024 * 1024;
+const READ_LENGTH = 1024 * 1024;
 
 /** Stores the inputs unchanged. A repeated name gets the suffix " (2)", " (3)" and so on. */
 export async function zipPdfs(inputs: readonly PdfInput[], context: OutputContext): Promise<void> {

@@ -35,7 +35,7 @@ export async function decryptBackup(
   const source = await fileSystem.openSource(uri);
   const writer = await fileSystem.createWriter(temporaryUri);
   const output = {
-    write: (chunk: Uint8Array) => writer.write(chunk),
+    ...writer,
     reopen: () => fileSystem.openSource(temporaryUri),
   };
   const options = {

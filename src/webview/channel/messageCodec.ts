@@ -1,5 +1,6 @@
 // The bridge between the app and a WebView carries only strings.
-import { decodeBase64, encodeBase64 } from '../../utils/base64';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+
 import type { ChannelMessage } from './Endpoint';
 
 // The control character keeps it apart from any key that comes from a user's text.
@@ -7,12 +8,12 @@ const BYTES_KEY = '\u0001bytes';
 const ENCODED_BYTES_KEY = JSON.stringify(BYTES_KEY);
 
 function replaceBytes(_key: string, value: unknown): unknown {
-  return ArrayBuffer.isView(value) ? { [BYTES_KEY]: encodeBase64(value as Uint8Array) } : value;
+  return ArrayBuffer.isView(value) ? { [BYTES_KEY]: toBase64(value as Uint8Array) } : value;
 }
 
 function reviveBytes(_key: string, value: { [BYTES_KEY]?: string } | null): unknown {
   const base64 = value?.[BYTES_KEY];
-  return base64 === undefined ? value : decodeBase64(base64);
+  return base64 === undefined ? value : fromBase64(base64);
 }
 
 /** `message` may hold JSON values and `Uint8Array`s. */

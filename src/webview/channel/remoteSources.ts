@@ -1,3 +1,6 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { readAsBase64 } from '../../utils/base64';
 import type { ByteSource } from '../../utils/byteStreams';
 
 /** Stands for a `ByteSource` on the other side of a channel. */
@@ -10,10 +13,15 @@ export type SourceMethods = {
   readSource(sourceId: number, offset: number, length: number): Promise<Uint8Array>;
 };
 
-// Without a JIT, the app encodes a chunk in under 10 ms.
-const READ_CHUNK_BYTES = 128 * 1024;
+/** For a channel that carries only strings. */
+export type Base64SourceMethods = {
+  readSourceAsBase64(sourceId: number, offset: number, length: number): Promise<string>;
+};
+
+// The app handles a chunk in about 10 ms, even if it has to encode it itself.
+const READ_CHUNK_BYTES = 256 * 1024;
 // Both sides and the bridge then work at the same time.
-const PARALLEL_READ_COUNT = 6;
+const PARALLEL_READ_COUNT = 4;
 
 /** The sources that the other side of a channel may read. */
 export class SourceRegistry {
@@ -30,11 +38,26 @@ export class SourceRegistry {
     this.sources.delete(sourceId);
   }
 
-  readonly readSource: SourceMethods['readSource'] = async (sourceId, offset, length) => {
+  readonly readSource: SourceMethods['readSource'] = async (sourceId, offset, length) =>
+    this.getSource(sourceId).read(offset, length);
+
+  readonly readSourceAsBase64: Base64SourceMethods['readSourceAsBase64'] = async (
+    sourceId,
+    offset,
+    length,
+  ) => readAsBase64(this.getSource(sourceId), offset, length);
+
+  private getSource(sourceId: number): ByteSource {
     const source = this.sources.get(sourceId);
     if (!source) throw new Error(`source ${sourceId} was released`);
-    return source.read(offset, length);
-  };
+    return source;
+  }
+}
+
+export function createDecodingReader(
+  readSourceAsBase64: Base64SourceMethods['readSourceAsBase64'],
+): SourceMethods['readSource'] {
+  return async (...range) => fromBase64(await readSourceAsBase64(...range));
 }
 
 export function createRemoteSource(

@@ -1,5 +1,6 @@
 import type { AssetPackName } from '../../device/assetPacks';
 import type { Device } from '../../device/device';
+import { readAsBase64 } from '../../utils/base64';
 import type { ByteSource } from '../../utils/byteStreams';
 import { decodeLatin1 } from '../../utils/latin1';
 
@@ -39,10 +40,14 @@ export class AssetReader {
     const entry = layout.index[fileName];
     if (!Array.isArray(entry)) throw new Error(`no asset has the path ${path}`);
     const [start, size] = entry;
+    const getPackRange = (offset: number, length: number): [number, number] => [
+      layout.contentOffset + start + offset,
+      Math.min(length, size - offset),
+    ];
     return {
       size,
-      read: (offset, length) =>
-        pack.read(layout.contentOffset + start + offset, Math.min(length, size - offset)),
+      read: (...range) => pack.read(...getPackRange(...range)),
+      readBase64: (...range) => readAsBase64(pack, ...getPackRange(...range)),
     };
   }
 }

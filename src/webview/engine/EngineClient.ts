@@ -142,7 +142,7 @@ export class EngineClient implements Engine {
     const getSession = (id: number): OperationSession =>
       requireValue(this.sessions.get(id), `operation ${id}`);
     return {
-      readSource: this.sources.readSource,
+      readSourceAsBase64: this.sources.readSourceAsBase64,
       openAsset: (path) => this.openAsset(path),
       callArgument: (id, functionIndex, args) => getSession(id).callArgument(functionIndex, args),
       createOutput: (id, description) => getSession(id).createOutput(description),

@@ -1,4 +1,5 @@
 import type { OutputDescription } from '../../pdf/toolContext';
+import { writeFromBase64 } from '../../utils/base64';
 import { createMemorySource, type ByteSource, type ReopenableSink } from '../../utils/byteStreams';
 import { requireValue } from '../../utils/requireValue';
 import { SerialQueue } from '../../utils/SerialQueue';
@@ -65,11 +66,12 @@ export class OperationSession {
       const output = requireValue(this.output, 'output');
       for (const segment of segments) {
         this.assertOpen();
-        await output.write(
-          'sourceId' in segment
-            ? await this.sources.readSource(segment.sourceId, segment.offset, segment.length)
-            : segment,
-        );
+        if (typeof segment === 'string') {
+          await writeFromBase64(output, segment);
+        } else {
+          const { sourceId, offset, length } = segment;
+          await output.write(await this.sources.readSource(sourceId, offset, length));
+        }
       }
     });
   }

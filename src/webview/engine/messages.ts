@@ -1,6 +1,6 @@
 // The methods of the three threads: the app's, the hidden WebView's main thread, and its worker.
 import type { OutputDescription } from '../../pdf/toolContext';
-import type { SourceHandle, SourceMethods } from '../channel/remoteSources';
+import type { Base64SourceMethods, SourceHandle, SourceMethods } from '../channel/remoteSources';
 import type { RecognitionProgressMethods, RecognitionWorkerMethods } from '../recognition/messages';
 import type { RendererMethods } from '../renderer/messages';
 import type { AssetPath } from './AssetReader';
@@ -13,10 +13,10 @@ export interface OperationRequest {
   args: unknown[];
 }
 
-/** New bytes, or a range that the app copies from one of its own sources. */
-export type OutputSegment = Uint8Array | { sourceId: number; offset: number; length: number };
+/** New bytes in base64, or a range that the app copies from one of its own sources. */
+export type OutputSegment = string | { sourceId: number; offset: number; length: number };
 
-export type AppMethods = SourceMethods & {
+export type AppMethods = Base64SourceMethods & {
   openAsset(path: AssetPath): Promise<SourceHandle>;
   /** Calls a function among the operation's arguments. The handle is that of its result. */
   callArgument(operationId: number, functionIndex: number, args: unknown[]): Promise<SourceHandle>;

@@ -22,6 +22,10 @@ class FileHandle {
     fakePhone.unreleasedObjects.add(this);
   }
 
+  get size(): number {
+    return fs.fstatSync(this.descriptor).size;
+  }
+
   readBytes(length: number): Uint8Array {
     assertTransferSize(length);
     const bytes = new Uint8Array(length);
@@ -80,6 +84,12 @@ class FileSystemFile extends FileSystemPath {
     fs.writeFileSync(this.diskPath, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
+  write(content: string, { encoding = 'utf8' as BufferEncoding, append = false } = {}): void {
+    assertTransferSize(content.length);
+    fakePhone.assertFreeSpace();
+    fs.writeFileSync(this.diskPath, content, { encoding, flag: append ? 'a' : 'w' });
+  }
+
   open(mode = 'rw'): FileHandle {
     return new FileHandle(this.diskPath, mode);
   }
@@ -122,6 +132,24 @@ class FileSystemDirectory extends FileSystemPath {
     }));
   }
 }
+
+export const legacyFileSystemModule = {
+  async readAsStringAsync(
+    uri: string,
+    options: { encoding: BufferEncoding; position: number; length: number },
+  ) {
+    const { encoding, position, length } = options;
+    await setImmediate();
+    assertTransferSize(length);
+    const filePath = parseFileUri(uri);
+    if (IS_IOS && filePath.includes('%')) throw new Error(`File '${filePath}' is not readable`);
+    const descriptor = fs.openSync(filePath, 'r');
+    const buffer = Buffer.alloc(length);
+    const byteCount = fs.readSync(descriptor, buffer, 0, length, position);
+    fs.closeSync(descriptor);
+    return buffer.toString(encoding, 0, byteCount);
+  },
+};
 
 export const fileSystemModule = {
   FileSystemFile,

@@ -9,7 +9,7 @@ import { NativeModules } from 'react-native';
 import { asyncStorageModule } from './asyncStorageModule';
 import { blobUtilModule, multipleSharingModule, sharingModule } from './externalAppModules';
 import { fakePhone } from './fakePhone';
-import { fileSystemModule } from './fileSystemModule';
+import { fileSystemModule, legacyFileSystemModule } from './fileSystemModule';
 import { imageManipulatorModule } from './imageManipulatorModule';
 import { localizationModule } from './localizationModule';
 import { NativePdfView } from './NativePdfView';
@@ -23,6 +23,8 @@ import {
 } from './screenLockModules';
 import { closeBrowser } from './systemBrowser';
 
+// The preset replaces this module with empty functions.
+jest.mock('expo-file-system/legacy', () => jest.requireActual('expo-file-system/legacy'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -64,6 +66,9 @@ registerFakes(jest.requireMock('expo-modules-core'), 'requireNativeModule', {
   ExpoPrint: printModule,
   ExpoSharing: sharingModule,
   FileSystem: fileSystemModule,
+});
+registerFakes(jest.requireMock('expo-modules-core'), 'requireOptionalNativeModule', {
+  ExponentFileSystem: legacyFileSystemModule,
 });
 registerFakes(
   jest.requireMock('react-native/Libraries/NativeComponent/NativeComponentRegistry'),

@@ -1,6 +1,6 @@
 import { connectToApp } from '../../channel/bridge';
 import type { Endpoint } from '../../channel/Endpoint';
-import { createRemoteSource } from '../../channel/remoteSources';
+import { createDecodingReader, createRemoteSource } from '../../channel/remoteSources';
 import type { AssetPath } from '../AssetReader';
 import type { AppMethods, WebViewMethods } from '../messages';
 
@@ -13,7 +13,7 @@ export function serveApp(methods: WebViewMethods): void {
 }
 
 export const app: AppMethods = {
-  readSource: (...args) => endpoint.callMethod('readSource', ...args),
+  readSourceAsBase64: (...args) => endpoint.callMethod('readSourceAsBase64', ...args),
   openAsset: (...args) => endpoint.callMethod('openAsset', ...args),
   callArgument: (...args) => endpoint.callMethod('callArgument', ...args),
   createOutput: (...args) => endpoint.callMethod('createOutput', ...args),
@@ -22,7 +22,9 @@ export const app: AppMethods = {
   reportProgress: (...args) => endpoint.notify('reportProgress', ...args),
 };
 
+export const readAppSource = createDecodingReader(app.readSourceAsBase64);
+
 export async function readAsset(path: AssetPath): Promise<Uint8Array<ArrayBuffer>> {
-  const source = createRemoteSource(await app.openAsset(path), app.readSource);
+  const source = createRemoteSource(await app.openAsset(path), readAppSource);
   return (await source.read(0, source.size)) as Uint8Array<ArrayBuffer>;
 }

@@ -1,7 +1,7 @@
 // The hidden WebView's main thread: it runs pdf.js and the canvas, and joins the app to the worker.
 import { createRendererMethods } from '../../renderer/script/createRendererMethods';
 import { DocumentCache } from '../../renderer/script/DocumentCache';
-import { app, serveApp } from './app';
+import { readAppSource, serveApp } from './app';
 import { EngineWorker } from './EngineWorker';
 
 // pdf.js paces its drawing by animation frames, which a hidden WebView does not get. Its print
@@ -14,7 +14,7 @@ window.requestAnimationFrame = (callback) => {
 const engineWorker = new EngineWorker();
 
 serveApp({
-  ...createRendererMethods(new DocumentCache(app.readSource)),
+  ...createRendererMethods(new DocumentCache(readAppSource)),
   runOperation: (request) => engineWorker.runOperation(request),
   startWorker: () => engineWorker.start(),
   restartWorker: () => engineWorker.restart(),

@@ -1,8 +1,10 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import { withRangeCopy, type ByteSource, type OutputSink } from '../../../utils/byteStreams';
 import type { OutputSegment } from '../messages';
 
 // The app handles a message without yielding, so each limit is about 10 ms of its time.
-const MAX_NEW_BYTES = 128 * 1024;
+const MAX_NEW_BYTES = 256 * 1024;
 const MAX_COPIED_BYTES = 4 * 1024 * 1024;
 // The worker runs ahead of the app by at most this many messages.
 const MAX_PENDING_MESSAGES = 4;
@@ -26,8 +28,8 @@ export class RemoteOutput implements OutputSink {
 
   async write(chunk: Uint8Array): Promise<void> {
     for (let start = 0; start < chunk.length;) {
-      const bytes = chunk.slice(start, start + MAX_NEW_BYTES - this.newByteCount);
-      this.segments.push(bytes);
+      const bytes = chunk.subarray(start, start + MAX_NEW_BYTES - this.newByteCount);
+      this.segments.push(toBase64(bytes));
       this.newByteCount += bytes.length;
       start += bytes.length;
       if (this.newByteCount === MAX_NEW_BYTES) await this.sendBatch();

@@ -1,9 +1,14 @@
 import * as operations from '../../../pdf/operations';
 import type { ToolContext } from '../../../pdf/toolContext';
 import type { ByteSource } from '../../../utils/byteStreams';
+import { ReadAheadSource } from '../../../utils/ReadAheadSource';
 import { throttleProgress } from '../../../utils/throttleProgress';
 import type { CallMethod } from '../../channel/Endpoint';
-import { createRemoteSource, type SourceHandle } from '../../channel/remoteSources';
+import {
+  createDecodingReader,
+  createRemoteSource,
+  type SourceHandle,
+} from '../../channel/remoteSources';
 import { decodeArguments, type ByteFunction } from '../argumentCodec';
 import type { AppMethods, OperationRequest } from '../messages';
 import { RemoteOutput } from './RemoteOutput';
@@ -19,8 +24,10 @@ export async function runOperation(
     appSourceIds,
   );
 
+  const readSource = createDecodingReader((...range) => callApp('readSourceAsBase64', ...range));
+
   function createSource(handle: SourceHandle): ByteSource {
-    const source = createRemoteSource(handle, (...range) => callApp('readSource', ...range));
+    const source = new ReadAheadSource(createRemoteSource(handle, readSource));
     appSourceIds.set(source, handle.sourceId);
     return source;
   }
@@ -28,7 +35,7 @@ export async function runOperation(
   function createFunction(functionIndex: number): ByteFunction {
     return async (...callArgs) => {
       const handle = await callApp('callArgument', operationId, functionIndex, callArgs);
-      return createSource(handle).read(0, handle.size);
+      return createRemoteSource(handle, readSource).read(0, handle.size);
     };
   }
 

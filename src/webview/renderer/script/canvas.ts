@@ -1,5 +1,6 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 import type { PixelSize } from '../../../pdf/renderer';
-import { decodeBase64 } from '../../../utils/base64';
 
 /** Runs `operation` on a transparent canvas, which is released afterwards. */
 export async function runWithCanvas<Result>(
@@ -37,5 +38,5 @@ export function encodeJpegUri(canvas: HTMLCanvasElement, jpegQuality: number): s
 
 export function encodeJpeg(canvas: HTMLCanvasElement, jpegQuality: number): Uint8Array {
   const uri = encodeJpegUri(canvas, jpegQuality);
-  return decodeBase64(uri.slice(uri.indexOf(',') + 1));
+  return fromBase64(uri.slice(uri.indexOf(',') + 1));
 }
