@@ -15,6 +15,12 @@ export interface ArchiveEntry {
 // Small enough for the checksum of one chunk to fit in a time slice without a JIT.
 const CHUNK_LENGTH = 256 * 1024;
 
+/** A file's chunk is passed on as it is, so that a large backup makes half the garbage. */
+function takeChunk(encoder: ZipEncoder): Uint8Array {
+  const parts = encoder.takeOutput();
+  return (parts.length === 1 && parts[0]) || concatBytes(parts);
+}
+
 /** Yields an uncompressed archive in chunks, none of them empty. */
 export async function* encodeZip(
   entries: readonly ArchiveEntry[],
@@ -29,7 +35,7 @@ export async function* encodeZip(
   );
 
   for (const { content, weight } of entries) {
-    if (encoder.outputLength >= CHUNK_LENGTH) yield concatBytes(encoder.takeOutput());
+    if (encoder.outputLength >= CHUNK_LENGTH) yield takeChunk(encoder);
     if (typeof content === 'function') {
       encoder.addContent(textEncoder.encode(content()));
       await finishWork(weight);
@@ -37,11 +43,11 @@ export async function* encodeZip(
       for (let offset = 0; offset < content.size; offset += CHUNK_LENGTH) {
         const chunk = await content.read(offset, CHUNK_LENGTH);
         encoder.addContent(chunk);
-        if (encoder.outputLength >= CHUNK_LENGTH) yield concatBytes(encoder.takeOutput());
+        if (encoder.outputLength >= CHUNK_LENGTH) yield takeChunk(encoder);
         await finishWork(chunk.length);
       }
     }
     encoder.endEntry();
   }
-  yield concatBytes(encoder.takeOutput());
+  yield takeChunk(encoder);
 }
