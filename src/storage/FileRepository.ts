@@ -128,6 +128,10 @@ export class FileRepository {
     await this.journals.deleteRow(transactionId);
   }
 
+  clearCache(): void {
+    this.records.clearCache();
+  }
+
   /** The records go last: while one remains, the next listing repeats this. */
   private async deleteRecords(ids: readonly string[]): Promise<void> {
     await this.deleteDependents(ids);

@@ -83,6 +83,10 @@ export class NoteRepository {
     return this.folders.deleteRow(id);
   }
 
+  clearCache(): void {
+    this.notes.clearCache();
+  }
+
   private async readFirstNoteIdsJson(): Promise<string> {
     return (await this.store.getItem(FIRST_NOTE_IDS_KEY)) ?? '[]';
   }

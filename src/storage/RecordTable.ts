@@ -52,7 +52,7 @@ export class RecordTable<Row extends { id: string }> {
       const row = rowsByKey.get(key) ?? this.cachedRows?.get(key);
       if (row) rows.push(row);
     }
-    this.cachedRows?.clear();
+    this.clearCache();
     this.addToCache(rows);
     return { rows, unreadableCount: keys.length - rows.length };
   }
@@ -76,6 +76,10 @@ export class RecordTable<Row extends { id: string }> {
 
   async deleteRows(ids: readonly string[]): Promise<void> {
     if (ids.length > 0) await this.store.multiRemove(ids.map((id) => this.keyPrefix + id));
+  }
+
+  clearCache(): void {
+    this.cachedRows?.clear();
   }
 
   /** Validates `row`, so that nothing is acknowledged that could not be read back. */

@@ -36,7 +36,12 @@ export function createStorage({
   // Most operations read and then write, so they must not interleave.
   const queue = new SerialQueue();
 
+  function clearCaches(): void {
+    for (const cache of [keyValueStore, notes, files]) cache.clearCache();
+  }
+
   async function openStorage(): Promise<LaunchReport> {
+    clearCaches();
     const storedVersion = await readFormatVersion(keyValueStore);
     // First, because the writes below need free space on a disk that a job has filled.
     await attemptCleanup(fileSystem.clearCache());
@@ -63,6 +68,7 @@ export function createStorage({
   }
 
   async function clearAllData(): Promise<void> {
+    clearCaches();
     await files.clearFiles();
     await versions.deleteAllVersions();
     const keys = (await keyValueStore.getAllKeys()).filter((key) => key !== FORMAT_VERSION_KEY);

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../device/keyValueStore';
  * Lists the keys of `store` once, since every table finds its records in the list of all keys.
  * Nothing else may write to `store`, and a listing must not overlap with a write.
  */
-export function withKeyCache(store: KeyValueStore): KeyValueStore {
+export function withKeyCache(store: KeyValueStore): KeyValueStore & { clearCache(): void } {
   let cachedKeys: Set<string> | undefined;
 
   async function trackWrite(
@@ -23,6 +23,9 @@ export function withKeyCache(store: KeyValueStore): KeyValueStore {
   }
 
   return {
+    clearCache() {
+      cachedKeys = undefined;
+    },
     async getAllKeys() {
       cachedKeys ??= new Set(await store.getAllKeys());
       return [...cachedKeys];

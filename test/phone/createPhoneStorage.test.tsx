@@ -2,11 +2,16 @@ import '../support/native/installNativeModules';
 
 import { createPhoneStorage } from '../../src/phone/createPhoneStorage';
 import { phoneFileSystem } from '../../src/phone/phoneFileSystem';
+import type { Storage } from '../../src/storage/storage';
 import { testStorageContract } from '../storage/storageContract';
 import { fakePhone, IS_IOS } from '../support/native/fakePhone';
 import { addOutputFile, buildNoteRecord } from '../support/recordBuilders';
 
-const storage = createPhoneStorage();
+let storage: Storage;
+
+beforeEach(() => {
+  storage = createPhoneStorage();
+});
 
 describe('contract', () => {
   testStorageContract(() => ({ storage, fileSystem: phoneFileSystem }));
