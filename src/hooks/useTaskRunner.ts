@@ -1,4 +1,10 @@
-import { useIsMutating, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationObserver,
+  useIsMutating,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -59,6 +65,15 @@ function createRunningTask(controller: AbortController): RunningTask {
   };
 }
 
+/** Counts for `useIsTaskRunning`. `useMutation` would render the caller at each change of state. */
+function runAsMutation<Result>(
+  queryClient: QueryClient,
+  mutationFn: () => Promise<Result>,
+): Promise<Result> {
+  const observer = new MutationObserver(queryClient, { mutationKey: MUTATION_KEY, mutationFn });
+  return observer.mutate().finally(() => observer.reset());
+}
+
 /** Runs long work that the user waits for, one task at a time. Unmounting cancels the task. */
 export function useTaskRunner(): TaskRunner {
   const queryClient = useQueryClient();
@@ -66,10 +81,6 @@ export function useTaskRunner(): TaskRunner {
   const wakeLockTag = useId();
   const controllerRef = useRef<AbortController>(undefined);
   const [task, setTask] = useState<RunningTask>();
-  const { mutateAsync } = useMutation({
-    mutationKey: MUTATION_KEY,
-    mutationFn: (run: () => Promise<unknown>) => run(),
-  });
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -88,8 +99,8 @@ export function useTaskRunner(): TaskRunner {
     dismissToast();
     setTask(newTask);
     try {
-      const result = await mutateAsync(() => run({ signal, reportProgress }));
-      return { status: 'done', result: result as Result };
+      const result = await runAsMutation(queryClient, () => run({ signal, reportProgress }));
+      return { status: 'done', result };
     } catch (error) {
       if (signal.aborted) return { status: 'cancelled' };
       logError('task', error);

@@ -69,9 +69,9 @@ export function useTransferRunner(): TransferRunner {
     name: TaskName,
     task: TransferTask<Result>,
   ): Promise<Result | undefined> {
+    if (!runner.task) setTitle(t(`transfer.tasks.${name}.running`));
     const outcome = await runner.runTask({
       async run({ signal, reportProgress }) {
-        setTitle(t(`transfer.tasks.${name}.running`));
         const unfinishedTransfer = RESUMABLE_TRANSFERS.find((transfer) => transfer === name);
         if (unfinishedTransfer) await storage.updateSettings({ unfinishedTransfer });
         const context = {

@@ -11,6 +11,8 @@ import {
 export const MAX_LIST_DEPTH = 20;
 
 export const LINE_BREAK = /\r\n?|[\n\v\f\u2028\u2029]/;
+// A line break, or a character that `addText` replaces.
+const SPECIAL_CHARACTER = /[\0\n-\r\u00a0\u2028\u2029]/;
 
 /** Builds a valid `NoteTree` from content in reading order. */
 export class NoteTreeBuilder {
@@ -26,6 +28,10 @@ export class NoteTreeBuilder {
 
   /** Adds `text` verbatim. Each line break in it ends a paragraph. */
   addText(text: string, marks: Marks, alignment: Alignment | null): void {
+    if (text !== '' && !SPECIAL_CHARACTER.test(text)) {
+      appendRun(this.openLine(alignment).runs, text, marks);
+      return;
+    }
     // Editing engines write no-break spaces in place of typed spaces, and never render U+0000.
     const lines = text
       .replace(/\u00a0/g, ' ')

@@ -19,12 +19,13 @@ function NotesLoader(): ReactNode {
   const notesQuery = useNoteListing();
   // The editor's autosaves must not sort and render the list behind it.
   const fullListing = useValueWhileFocused(notesQuery.data);
+  const folders = useValueWhileFocused(foldersQuery.data);
   const [isLaunching, setIsLaunching] = useState(true);
   if (isLaunching && (fullListing || notesQuery.error)) setIsLaunching(false);
   const listing = isLaunching ? firstNotes : fullListing;
 
-  if (listing && foldersQuery.data) {
-    return <NoteBrowser listing={listing} isComplete={!isLaunching} folders={foldersQuery.data} />;
+  if (listing && folders) {
+    return <NoteBrowser listing={listing} isComplete={!isLaunching} folders={folders} />;
   }
 
   const error = notesQuery.error ?? foldersQuery.error;

@@ -28,6 +28,7 @@ export class ImportWriter {
   private readonly existingNotes: NoteMatcher;
   private readonly batch: Note[] = [];
   private batchLength = 0;
+  private pendingSave = Promise.resolve();
 
   constructor(context: TransferContext, notes: Note[], folders: Folder[]) {
     this.context = context;
@@ -51,13 +52,23 @@ export class ImportWriter {
     const folderId = await this.resolveFolderId(imported.folderName ?? '');
     this.batch.push({ ...note, folderId });
     this.batchLength += estimateRecordLength(note);
-    if (this.batchLength >= BATCH_CHARACTER_COUNT) await this.saveBatch();
+    if (this.batchLength >= BATCH_CHARACTER_COUNT) await this.startSavingBatch();
     return true;
   }
 
-  async saveBatch(): Promise<void> {
+  /** Resolves when every added note is stored. */
+  async finishSaving(): Promise<void> {
+    await this.startSavingBatch();
+    await this.pendingSave;
+  }
+
+  /** The store writes the batch on its own thread while the next notes are parsed. */
+  private async startSavingBatch(): Promise<void> {
+    await this.pendingSave;
     this.batchLength = 0;
-    await this.context.storage.saveNotes(this.batch.splice(0));
+    this.pendingSave = this.context.storage.saveNotes(this.batch.splice(0));
+    // A failure is thrown by the next call.
+    this.pendingSave.catch(() => undefined);
   }
 
   private createRecord(imported: ImportedNote): Note {

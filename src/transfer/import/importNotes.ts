@@ -105,8 +105,8 @@ export async function importNotes(
       await advanceProgress(context, (index + 1) / files.length);
     }
   } finally {
-    await writer.saveBatch();
     if (report.importedCount > 0) await attemptCleanup(recordImport(report.importedCount, context));
+    await writer.finishSaving();
   }
   return report;
 }

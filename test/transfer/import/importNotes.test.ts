@@ -172,3 +172,14 @@ test('stops when a note cannot be saved', async () => {
   jest.spyOn(context.storage, 'saveNote').mockRejectedValue(new Error('database is full'));
   await expect(runImport({ 'a.txt': 'a' }, context)).rejects.toThrow('database is full');
 });
+
+test('stops at a batch that fails while later notes are read', async () => {
+  const context = createTransferContext();
+  jest.spyOn(context.storage, 'saveNotes').mockRejectedValueOnce(new Error('database is full'));
+  const batchOfText = 'word '.repeat(25_000);
+
+  const result = runImport({ 'a.txt': batchOfText, 'b.txt': batchOfText, 'c.txt': 'c' }, context);
+
+  await expect(result).rejects.toThrow('database is full');
+  expect(context.storage.notes.size).toBe(0);
+});
