@@ -5,11 +5,12 @@ import { JPEG_MARKERS, isJpeg, readJpegSegments } from './jpegSegments';
 import { parseJpeg } from './parseJpeg';
 import type { ImageFile } from './pdfImage';
 
+const LENGTH_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 const END_MARKER = Uint8Array.of(0xff, JPEG_MARKERS.endOfImage);
 
 /**
- * Returns the offset and length of the scan's entropy-coded data as two 32-bit integers, or no
- * bytes unless `file` is a complete JPEG with one scan.
+ * Returns the length of the scan's entropy-coded data as a 32-bit integer, followed by all that
+ * precedes that data, or no bytes unless `file` is a complete JPEG with one scan.
  */
 export function encodeScanRange(file: Uint8Array): Uint8Array {
   const segments = isJpeg(file) ? readJpegSegments(file) : [];
@@ -18,18 +19,16 @@ export function encodeScanRange(file: Uint8Array): Uint8Array {
   if (!scan || scan !== segments.at(-2) || !isComplete) return new Uint8Array(0);
   const start = scan.payload.byteOffset + scan.payload.length - file.byteOffset;
   const end = scan.bytes.byteOffset + scan.bytes.length - file.byteOffset;
-  return new Uint8Array(Uint32Array.of(start, end - start).buffer);
+  return concatBytes([new Uint8Array(Uint32Array.of(end - start).buffer), file.subarray(0, start)]);
 }
 
-/** Reads only the header. The result can be written through its `parts`, but not decoded. */
-export async function parseJpegHeader(
-  source: ByteSource,
-  scanRange: Uint8Array,
-): Promise<ImageFile | undefined> {
-  const [offset, length] = new Uint32Array(scanRange.slice().buffer);
-  if (offset === undefined || length === undefined) return undefined;
-  const file = parseJpeg(concatBytes([await source.read(0, offset), END_MARKER]), source);
+/** The result can be written through its `parts`, but not decoded. */
+export function parseJpegHeader(source: ByteSource, scanRange: Uint8Array): ImageFile | undefined {
+  const [length] = new Uint32Array(scanRange.slice(0, LENGTH_BYTES).buffer);
+  if (length === undefined) return undefined;
+  const header = scanRange.subarray(LENGTH_BYTES);
+  const file = parseJpeg(concatBytes([header, END_MARKER]), source);
   if (typeof file === 'string') return undefined;
-  file.pdfImage?.parts?.splice(-1, 0, { source, offset, length });
+  file.pdfImage?.parts?.splice(-1, 0, { source, offset: header.length, length });
   return file;
 }

@@ -118,7 +118,7 @@ export async function loadPhotoPage(
   const isEdited = scanColor !== undefined || isCropped(edit.corners);
   const scanRange = !isEdited && quality === 'original' && (await input.locateJpegScan?.());
   const file =
-    (scanRange && (await parseJpegHeader(input.source, scanRange))) || (await readImageFile(input));
+    (scanRange && parseJpegHeader(input.source, scanRange)) || (await readImageFile(input));
   if (isEdited) {
     return runWithDecodedPhoto(file, name, (photo) => createEditedPage(photo, options));
   }

@@ -8,6 +8,9 @@ import type { ByteFunction } from './argumentCodec';
 import type { OperationOptions } from './engine';
 import type { OutputSegment } from './messages';
 
+// The app encodes a longer result in chunks, so that its thread does not stall.
+const MAX_DIRECT_RESULT_BYTES = 512 * 1024;
+
 /** The app's side of one operation: what the worker may read and call, and where it writes. */
 export class OperationSession {
   private readonly sources: SourceRegistry;
@@ -34,10 +37,12 @@ export class OperationSession {
     return this.functions.push(byteFunction) - 1;
   }
 
-  /** The result is released once it has been read, since a backup passes through here whole. */
-  async callArgument(functionIndex: number, args: unknown[]): Promise<SourceHandle> {
+  /** A long result is released once it has been read, since a backup passes through here whole. */
+  async callArgument(functionIndex: number, args: unknown[]): Promise<Uint8Array | SourceHandle> {
     const byteFunction = requireValue(this.functions[functionIndex], `function ${functionIndex}`);
-    const result = createMemorySource(await byteFunction(...args));
+    const bytes = await byteFunction(...args);
+    if (bytes.length <= MAX_DIRECT_RESULT_BYTES) return bytes;
+    const result = createMemorySource(bytes);
     let unreadByteCount = result.size;
     const handle = this.registerSource({
       size: result.size,

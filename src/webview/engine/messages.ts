@@ -18,8 +18,12 @@ export type OutputSegment = string | { sourceId: number; offset: number; length:
 
 export type AppMethods = Base64SourceMethods & {
   openAsset(path: AssetPath): Promise<SourceHandle>;
-  /** Calls a function among the operation's arguments. The handle is that of its result. */
-  callArgument(operationId: number, functionIndex: number, args: unknown[]): Promise<SourceHandle>;
+  /** Calls a function among the operation's arguments. A long result comes as a handle. */
+  callArgument(
+    operationId: number,
+    functionIndex: number,
+    args: unknown[],
+  ): Promise<Uint8Array | SourceHandle>;
   createOutput(operationId: number, description: OutputDescription): Promise<void>;
   /** Appends to the output that was created last. */
   writeOutput(operationId: number, segments: OutputSegment[]): Promise<void>;

@@ -34,8 +34,10 @@ export async function runOperation(
 
   function createFunction(functionIndex: number): ByteFunction {
     return async (...callArgs) => {
-      const handle = await callApp('callArgument', operationId, functionIndex, callArgs);
-      return createRemoteSource(handle, readSource).read(0, handle.size);
+      const result = await callApp('callArgument', operationId, functionIndex, callArgs);
+      return 'sourceId' in result
+        ? createRemoteSource(result, readSource).read(0, result.size)
+        : result;
     };
   }
 
