@@ -2,7 +2,11 @@ import type { PageThumbnail } from '../pdf/renderer';
 import type { ToolId } from '../records/records';
 import { createMemorySink, type ByteSource } from '../utils/byteStreams';
 import { throwIfCancelled } from '../utils/TimeSlicer';
-import { bindOperationOptions, type RunOperation } from '../webview/engine/engine';
+import {
+  bindOperationOptions,
+  type OperationOptions,
+  type RunOperation,
+} from '../webview/engine/engine';
 import { renderFirstPage } from './InputImages';
 import type { InputServices, JobInput } from './jobInput';
 import { openInput } from './openInput';
@@ -34,8 +38,8 @@ export class PagePreviewer {
     const pageInput = await this.getPageInput(request.pageIndex);
     throwIfCancelled(signal);
     // Without `signal`: one page takes less time than the restart of a cancelled worker.
-    const source = await this.runInMemory(undefined, (runOperation) =>
-      TOOLS[request.toolId].run([pageInput], request.options, runOperation),
+    const source = await this.runInMemory(undefined, (...engineArguments) =>
+      TOOLS[request.toolId].run([pageInput], request.options, ...engineArguments),
     );
     return renderFirstPage(this.services.renderer, { source }, request.maxEdgePixels, signal);
   }
@@ -73,11 +77,11 @@ export class PagePreviewer {
 
   private async runInMemory(
     signal: AbortSignal | undefined,
-    run: (runOperation: RunOperation) => Promise<unknown>,
+    run: (runOperation: RunOperation, options: OperationOptions) => Promise<unknown>,
   ): Promise<ByteSource> {
     const sink = createMemorySink();
-    const createOutput = async (): Promise<typeof sink> => sink;
-    await run(bindOperationOptions(this.services.engine, { signal, createOutput }));
+    const options: OperationOptions = { signal, createOutput: async () => sink };
+    await run(bindOperationOptions(this.services.engine, options), options);
     return sink.reopen();
   }
 }

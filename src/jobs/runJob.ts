@@ -4,7 +4,7 @@ import type { OutputFile, ToolId } from '../records/records';
 import type { Storage } from '../storage/storage';
 import { requireValue } from '../utils/requireValue';
 import { throwIfCancelled } from '../utils/TimeSlicer';
-import { bindOperationOptions } from '../webview/engine/engine';
+import { bindOperationOptions, type OperationOptions } from '../webview/engine/engine';
 import { getOutputKind } from './getOutputKind';
 import { findInputError } from './inputRules';
 import type { InputServices, JobInput } from './jobInput';
@@ -61,7 +61,7 @@ export async function runJob<Id extends ToolId>(
     );
     let summary!: ToolResult<Id>;
     const files = await services.storage.addFiles(async (createFile) => {
-      const runOperation = bindOperationOptions(services.engine, {
+      const operationOptions: OperationOptions = {
         signal,
         onProgress,
         createOutput: (output) =>
@@ -71,8 +71,14 @@ export async function runJob<Id extends ToolId>(
             kind: output.kind ?? getOutputKind(toolId, options),
             source: toolId,
           }),
-      });
-      summary = await TOOLS[toolId].run(inputs as [OpenedInput], options, runOperation);
+      };
+      const runOperation = bindOperationOptions(services.engine, operationOptions);
+      summary = await TOOLS[toolId].run(
+        inputs as [OpenedInput],
+        options,
+        runOperation,
+        operationOptions,
+      );
       throwIfCancelled(signal);
     });
     return { files, summary, password: getOutputPassword(request) };

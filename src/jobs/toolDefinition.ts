@@ -5,7 +5,7 @@ import type { MarginPositions } from '../pdf/stamp/marginLayout';
 import type { PdfInput } from '../pdf/toolContext';
 import type { ImageFormatOptions } from '../pdf/tools/convertToImages';
 import type { FileKind, LanguageCode, ToolId } from '../records/records';
-import type { OperationResult, RunOperation } from '../webview/engine/engine';
+import type { OperationResult, OperationOptions, RunOperation } from '../webview/engine/engine';
 import type { InspectionContext } from './inspectors';
 import type { InputFacts, JobInput } from './jobInput';
 import type { PhotoOptions } from './photoOptions';
@@ -89,5 +89,7 @@ export interface ToolDefinition<Options, Result> {
     inputs: [OpenedInput, ...OpenedInput[]],
     options: Options,
     runOperation: RunOperation,
+    /** Those of `runOperation`, for a tool that writes its output without the engine. */
+    operationOptions: OperationOptions,
   ): Promise<Result>;
 }

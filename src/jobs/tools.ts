@@ -141,7 +141,10 @@ export const TOOLS: { [Id in ToolId]: ToolDefinition<ToolOptions[Id], ToolResult
     },
     getOutputKind: () => 'zip',
     defaults: {},
-    run: (inputs, _options, runOperation) => runOperation('zipPdfs', inputs),
+    async run(inputs, _options, _runOperation, operationOptions) {
+      const { zipPdfs } = await import('./zipPdfs');
+      return zipPdfs(inputs, operationOptions);
+    },
   },
 
   removeMetadata: {

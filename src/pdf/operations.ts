@@ -31,7 +31,6 @@ export { rotatePages } from './tools/rotatePages';
 export { splitPdf } from './tools/splitPdf';
 export { unlockAsImages } from './tools/unlockAsImages';
 export { unlockPdf } from './tools/unlockPdf';
-export { zipPdfs } from './tools/zipPdfs';
 
 // Backups
 export { decryptWithAge, encryptWithAge, unwrapAgeKey } from '../utils/ageCipher';

@@ -1,6 +1,10 @@
 import JSZip from 'jszip/dist/jszip.js';
 
+import { updateCrc32 } from './crc32';
 import { requireValue } from './requireValue';
+
+// Without a JIT, JSZip's own checksum is most of its time, and a third as fast as this one.
+JSZip.defaults.crc32 = (bytes, crc) => updateCrc32(crc, bytes);
 
 // JSZip writes no ZIP64 records.
 export const MAX_ZIP_ENTRY_COUNT = 0xffff;

@@ -11,24 +11,38 @@ function createTable(zeroCount: number): Int32Array {
   });
 }
 
-const TABLES = [createTable(0), createTable(1), createTable(2), createTable(3)] as const;
+const BYTE_TABLE = createTable(0);
 
-function addBytes(initialState: number, bytes: Uint8Array): number {
-  const [table] = TABLES;
-  return bytes.reduce((state, byte) => table[(state ^ byte) & 0xff]! ^ (state >>> 8), initialState);
+let halfWordTables: [low: Int32Array, high: Int32Array] | undefined;
+
+/** Returns the CRC of each pair of bytes followed by `zeroCount` zero bytes. */
+function createHalfWordTable(zeroCount: number): Int32Array {
+  const firstByteTable = createTable(zeroCount + 1);
+  const secondByteTable = createTable(zeroCount);
+  const table = new Int32Array(2 ** 16);
+  for (let index = 0; index < table.length; index += 1) {
+    table[index] = firstByteTable[index & 0xff]! ^ secondByteTable[index >> 8]!;
+  }
+  return table;
 }
 
-/** Slicing-by-4, twice as fast as `addBytes` without a JIT. Every supported CPU is little-endian. */
+function addBytes(initialState: number, bytes: Uint8Array): number {
+  return bytes.reduce(
+    (state, byte) => BYTE_TABLE[(state ^ byte) & 0xff]! ^ (state >>> 8),
+    initialState,
+  );
+}
+
+/** Two lookups for four bytes, since an interpreter pays for each. Every supported CPU is little-endian. */
 function addWords(initialState: number, words: Int32Array): number {
-  const [table0, table1, table2, table3] = TABLES;
+  const [lowTable, highTable] = (halfWordTables ??= [
+    createHalfWordTable(2),
+    createHalfWordTable(0),
+  ]);
   let state = initialState;
   for (let index = 0, { length } = words; index < length; index += 1) {
     state ^= words[index]!;
-    state =
-      table3[state & 0xff]! ^
-      table2[(state >> 8) & 0xff]! ^
-      table1[(state >> 16) & 0xff]! ^
-      table0[state >>> 24]!;
+    state = lowTable[state & 0xffff]! ^ highTable[state >>> 16]!;
   }
   return state;
 }

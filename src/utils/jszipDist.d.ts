@@ -1,4 +1,7 @@
 // The build that patches/ changes. The package's default is the same code, minified to one line.
 declare module 'jszip/dist/jszip.js' {
-  export { default } from 'jszip';
+  const JSZip: typeof import('jszip') & {
+    defaults: { crc32?(bytes: Uint8Array, crc: number): number };
+  };
+  export default JSZip;
 }

@@ -1,4 +1,5 @@
 import { startChromiumWebView } from '../../../dev/startChromiumWebView';
+import { createMemorySource } from '../../../src/utils/byteStreams';
 import { EngineClient } from '../../../src/webview/engine/EngineClient';
 import { trackWebViewUsage } from '../../../bench/jobs/webViewUsage';
 import { openAssetPack } from '../../support/engineClients';
@@ -15,17 +16,16 @@ const testOnLinux = process.platform === 'linux' ? test : test.skip;
 testOnLinux(
   "the WebView's memory does not grow with the bytes that it is sent",
   async () => {
-    const source = {
-      size: INPUT_BYTES,
-      read: async (_: number, length: number) => new Uint8Array(length),
-    };
-    const output = { write: async () => {}, reopen: async () => source };
+    // A header and no objects, so the engine scans every byte before it gives up.
+    const file = Buffer.alloc(INPUT_BYTES, 'x');
+    file.write('%PDF-1.7\n');
+    const source = createMemorySource(file);
     await engine.start();
     const getUsage = trackWebViewUsage(process.pid);
 
-    await engine.runOperation('zipPdfs', [[{ name: 'Large.pdf', source }]], {
-      createOutput: async () => output,
-    });
+    await expect(
+      engine.runOperation('inspectPdf', [{ name: 'a.pdf', source }]),
+    ).rejects.toMatchObject({ code: 'unreadable' });
 
     // With every message kept, it would be over 2.5 times the input.
     expect(getUsage().peakMemoryBytes).toBeGreaterThan(0);
