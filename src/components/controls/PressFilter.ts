@@ -5,6 +5,9 @@ export interface Point {
   y: number;
 }
 
+/** A keyboard or a screen reader presses the control that has the focus, wherever that is. */
+export type PressOrigin = Point | 'focus';
+
 // Android and iOS take taps up to about 350 ms apart as a double tap. A slow one needs more.
 export const DOUBLE_TAP_TIMEOUT_MS = 500;
 /** How far the second tap may stray. It is less than the distance between two targets' centres. */
@@ -14,23 +17,27 @@ function isWithinSlop(first: Point, second: Point): boolean {
   return Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < DOUBLE_TAP_SLOP;
 }
 
+function isSameOrigin(first: PressOrigin, second: PressOrigin): boolean {
+  return first === 'focus' || second === 'focus' ? first === second : isWithinSlop(first, second);
+}
+
 /** Decides, for all controls at once, which presses are second taps. */
 export class PressFilter {
-  private readonly store = new ObservableState<{ blockedPoint?: Point }>({});
+  private readonly store = new ObservableState<{ blockedOrigin?: PressOrigin }>({});
   private isRenderPending = false;
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
   /**
-   * Returns false for a press at the blocked point, and for one that arrives before the render
+   * Returns false for a press from the blocked origin, and for one that arrives before the render
    * that follows the last press, as taps do that were queued while the JavaScript thread was busy.
    */
-  acceptPress(point: Point | undefined): boolean {
-    const { blockedPoint } = this.getState();
+  acceptPress(origin: PressOrigin | undefined): boolean {
+    const { blockedOrigin } = this.getState();
     if (this.isRenderPending) return false;
-    if (point && blockedPoint && isWithinSlop(point, blockedPoint)) return false;
+    if (origin && blockedOrigin && isSameOrigin(origin, blockedOrigin)) return false;
     this.isRenderPending = true;
-    this.store.updateState({ blockedPoint: point });
+    this.store.updateState({ blockedOrigin: origin });
     return true;
   }
 
@@ -38,7 +45,7 @@ export class PressFilter {
     this.isRenderPending = false;
   }
 
-  clearBlockedPoint(): void {
-    this.store.updateState({ blockedPoint: undefined });
+  clearBlockedOrigin(): void {
+    this.store.updateState({ blockedOrigin: undefined });
   }
 }

@@ -10,16 +10,22 @@ import {
 import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 
 import { requireValue } from '../../utils/requireValue';
-import { DOUBLE_TAP_SLOP, DOUBLE_TAP_TIMEOUT_MS, PressFilter, type Point } from './PressFilter';
+import {
+  DOUBLE_TAP_SLOP,
+  DOUBLE_TAP_TIMEOUT_MS,
+  PressFilter,
+  type Point,
+  type PressOrigin,
+} from './PressFilter';
 
 type PressEvent = NativeSyntheticEvent<object>;
 
 const PressFilterContext = createContext<PressFilter | undefined>(undefined);
 
-/** A press from a keyboard or a screen reader has no position, or reports the origin. */
-function getPressPoint(event: PressEvent | undefined): Point | undefined {
-  const { pageX = 0, pageY = 0 }: { pageX?: number; pageY?: number } = event?.nativeEvent ?? {};
-  return pageX === 0 && pageY === 0 ? undefined : { x: pageX, y: pageY };
+/** A press from a keyboard or a screen reader has no position, or reports (0, 0). */
+function getPressOrigin(event: PressEvent): PressOrigin {
+  const { pageX = 0, pageY = 0 }: { pageX?: number; pageY?: number } = event.nativeEvent;
+  return pageX === 0 && pageY === 0 ? 'focus' : { x: pageX, y: pageY };
 }
 
 /** Covers the position of the last tap, because tabs, text fields and WebViews have no filter. */
@@ -27,12 +33,12 @@ function TouchBlocker({ filter }: { filter: PressFilter }): ReactNode {
   const state = useSyncExternalStore(filter.subscribe, filter.getState);
   const layerRef = useRef<View>(null);
   const [origin, setOrigin] = useState<Point>({ x: 0, y: 0 });
-  const { blockedPoint } = state;
+  const blockedPoint = state.blockedOrigin === 'focus' ? undefined : state.blockedOrigin;
 
   useLayoutEffect(() => {
     filter.markRendered();
-    if (!state.blockedPoint) return undefined;
-    const timer = setTimeout(() => filter.clearBlockedPoint(), DOUBLE_TAP_TIMEOUT_MS);
+    if (!state.blockedOrigin) return undefined;
+    const timer = setTimeout(() => filter.clearBlockedOrigin(), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [filter, state]);
 
@@ -69,6 +75,7 @@ export function PressGuard({ children }: { children: ReactNode }): ReactNode {
 /**
  * Returns a handler that ignores a second tap, and any call while a promise that `onPress` has
  * returned is pending. `Touchable` applies it itself, so never pass the result to one.
+ * A call without an event starts no double-tap timeout.
  */
 export function useGuardedPress<Event extends PressEvent | undefined>(
   onPress: (event: Event) => unknown,
@@ -76,7 +83,7 @@ export function useGuardedPress<Event extends PressEvent | undefined>(
   const filter = requireValue(use(PressFilterContext), 'PressFilterContext');
   const isPendingRef = useRef(false);
   return (event) => {
-    if (isPendingRef.current || !filter.acceptPress(getPressPoint(event))) return;
+    if (isPendingRef.current || !filter.acceptPress(event && getPressOrigin(event))) return;
     const result = onPress(event);
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;

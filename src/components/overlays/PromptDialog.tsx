@@ -63,7 +63,7 @@ export function PromptDialog({
         defaultValue={initialValue}
         error={submission.isError ? describeError(submission.error, t) : undefined}
         onChangeText={changeValue}
-        onSubmitEditing={handleReturnKey}
+        onSubmitEditing={() => handleReturnKey(undefined)}
       />
     </Dialog>
   );

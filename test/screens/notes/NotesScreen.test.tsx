@@ -3,6 +3,7 @@ import '../../support/native/installNativeModules';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../../src/App';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/components/controls/PressFilter';
 import { pressControl } from '../../phone/phoneApp';
 import { createTestDevice } from '../../support/createTestDevice';
 import { MemoryStorage } from '../../support/MemoryStorage';
@@ -121,17 +122,34 @@ test('an autosave does not render the list behind the editor', async () => {
   expect(screen.getByText('Soup', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('a double tap on Continue does not confirm Clear all data twice', async () => {
+test.each([
+  ['tap', { nativeEvent: { pageX: 300, pageY: 480 } }],
+  ['keyboard or screen-reader press', { nativeEvent: {} }],
+])('a double %s on Continue does not confirm Clear all data twice', async (_name, event) => {
   renderApp();
   fireEvent.press(await screen.findByText('Settings'));
   await pressControl('Clear all data');
-  const tap = { nativeEvent: { pageX: 300, pageY: 480 } };
   jest.useFakeTimers();
 
-  await act(async () => fireEvent.press(screen.getByText('Continue'), tap));
-  await act(async () => fireEvent.press(screen.getByText('Erase everything'), tap));
+  await act(async () => fireEvent.press(screen.getByText('Continue'), event));
+  await act(async () => fireEvent.press(screen.getByText('Erase everything'), event));
   jest.useRealTimers();
 
   expect(screen.getByText('Erase everything for good?')).toBeOnTheScreen();
   expect(storage.notes.size).toBe(1);
+});
+
+test('a keyboard confirms Clear all data once the double-tap timeout has passed', async () => {
+  renderApp();
+  fireEvent.press(await screen.findByText('Settings'));
+  await pressControl('Clear all data');
+  const event = { nativeEvent: {} };
+  jest.useFakeTimers();
+
+  await act(async () => fireEvent.press(screen.getByText('Continue'), event));
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
+  jest.useRealTimers();
+  fireEvent.press(screen.getByText('Erase everything'), event);
+
+  expect(await screen.findByText('All data cleared')).toBeOnTheScreen();
 });
