@@ -44,6 +44,15 @@ test('search finds words inside PDFs and text files, and quotes the line', async
   await filesPage.expectAccessible();
 });
 
+test('a PDF that was found by a word opens at that word', async ({ filesPage, viewerPage }) => {
+  await filesPage.searchField.fill('plumber');
+
+  await filesPage.openFile('Scan 10.pdf');
+
+  await expect(viewerPage.page.getByRole('heading', { name: '1 of 3' })).toBeVisible();
+  await expect(viewerPage.dialog).toBeHidden();
+});
+
 test('From Files searches inside PDFs too', async ({ toolPage }) => {
   await toolPage.openTool('Merge');
   await toolPage.getButton('From Files').click();

@@ -17,7 +17,7 @@ export type StackRoutes = {
   Editor: { noteId: string; folderId?: string; searchTerms?: string[] };
   /** `nextToolId` is the tool from which Recognise Text was opened. */
   Tool: { toolId: ToolId; inputs?: FileReference[]; nextToolId?: ToolId };
-  /** `fileId` is the file's id in Files; a temporary file is deleted on closing. `query` opens Find. */
+  /** `fileId` is the file's id in Files; a temporary file is deleted on closing. It opens at `query`. */
   Viewer: { file: FileReference; isTemporary?: boolean; fileId?: string; query?: string };
   Folders: undefined;
   RecentlyDeleted: undefined;

@@ -13,6 +13,7 @@ import type { PdfViewHandle } from '../../device/pdfView';
 import { useDevice } from '../../hooks/services';
 import type { FileReference } from '../../storage/createFileReference';
 import { MatchBanner } from './find/MatchBanner';
+import { FirstMatchSearch } from './FirstMatchSearch';
 import { FormBanner } from './FormBanner';
 import { usePositionSaving, type StartingPosition } from './readingPosition';
 import { RecognitionBanner } from './textView/RecognitionBanner';
@@ -55,9 +56,10 @@ export function DocumentViewer({
   const { pageIndex, textTarget, setPageIndex } = navigation;
   const fileActions = useFileActions(file, isPicked);
   const openExternalLink = useExternalLinkOpener();
-  const [sheetName, setSheetName] = useState<ViewerSheetName | undefined>(
-    initialQuery ? 'find' : undefined,
-  );
+  const [sheetName, setSheetName] = useState<ViewerSheetName>();
+  const [awaitsFirstMatch, setAwaitsFirstMatch] = useState(Boolean(initialQuery));
+  // The user has taken over, so a late match must not move the page.
+  if (awaitsFirstMatch && sheetName) setAwaitsFirstMatch(false);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
   const header = useViewerHeader(file, reader.search, {
     onGoToMatch: navigation.goToMatch,
@@ -69,6 +71,12 @@ export function DocumentViewer({
 
   usePositionSaving(start?.documentId, pageIndex + 1, pageCount);
   usePositionSaving(fileActions.keptFileId, pageIndex + 1, pageCount);
+
+  function showFirstMatch(hasMatch: boolean): void {
+    setAwaitsFirstMatch(false);
+    if (hasMatch) navigation.goToMatch(0);
+    else setSheetName('find');
+  }
 
   function handleTap(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -104,6 +112,9 @@ export function DocumentViewer({
         )
       }
     >
+      {isLoaded && awaitsFirstMatch && (
+        <FirstMatchSearch reader={reader} onSettled={showFirstMatch} />
+      )}
       {hasBars && !textTarget && reader.hasForm && <FormBanner file={file} />}
       {hasBars && !textTarget && (
         <MatchBanner search={reader.search} onPress={() => setSheetName('find')} />
