@@ -32,15 +32,15 @@ export class FillSignPage extends ToolPage {
     await this.page.mouse.up();
   }
 
-  async drawSignature() {
-    await this.getButton('Add a signature').click();
+  async drawSignature(trigger = this.getButton('Add a signature')) {
+    await trigger.click();
     await this.dragFrom(this.signaturePad, [30, -40], [60, 10], [120, -20]);
     await this.getButton('Use signature').click();
     await expect(this.dialog).toBeHidden();
   }
 
   async saveResult() {
-    await this.runTool('Fill & Sign');
+    await this.runTool('Save');
     return (await this.shareResult()).bytes;
   }
 }

@@ -36,6 +36,16 @@ test('three notes show whole in phone landscape', async ({ page, notesPage }) =>
   await expect(notesPage.cards.nth(2)).toBeInViewport({ ratio: 1 });
 });
 
+test('turning the phone keeps an enlarged preview open', async ({ page, toolPage }) => {
+  await toolPage.openToolWith('Watermark', [createPdfUpload('Letter', 1)]);
+  await toolPage.getButton('Enlarge the preview').click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  const picture = toolPage.dialog.getByRole('img', { name: 'Preview of page 1' });
+  await expect.poll(async () => (await picture.boundingBox())?.width).toBeGreaterThan(800);
+});
+
 test("the selection's bar replaces the tab bar", async ({ page, notesPage }) => {
   await notesPage.seedNotes([{ title: 'Recipes' }]);
 

@@ -52,3 +52,13 @@ test('Find offers Recognise Text for a scan', async ({ page, toolPage, viewerPag
 
   await expect(page.getByRole('radiogroup', { name: 'Language of the text' })).toBeVisible();
 });
+
+test('a recognised scan opens as a note', async ({ page, toolPage, editorPage }) => {
+  const text = 'Please pay the outstanding balance today';
+  await toolPage.openToolWith('Recognise Text', [await createScanUpload(page, text)]);
+  await toolPage.runTool('Recognise Text');
+
+  await toolPage.getButton('Open as a new note').click();
+
+  await expect(editorPage.body).toContainText(text);
+});

@@ -24,7 +24,7 @@ export interface ToastController {
   showToast(request: ToastRequest): void;
   /** Removes the toast that is showing, unless it reports an error. */
   dismissToast(): void;
-  /** Lifts toasts by `height` beyond the bottom bar, until the result is called. */
+  /** Lifts toasts by a further `height`, until the result is called. */
   addToastClearance(height: number): () => void;
 }
 
@@ -50,7 +50,7 @@ export function useShowError(): (error: unknown) => void {
   );
 }
 
-/** Keeps toasts off a control above the bottom bar, while its screen is focused. */
+/** Keeps toasts off a bar or button at the bottom of the window, while its screen is focused. */
 export function useToastClearance(height: number): void {
   const { addToastClearance } = useToastController();
   useFocusEffect(useCallback(() => addToastClearance(height), [addToastClearance, height]));

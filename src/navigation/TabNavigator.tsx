@@ -5,11 +5,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/display/Icon';
 import { SetTabBarHiddenContext } from '../hooks/tabBarVisibility';
+import { useToastClearance } from '../hooks/toasts';
 import { useIsShortWindow } from '../hooks/windowLayout';
 import { FilesScreen } from '../screens/files/FilesScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
@@ -20,6 +21,7 @@ import type { TabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
 const RAIL_WIDTH = 108;
+const MIN_FULL_LABEL_WINDOW_WIDTH = 360;
 const TABS = [
   { name: 'Notes', labelKey: 'app.tabs.notes', icon: NotebookPen, component: NotesScreen },
   { name: 'Tools', labelKey: 'app.tabs.tools', icon: LayoutGrid, component: ToolGridScreen },
@@ -34,7 +36,9 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const isRail = useIsShortWindow();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WINDOW_WIDTH;
   const [isBarHidden, setIsBarHidden] = useState(false);
+  useToastClearance(isRail || isBarHidden ? 0 : TAB_BAR_HEIGHT);
 
   return (
     <SetTabBarHiddenContext value={setIsBarHidden}>
@@ -46,7 +50,7 @@ export function TabNavigator(): ReactNode {
           // Four labels cannot grow within a phone's width; the system tab bars do not grow either.
           tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: styles.label,
+          tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
           tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
           ...(isRail && {
             tabBarPosition: 'left',
@@ -83,4 +87,5 @@ export function TabNavigator(): ReactNode {
 const styles = StyleSheet.create({
   bar: { paddingTop: 3, borderTopWidth: 1, elevation: 0 },
   label: { fontSize: 11, lineHeight: 16, letterSpacing: -0.1 },
+  narrowLabel: { fontSize: 10 },
 });

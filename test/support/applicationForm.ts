@@ -1,4 +1,4 @@
-import { rgb } from 'pdf-lib/cjs';
+import { PDFString, rgb } from 'pdf-lib/cjs';
 
 import { buildPdf } from './buildPdf';
 
@@ -50,6 +50,29 @@ export function buildApplicationForm(): Promise<Uint8Array> {
       days.enableMultiselect();
       days.addToPage(page, getBox(370, 240, 40));
       days.setFontSize(11);
+    },
+  });
+}
+
+/** Has a required signature field, "Applicant", on its second page. */
+export function buildSignatureForm(): Promise<Uint8Array> {
+  return buildPdf({
+    pageCount: 2,
+    edit(document) {
+      const { context } = document;
+      const page = document.getPage(1);
+      const field = context.register(
+        context.obj({
+          Subtype: 'Widget',
+          FT: 'Sig',
+          Ff: 2,
+          T: PDFString.of('Applicant'),
+          Rect: [72, 500, 312, 540],
+          F: 4,
+        }),
+      );
+      page.node.addAnnot(field);
+      document.getForm().acroForm.addField(field);
     },
   });
 }

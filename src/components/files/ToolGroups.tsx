@@ -23,7 +23,12 @@ const MAX_COLUMN_COUNT = 6;
 export function ToolGroups({ isOffered = () => true, onSelect }: ToolGroupsProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { cellWidth, onLayout } = useGridColumns(MIN_TILE_WIDTH * fontScale, MAX_COLUMN_COUNT);
+  const { columnCount, cellWidth, onLayout } = useGridColumns(
+    MIN_TILE_WIDTH * fontScale,
+    MAX_COLUMN_COUNT,
+  );
+
+  const isList = columnCount === 1;
 
   function renderTile(toolId: ToolId): ReactNode {
     return (
@@ -33,9 +38,13 @@ export function ToolGroups({ isOffered = () => true, onSelect }: ToolGroupsProps
         onPress={() => onSelect(toolId)}
         style={{ width: cellWidth }}
       >
-        <Card style={styles.tile}>
+        <Card style={isList ? styles.row : styles.tile}>
           <IconTile icon={TOOL_TILES[toolId].icon} tone={getToolTone(toolId)} />
-          <AppText variant="tile" android_hyphenationFrequency="full" style={styles.name}>
+          <AppText
+            variant="tile"
+            android_hyphenationFrequency="full"
+            style={isList ? styles.rowName : styles.name}
+          >
             {t(`tools.names.${toolId}`)}
           </AppText>
         </Card>
@@ -77,4 +86,6 @@ const styles = StyleSheet.create({
   heading: { width: '100%', marginTop: 8 },
   tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: 10 },
   name: { alignSelf: 'stretch', textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rowName: { flex: 1 },
 });

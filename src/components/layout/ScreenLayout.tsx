@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsShortWindow } from '../../hooks/windowLayout';
@@ -10,6 +10,7 @@ import { CONTENT_COLUMN, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteProvider';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../controls/IconButton';
+import { BottomBar } from './BottomBar';
 
 interface ScreenLayoutProps {
   /** A stack screen has a Back button, which a pane leaves to the sidebar beside it. */
@@ -19,6 +20,8 @@ interface ScreenLayoutProps {
   leadingAction?: ReactNode;
   actions?: ReactNode;
   isHeaderHidden?: boolean;
+  /** For content that is wider than the usual column, so that the header lines up with it. */
+  maxHeaderWidth?: DimensionValue;
   /** A bar that stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -34,6 +37,7 @@ export function ScreenLayout({
   leadingAction,
   actions,
   isHeaderHidden = false,
+  maxHeaderWidth = CONTENT_COLUMN.maxWidth,
   footer,
   children,
 }: ScreenLayoutProps): ReactNode {
@@ -62,6 +66,7 @@ export function ScreenLayout({
         <View
           style={[
             styles.header,
+            { maxWidth: maxHeaderWidth },
             isWindowShort && styles.shortHeader,
             isHeaderHidden && styles.hidden,
           ]}
@@ -82,16 +87,7 @@ export function ScreenLayout({
           {actions}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer && (
-          <View
-            style={[
-              styles.footer,
-              { backgroundColor: palette.surface, borderColor: palette.border },
-            ]}
-          >
-            <View style={CONTENT_COLUMN}>{footer}</View>
-          </View>
-        )}
+        {footer && <BottomBar>{footer}</BottomBar>}
       </KeyboardAvoidingView>
       {tabBarEdge !== 'bottom' && (
         <View
@@ -118,5 +114,4 @@ const styles = StyleSheet.create({
   shortHeader: { minHeight: MIN_TARGET_SIZE },
   title: { flex: 1, paddingHorizontal: 4 },
   titleAtGutter: { paddingLeft: 12 },
-  footer: { borderTopWidth: 1 },
 });

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ToastRequest } from '../../hooks/toasts';
 import { SHADOWS } from '../../theme/palette';
@@ -22,6 +22,9 @@ interface ToastCardProps {
   onDismiss(): void;
 }
 
+// The actions move to a second row if they would leave the message less than this.
+const MIN_SUMMARY_WIDTH = 200;
+
 const TONE_ICONS = {
   success: { icon: CircleCheck, color: 'success' },
   info: { icon: Info, color: 'accent' },
@@ -32,6 +35,7 @@ const TONE_ICONS = {
 export function ToastCard({ toast, message, onDismiss }: ToastCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { icon, color } = TONE_ICONS[toast.tone];
 
   return (
@@ -40,7 +44,7 @@ export function ToastCard({ toast, message, onDismiss }: ToastCardProps): ReactN
       aria-label={t('common.notification')}
       style={[styles.card, toast.actions && styles.wrapping, { borderColor: palette[color] }]}
     >
-      <View style={styles.summary}>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
         <Icon icon={icon} color={color} size={20} />
         <AppText style={styles.message}>{message}</AppText>
       </View>
@@ -76,7 +80,6 @@ const styles = StyleSheet.create({
     padding: 4,
     boxShadow: SHADOWS.floating,
   },
-  // The actions move to a second row when they do not fit beside the message.
   wrapping: { flexWrap: 'wrap' },
   summary: {
     flexDirection: 'row',

@@ -15,8 +15,7 @@ import { ToastCard } from './ToastCard';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTIONS_MS = 7000;
-// Clears the tab bar, the editor's toolbar and a screen's footer.
-const BOTTOM_BAR_CLEARANCE = 84;
+const BOTTOM_MARGIN = 12;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastRequest | null>(null);
   const [clearances, setClearances] = useState<{ height: number }[]>([]);
-  const clearance = Math.max(0, ...clearances.map(({ height }) => height));
+  const clearance = clearances.reduce((total, { height }) => total + height, BOTTOM_MARGIN);
   const message =
     typeof toast?.message === 'object' ? t(toast.message.key) : (toast?.message ?? '');
   const controller = useMemo<ToastController>(
@@ -57,10 +56,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         {toast && (
           <SlideIn
             distance={16}
-            style={[
-              styles.toast,
-              { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE + clearance },
-            ]}
+            style={[styles.toast, { marginBottom: insets.bottom + clearance }]}
           >
             <ToastCard toast={toast} message={message} onDismiss={() => setToast(null)} />
           </SlideIn>

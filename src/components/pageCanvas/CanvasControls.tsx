@@ -5,7 +5,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { parseIntegerInRange } from '../../jobs/optionRules';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -34,11 +34,19 @@ function PageButtons({ pageIndex, pageCount, onChange }: CanvasPaging): ReactNod
   const { t } = useTranslation();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
+  // A screen reader's focus stays on the button, so nothing else would name the new page.
+  function turnToPage(newIndex: number): void {
+    onChange(newIndex);
+    AccessibilityInfo.announceForAccessibility(
+      t('viewer.pageIndicator', { page: newIndex + 1, total: pageCount }),
+    );
+  }
+
   async function goToTypedPage(text: string): Promise<void> {
     const { value: pageNumber, error } = parseIntegerInRange(text, { min: 1, max: pageCount });
     if (error) throw error;
     setIsPromptOpen(false);
-    onChange(pageNumber - 1);
+    turnToPage(pageNumber - 1);
   }
 
   return (
@@ -49,7 +57,7 @@ function PageButtons({ pageIndex, pageCount, onChange }: CanvasPaging): ReactNod
         size={ICON_SIZE}
         label={t('pageCanvas.previousPage')}
         disabled={pageIndex === 0}
-        onPress={() => onChange(pageIndex - 1)}
+        onPress={() => turnToPage(pageIndex - 1)}
       />
       <Touchable
         aria-label={t('viewer.pageIndicator', { page: pageIndex + 1, total: pageCount })}
@@ -67,7 +75,7 @@ function PageButtons({ pageIndex, pageCount, onChange }: CanvasPaging): ReactNod
         size={ICON_SIZE}
         label={t('pageCanvas.nextPage')}
         disabled={pageIndex === pageCount - 1}
-        onPress={() => onChange(pageIndex + 1)}
+        onPress={() => turnToPage(pageIndex + 1)}
       />
       {isPromptOpen && (
         <PromptDialog

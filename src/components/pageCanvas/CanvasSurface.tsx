@@ -29,6 +29,8 @@ import { MIN_DRAG_DISTANCE, useDragGesture } from './useDragGesture';
 import { useViewport } from './useViewport';
 import {
   focusPlacement,
+  getFitPlacement,
+  getFullWidthPlacement,
   getVisibleRect,
   movePlacement,
   toPagePoint,
@@ -40,17 +42,29 @@ interface CanvasSurfaceProps extends CanvasProps {
   ref: Ref<CanvasHandle>;
   image: PageThumbnail;
   layout: ViewportLayout;
+  /** For a window in which the whole page would be too small to read. */
+  startsAtFullWidth: boolean;
 }
 
 // With this, a check box that is 12 units wide on the screen has the minimum target size.
 const TAP_REACH = 16;
 
 /** The loaded page with its boxes, and the gestures on them. */
-export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfaceProps): ReactNode {
+export function CanvasSurface({
+  ref,
+  image,
+  layout,
+  startsAtFullWidth,
+  ...props
+}: CanvasSurfaceProps): ReactNode {
   const { picture, boxes = [], corners, focusRect, onBoxPress, onBoxChange, onPagePress } = props;
   const { t } = useTranslation();
   const palette = usePalette();
-  const [viewport, restingPlacement] = useViewport(layout);
+  const selectedBox = boxes.find(({ id }) => id === props.selectedBoxId);
+  const [viewport, restingPlacement] = useViewport(
+    layout,
+    startsAtFullWidth ? getFullWidthPlacement(layout, selectedBox?.rect) : getFitPlacement(layout),
+  );
   const { placement, getPlacement, setPlacement, animateTo, reportRest } = viewport;
   const [dragGesture, preview] = useDragGesture(props, viewport);
   const visibleRect = getVisibleRect(restingPlacement, layout);
@@ -144,11 +158,7 @@ export function CanvasSurface({ ref, image, layout, ...props }: CanvasSurfacePro
             onBoxChange={onBoxChange}
           />
         ))}
-        <SelectionFrame
-          selectedBox={boxes.find(({ id }) => id === props.selectedBoxId)}
-          placement={placement}
-          preview={preview}
-        />
+        <SelectionFrame selectedBox={selectedBox} placement={placement} preview={preview} />
         {corners && <CornerOverlay corners={corners} viewport={viewport} preview={preview} />}
         {corners && (
           <Magnifier

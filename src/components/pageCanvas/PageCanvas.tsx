@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useRenderedImage } from '../../hooks/useRenderedImage';
+import { useIsShortWindow } from '../../hooks/windowLayout';
 import type { Size } from '../../pdf/pageSizes';
 import { usePalette } from '../../theme/PaletteProvider';
 import { UNIT_RECT } from '../../utils/geometry';
@@ -35,6 +36,7 @@ export function PageCanvas({ ref, ...props }: PageCanvasProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
+  const isWindowShort = useIsShortWindow();
   const surfaceRef = useRef<CanvasHandle>(null);
   const [size, setSize] = useState<Size>();
   // From the window, because the canvas's own height changes with the keyboard.
@@ -44,7 +46,9 @@ export function PageCanvas({ ref, ...props }: PageCanvasProps): ReactNode {
   const image = query.isPlaceholderData ? undefined : query.data;
 
   const margin = corners ? CORNER_MARGIN : PAGE_MARGIN;
-  const bottomMargin = margin + (areControlsHidden ? 0 : CONTROLS_HEIGHT - PAGE_MARGIN);
+  // In a short window, a whole photo fits between the controls.
+  const clearsControls = !areControlsHidden && !(isWindowShort && corners);
+  const bottomMargin = margin + (clearsControls ? CONTROLS_HEIGHT - PAGE_MARGIN : 0);
   const layout = useMemo(
     () =>
       size &&
@@ -106,6 +110,7 @@ export function PageCanvas({ ref, ...props }: PageCanvasProps): ReactNode {
           ref={surfaceRef}
           image={image}
           layout={layout}
+          startsAtFullWidth={isWindowShort && !corners}
         />
       )}
       {!areControlsHidden && (

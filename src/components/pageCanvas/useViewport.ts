@@ -9,7 +9,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point, Rect } from '../../utils/geometry';
-import { getFitPlacement, getPanRanges, type ViewportLayout } from './viewportGeometry';
+import { getPanRanges, type ViewportLayout } from './viewportGeometry';
 
 /** The page's live placement. Its methods are worklets, and none of them renders in React. */
 export interface Viewport {
@@ -26,8 +26,8 @@ export interface Viewport {
 const TIMING = { duration: 220 };
 
 /** Returns the live viewport, and the placement at which it last came to rest. */
-export function useViewport(layout: ViewportLayout): [Viewport, Rect] {
-  const [restingPlacement, setRestingPlacement] = useState(() => getFitPlacement(layout));
+export function useViewport(layout: ViewportLayout, initialPlacement: Rect): [Viewport, Rect] {
+  const [restingPlacement, setRestingPlacement] = useState(initialPlacement);
   const x = useSharedValue(restingPlacement.x);
   const y = useSharedValue(restingPlacement.y);
   const width = useSharedValue(restingPlacement.width);

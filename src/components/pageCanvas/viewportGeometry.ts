@@ -58,6 +58,14 @@ export function getFitPlacement(layout: ViewportLayout): Rect {
   return movePlacement(placement, { x: 0, y: 0 }, layout);
 }
 
+/** Fills the viewport's width, and shows `rect` or else the top of the page. */
+export function getFullWidthPlacement(layout: ViewportLayout, rect: Rect | undefined): Rect {
+  const width = layout.width - 2 * layout.margin;
+  const height = width / layout.aspectRatio;
+  const y = layout.height / 2 - (rect ? getCenter(rect).y * height : 0);
+  return movePlacement({ x: 0, y, width, height }, { x: 0, y: 0 }, layout);
+}
+
 /** Keeps the part of the page under `focalPoint` still. */
 export function zoomPlacement(
   placement: Rect,

@@ -17,6 +17,8 @@ interface StatusLineProps {
 
 // Keeps the recount out of the frame that paints a keystroke.
 const COUNT_DELAY_MS = 100;
+// A second line of counts would take its room from the note.
+const MAX_COUNT_SCALE = 1.4;
 
 function CountsText({ draft }: { draft: NoteDraft }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +40,12 @@ function CountsText({ draft }: { draft: NoteDraft }): ReactNode {
 
   const { wordCount, characterCount } = computeTextCounts(lines);
   return (
-    <AppText variant="caption" color="secondaryText" style={styles.text}>
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      maxFontSizeMultiplier={MAX_COUNT_SCALE}
+      style={styles.text}
+    >
       {t('editor.wordCount', { count: wordCount })}
       {' · '}
       {t('editor.characterCount', { count: characterCount })}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsWideLayout } from '../../hooks/windowLayout';
 import { describeError } from '../../i18n/describeError';
@@ -8,7 +8,6 @@ import type { ListedInput } from '../../jobs/InputList';
 import type { ToolOptions } from '../../jobs/toolDefinition';
 import { TOOLS } from '../../jobs/tools';
 import type { ToolId } from '../../records/records';
-import { GUTTER } from '../../theme/metrics';
 import { createOptionsProps } from './createOptionsProps';
 import { InputSection } from './inputs/InputSection';
 import { OrderedInputList } from './inputs/OrderedInputList';
@@ -17,6 +16,8 @@ import { KeepLockCard } from './KeepLockCard';
 import { Notice } from './Notice';
 import { OutputNameSection } from './OutputNameSection';
 import { LivePreview } from './pages/LivePreview';
+import { ToolFooter } from './ToolFooter';
+import { ToolLayout } from './ToolLayout';
 import { toolStyles } from './toolStyles';
 import { TOOL_VIEWS, type ToolView } from './toolViews';
 import type { ToolFormState } from './useToolForm';
@@ -29,11 +30,16 @@ interface ToolFormProps<Id extends ToolId> extends InputListProps {
   onEditInput(index: number): void;
 }
 
-function FormScrollView({ children }: { children: ReactNode }): ReactNode {
+interface FormScrollViewProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function FormScrollView({ style, children }: FormScrollViewProps): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[toolStyles.scrollContent, toolStyles.sections]}
+      contentContainerStyle={[toolStyles.scrollContent, toolStyles.sections, style]}
     >
       {children}
     </ScrollView>
@@ -55,7 +61,8 @@ export function ToolForm<Id extends ToolId>({
   const isWide = useIsWideLayout();
   const hasSeveralInputs = TOOLS[toolId].inputs.maxCount > 1;
   const isReadable = firstInput.pageCount > 0;
-  const { Fields, Preview, PageList, InputGrid, getRetry }: ToolView<Id> = TOOL_VIEWS[toolId];
+  const { Fields, Preview, PageList, InputGrid, actionKey, getRetry }: ToolView<Id> =
+    TOOL_VIEWS[toolId];
   const optionsProps = createOptionsProps<Id>(firstInput, form);
   const retry = getRetry?.(form.failure, form.options);
 
@@ -109,37 +116,45 @@ export function ToolForm<Id extends ToolId>({
   }
 
   const list = renderList();
-  const toolPreview = isReadable && Preview && <Preview {...optionsProps} />;
-  const inputPreview = isReadable && !Preview && (
-    <LivePreview key={firstInput.id} input={firstInput} />
-  );
+  const hasTwoPanes = isWide && (Boolean(list) || isReadable);
+  const title = t(`tools.names.${toolId}`);
 
-  if (isWide && (list || isReadable)) {
-    return (
-      <View style={styles.panes}>
-        <View style={[styles.mainPane, !list && styles.previewPane]}>
-          {list || toolPreview || inputPreview}
-        </View>
-        <View style={styles.sidePane}>
-          <FormScrollView>{hasSeveralInputs ? settingSections : sections}</FormScrollView>
-        </View>
-      </View>
-    );
-  }
-  if (list) return list;
   return (
-    <FormScrollView>
-      {inputSections}
-      {toolPreview}
-      {settingSections}
-      {inputPreview}
-    </FormScrollView>
+    <ToolLayout
+      title={title}
+      mainPane={
+        list || (
+          <FormScrollView style={hasTwoPanes && styles.previewPane}>
+            {!hasTwoPanes && inputSections}
+            {isReadable && Preview && <Preview {...optionsProps} />}
+            {!hasTwoPanes && settingSections}
+            {isReadable && !Preview && <LivePreview key={firstInput.id} input={firstInput} />}
+          </FormScrollView>
+        )
+      }
+      sidePane={
+        hasTwoPanes && (
+          <FormScrollView>{hasSeveralInputs ? settingSections : sections}</FormScrollView>
+        )
+      }
+      footer={
+        <ToolFooter
+          label={actionKey ? t(actionKey) : title}
+          hint={form.hint}
+          disabled={!form.canSubmit}
+          onPress={() => form.submitForm()}
+        />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  mainPane: { flex: 1 },
-  previewPane: { gap: 12, padding: GUTTER, paddingTop: 4, paddingRight: 0 },
-  sidePane: { width: 360 },
+  previewPane: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 12,
+    paddingRight: 0,
+    paddingBottom: 8,
+  },
 });

@@ -11,7 +11,6 @@ import { JobProgress } from './job/JobProgress';
 import { JobResultView } from './job/JobResultView';
 import { useJob } from './job/useJob';
 import { createDiscardQuestion, createStopQuestion } from './leaveQuestions';
-import { ToolFooter } from './ToolFooter';
 import { ToolForm } from './ToolForm';
 import { ToolInputEditor } from './ToolInputEditor';
 import { ToolIntroduction } from './ToolIntroduction';
@@ -20,7 +19,7 @@ import { TOOL_VIEWS } from './toolViews';
 import { useToolForm } from './useToolForm';
 
 /** The screen of every tool. It shows the introduction, the form, the progress or the result. */
-export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode {
+export function ToolScreen({ route }: RouteProps<'Tool'>): ReactNode {
   const { toolId } = route.params;
   const { t } = useTranslation();
   const inputList = useInputList(toolId, route.params.inputs);
@@ -52,23 +51,14 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
   }
 
   if (job.result) {
-    const footer = (
-      <ToolFooter
-        label={t('tools.result.goToFiles')}
-        variant="secondary"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Files' })}
-      />
-    );
     return (
-      <ScreenLayout kind="stack" title={title} footer={footer}>
-        <JobResultView
-          toolId={toolId}
-          result={job.result}
-          stepFileIds={job.stepFileIds}
-          onChange={changeJob}
-          onStartAgain={startAgain}
-        />
-      </ScreenLayout>
+      <JobResultView
+        toolId={toolId}
+        result={job.result}
+        stepFileIds={job.stepFileIds}
+        onChange={changeJob}
+        onStartAgain={startAgain}
+      />
     );
   }
 
@@ -102,17 +92,8 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
     );
   }
 
-  const { actionKey } = TOOL_VIEWS[toolId];
-  const footer = firstInput && (
-    <ToolFooter
-      label={actionKey ? t(actionKey) : title}
-      hint={form.hint}
-      disabled={!form.canSubmit}
-      onPress={() => form.submitForm()}
-    />
-  );
   return (
-    <ScreenLayout kind="stack" title={title} footer={footer}>
+    <>
       {firstInput ? (
         <ToolForm
           toolId={toolId}
@@ -123,7 +104,9 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
           onEditInput={editInput}
         />
       ) : (
-        <ToolIntroduction toolId={toolId} inputList={inputList} />
+        <ScreenLayout kind="stack" title={title}>
+          <ToolIntroduction toolId={toolId} inputList={inputList} />
+        </ScreenLayout>
       )}
       {passwordRequest && (
         <PasswordDialog
@@ -131,7 +114,7 @@ export function ToolScreen({ route, navigation }: RouteProps<'Tool'>): ReactNode
           onSubmit={passwordRequest.submitPassword}
           onCancel={passwordRequest.dismiss}
         />
-      )}
-    </ScreenLayout>
+      )}{' '}
+    </>
   );
 }

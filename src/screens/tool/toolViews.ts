@@ -59,7 +59,9 @@ export interface ToolView<Id extends ToolId> {
   /** Replaces the whole screen. It opens as soon as there is an input. */
   Step?: ComponentType<StepProps<Id>>;
   /** Shown above the files of a successful job. */
-  Result?: ComponentType<JobResult<Id>>;
+  Result?: ComponentType<JobResult<Id> & { stepFileIds: string[] }>;
+  /** `Result` is a tall picture: it follows the files, whose buttons it would push out of sight. */
+  hasResultPicture?: boolean;
   /** The job takes about as long for each page, and its progress names the page. */
   showsPageProgress?: boolean;
   /** The main button's label, for a tool whose name is not a verb. */
@@ -116,8 +118,13 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
     getResultWarning: ({ method }) =>
       method === 'images' ? 'tools.unlock.imagesToast' : undefined,
   },
-  compress: { Fields: CompressFields, Result: CompressionCard },
-  fillSign: { Step: FillSignStep, Fields: FillSignFields, Preview: FillSignPreview },
+  compress: { Fields: CompressFields, Result: CompressionCard, hasResultPicture: true },
+  fillSign: {
+    actionKey: 'common.save',
+    Step: FillSignStep,
+    Fields: FillSignFields,
+    Preview: FillSignPreview,
+  },
   reorder: { PageList: ReorderPagesList },
   extractPages: { Fields: AttachmentSwitch, PageList: ExtractPagesList },
   toImages: {

@@ -3,6 +3,7 @@ import { findDragTarget, getDraggedRect } from '../../../src/components/pageCanv
 import {
   focusPlacement,
   getFitPlacement,
+  getFullWidthPlacement,
   toPagePoint,
   toViewportRect,
   zoomPlacement,
@@ -33,6 +34,17 @@ test('zooming out stops at the whole page', () => {
   const placement = getFitPlacement(LAYOUT);
 
   expect(zoomPlacement(placement, 0.1, { x: 0, y: 0 }, LAYOUT)).toEqual(placement);
+});
+
+test('a page at full width starts with its selected box in view', () => {
+  const rect = { x: 0.6, y: 0.9, width: 0.3, height: 0.05 };
+
+  const { y, height } = toViewportRect(
+    rect,
+    getFullWidthPlacement({ ...LAYOUT, height: 200 }, rect),
+  );
+
+  expect(Math.min(y, 200 - y - height)).toBeGreaterThan(0);
 });
 
 test("a focused field at the page's end is in view above the keyboard", () => {

@@ -59,6 +59,15 @@ test('Undo brings back a deleted item', () => {
   expect(editor.getEdits().items).toEqual([item]);
 });
 
+test('signing a field again replaces its signature', () => {
+  const [widget] = getField('Remarks').widgets;
+  editor.signField(widget, MARK_INKS.tick);
+
+  editor.signField(widget, MARK_INKS.cross);
+
+  expect(editor.getEdits().items).toMatchObject([{ kind: 'signature', ink: MARK_INKS.cross }]);
+});
+
 test('Undo turns to the page that it changes', () => {
   editor.addItem(TICK, CENTER);
   editor.showPage(1);

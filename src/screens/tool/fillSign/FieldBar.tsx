@@ -48,10 +48,10 @@ export function FieldBar({ editor, field, value, onOpenSheet }: FieldBarProps): 
   } as const;
 
   return (
-    <View>
+    <View style={barStyles.bar}>
       <ScrollView
         keyboardShouldPersistTaps="always"
-        style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+        style={[barStyles.half, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
         contentContainerStyle={barStyles.input}
       >
         <FieldControl
@@ -62,7 +62,7 @@ export function FieldBar({ editor, field, value, onOpenSheet }: FieldBarProps): 
           onOpenSheet={onOpenSheet}
         />
       </ScrollView>
-      <View style={barStyles.row}>
+      <View style={[barStyles.half, barStyles.row]}>
         <IconButton
           icon={ChevronLeft}
           isRepeatable

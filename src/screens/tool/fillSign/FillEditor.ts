@@ -22,7 +22,13 @@ import {
   undoEdit,
   type EditHistory,
 } from './editHistory';
-import { createFieldSignature, createItem, setItemText, type ItemTemplate } from './placedItems';
+import {
+  createFieldSignature,
+  createItem,
+  findFieldSignature,
+  setItemText,
+  type ItemTemplate,
+} from './placedItems';
 
 export type Selection =
   | { kind: 'field'; field: FormField; widget: FormWidget }
@@ -113,8 +119,10 @@ export class FillEditor extends ObservableState<FillEditorState> {
     this.updateState({ template: isRepeated ? template : undefined });
   }
 
+  /** Replaces the signature that the field already has. */
   signField(widget: FormWidget, ink: Ink): void {
-    this.insertItem(createFieldSignature(this.createId(), widget, ink, this.document));
+    const id = findFieldSignature(this.getEdits().items, widget)?.id ?? this.createId();
+    this.insertItem(createFieldSignature(id, widget, ink, this.document));
     this.updateState({ pageIndex: widget.pageIndex });
   }
 

@@ -7,14 +7,21 @@ import { Button } from '../../../components/controls/Button';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { AppText } from '../../../components/display/AppText';
 import { Card } from '../../../components/layout/Card';
+import type { FillEdits, FormField } from '../../../pdf/fill/fillModel';
 import { FormSection } from '../FormSection';
 import { Notice } from '../Notice';
 import type { OptionsProps } from '../options/optionsProps';
 import { toolStyles } from '../toolStyles';
 import { getFieldValue } from './editHistory';
+import { findFieldSignature } from './placedItems';
 import { useFillableDocument } from './useFillableDocument';
 
 const MAX_LISTED_FIELD_COUNT = 5;
+
+function isFieldFilled(edits: FillEdits, field: FormField): boolean {
+  if (field.kind !== 'signature') return getFieldValue(edits, field).length > 0;
+  return field.widgets.some((widget) => findFieldSignature(edits.items, widget));
+}
 
 /** What has been entered, and how to save it. */
 export function FillSignFields({
@@ -25,9 +32,8 @@ export function FillSignFields({
 }: OptionsProps<'fillSign'>): ReactNode {
   const { t } = useTranslation();
   const { edits, isFinal } = options;
-  const allFields = useFillableDocument(input).data?.fields ?? [];
-  const fields = allFields.filter(({ kind }) => kind !== 'signature');
-  const blankFields = fields.filter((field) => getFieldValue(edits, field).length === 0);
+  const fields = useFillableDocument(input).data?.fields ?? [];
+  const blankFields = fields.filter((field) => !isFieldFilled(edits, field));
   const missingLabels = blankFields.filter((field) => field.isRequired).map(({ label }) => label);
   if (missingLabels.length > MAX_LISTED_FIELD_COUNT)
     missingLabels.splice(MAX_LISTED_FIELD_COUNT, Infinity, '…');
@@ -41,6 +47,14 @@ export function FillSignFields({
         />
       )}
       <Card style={toolStyles.fields}>
+        {fields.length > 0 && (
+          <SwitchRow
+            label={t('tools.fillSign.final')}
+            help={t('tools.fillSign.finalHelp')}
+            value={isFinal}
+            onChange={(value) => onChange({ isFinal: value })}
+          />
+        )}
         <View>
           {fields.length > 0 && (
             <AppText>
@@ -58,14 +72,6 @@ export function FillSignFields({
           label={t('tools.fillSign.summary.edit')}
           onPress={onOpenStep}
         />
-        {allFields.length > 0 && (
-          <SwitchRow
-            label={t('tools.fillSign.final')}
-            help={t('tools.fillSign.finalHelp')}
-            value={isFinal}
-            onChange={(value) => onChange({ isFinal: value })}
-          />
-        )}
       </Card>
     </FormSection>
   );

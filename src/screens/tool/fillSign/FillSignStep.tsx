@@ -25,6 +25,7 @@ export function FillSignStep(props: StepProps<'fillSign'>): ReactNode {
   return (
     <ScreenLayout
       kind="stack"
+      maxHeaderWidth="100%"
       title={input.name}
       leadingAction={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={onClose} />}
     >

@@ -18,6 +18,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { useDevice } from '../../../hooks/services';
 import { useBackAction } from '../../../hooks/useBackAction';
+import { useIsShortWindow } from '../../../hooks/windowLayout';
 import type { FillableDocument, FormField, FormWidget } from '../../../pdf/fill/fillModel';
 import type { Ink } from '../../../records/signature';
 import type { StepProps } from '../options/optionsProps';
@@ -47,6 +48,7 @@ export function FillWorkspace({
   onClose,
 }: FillWorkspaceProps): ReactNode {
   const { t } = useTranslation();
+  const isWindowShort = useIsShortWindow();
   const { createId } = useDevice();
   const [editor] = useState(() => new FillEditor(document, options.edits, createId));
   const state = useSyncExternalStore(editor.subscribe, editor.getState);
@@ -123,6 +125,7 @@ export function FillWorkspace({
   return (
     <ScreenLayout
       kind="stack"
+      maxHeaderWidth={isListShown ? undefined : '100%'}
       title={input.name}
       leadingAction={
         <IconButton
@@ -149,7 +152,12 @@ export function FillWorkspace({
             disabled={history.future.length === 0}
             onPress={() => editor.redoEdit()}
           />
-          <Button label={t('tools.fillSign.next')} onPress={finishEditing} style={styles.next} />
+          <Button
+            variant={isWindowShort ? 'text' : 'primary'}
+            label={t('tools.fillSign.next')}
+            onPress={finishEditing}
+            style={!isWindowShort && styles.next}
+          />
         </>
       }
       footer={renderBar()}
@@ -178,5 +186,5 @@ export function FillWorkspace({
 }
 
 const styles = StyleSheet.create({
-  next: { marginLeft: 4, marginRight: 8 },
+  next: { margin: 4, marginRight: 8 },
 });

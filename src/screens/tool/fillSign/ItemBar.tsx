@@ -39,9 +39,9 @@ export function ItemBar({ editor, item, isTyping }: ItemBarProps): ReactNode {
     editor.updateItem(item, { rect: scaleRect(item.rect, factor) });
 
   return (
-    <View>
+    <View style={barStyles.bar}>
       {isTyping && item.kind === 'text' ? (
-        <View style={barStyles.input}>
+        <View style={[barStyles.half, barStyles.input]}>
           <TextField
             label={name}
             isLabelHidden
@@ -60,7 +60,7 @@ export function ItemBar({ editor, item, isTyping }: ItemBarProps): ReactNode {
           />
         </View>
       ) : (
-        <View style={barStyles.row}>
+        <View style={[barStyles.half, barStyles.row]}>
           <AppText variant="label" numberOfLines={1} style={barStyles.text}>
             {name}
           </AppText>
@@ -81,7 +81,7 @@ export function ItemBar({ editor, item, isTyping }: ItemBarProps): ReactNode {
           />
         </View>
       )}
-      <View style={[barStyles.row, styles.wrapping]}>
+      <View style={[barStyles.half, barStyles.row, styles.wrapping]}>
         <View role="radiogroup" aria-label={t('tools.fillSign.color')} style={styles.colors}>
           {COLOR_NAMES.map((color) => (
             <Touchable

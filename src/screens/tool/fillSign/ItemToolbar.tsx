@@ -64,8 +64,8 @@ export function ItemToolbar({ editor, state, onSign, onShowList }: ItemToolbarPr
   }
 
   return (
-    <View>
-      <View style={barStyles.row}>
+    <View style={barStyles.bar}>
+      <View style={[barStyles.half, barStyles.row]}>
         <AppText
           variant={activeTool ? 'label' : 'help'}
           color={activeTool ? 'accent' : 'secondaryText'}
@@ -82,7 +82,7 @@ export function ItemToolbar({ editor, state, onSign, onShowList }: ItemToolbarPr
           />
         )}
       </View>
-      <View style={barStyles.row}>
+      <View style={[barStyles.half, barStyles.row]}>
         {ITEM_TOOLS.map((tool) => (
           <LabeledIconButton
             key={tool}

@@ -47,6 +47,20 @@ export function createItem(
   return { ...base, ...template, ...placeText(request, pageSize, document.characterWidths) };
 }
 
+/** Returns the signature whose centre is in `widget`, however it got there. */
+export function findFieldSignature(
+  items: readonly PlacedItem[],
+  widget: FormWidget,
+): PlacedItem | undefined {
+  const { x, y, width, height } = widget.rect;
+  return items.find((item) => {
+    const center = getCenter(item.rect);
+    const isInside =
+      center.x >= x && center.x <= x + width && center.y >= y && center.y <= y + height;
+    return item.kind === 'signature' && item.pageIndex === widget.pageIndex && isInside;
+  });
+}
+
 export function createFieldSignature(
   id: string,
   { pageIndex, rect }: FormWidget,

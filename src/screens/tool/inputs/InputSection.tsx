@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { sumInputBytes } from '../../../jobs/inputRules';
@@ -25,12 +25,12 @@ export function InputSection({ toolId, inputList, hasInputEdits }: InputSectionP
 
   if (maxCount === 1) {
     return (
-      <FormSection heading={t('tools.inputs.pdf')}>
+      <View style={styles.singleInput}>
         {inputs.map((input) => (
           <SingleInputCard key={input.id} input={input} list={list} hasEdits={hasInputEdits} />
         ))}
         <InputNotices toolId={toolId} inputList={inputList} />
-      </FormSection>
+      </View>
     );
   }
 
@@ -46,3 +46,5 @@ export function InputSection({ toolId, inputList, hasInputEdits }: InputSectionP
     </FormSection>
   );
 }
+
+const styles = StyleSheet.create({ singleInput: { gap: 8 } });

@@ -54,6 +54,7 @@ export function CompressionCard({ summary }: JobResult<'compress'>): ReactNode {
 
   return (
     <>
+      {!isTargetReached && <Notice tone="warning" message={t('tools.compress.targetMissed')} />}
       <Card style={styles.card}>
         <AppText
           variant="label"
@@ -74,7 +75,6 @@ export function CompressionCard({ summary }: JobResult<'compress'>): ReactNode {
           </AppText>
         )}
       </Card>
-      {!isTargetReached && <Notice tone="warning" message={t('tools.compress.targetMissed')} />}
     </>
   );
 }

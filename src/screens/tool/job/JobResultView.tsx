@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
@@ -8,9 +9,12 @@ import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFileOpener } from '../../../hooks/useFileOpener';
+import { useIsWideLayout } from '../../../hooks/windowLayout';
 import type { JobResult } from '../../../jobs/runJob';
 import type { ToolId } from '../../../records/records';
 import { StatusHeader } from '../StatusHeader';
+import { ToolFooter } from '../ToolFooter';
+import { ToolLayout } from '../ToolLayout';
 import { toolStyles } from '../toolStyles';
 import { TOOL_VIEWS, type ToolView } from '../toolViews';
 import { ResultCover } from './ResultCover';
@@ -36,27 +40,39 @@ export function JobResultView<Id extends ToolId>({
   onStartAgain,
 }: JobResultViewProps<Id>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const { shareFiles } = useFileOpener();
-  const { Result }: ToolView<Id> = TOOL_VIEWS[toolId];
+  const { Result, hasResultPicture = false }: ToolView<Id> = TOOL_VIEWS[toolId];
   const message = t('tools.result.saved', { count: result.files.length });
   useAnnouncement(message);
   const [canRunAgain, setCanRunAgain] = useState(true);
   const [firstFile, secondFile] = result.files;
   const cover =
     firstFile?.kind === 'pdf' && !secondFile ? (
-      <ResultCover file={firstFile} password={result.password} />
-    ) : undefined;
-
-  return (
-    <ScrollView contentContainerStyle={toolStyles.centeredContent}>
-      <StatusHeader
-        icon={Check}
-        tone="success"
-        picture={cover}
-        title={t('tools.result.title')}
-        message={message}
+      <ResultCover
+        file={firstFile}
+        password={result.password}
+        size={hasResultPicture && !isWide ? 'small' : 'normal'}
       />
-      {Result && <Result {...result} />}
+    ) : undefined;
+  const hasTwoPanes = isWide && cover !== undefined;
+  const header = (
+    <StatusHeader
+      icon={Check}
+      tone="success"
+      picture={cover}
+      title={t('tools.result.title')}
+      message={message}
+    />
+  );
+
+  const summary = Result && <Result {...result} stepFileIds={stepFileIds} />;
+
+  const details = (
+    <ScrollView contentContainerStyle={toolStyles.centeredContent}>
+      {!hasTwoPanes && header}
+      {!hasResultPicture && summary}
       {result.files.length > 1 && (
         <Button
           icon={Share2}
@@ -78,6 +94,7 @@ export function JobResultView<Id extends ToolId>({
         </AppText>
       )}
       <StepFilesCard fileIds={stepFileIds} onDelete={() => setCanRunAgain(false)} />
+      {hasResultPicture && summary}
       <View style={toolStyles.buttonRow}>
         {canRunAgain && (
           <Button
@@ -95,5 +112,24 @@ export function JobResultView<Id extends ToolId>({
         />
       </View>
     </ScrollView>
+  );
+
+  return (
+    <ToolLayout
+      title={t(`tools.names.${toolId}`)}
+      mainPane={
+        hasTwoPanes && (
+          <ScrollView contentContainerStyle={toolStyles.centeredContent}>{header}</ScrollView>
+        )
+      }
+      sidePane={details}
+      footer={
+        <ToolFooter
+          label={t('tools.result.goToFiles')}
+          variant="secondary"
+          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Files' }))}
+        />
+      }
+    />
   );
 }

@@ -17,17 +17,20 @@ import { useJobServices } from '../useJobServices';
 interface ResultCoverProps {
   file: OutputFile;
   password: string | undefined;
+  size: keyof typeof EDGE_SHARES;
 }
 
-const WINDOW_HEIGHT_SHARE = 0.28;
+// Fractions of the window's shorter side.
+const EDGE_SHARES = { small: 0.26, normal: 0.56 };
 
 /** The first page of a finished PDF, with a tick. */
-export function ResultCover({ file, password }: ResultCoverProps): ReactNode {
+export function ResultCover({ file, password, size }: ResultCoverProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { fileSystem, renderer } = useJobServices();
   const storage = useStorage();
-  const maxEdge = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const { width, height } = useWindowDimensions();
+  const maxEdge = Math.round(Math.min(width, height) * EDGE_SHARES[size]);
   const { data: cover } = useRenderedImage(
     [file.id, 'cover'],
     maxEdge,

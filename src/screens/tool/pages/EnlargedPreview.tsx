@@ -33,7 +33,12 @@ export function EnlargedPreview({ picture, paging, onClose }: EnlargedPreviewPro
           onAccessibilityEscape={onClose}
           style={StyleSheet.absoluteFill}
         >
-          <ScreenLayout kind="stack" title={picture.label} leadingAction={closeButton}>
+          <ScreenLayout
+            kind="stack"
+            maxHeaderWidth="100%"
+            title={picture.label}
+            leadingAction={closeButton}
+          >
             <PageCanvas picture={picture} paging={paging} />
           </ScreenLayout>
         </View>

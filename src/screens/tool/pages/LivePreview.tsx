@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/display/AppText';
 import { PagePicture } from '../../../components/display/PagePicture';
 import { CONTROLS_HEIGHT, FloatingControls } from '../../../components/pageCanvas/CanvasControls';
-import { useIsWideLayout } from '../../../hooks/windowLayout';
+import { useIsShortWindow, useIsWideLayout } from '../../../hooks/windowLayout';
 import { useRenderedImage } from '../../../hooks/useRenderedImage';
 import type { ListedInput } from '../../../jobs/InputList';
 import type { ToolId } from '../../../records/records';
@@ -27,6 +27,7 @@ interface LivePreviewProps<Id extends ToolId> {
 
 const STAGE_PADDING = 8;
 const EDGE_HEIGHT = 110;
+const MIN_PANE_HEIGHT = 180;
 const WINDOW_HEIGHT_SHARE = 0.5;
 
 /** The pages of a tool's input, one at a time. In a wide layout it fills its pane. */
@@ -40,6 +41,7 @@ export function LivePreview<Id extends ToolId>({
   const palette = usePalette();
   const windowSize = useWindowDimensions();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
   const [turn, setTurn] = useState({ startPageIndex, pageIndex: startPageIndex });
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -57,7 +59,7 @@ export function LivePreview<Id extends ToolId>({
     isError,
     isFetching,
   } = useRenderedImage(picture.key, maxEdge, picture.render);
-  const shownEdges = isWide ? undefined : edges;
+  const shownEdges = isWide && !isShort ? undefined : edges;
   const height = shownEdges
     ? 2 * EDGE_HEIGHT + CONTROLS_HEIGHT
     : windowSize.height * WINDOW_HEIGHT_SHARE;
@@ -115,7 +117,7 @@ export function LivePreview<Id extends ToolId>({
 
 const styles = StyleSheet.create({
   stage: { borderRadius: 12 },
-  fill: { flex: 1 },
+  fill: { height: MIN_PANE_HEIGHT, flexGrow: 1 },
   pictures: {
     flex: 1,
     alignItems: 'center',

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SelectionBar } from '../../../components/layout/SelectionBar';
+import { BottomBar } from '../../../components/layout/BottomBar';
 import { useGridColumns } from '../../../hooks/useGridColumns';
+import { useIsWideLayout } from '../../../hooks/windowLayout';
 import type { ListedInput } from '../../../jobs/InputList';
-import { CARD_GAP, CONTENT_COLUMN } from '../../../theme/metrics';
-import { usePalette } from '../../../theme/PaletteProvider';
+import { CARD_GAP } from '../../../theme/metrics';
 import { toolStyles } from '../toolStyles';
 import { getCellHeight, PageCell } from './PageCell';
 
@@ -41,7 +41,7 @@ export function PageGrid({
   getRotation,
   onToggle,
 }: PageGridProps): ReactNode {
-  const palette = usePalette();
+  const isWide = useIsWideLayout();
   const { columnCount, cellWidth, onLayout } = useGridColumns(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
   const cellHeight = getCellHeight(cellWidth, useWindowDimensions().fontScale);
   const rowHeight = cellHeight + CARD_GAP;
@@ -92,11 +92,9 @@ export function PageGrid({
         contentContainerStyle={toolStyles.scrollContent}
       />
       {selectedIndexes.size > 0 && (
-        <SelectionBar
-          style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.border }]}
-        >
-          <View style={styles.barContent}>{selectionBar}</View>
-        </SelectionBar>
+        <BottomBar isPlain={isWide}>
+          <View style={styles.bar}>{selectionBar}</View>
+        </BottomBar>
       )}
     </View>
   );
@@ -105,9 +103,7 @@ export function PageGrid({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { gap: CARD_GAP, paddingTop: CARD_GAP },
-  bar: { borderTopWidth: 1 },
-  barContent: {
-    ...CONTENT_COLUMN,
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

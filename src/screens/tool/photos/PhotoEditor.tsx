@@ -73,6 +73,7 @@ export function PhotoEditor({
   return (
     <ScreenLayout
       kind="stack"
+      maxHeaderWidth="100%"
       title={t('tools.photos.crop')}
       actions={<Button variant="text" label={t('common.done')} onPress={onClose} />}
       footer={footer}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
 import { useGridColumns } from '../../../hooks/useGridColumns';
+import { useIsShortWindow } from '../../../hooks/windowLayout';
 import { clampToRange } from '../../../jobs/optionRules';
 import { getPageOptions, getPhotoEdit, setPhotoEdit } from '../../../jobs/photoOptions';
 import { turnPhoto } from '../../../pdf/scan/photoEdits';
@@ -20,6 +21,7 @@ import { usePhotoInspections } from './usePhotoInspections';
 
 const MIN_CELL_WIDTH = 88;
 const MAX_COLUMN_COUNT = 5;
+const LARGE_COLUMN_COUNT = 2;
 // More would push the options out of sight.
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -34,7 +36,11 @@ export function PhotoGrid({
 }: InputGridProps<'imagesToPdf'>): ReactNode {
   const { t } = useTranslation();
   const { list, inputs } = inputList;
-  const { columnCount, cellWidth, onLayout } = useGridColumns(MIN_CELL_WIDTH, MAX_COLUMN_COUNT);
+  const hasLargeCells = !useIsShortWindow() && inputs.length <= LARGE_COLUMN_COUNT;
+  const { columnCount, cellWidth, onLayout } = useGridColumns(
+    MIN_CELL_WIDTH,
+    hasLargeCells ? LARGE_COLUMN_COUNT : MAX_COLUMN_COUNT,
+  );
   const collapsedCount = COLLAPSED_ROW_COUNT * columnCount;
   const [isExpanded, setIsExpanded] = useState(lastEditedIndex >= collapsedCount);
   const [menuInputId, setMenuInputId] = useState<string>();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -19,12 +19,15 @@ interface MatchListSheetProps {
 }
 
 const CONTEXT_LENGTH = 32;
+const EXCERPT_LINE_COUNT = 2;
 
 function MatchExcerpt({ text, range }: { text: string; range: TextRange }): ReactNode {
+  // Larger text gets more lines, so that the match is not cut off.
+  const lineCount = Math.ceil(EXCERPT_LINE_COUNT * useWindowDimensions().fontScale);
   const getPart = (start: number, end: number): string =>
     text.slice(Math.max(0, start), end).replace(/\s+/g, ' ');
   return (
-    <AppText color="secondaryText" numberOfLines={2}>
+    <AppText color="secondaryText" numberOfLines={lineCount}>
       {getPart(text.lastIndexOf(' ', range.start - CONTEXT_LENGTH) + 1, range.start).slice(
         -2 * CONTEXT_LENGTH,
       )}

@@ -9,6 +9,7 @@ import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
 import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/display/AppText';
+import { BottomBar } from '../../../components/layout/BottomBar';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { useDevice } from '../../../hooks/services';
 import { useUndoToast } from '../../../hooks/useUndoToast';
@@ -99,6 +100,7 @@ export function RedactStep({
     <ScreenLayout
       kind="stack"
       title={input.name}
+      maxHeaderWidth={isLandscape ? '100%' : undefined}
       leadingAction={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={onClose} />}
       actions={
         selectedArea && (
@@ -130,7 +132,7 @@ export function RedactStep({
               </AppText>
             )}
           </ScrollView>
-          {isLandscape && footer}
+          {isLandscape && <BottomBar isPlain>{footer}</BottomBar>}
         </View>
         <RedactionCanvas
           input={input}
