@@ -23,6 +23,11 @@ export class ByteBuilder {
     }
   }
 
+  appendBytes(source: Uint8Array): void {
+    const start = this.reserveBytes(source.length);
+    this.bytes.set(source, start);
+  }
+
   appendRange(source: Uint8Array, start: number, end: number): void {
     // For a few bytes, a loop is faster than creating a view for `set`.
     let target = this.reserveBytes(end - start);

@@ -1,7 +1,5 @@
 // Well below the engines' limits on the number of call arguments.
 const DECODE_CHUNK_LENGTH = 8192;
-// Calling the native encoder costs about as much as a loop over this many characters.
-const MIN_NATIVE_ENCODE_LENGTH = 512;
 const textEncoder = new TextEncoder();
 
 /** Returns a string with one character for each byte. Expo's TextDecoder supports only UTF-8. */
@@ -17,10 +15,8 @@ export function decodeLatin1(bytes: Uint8Array): string {
 /** Returns one byte for each character of `text`, whose code units must be below 256. */
 export function encodeLatin1(text: string): Uint8Array {
   // The native encoder is many times faster than a loop, and gives the same bytes for ASCII.
-  if (text.length >= MIN_NATIVE_ENCODE_LENGTH) {
-    const utf8Bytes = textEncoder.encode(text);
-    if (utf8Bytes.length === text.length) return utf8Bytes;
-  }
+  const utf8Bytes = textEncoder.encode(text);
+  if (utf8Bytes.length === text.length) return utf8Bytes;
   const bytes = new Uint8Array(text.length);
   for (let index = 0; index < bytes.length; index++) bytes[index] = text.charCodeAt(index);
   return bytes;

@@ -1,6 +1,6 @@
 import type { Device } from '../../device/device';
 import type { Renderer } from '../../pdf/renderer';
-import { decodeLatin1 } from '../../utils/latin1';
+import { readAsBase64 } from '../../utils/base64';
 import { requireValue } from '../../utils/requireValue';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { CancelledError, throwIfCancelled } from '../../utils/TimeSlicer';
@@ -124,8 +124,8 @@ export class EngineClient implements Engine {
   private async readHtml(): Promise<string> {
     try {
       const source = await this.assets.openAsset('scripts/main.html');
-      // The file is ASCII, and Expo's TextDecoder would block the thread.
-      return decodeLatin1(await source.read(0, source.size));
+      // The file is ASCII. Both steps are native, whereas Expo's TextDecoder would block the thread.
+      return atob(await readAsBase64(source, 0, source.size));
     } catch (cause) {
       throw new EngineError('startFailed', {}, { cause });
     }

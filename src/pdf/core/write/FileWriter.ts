@@ -1,6 +1,5 @@
 import { ByteBuilder } from '../../../utils/ByteBuilder';
 import { concatBytes, type OutputSink } from '../../../utils/byteStreams';
-import { encodeLatin1 } from '../../../utils/latin1';
 import type { Encryptor } from '../encryption/createEncryptor';
 import type { StreamData } from '../InputStream';
 import type { PdfDocument } from '../pdfDocument';
@@ -45,7 +44,7 @@ export class FileWriter {
     const isVersionTooLow = usesObjectStreams && version < MIN_OBJECT_STREAM_VERSION;
     this.sink.appendText(`%PDF-${isVersionTooLow ? MIN_OBJECT_STREAM_VERSION : version}\n`);
     // A comment of bytes above 127 tells transfer programs that the file is binary.
-    this.sink.appendData(encodeLatin1('%\xe2\xe3\xcf\xd3\n'));
+    this.sink.appendText('%\xe2\xe3\xcf\xd3\n');
   }
 
   allocateObjectNumber(): number {
