@@ -45,7 +45,7 @@ test("Page Numbers offers a free place where a page's own text is in the way", a
   await toolPage.openToolWith('Page Numbers', [
     createPdfUpload('A', 3, { pages: { 2: { content } } }),
   ]);
-  await expect(toolPage.warnings).toContainText('This would print over the text of page 2.');
+  await expect(toolPage.warnings).toContainText('This would print over something on page 2.');
   await expect(toolPage.preview).toHaveAccessibleName('Preview of page 2');
   const takenPreview = await toolPage.readPreview();
 
