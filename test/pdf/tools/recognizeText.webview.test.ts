@@ -1,11 +1,12 @@
 import { degrees, PDFDocument } from 'pdf-lib/cjs';
 
 import { DEFAULT_PHOTO_OPTIONS } from '../../../src/jobs/photoOptions';
-import { runJob } from '../../../src/jobs/runJob';
+import { runJob, type JobRequest } from '../../../src/jobs/runJob';
 import { runWithDocument } from '../../../src/pdf/runWithDocument';
 import { joinWords } from '../../../src/pdf/text/pageLayout';
 import type { LanguageCode } from '../../../src/records/records';
 import { createMemorySink } from '../../../src/utils/byteStreams';
+import { CancelledError } from '../../../src/utils/TimeSlicer';
 import { createJobHarness } from '../../jobs/jobHarness';
 import { setUpEngine } from '../../support/engineClients';
 import { readPageTexts } from '../../support/readPdf';
@@ -132,4 +133,36 @@ test('Images to PDF with recognition leaves one file, which has the text', async
   expect(joinWords(words)).toBe(SENTENCE);
   expect(harness.fileSystem.listPaths('documents')).toEqual(['exports/Scan.pdf']);
   expect(harness.fileSystem.listPaths('cache')).toEqual(['input.pdf']);
+});
+
+describe('after Cancel while a page is being read', () => {
+  const harness = { ...createJobHarness(), engine };
+  let request: JobRequest<'ocr'>;
+  let outcome: unknown;
+
+  beforeAll(async () => {
+    const photo = await photographText(Array<string>(10).fill(SENTENCE).join('\n'));
+    const inputs = [await harness.loadInput('ocr', await buildScan({ photo }))];
+    request = { toolId: 'ocr', inputs, options: { language: 'en' }, getOutputName: () => 'Scan' };
+    const controller = new AbortController();
+    // With one page, only Tesseract reports progress in this range.
+    function onProgress(fraction: number): void {
+      if (fraction > 0.1 && fraction < 0.9) controller.abort();
+    }
+    const job = runJob({ ...request, signal: controller.signal, onProgress }, harness);
+    outcome = await job.catch((error: unknown) => error);
+  });
+
+  test('the job ends as cancelled, and leaves no file', () => {
+    expect(outcome).toBeInstanceOf(CancelledError);
+    expect(harness.fileSystem.listPaths('documents')).toEqual([]);
+    expect(harness.fileSystem.listPaths('cache')).toEqual(['input.pdf']);
+  });
+
+  test('the next job reads the page', async () => {
+    const { files } = await runJob(request, harness);
+
+    const output = harness.fileSystem.getBytes(harness.storage.getFileUri(files[0]!));
+    expect(joinWords((await readLayout(output)).words)).toContain(SENTENCE);
+  });
 });
