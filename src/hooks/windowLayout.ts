@@ -12,3 +12,9 @@ export function useIsWideLayout(): boolean {
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < MIN_FULL_HEIGHT;
 }
+
+/** True if a panel leaves a page more room beside it than above it. */
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height;
+}

@@ -3,7 +3,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
@@ -13,6 +13,7 @@ import { BottomBar } from '../../../components/layout/BottomBar';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { useDevice } from '../../../hooks/services';
 import { useUndoToast } from '../../../hooks/useUndoToast';
+import { useIsLandscape } from '../../../hooks/windowLayout';
 import { CONTENT_COLUMN, GUTTER } from '../../../theme/metrics';
 import type { Rect } from '../../../utils/geometry';
 import { toggleMember } from '../../../utils/toggleMember';
@@ -34,7 +35,7 @@ export function RedactStep({
   const { t } = useTranslation();
   const { createId } = useDevice();
   const offerUndo = useUndoToast();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const search = useRedactionSearch(input, options);
   const [pageIndex, setPageIndex] = useState(0);
   const [focusedMatchId, setFocusedMatchId] = useState<string>();
@@ -94,7 +95,6 @@ export function RedactStep({
       />
     </View>
   );
-  const isLandscape = width > height;
 
   return (
     <ScreenLayout
