@@ -120,6 +120,16 @@ test('swiping a row closes the one that was open', async ({ filesPage }) => {
   await expect(filesPage.getButton('Delete')).toHaveCount(1);
 });
 
+test('a tap on a swiped row closes it and opens nothing', async ({ filesPage }) => {
+  await filesPage.swipeRow('Lease.pdf');
+  await expect(filesPage.getButton('Delete')).toBeVisible();
+
+  await filesPage.getRow('Lease.pdf').click({ position: { x: 40, y: 30 } });
+
+  await expect(filesPage.getButton('Delete')).toBeHidden();
+  await expect(filesPage.getRow('Lease.pdf')).toBeVisible();
+});
+
 test('a record whose file is missing is pruned when Files opens', async ({ page, filesPage }) => {
   await expect(filesPage.rows).toHaveCount(3);
   await filesPage.openTab('Notes');

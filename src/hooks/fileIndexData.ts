@@ -145,7 +145,7 @@ export function useFileSearch(files: OutputFile[], query: string): FileSearch {
   const words = useQuery({
     queryKey: WORDS_KEY,
     queryFn: async () => addToWordIndex(EMPTY_INDEX, await storage.listChunkWords()),
-    enabled: useHasElapsed(WORD_LOADING_DELAY_MS) || hasTerms,
+    enabled: useHasElapsed(WORD_LOADING_DELAY_MS, files.length > 0) || hasTerms,
     // Without a query, a newly indexed file need not render the list.
     notifyOnChangeProps: hasTerms ? ['data', 'status'] : [],
   });

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** Returns whether the caller has been mounted for `delayMs`. */
-export function useHasElapsed(delayMs: number): boolean {
+/** Becomes true `delayMs` after the component has rendered with `isStarted`. */
+export function useHasElapsed(delayMs: number, isStarted = true): boolean {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
+    if (!isStarted) return undefined;
     const timer = setTimeout(() => setHasElapsed(true), delayMs);
     return () => clearTimeout(timer);
-  }, [delayMs]);
+  }, [delayMs, isStarted]);
   return hasElapsed;
 }
