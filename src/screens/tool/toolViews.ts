@@ -9,7 +9,7 @@ import type { ToolId } from '../../records/records';
 import { FillSignFields } from './fillSign/FillSignFields';
 import { FillSignPreview } from './fillSign/FillSignPreview';
 import { FillSignStep } from './fillSign/FillSignStep';
-import { CompressionCard } from './job/CompressionCard';
+import { CompressionCard, MissedTargetNotice } from './job/CompressionCard';
 import { TextResult } from './job/TextResult';
 import { AttachmentSwitch } from './options/AttachmentSwitch';
 import { CompressFields } from './options/CompressFields';
@@ -60,8 +60,8 @@ export interface ToolView<Id extends ToolId> {
   Step?: ComponentType<StepProps<Id>>;
   /** Shown above the files of a successful job. */
   Result?: ComponentType<JobResult<Id> & { stepFileIds: string[] }>;
-  /** `Result` is a tall picture: it follows the files, whose buttons it would push out of sight. */
-  hasResultPicture?: boolean;
+  /** Shown below the files, whose buttons it would otherwise push out of sight. */
+  ResultPicture?: ComponentType<JobResult<Id>>;
   /** The job takes about as long for each page, and its progress names the page. */
   showsPageProgress?: boolean;
   /** The main button's label, for a tool whose name is not a verb. */
@@ -118,7 +118,7 @@ export const TOOL_VIEWS: { [Id in ToolId]: ToolView<Id> } = {
     getResultWarning: ({ method }) =>
       method === 'images' ? 'tools.unlock.imagesToast' : undefined,
   },
-  compress: { Fields: CompressFields, Result: CompressionCard, hasResultPicture: true },
+  compress: { Fields: CompressFields, Result: MissedTargetNotice, ResultPicture: CompressionCard },
   fillSign: {
     actionKey: 'common.save',
     Step: FillSignStep,

@@ -47,35 +47,39 @@ function ComparedDetails({ pageNumber, beforeUri, afterUri }: PageComparison): R
   );
 }
 
+export function MissedTargetNotice({ summary }: JobResult<'compress'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    !summary.isTargetReached && <Notice tone="warning" message={t('tools.compress.targetMissed')} />
+  );
+}
+
 export function CompressionCard({ summary }: JobResult<'compress'>): ReactNode {
-  const { originalBytes, compressedBytes, isTargetReached, isLossless, comparison } = summary;
+  const { originalBytes, compressedBytes, isLossless, comparison } = summary;
   const { t } = useTranslation();
   const percent = Math.floor((100 * (originalBytes - compressedBytes)) / originalBytes);
 
   return (
-    <>
-      {!isTargetReached && <Notice tone="warning" message={t('tools.compress.targetMissed')} />}
-      <Card style={styles.card}>
-        <AppText
-          variant="label"
-          color={percent > 0 ? 'success' : 'secondaryText'}
-          style={toolStyles.centeredText}
-        >
-          {percent > 0 ? t('tools.compress.saved', { percent }) : t('tools.compress.nothingSaved')}
+    <Card style={styles.card}>
+      <AppText
+        variant="label"
+        color={percent > 0 ? 'success' : 'secondaryText'}
+        style={toolStyles.centeredText}
+      >
+        {percent > 0 ? t('tools.compress.saved', { percent }) : t('tools.compress.nothingSaved')}
+      </AppText>
+      <View style={styles.figures}>
+        <SizeFigure label={t('tools.compress.before')} byteCount={originalBytes} />
+        <Icon icon={ArrowRight} size={20} color="secondaryText" />
+        <SizeFigure label={t('tools.compress.after')} byteCount={compressedBytes} />
+      </View>
+      {comparison && <ComparedDetails {...comparison} />}
+      {isLossless && percent > 0 && (
+        <AppText variant="help" color="secondaryText" style={toolStyles.centeredText}>
+          {t('tools.compress.lossless')}
         </AppText>
-        <View style={styles.figures}>
-          <SizeFigure label={t('tools.compress.before')} byteCount={originalBytes} />
-          <Icon icon={ArrowRight} size={20} color="secondaryText" />
-          <SizeFigure label={t('tools.compress.after')} byteCount={compressedBytes} />
-        </View>
-        {comparison && <ComparedDetails {...comparison} />}
-        {isLossless && percent > 0 && (
-          <AppText variant="help" color="secondaryText" style={toolStyles.centeredText}>
-            {t('tools.compress.lossless')}
-          </AppText>
-        )}
-      </Card>
-    </>
+      )}
+    </Card>
   );
 }
 

@@ -43,7 +43,7 @@ export function JobResultView<Id extends ToolId>({
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const { shareFiles } = useFileOpener();
-  const { Result, hasResultPicture = false }: ToolView<Id> = TOOL_VIEWS[toolId];
+  const { Result, ResultPicture }: ToolView<Id> = TOOL_VIEWS[toolId];
   const message = t('tools.result.saved', { count: result.files.length });
   useAnnouncement(message);
   const [canRunAgain, setCanRunAgain] = useState(true);
@@ -53,7 +53,7 @@ export function JobResultView<Id extends ToolId>({
       <ResultCover
         file={firstFile}
         password={result.password}
-        size={hasResultPicture && !isWide ? 'small' : 'normal'}
+        size={ResultPicture && !isWide ? 'small' : 'normal'}
       />
     ) : undefined;
   const hasTwoPanes = isWide && cover !== undefined;
@@ -67,12 +67,10 @@ export function JobResultView<Id extends ToolId>({
     />
   );
 
-  const summary = Result && <Result {...result} stepFileIds={stepFileIds} />;
-
   const details = (
     <ScrollView contentContainerStyle={toolStyles.centeredContent}>
       {!hasTwoPanes && header}
-      {!hasResultPicture && summary}
+      {Result && <Result {...result} stepFileIds={stepFileIds} />}
       {result.files.length > 1 && (
         <Button
           icon={Share2}
@@ -94,7 +92,7 @@ export function JobResultView<Id extends ToolId>({
         </AppText>
       )}
       <StepFilesCard fileIds={stepFileIds} onDelete={() => setCanRunAgain(false)} />
-      {hasResultPicture && summary}
+      {ResultPicture && <ResultPicture {...result} />}
       <View style={toolStyles.buttonRow}>
         {canRunAgain && (
           <Button
