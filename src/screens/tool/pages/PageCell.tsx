@@ -24,7 +24,7 @@ interface PageCellProps {
   isCrossedOut: boolean;
   /** Clockwise, in degrees. */
   rotation: number;
-  onPress(): void;
+  onToggle(pageIndex: number): void;
 }
 
 const CELL_PADDING = 6;
@@ -47,7 +47,8 @@ export function getCellHeight(cellWidth: number, fontScale: number): number {
 // Every tap renders all cells again, but changes no page.
 const MemoizedInputPage = memo(InputPage);
 
-export function PageCell({
+// The list renders all of its rows again for each batch that it adds.
+export const PageCell = memo(function PageCell({
   input,
   pageIndex,
   positionIndex,
@@ -56,7 +57,7 @@ export function PageCell({
   isSelected,
   isCrossedOut,
   rotation,
-  onPress,
+  onToggle,
 }: PageCellProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -73,7 +74,7 @@ export function PageCell({
       role="checkbox"
       aria-checked={isSelected}
       aria-label={t(isMoved ? 'tools.reorder.movedPage' : 'tools.page', numbers)}
-      onPress={onPress}
+      onPress={() => onToggle(pageIndex)}
       style={{ width, height }}
     >
       <Card style={[styles.card, isSelected && selectedColors]}>
@@ -120,7 +121,7 @@ export function PageCell({
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -26,7 +26,8 @@ interface PageGridProps {
 
 const MIN_CELL_WIDTH = 88;
 const MAX_COLUMN_COUNT = 5;
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 2;
+const BATCH_ROW_COUNT = 2;
 // A row is mounted, and its thumbnails rendered, only within half a screen of the viewport.
 const WINDOW_SIZE = 2;
 
@@ -65,7 +66,7 @@ export function PageGrid({
             isSelected={selectedIndexes.has(pageIndex)}
             isCrossedOut={crossesOutSelection && selectedIndexes.has(pageIndex)}
             rotation={getRotation?.(pageIndex) ?? 0}
-            onPress={() => onToggle(pageIndex)}
+            onToggle={onToggle}
           />
         )}
         // Without it, a fling would stop at the last row that has been measured.
@@ -83,6 +84,7 @@ export function PageGrid({
           </View>
         }
         initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={BATCH_ROW_COUNT}
         windowSize={WINDOW_SIZE}
         // On Android, clipping detaches the header's text fields and so closes their keyboard.
         removeClippedSubviews={false}
