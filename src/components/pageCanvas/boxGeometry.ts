@@ -1,6 +1,6 @@
 // These run on the UI thread during a gesture. A worklet is not hoisted, so callees come first.
 import type { Size } from '../../pdf/pageSizes';
-import type { Point, Rect } from '../../utils/geometry';
+import { isConvex, type Point, type Rect } from '../../utils/geometry';
 import type { CanvasBox } from './canvasProps';
 
 export type BoxShape = Pick<CanvasBox, 'id' | 'rect' | 'resizeMode'>;
@@ -91,17 +91,6 @@ export function findNearestBox<Box extends { rect: Rect }>(
   return nearestBox;
 }
 
-function isConvex(points: readonly Point[]): boolean {
-  'worklet';
-  return points.every((first, index) => {
-    const second = points[(index + 1) % points.length]!;
-    const third = points[(index + 2) % points.length]!;
-    const crossProduct =
-      (second.x - first.x) * (third.y - second.y) - (second.y - first.y) * (third.x - second.x);
-    return crossProduct > MIN_BOX_EDGE;
-  });
-}
-
 /** Returns `undefined` if the clockwise polygon `points` would no longer be convex. */
 export function moveCorner(
   points: readonly Point[],
@@ -114,5 +103,5 @@ export function moveCorner(
       ? { x: clampNumber(x + offset.x, 0, 1), y: clampNumber(y + offset.y, 0, 1) }
       : { x, y },
   );
-  return isConvex(movedPoints) ? movedPoints : undefined;
+  return isConvex(movedPoints, MIN_BOX_EDGE) ? movedPoints : undefined;
 }

@@ -1,8 +1,8 @@
-import type { Point } from '../../utils/geometry';
+import { isConvex, type Point } from '../../utils/geometry';
 import type { ImageSize } from '../image/offscreenCanvas';
 import { EdgeLine } from './EdgeLine';
 import { getPosition, intersectLines, type Line } from './findLines';
-import { getArea, isConvex, shiftCorners, type Corners } from './quadrilateral';
+import { getArea, shiftCorners, type Corners } from './quadrilateral';
 
 export interface Outline {
   corners: Corners;
@@ -72,7 +72,7 @@ function runsOn(line: Line, from: Point, to: Point): boolean {
 }
 
 /** True if both neighbors of a side run on beyond it, so that it only divides something larger. */
-function hasInnerSide(sides: readonly Line[], corners: Corners): boolean {
+function hasDividingSide(sides: readonly Line[], corners: Corners): boolean {
   return sides.some((_side, index) => {
     const [first, second, third, fourth] = shiftCorners(corners, index);
     return (
@@ -95,13 +95,13 @@ function createOutline(sides: readonly Line[], { width, height }: ImageSize): Ou
   if (area < 0) return createOutline([...sides].reverse(), { width, height });
 
   const isBorder = sides.map((side) => !isEdgeLine(side));
-  if (!isConvex(corners) || isBorder.filter(Boolean).length > MAX_BORDER_SIDE_COUNT)
+  if (!isConvex(corners, 0) || isBorder.filter(Boolean).length > MAX_BORDER_SIDE_COUNT)
     return undefined;
   const score = sides.reduce(
     (total, side, index) => total + scoreSide(side, corners[index]!, corners[(index + 1) & 3]!),
     0,
   );
-  return score > -Infinity && !hasInnerSide(sides, corners)
+  return score > -Infinity && !hasDividingSide(sides, corners)
     ? { corners, isBorder, score }
     : undefined;
 }

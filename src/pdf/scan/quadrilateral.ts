@@ -1,4 +1,4 @@
-import type { Point } from '../../utils/geometry';
+import { getCrossProduct, type Point } from '../../utils/geometry';
 
 /** Clockwise from the top left. */
 export type Corners = readonly [Point, Point, Point, Point];
@@ -22,21 +22,9 @@ export function shiftCorners(corners: Corners, count: number): Corners {
   return mapCorners(corners, (_corner, index) => corners[(index + count) & 3]!);
 }
 
-/** Twice the area of the triangle. It is positive if the points run clockwise, with y downward. */
-function getCrossProduct(first: Point, second: Point, third: Point): number {
-  return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
-}
-
 /** Negative if the corners run counterclockwise. */
 export function getArea([first, second, third, fourth]: Corners): number {
   return (getCrossProduct(first, second, third) + getCrossProduct(first, third, fourth)) / 2;
-}
-
-export function isConvex(corners: Corners): boolean {
-  return corners.every(
-    (corner, index) =>
-      getCrossProduct(corner, corners[(index + 1) & 3]!, corners[(index + 2) & 3]!) > 0,
-  );
 }
 
 export function containsPoint(corners: Corners, point: Point): boolean {

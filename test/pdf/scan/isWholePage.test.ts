@@ -44,3 +44,58 @@ test('keeps the print beyond a noisy black band that crosses the photo', () => {
 
   expect(croppedCorners).toEqual([]);
 });
+
+const BLACK = [20, 20, 20];
+const isTitleStroke = (x: number, y: number) =>
+  Math.abs(y - 0.15) < 0.03 && Math.abs(x - 0.5) < 0.3 && (x * 25) % 1 < 0.25;
+const WHITE_TABLE = PAPER.map((value) => value * 0.93);
+const tint = (color: readonly number[]) =>
+  color.map((value, index) => value * [1, 0.9, 0.6][index]!);
+
+test.each<[string, PhotoScene]>([
+  [
+    'a dark band along its edge',
+    {
+      degrees: 8,
+      paintPage: (x, y) => (y < 0.1 ? BLACK : paintPrint(x, y)),
+      paintTable: () => [60, 50, 45],
+    },
+  ],
+  [
+    'a black heading with white print, on a black table',
+    {
+      paintPage: (x, y) => (y > 0.25 ? paintPrint(x, y) : isTitleStroke(x, y) ? PAPER : BLACK),
+      paintTable: () => BLACK,
+    },
+  ],
+  [
+    'a blank part beyond a wide black band, on a black table',
+    {
+      paintPage: (x, y) => (y < 0.45 ? paintPrint(x, y) : y < 0.8 ? BLACK : PAPER),
+      paintTable: () => BLACK,
+    },
+  ],
+  [
+    'a blank margin around a tinted box, on a white table',
+    {
+      degrees: 5,
+      paintPage: (x, y) =>
+        Math.abs(x - 0.5) < 0.41 && Math.abs(y - 0.5) < 0.41 ? tint(paintPrint(x, y)) : PAPER,
+      paintTable: () => WHITE_TABLE,
+    },
+  ],
+])('keeps all of a page with %s', (_description, scene) => {
+  expect(listCroppedCorners(scene)).toEqual([]);
+});
+
+test('takes no fold for the edge of a page that the photo cuts off', () => {
+  const scene: PhotoScene = {
+    pageShare: 0.9,
+    paintTable: (_x, y) =>
+      y < 0.1 ? [110, 70, 40] : PAPER.map((value) => value * (y > 0.5 ? 0.75 : 1)),
+    paintPage: (x, y) =>
+      y < 0.08 ? [110, 70, 40] : y < 0.5 ? paintPrint(x, y) : PAPER.map((value) => value * 0.75),
+  };
+
+  expect(listCroppedCorners(scene).filter(({ y }) => y > 0.5)).toEqual([]);
+});
