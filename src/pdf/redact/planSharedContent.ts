@@ -12,7 +12,7 @@ import { listPagePaints } from './listPagePaints';
 import { intersectOptionalBoxes, type Paint } from './paintState';
 import type { PagePlan } from './planRedaction';
 
-export interface SharedContentPlan {
+interface SharedContentPlan {
   /** For the further pages that become pictures. */
   plans: PagePlan[];
   /** The objects that hold marked content which no page shows. None may be in the output. */

@@ -1,7 +1,7 @@
 import { hasInnerSide } from './hasInnerSide';
 import type { Outline } from './listOutlines';
 import { getColor, getLuminance, getMedianColor, type Color, type Plane } from './planes';
-import { containsPoint, getArea } from './quadrilateral';
+import { containsPoint, getArea, mapCorners } from './quadrilateral';
 import {
   canBePaper,
   getSurfaceLuminance,
@@ -29,7 +29,9 @@ const MIN_EXTERIOR_PAPER_BRIGHTNESS = 0.85;
 const MAX_TINT_BRIGHTNESS = 0.95;
 // About one word.
 const MIN_PRINT_MARK_COUNT = 10;
-const MIN_ENCLOSING_AREA_RATIO = 1.1;
+const MIN_ENCLOSING_AREA_RATIO = 1.03;
+// As a share of an outline's diagonal.
+const SHARED_SIDE_TOLERANCE = 0.01;
 
 function sampleAreas(
   { corners }: Outline,
@@ -79,10 +81,18 @@ function leadsOntoSpecks(scene: Scene, ray: Ray): boolean {
   return false;
 }
 
-function encloses(outer: Outline, inner: Outline): boolean {
+/** The two may have sides in common. */
+function encloses(outer: Outline, { corners }: Outline): boolean {
+  const insetCorners = mapCorners(corners, ({ x, y }, index) => {
+    const opposite = corners[(index + 2) & 3]!;
+    return {
+      x: x + SHARED_SIDE_TOLERANCE * (opposite.x - x),
+      y: y + SHARED_SIDE_TOLERANCE * (opposite.y - y),
+    };
+  });
   return (
-    getArea(outer.corners) > MIN_ENCLOSING_AREA_RATIO * getArea(inner.corners) &&
-    inner.corners.every((corner) => containsPoint(outer.corners, corner))
+    getArea(outer.corners) > MIN_ENCLOSING_AREA_RATIO * getArea(corners) &&
+    insetCorners.every((corner) => containsPoint(outer.corners, corner))
   );
 }
 
