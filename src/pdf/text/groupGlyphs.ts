@@ -74,6 +74,15 @@ function continuesWord(previous: Glyph, glyph: Glyph): boolean {
   );
 }
 
+/** InDesign draws a space over the second half of each ligature. */
+function isDrawnOver(previous: Glyph, space: Glyph): boolean {
+  const { along } = getOffset(previous, space);
+  return (
+    continuesWord(previous, space) &&
+    along + space.width / 2 < previous.width - MAX_OVERPRINT_SHIFT * getLineHeight(previous)
+  );
+}
+
 function cleanGlyphText(text: string): string {
   return text
     .replace(CONTROL_CHARACTERS, '\ufffd')
@@ -103,11 +112,11 @@ export function groupGlyphs(glyphs: readonly Glyph[]): PageWord[] {
   const groups: [Glyph, ...Glyph[]][] = [];
   let group: [Glyph, ...Glyph[]] | undefined;
   for (const glyph of glyphs) {
+    const previous = group?.at(-1);
     if (!isPlainGlyph(glyph) && BLANK_TEXT.test(glyph.text)) {
-      group = undefined;
+      if (previous && !isDrawnOver(previous, glyph)) group = undefined;
       continue;
     }
-    const previous = group?.at(-1);
     const combined = previous && combineGlyphs(previous, glyph);
     if (group && combined) {
       group[group.length - 1] = combined;

@@ -47,6 +47,8 @@ describe('word boxes', () => {
 describe('words', () => {
   test.each([
     ['kerning and several strings', '[(Qu)-10(ill)]TJ(feather)Tj', 'Quillfeather'],
+    ['a space drawn over a ligature', '[(OW)470( )-192(L)]TJ', 'OWL'],
+    ['a space that is kerned close', '[(A)60( )60(V)]TJ', 'A V'],
     ['a gap instead of a space', '[(two)-250(words)]TJ', 'two words'],
     ['an accent that is drawn separately', '[(M\\250)445(uller)]TJ', 'Müller'],
     ['each glyph drawn twice', '[(B)640(Bo)530(o)]TJ', 'Bo'],
