@@ -107,6 +107,11 @@ module.exports = defineConfig([
           message:
             'Without disableFullscreenUI, Android covers the screen with its own editor in landscape.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[raw=/^'/]",
+          message: 'A browser tolerates a string outside a Text, but React Native does not.',
+        },
       ],
       'no-restricted-imports': [
         'error',

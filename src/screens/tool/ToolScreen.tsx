@@ -114,7 +114,7 @@ export function ToolScreen({ route }: RouteProps<'Tool'>): ReactNode {
           onSubmit={passwordRequest.submitPassword}
           onCancel={passwordRequest.dismiss}
         />
-      )}{' '}
+      )}
     </>
   );
 }
