@@ -124,6 +124,21 @@ test('Protect needs the same password twice, unless it is shown', async ({ toolP
   expect(await readPageTexts(bytes, 'green door')).toEqual(['A 1']);
 });
 
+test('Done shows the page count of each locked part', async ({ page, toolPage }) => {
+  await toolPage.openToolWith('Protect', [createPdfUpload('A', 3)]);
+  await toolPage.getButton('Show password').click();
+  await toolPage.getField('New password').fill('green door');
+  await toolPage.runTool('Protect');
+  await toolPage.useResultIn('Split');
+
+  await toolPage.runTool('Split');
+
+  await expect(page.getByText(/^[12] pages?$/).filter({ visible: true })).toHaveText([
+    '1 page',
+    '2 pages',
+  ]);
+});
+
 test('the next tool does not ask for the password, and can drop it', async ({ page, toolPage }) => {
   await toolPage.openTool('Remove Metadata');
   await toolPage.chooseFiles([LOCKED_UPLOAD]);

@@ -127,8 +127,10 @@ export function ToolForm<Id extends ToolId>({
           <FormScrollView style={hasTwoPanes && styles.previewPane}>
             {!hasTwoPanes && inputSections}
             {isReadable && Preview && <Preview {...optionsProps} />}
+            {isReadable && !Preview && (
+              <LivePreview key={firstInput.id} input={firstInput} isCompact />
+            )}
             {!hasTwoPanes && settingSections}
-            {isReadable && !Preview && <LivePreview key={firstInput.id} input={firstInput} />}
           </FormScrollView>
         )
       }

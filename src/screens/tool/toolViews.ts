@@ -49,7 +49,7 @@ import { RedactStep } from './redact/RedactStep';
 /** What the tool screen shows for one tool, beyond what it shows for all. */
 export interface ToolView<Id extends ToolId> {
   Fields?: ComponentType<OptionsProps<Id>>;
-  /** Replaces the unchanged pages of a tool's only input, and comes before the fields. */
+  /** Replaces the unchanged pages of a tool's only input. */
   Preview?: ComponentType<OptionsProps<Id>>;
   PageList?: ComponentType<PageListProps<Id>>;
   /** Replaces the list of a tool's several inputs. */

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { AppText } from '../../../components/display/AppText';
@@ -47,14 +47,20 @@ export function JobResultView<Id extends ToolId>({
   const message = t('tools.result.saved', { count: result.files.length });
   useAnnouncement(message);
   const [canRunAgain, setCanRunAgain] = useState(true);
-  const [firstFile, secondFile] = result.files;
+  const pdfFiles = result.files.filter(({ kind }) => kind === 'pdf');
+  const isCoverSmall = pdfFiles.length > 1 || (ResultPicture && !isWide);
   const cover =
-    firstFile?.kind === 'pdf' && !secondFile ? (
-      <ResultCover
-        file={firstFile}
-        password={result.password}
-        size={ResultPicture && !isWide ? 'small' : 'normal'}
-      />
+    pdfFiles.length > 0 ? (
+      <View style={styles.covers}>
+        {pdfFiles.map((file) => (
+          <ResultCover
+            key={file.id}
+            file={file}
+            password={result.password}
+            size={isCoverSmall ? 'small' : 'normal'}
+          />
+        ))}
+      </View>
     ) : undefined;
   const hasTwoPanes = isWide && cover !== undefined;
   const header = (
@@ -131,3 +137,7 @@ export function JobResultView<Id extends ToolId>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  covers: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 32 },
+});

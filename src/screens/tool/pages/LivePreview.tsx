@@ -23,12 +23,14 @@ interface LivePreviewProps<Id extends ToolId> {
   startPageIndex?: number;
   /** On a phone, only these edges of the page are shown, at its full width. */
   edges?: ('top' | 'bottom')[];
+  /** Leaves more room on a phone for the options below. */
+  isCompact?: boolean;
 }
 
 const STAGE_PADDING = 8;
 const EDGE_HEIGHT = 110;
 const MIN_PANE_HEIGHT = 180;
-const WINDOW_HEIGHT_SHARE = 0.5;
+const WINDOW_HEIGHT_SHARES = { normal: 0.5, compact: 0.4 };
 
 /** The pages of a tool's input, one at a time. In a wide layout it fills its pane. */
 export function LivePreview<Id extends ToolId>({
@@ -36,6 +38,7 @@ export function LivePreview<Id extends ToolId>({
   job,
   startPageIndex = 0,
   edges,
+  isCompact = false,
 }: LivePreviewProps<Id>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -62,7 +65,7 @@ export function LivePreview<Id extends ToolId>({
   const shownEdges = isWide && !isShort ? undefined : edges;
   const height = shownEdges
     ? 2 * EDGE_HEIGHT + CONTROLS_HEIGHT
-    : windowSize.height * WINDOW_HEIGHT_SHARE;
+    : windowSize.height * WINDOW_HEIGHT_SHARES[isCompact ? 'compact' : 'normal'];
 
   function enlargePreview(): void {
     Keyboard.dismiss();
