@@ -30,6 +30,8 @@ type ReadPageText = (pageIndex: number) => Promise<string>;
 
 const MAX_MATCH_COUNT = 2000;
 const UPDATE_INTERVAL_MS = 250;
+// Short, because the results are rendered right before and after a slice.
+const SLICE_DURATION_MS = 20;
 const IDLE_STATE: SearchState = {
   query: '',
   status: 'idle',
@@ -91,7 +93,7 @@ export class DocumentSearch extends ObservableState<SearchState> {
 
   private async searchPages(query: string, signal: AbortSignal): Promise<void> {
     const findRanges = createTextFinder(query);
-    const slicer = new TimeSlicer(signal);
+    const slicer = new TimeSlicer(signal, SLICE_DURATION_MS);
     const matches: TextMatch[] = [];
     const progress = { searchedPageCount: 0, damagedPageCount: 0, emptyPageCount: 0 };
     let nextUpdateTime = Date.now() + UPDATE_INTERVAL_MS;
