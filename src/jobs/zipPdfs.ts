@@ -16,13 +16,15 @@ export async function zipPdfs(
   inputs: readonly PdfInput[],
   { signal, onProgress, createOutput }: OperationOptions,
 ): Promise<void> {
+  const slicer = new TimeSlicer(signal);
+  // Loading JSZip has just taken a part of this task.
+  await slicer.yieldToEventLoop();
   const paths: string[] = [];
   for (const { name } of inputs) paths.push(createUniqueFileName(name, 'pdf', paths));
   const entries = paths.map((path) => ({ path, modifiedAt: new Date() }));
   // Java's ZipInputStream rejects a stored entry whose checksum follows its content.
   const encoder = await ZipEncoder.start(entries, { isStreamed: false });
   const output = await requireValue(createOutput, 'createOutput')({});
-  const slicer = new TimeSlicer(signal);
   const totalBytes = inputs.reduce((total, { source }) => total + source.size, 0);
   // JSZip gets the content only for its checksum, so every chunk can reuse one buffer.
   const buffer = new Uint8Array(CHUNK_LENGTH);

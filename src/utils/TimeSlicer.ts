@@ -1,5 +1,5 @@
 // On a phone each yield waits for the next frame (up to 16 ms), so shorter slices cost throughput.
-const SLICE_DURATION_MS = 40;
+const SLICE_DURATION_MS = 32;
 
 /** Thrown by long-running work after its AbortSignal has been aborted. */
 export class CancelledError extends Error {}

@@ -5,7 +5,7 @@ import type { OutputSegment } from '../messages';
 
 // The app handles a message without yielding, so each limit is about 10 ms of its time.
 const MAX_NEW_BYTES = 256 * 1024;
-const MAX_COPIED_BYTES = 4 * 1024 * 1024;
+const MAX_COPIED_BYTES = 2 * 1024 * 1024;
 // The worker runs ahead of the app by at most this many messages.
 const MAX_PENDING_MESSAGES = 4;
 
