@@ -53,6 +53,20 @@ describe('inspectPdf', () => {
     expect(readByteCount).toBeLessThan(input.source.size / 50);
   });
 
+  it('counts a tree of many nodes without reading the pages of each', async () => {
+    const nodeNumbers = Array.from({ length: 50 }, (_, index) => index + 1);
+    const objects = generateObjects('content', 101, () => formatStream(' '.repeat(100_000)));
+    objects.pages = `<</Type/Pages/Count 100/Kids[${nodeNumbers.map((n) => `@node${n}`).join('')}]>>`;
+    for (const n of nodeNumbers) {
+      objects[`node${n}`] = `<</Type/Pages/Count 2/Kids[@page${2 * n - 1} @page${2 * n}]>>`;
+    }
+    const input = createPdfInput(buildLabeledPdf({ pageCount: 100, objects }));
+    const read = jest.spyOn(input.source, 'read');
+
+    expect(await inspectPdf(input)).toMatchObject({ pageCount: 100 });
+    expect(read.mock.calls.length).toBeLessThan(10);
+  });
+
   it('reports a file that needs a password', async () => {
     expect(await inspectBytes(lockedPdf)).toEqual({ lock: 'needsPassword' });
   });
