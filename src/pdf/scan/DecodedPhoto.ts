@@ -5,12 +5,16 @@ import { runWithOffscreenCanvas, type ImageSize, type Pixels } from '../image/of
 import { getOrientationMatrix, getUprightSize, turnOrientation } from '../image/orientation';
 import type { ImageFile } from '../image/pdfImage';
 import { RenderError } from '../RenderError';
+import { averageBlocks } from './averageBlocks';
 import { findPageCorners, PAGE_FINDING_EDGE_PIXELS } from './findPageCorners';
 import { getStraightenedSize, straightenPixels } from './perspective';
 import { getCropCorners, isCropped, type PhotoEdit } from './photoEdits';
 import { mapCorners, type Corners } from './quadrilateral';
 
 type Crop = Required<PhotoEdit>;
+
+// WebKit's canvas scales down with aliasing, which would turn a table's grain into print.
+const MAX_OVERSAMPLING_FACTOR = 3;
 
 /** Rounds to whole pixels, within the limits of a canvas. */
 export function scaleSize({ width, height }: ImageSize, scale: number): ImageSize {
@@ -40,8 +44,11 @@ export class DecodedPhoto {
 
   /** In fractions of the upright photo. */
   async findPageCorners(): Promise<Corners | undefined> {
-    const size = limitLongerEdge(this.getTurnedSize(0), PAGE_FINDING_EDGE_PIXELS);
-    return findPageCorners(await this.readRegion(0, UNIT_RECT, size));
+    const fullSize = this.getTurnedSize(0);
+    const { width, height } = limitLongerEdge(fullSize, PAGE_FINDING_EDGE_PIXELS);
+    const factor = Math.min(Math.floor(fullSize.width / width), MAX_OVERSAMPLING_FACTOR);
+    const sampleSize = { width: width * factor, height: height * factor };
+    return findPageCorners(averageBlocks(await this.readRegion(0, UNIT_RECT, sampleSize), factor));
   }
 
   async resolveCrop(edit: PhotoEdit, findsPage: boolean): Promise<Crop> {
