@@ -44,6 +44,51 @@ test('search finds words inside PDFs and text files, and quotes the line', async
   await filesPage.expectAccessible();
 });
 
+test.describe('with more results than fit above a keyboard', () => {
+  const REPORT_NUMBERS = [1, 2, 3, 4, 5];
+
+  test.beforeEach(async ({ filesPage }) => {
+    const files = ['Rent', 'Wages'].flatMap((word) =>
+      REPORT_NUMBERS.map((number) => ({
+        name: `Report ${word[0]}${number}`,
+        kind: 'pdf' as const,
+        bytes: buildLabeledPdf({ pageText: `${word} ${number}`, pageCount: 1 }),
+      })),
+    );
+    await filesPage.seedStorage({ files });
+    await filesPage.open();
+    await filesPage.searchField.fill('rent');
+    await expect(filesPage.rows.locator('img')).toHaveCount(REPORT_NUMBERS.length);
+  });
+
+  test('every row follows a new query', async ({ filesPage }) => {
+    await filesPage.searchField.fill('wages');
+
+    await expect(filesPage.rows).toHaveText(
+      REPORT_NUMBERS.toReversed().map(
+        (number) => new RegExp(`^Report W${number}.*Wages ${number}`, 's'),
+      ),
+    );
+  });
+
+  test('every row gets the thumbnail of its new file', async ({ page, filesPage }) => {
+    await filesPage.searchField.fill('wages');
+    await expect(filesPage.rows.last()).toContainText('Wages 1');
+    await expect(filesPage.rows.locator('img')).toHaveCount(REPORT_NUMBERS.length);
+
+    const expectedUris = await page.evaluate(async () => {
+      const { storage } = globalThis.deckle;
+      const files = (await storage.listFiles()).filter(({ name }) => name.startsWith('Report W'));
+      const previews = await Promise.all(files.map(({ id }) => storage.getFilePreview(id)));
+      return previews.map((preview) => preview!.thumbnailUri);
+    });
+    const shownUris = await filesPage.rows
+      .locator('img')
+      .evaluateAll((images) => images.map((image) => image.getAttribute('src')));
+    expect(shownUris).toEqual(expectedUris);
+  });
+});
+
 test('a PDF that was found by a word opens at that word', async ({ filesPage, viewerPage }) => {
   await filesPage.searchField.fill('plumber');
 

@@ -5,16 +5,11 @@ import {
   type FetchQueryOptions,
   type QueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { hasPreview, indexFiles, type IndexContext } from '../jobs/fileIndex/indexFiles';
-import {
-  addToWordIndex,
-  searchFiles,
-  type FileMatch,
-  type WordIndex,
-} from '../jobs/fileIndex/searchFiles';
-import { parseSearchTerms, type NoteText } from '../notes/search/searchNotes';
+import { addToWordIndex, type FileMatch, type WordIndex } from '../jobs/fileIndex/searchFiles';
+import type { NoteText } from '../notes/search/searchNotes';
 import type { FilePreview } from '../records/fileIndex';
 import type { OutputFile } from '../records/records';
 import type { Storage } from '../storage/storage';
@@ -27,24 +22,12 @@ import { useDevice, useStorage } from './services';
 import { useHasElapsed } from './useHasElapsed';
 import { useIsTaskRunning } from './useTaskRunner';
 
-export interface FileSearch {
-  /** Folded. */
-  terms: string[];
-  matches: FileMatch[];
-  /** Only the names have been searched so far. */
-  isLoading: boolean;
-}
-
-const WORDS_KEY = [...CACHE_KEYS.fileIndex, 'words'];
+export const WORDS_KEY = [...CACHE_KEYS.fileIndex, 'words'];
 const PENDING_COUNT_KEY = [...CACHE_KEYS.fileIndex, 'pendingCount'];
-const EMPTY_INDEX: WordIndex = new Map();
 // Long enough to scroll back, and short enough that a long list does not fill the memory.
 const ROW_RETENTION_MS = 30_000;
-// Fills a phone's screen.
-const PREFETCHED_ROW_COUNT = 6;
-// The first screen, and then a list of files, are drawn before their background work starts.
+// The first screen is drawn before indexing starts.
 const INDEXING_DELAY_MS = 1000;
-const WORD_LOADING_DELAY_MS = 300;
 
 function getPreviewKey(fileId: string): string[] {
   return [...CACHE_KEYS.fileIndex, 'preview', fileId];
@@ -132,26 +115,11 @@ function getChunkOptions(
   };
 }
 
-/** Undefined until the file has been read, and for a kind of file that has no preview. */
-export function useFilePreview(file: OutputFile): FilePreview | undefined {
+/** Undefined while loading. Null if the file has no preview, or has not been indexed yet. */
+export function useFilePreview(file: OutputFile): FilePreview | null | undefined {
   const options = getPreviewOptions(useStorage(), file);
-  return useQuery({ ...options, enabled: hasPreview(file) }).data ?? undefined;
-}
-
-export function useFileSearch(files: OutputFile[], query: string): FileSearch {
-  const storage = useStorage();
-  const terms = useMemo(() => parseSearchTerms(query), [query]);
-  const hasTerms = terms.length > 0;
-  const words = useQuery({
-    queryKey: WORDS_KEY,
-    queryFn: async () => addToWordIndex(EMPTY_INDEX, await storage.listChunkWords()),
-    enabled: useHasElapsed(WORD_LOADING_DELAY_MS, files.length > 0) || hasTerms,
-    // Without a query, a newly indexed file need not render the list.
-    notifyOnChangeProps: hasTerms ? ['data', 'status'] : [],
-  });
-  const index = (hasTerms && words.data) || EMPTY_INDEX;
-  const matches = useMemo(() => searchFiles(files, index, terms), [files, index, terms]);
-  return { terms, matches, isLoading: hasTerms && words.isPending };
+  const { data: preview = null, isLoading } = useQuery({ ...options, enabled: hasPreview(file) });
+  return isLoading ? undefined : preview;
 }
 
 /** Loads the text that a match quotes. Its title is the file's name. */
@@ -159,18 +127,19 @@ export function useMatchedChunk({ file, chunkId }: Required<FileMatch>): NoteTex
   return useQuery(getChunkOptions(useStorage(), file, chunkId)).data;
 }
 
-/** Returns a function that loads what the first results of a query show. It never rejects. */
-export function useResultPrefetch(files: OutputFile[]): (query: string) => Promise<void> {
+/** Returns a function that loads what the rows of `matches` show. It never rejects. */
+export function useRowPrefetch(): (matches: FileMatch[]) => Promise<void> {
   const storage = useStorage();
   const queryClient = useQueryClient();
-  return async (query) => {
-    const index = queryClient.getQueryData<WordIndex>(WORDS_KEY) ?? EMPTY_INDEX;
-    const matches = searchFiles(files, index, parseSearchTerms(query), PREFETCHED_ROW_COUNT);
-    await Promise.all(
-      matches.flatMap(({ file, chunkId }) => [
-        hasPreview(file) && queryClient.prefetchQuery(getPreviewOptions(storage, file)),
-        chunkId && queryClient.prefetchQuery(getChunkOptions(storage, file, chunkId)),
-      ]),
-    );
-  };
+  return useCallback(
+    async (matches) => {
+      await Promise.all(
+        matches.flatMap(({ file, chunkId }) => [
+          hasPreview(file) && queryClient.prefetchQuery(getPreviewOptions(storage, file)),
+          chunkId && queryClient.prefetchQuery(getChunkOptions(storage, file, chunkId)),
+        ]),
+      );
+    },
+    [queryClient, storage],
+  );
 }

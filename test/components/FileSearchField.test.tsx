@@ -7,10 +7,23 @@ import { PressGuard } from '../../src/components/controls/PressGuard';
 import { FileSearchField } from '../../src/components/files/FileSearchField';
 import { createQueryClient } from '../../src/hooks/queryCache';
 import { StorageContext } from '../../src/hooks/services';
+import { useFileSearch } from '../../src/hooks/useFileSearch';
 import { LocaleProvider } from '../../src/i18n/LocaleProvider';
 import { PaletteProvider } from '../../src/theme/PaletteProvider';
 import { MemoryStorage } from '../support/MemoryStorage';
 import { addOutputFile } from '../support/recordBuilders';
+
+function ConnectedField({ files, onChange }) {
+  const { prefetchResults } = useFileSearch(files, '');
+  return (
+    <FileSearchField
+      query=""
+      prefetchResults={prefetchResults}
+      onChange={onChange}
+      onFocusChange={() => {}}
+    />
+  );
+}
 
 /** The preview of the only file, Lease.pdf, loads when `settlePreview` is called. */
 async function renderField() {
@@ -26,7 +39,7 @@ async function renderField() {
         <PaletteProvider theme="light">
           <LocaleProvider language="en" deviceTags={['en']}>
             <PressGuard>
-              <FileSearchField files={[file]} query="" onChange={onChange} />
+              <ConnectedField files={[file]} onChange={onChange} />
             </PressGuard>
           </LocaleProvider>
         </PaletteProvider>

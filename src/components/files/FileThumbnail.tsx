@@ -7,7 +7,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileType from 'lucide-react-native/icons/file-type';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { FilePreview } from '../../records/fileIndex';
@@ -17,7 +17,8 @@ import { Icon } from '../display/Icon';
 
 interface FileThumbnailProps {
   file: OutputFile;
-  preview: FilePreview | undefined;
+  /** Undefined while loading, which leaves the frame empty. */
+  preview: FilePreview | null | undefined;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,30 +38,24 @@ function getTone({ kind, mimeType }: OutputFile): 'accent' | 'success' | 'warnin
   return mimeType.startsWith('text/') ? 'success' : 'accent';
 }
 
+/** A new `uri` is drawn after its row's text, and the previous picture is removed at once. */
+function DeferredImage({ uri }: { uri: string }): ReactNode {
+  if (useDeferredValue(uri) !== uri) return null;
+  return <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />;
+}
+
 /** The first page of a PDF or the picture itself, and otherwise the icon of the file's kind. */
 export function FileThumbnail({ file, preview, style }: FileThumbnailProps): ReactNode {
   const palette = usePalette();
   const tone = getTone(file);
   const colors = { backgroundColor: palette[`${tone}Tint`], borderColor: palette.border };
+  const uri = preview?.thumbnailUri;
+  const icon = preview?.status === 'locked' ? Lock : KIND_ICONS[file.kind];
 
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, colors, preview?.thumbnailUri && styles.bordered, style]}
-    >
-      {preview?.thumbnailUri ? (
-        <Image
-          source={{ uri: preview.thumbnailUri }}
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Icon
-          icon={preview?.status === 'locked' ? Lock : KIND_ICONS[file.kind]}
-          size={22}
-          color={tone}
-        />
-      )}
+    <View aria-hidden style={[styles.frame, colors, uri && styles.bordered, style]}>
+      {uri && <DeferredImage uri={uri} />}
+      {!uri && preview !== undefined && <Icon icon={icon} size={22} color={tone} />}
     </View>
   );
 }

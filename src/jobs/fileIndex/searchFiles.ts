@@ -27,6 +27,11 @@ function getFoldedName(file: OutputFile): string {
   return name;
 }
 
+/** Folds the names ahead of time, so that the first search need not. */
+export function foldFileNames(files: readonly OutputFile[]): void {
+  for (const file of files) getFoldedName(file);
+}
+
 function containsTerms(text: string, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
 }
@@ -39,44 +44,39 @@ export function addToWordIndex(index: WordIndex, chunks: readonly ChunkWords[]):
   return newIndex;
 }
 
-function matchFile(
-  file: OutputFile,
-  chunks: readonly ChunkWords[],
-  terms: string[],
-): FileMatch | undefined {
-  const name = getFoldedName(file);
-  const textTerms = terms.filter((term) => !name.includes(term));
-  const quotedTerms = textTerms.length > 0 ? textTerms : terms;
-  const fullChunk = chunks.find(({ words }) => containsTerms(words, quotedTerms));
-  if (fullChunk || textTerms.length === 0) return { file, chunkId: fullChunk?.id };
-  if (textTerms.length === 1 || chunks.length === 1) return undefined;
-  const termChunks = textTerms.map((term) => chunks.find(({ words }) => words.includes(term)));
-  return termChunks.includes(undefined) ? undefined : { file, chunkId: termChunks[0]?.id };
+/** Returns the chunk that has all of `terms`, or the first term's if they are in several. */
+function findChunk(chunks: readonly ChunkWords[], terms: string[]): ChunkWords | undefined {
+  const fullChunk = chunks.find(({ words }) => containsTerms(words, terms));
+  if (fullChunk || terms.length === 1 || chunks.length === 1) return fullChunk;
+  const termChunks = terms.map((term) => chunks.find(({ words }) => words.includes(term)));
+  return termChunks.includes(undefined) ? undefined : termChunks[0];
 }
 
 /**
- * Returns the first `maxCount` of the `files` that have every one of the folded `terms` in their
- * name or their text. Those whose name alone matches come first.
+ * Returns the `files` that have every one of the folded `terms` in their name or their text. Those
+ * whose name alone matches come first.
  */
 export function searchFiles(
   files: readonly OutputFile[],
   index: WordIndex,
   terms: string[],
-  maxCount = Infinity,
 ): FileMatch[] {
-  if (terms.length === 0) return files.slice(0, maxCount).map((file) => ({ file }));
-  const nameMatches: OutputFile[] = [];
-  const otherFiles: OutputFile[] = [];
+  if (terms.length === 0) return files.map((file) => ({ file }));
+  const nameMatches: FileMatch[] = [];
+  const textMatches: FileMatch[] = [];
   for (const file of files) {
-    (containsTerms(getFoldedName(file), terms) ? nameMatches : otherFiles).push(file);
+    const name = getFoldedName(file);
+    const chunks = index.get(file.id) ?? [];
+    const textTerms = terms.filter((term) => !name.includes(term));
+    if (textTerms.length === 0) {
+      const chunk = chunks.find(({ words }) => containsTerms(words, terms));
+      nameMatches.push({ file, chunkId: chunk?.id });
+    } else {
+      const chunk = findChunk(chunks, textTerms);
+      if (chunk) textMatches.push({ file, chunkId: chunk.id });
+    }
   }
-  const matches: FileMatch[] = [];
-  for (const file of nameMatches.concat(otherFiles)) {
-    if (matches.length === maxCount) break;
-    const match = matchFile(file, index.get(file.id) ?? [], terms);
-    if (match) matches.push(match);
-  }
-  return matches;
+  return nameMatches.concat(textMatches);
 }
 
 /** Returns the terms as a phrase if `chunk` has it, or else the longest that its title lacks. */

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { AppText } from '../../components/display/AppText';
-import type { FileSearch } from '../../hooks/fileIndexData';
+import { FileMatchList } from '../../components/files/FileMatchList';
+import type { FileSearch } from '../../hooks/useFileSearch';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { FileMatch } from '../../jobs/fileIndex/searchFiles';
 import { CARD_GAP, CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
@@ -21,10 +22,6 @@ interface FileListProps {
   actions: FileRowActions;
 }
 
-// In screen heights.
-const WINDOW_SIZE = 5;
-// Each keystroke renders every mounted row again. Dragging the list ends the typing.
-const TYPING_WINDOW_SIZE = 1;
 // Fills a phone's screen. These rows are never unmounted.
 const INITIAL_ROW_COUNT = 6;
 // A row that can be swiped is slow to mount, and a tap waits for the batch.
@@ -53,7 +50,7 @@ export function FileList({
   // The open row may now show another file.
   useEffect(() => openRowRef.current?.close(), [matches]);
 
-  function renderRow({ item: match, index }: ListRenderItemInfo<FileMatch>): ReactElement {
+  function renderRow(match: FileMatch, index: number): ReactElement {
     const startsMonth =
       isInDateOrder && getMonthNumber(match) !== getMonthNumber(matches[index - 1]);
     return (
@@ -80,18 +77,14 @@ export function FileList({
   }
 
   return (
-    <FlatList
+    <FileMatchList
       ref={listRef}
       ListHeaderComponent={header}
-      data={matches}
-      // New results update the mounted rows, which costs far less than replacing them.
-      keyExtractor={(_match, index) => String(index)}
-      renderItem={renderRow}
-      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
+      matches={matches}
+      isSearchFocused={isSearchFocused}
+      renderRow={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
   );

@@ -8,15 +8,13 @@ import { FileSearchField } from '../../components/files/FileSearchField';
 import { FilterLayout } from '../../components/layout/FilterLayout';
 import { MenuSheet } from '../../components/overlays/MenuSheet';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import type { OutputFile } from '../../records/records';
 import { FILE_FILTERS, type FileFilter } from './fileFilters';
 import { FILE_ORDERS, type FileOrder } from './sortFiles';
 import type { FileView } from './useFileView';
 
 interface FileViewBarProps {
   view: FileView;
-  /** Filtered and sorted, but not searched. */
-  files: OutputFile[];
+  prefetchResults(query: string): Promise<void>;
   onChange(changes: Partial<FileView>): void;
   onSearchFocusChange(isFocused: boolean): void;
 }
@@ -77,7 +75,7 @@ const OrderButton = memo(function OrderButton({
 
 export function FileViewBar({
   view,
-  files,
+  prefetchResults,
   onChange,
   onSearchFocusChange,
 }: FileViewBarProps): ReactNode {
@@ -85,8 +83,8 @@ export function FileViewBar({
   return (
     <FilterLayout chips={<FilterChips filter={view.filter} onChange={changeView} />}>
       <FileSearchField
-        files={files}
         query={view.query}
+        prefetchResults={prefetchResults}
         onFocusChange={onSearchFocusChange}
         onChange={(query) => changeView({ query })}
       />

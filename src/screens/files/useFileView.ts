@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFileSearch, type FileSearch } from '../../hooks/fileIndexData';
+import { useFileSearch, type FileSearch } from '../../hooks/useFileSearch';
 import type { OutputFile } from '../../records/records';
 import { filterFiles, type FileFilter } from './fileFilters';
 import { sortFiles, type FileOrder } from './sortFiles';
@@ -14,8 +14,6 @@ export interface FileView {
 
 interface FileViewState {
   view: FileView;
-  /** Filtered and sorted, but not searched. */
-  listedFiles: OutputFile[];
   search: FileSearch;
   /** Changes whenever files are added, which also resets the view. */
   additionCount: number;
@@ -44,7 +42,6 @@ export function useFileView(files: OutputFile[]): FileViewState {
   );
   return {
     view,
-    listedFiles,
     search: useFileSearch(listedFiles, view.query),
     additionCount,
     updateView: (changes) => setView((current) => ({ ...current, ...changes })),

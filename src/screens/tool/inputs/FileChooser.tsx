@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Spinner } from '../../../components/display/Spinner';
+import { FileMatchList } from '../../../components/files/FileMatchList';
 import { FileSearchField } from '../../../components/files/FileSearchField';
 import { IndexingNotice, NoMatchingFiles } from '../../../components/files/fileSearchStates';
 import { FileSummary } from '../../../components/files/FileSummary';
-import { useFileSearch } from '../../../hooks/fileIndexData';
+import { useFileSearch } from '../../../hooks/useFileSearch';
 import type { OutputFile } from '../../../records/records';
 import { GUTTER } from '../../../theme/metrics';
 
@@ -21,14 +22,14 @@ interface FileChooserProps {
 
 // Room for the message that nothing matches.
 const MIN_SEARCH_HEIGHT = 340;
-const WINDOW_SIZE = 3;
 
 /** A searchable list of files for a sheet. */
 export function FileChooser({ files, selectedIds, onPress }: FileChooserProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [fullHeight, setFullHeight] = useState(0);
-  const { terms, matches, isLoading } = useFileSearch(files, query);
+  const { terms, matches, isLoading, prefetchResults } = useFileSearch(files, query);
   const isSearching = terms.length > 0;
   const emptyState = isLoading ? (
     <Spinner label={t('common.loading')} style={styles.spinner} />
@@ -43,20 +44,22 @@ export function FileChooser({ files, selectedIds, onPress }: FileChooserProps): 
       style={[styles.chooser, isSearching && { height: Math.max(fullHeight, MIN_SEARCH_HEIGHT) }]}
     >
       <View style={styles.searchRow}>
-        <FileSearchField files={files} query={query} onChange={setQuery} />
+        <FileSearchField
+          query={query}
+          prefetchResults={prefetchResults}
+          onChange={setQuery}
+          onFocusChange={setIsSearchFocused}
+        />
       </View>
       {isSearching && <IndexingNotice />}
       {matches.length === 0 ? (
         emptyState
       ) : (
-        <FlatList
-          data={matches}
-          keyExtractor={(_match, index) => String(index)}
-          windowSize={WINDOW_SIZE}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+        <FileMatchList
+          matches={matches}
+          isSearchFocused={isSearchFocused}
           contentContainerStyle={styles.list}
-          renderItem={({ item: match }) => (
+          renderRow={(match) => (
             <Touchable
               role={selectedIds ? 'checkbox' : 'button'}
               aria-checked={selectedIds?.has(match.file.id)}
