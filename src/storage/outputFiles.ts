@@ -45,7 +45,7 @@ export function createOutputFiles(
 /** The outputs of one job share a timestamp, and are ordered by name. */
 export function sortNewestFirst(files: readonly OutputFile[]): OutputFile[] {
   // On Hermes, `localeCompare` constructs a native collator for each comparison.
-  const collator = new Intl.Collator();
+  const collator = new Intl.Collator(undefined, { numeric: true });
   return files
     .map((file) => ({ file, time: Date.parse(file.createdAt) }))
     .sort(

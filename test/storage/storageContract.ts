@@ -284,6 +284,15 @@ export function testStorageContract(
       expect(await storage.listFiles()).toEqual([newerFile, olderFile]);
     });
 
+    test('lists the outputs of one job in the order of their numbers', async () => {
+      await storage.addFiles(async (createFile) => {
+        for (const name of ['Page 2', 'Page 10']) await createFile({ ...PART_DRAFT, name });
+      });
+
+      const names = (await storage.listFiles()).map((file) => file.name);
+      expect(names).toEqual(['Page 2.pdf', 'Page 10.pdf']);
+    });
+
     test('lets the producer reuse its buffer', async () => {
       const buffer = new Uint8Array(2);
 
