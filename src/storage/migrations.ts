@@ -1,14 +1,24 @@
 import type { KeyValueStore } from '../device/keyValueStore';
 import { StorageError } from './StorageError';
-import { FORMAT_VERSION_KEY } from './storageKeys';
+import { FORMAT_VERSION_KEY, TEXT_KEY_PREFIX, WORDS_KEY_PREFIX } from './storageKeys';
 
 /** The process can end at any write, so a migration must be safe to repeat from its start. */
 type Migration = (store: KeyValueStore) => Promise<void>;
+
+/** Makes the app read the text of every file again. */
+async function deleteIndexedText(store: KeyValueStore): Promise<void> {
+  const keys = (await store.getAllKeys()).filter(
+    (key) => key.startsWith(TEXT_KEY_PREFIX) || key.startsWith(WORDS_KEY_PREFIX),
+  );
+  if (keys.length > 0) await store.multiRemove(keys);
+}
 
 /** The first leads from format 1 to format 2, and so on. A released one never changes. */
 const FORMAT_MIGRATIONS: readonly Migration[] = [
   // Format 2 only adds kinds of record and file, so every record of format 1 is valid as it is.
   async () => {},
+  // The text of format 2 may have a space after a ligature, which hides that word from a search.
+  deleteIndexedText,
 ];
 
 /**

@@ -210,7 +210,7 @@ describe('the migration from format 1', () => {
     await reference.runActions([]);
     const { writeCount } = reference;
     const expectedState = await reference.readStateAfterRestart();
-    expect(expectedState.records.formatVersion).toBe('2');
+    expect(expectedState.records.formatVersion).toBe('3');
 
     for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
       const writeIndexes = offsets.map((offset) => writeIndex + offset);
