@@ -28,6 +28,7 @@ test('Extract Pages keeps the ticked pages, and an attachment on request', async
 
 test('PDF to Images saves the chosen pages under Images in Files', async ({ page, toolPage }) => {
   await toolPage.openToolWith('PDF to Images', [createPdfUpload('A', 3)]);
+  await toolPage.getButton('Format, JPEG').click();
   await toolPage.chooseOption('PNG');
   await toolPage.getField('Pages').fill('3');
   await toolPage.runTool('Save images');

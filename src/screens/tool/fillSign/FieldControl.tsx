@@ -7,10 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
 import { IconButton } from '../../../components/controls/IconButton';
+import { SelectField } from '../../../components/controls/SelectField';
 import { TextField, type TextFieldProps } from '../../../components/controls/TextField';
-import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/display/AppText';
-import { Icon } from '../../../components/display/Icon';
 import {
   isValueTooLong,
   MAX_TEXT_LENGTH,
@@ -19,8 +18,6 @@ import {
   type FormWidget,
 } from '../../../pdf/fill/fillModel';
 import { formatFieldValue } from '../../../pdf/fill/textLayout';
-import { getOptionColors } from '../../../theme/palette';
-import { usePalette } from '../../../theme/PaletteProvider';
 import { CheckboxRow } from './CheckboxRow';
 import type { FillEditor } from './FillEditor';
 
@@ -44,7 +41,6 @@ export const FieldControl = memo(function FieldControl({
   onOpenSheet,
 }: FieldControlProps): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const {
     kind,
     options,
@@ -87,21 +83,7 @@ export const FieldControl = memo(function FieldControl({
   if (options.length > 0 && !field.isEditable) {
     const choice = formatFieldValue(field, value).trim();
     const text = choice || t('tools.fillSign.choose');
-    return (
-      <View style={styles.field}>
-        <AppText variant="label">{label}</AppText>
-        <Touchable
-          aria-label={`${label}, ${text}`}
-          onPress={openSheet}
-          style={[styles.row, styles.select, getOptionColors(palette, false)]}
-        >
-          <AppText variant="field" color={choice ? 'text' : 'secondaryText'} style={styles.text}>
-            {text}
-          </AppText>
-          <Icon icon={ChevronDown} size={20} color="secondaryText" />
-        </Touchable>
-      </View>
-    );
+    return <SelectField label={label} text={text} isPlaceholder={!choice} onPress={openSheet} />;
   }
   return (
     <TextField
@@ -132,9 +114,4 @@ export const FieldControl = memo(function FieldControl({
   );
 });
 
-const styles = StyleSheet.create({
-  field: { gap: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  select: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 8, borderWidth: 1 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ field: { gap: 8 } });

@@ -1,33 +1,70 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ChoiceGroup } from '../../../components/controls/ChoiceGroup';
-import { OptionsCard } from './OptionsCard';
+import type { ChoiceProps } from '../../../components/controls/ChoiceGroup';
+import { SelectField } from '../../../components/controls/SelectField';
+import { AppText } from '../../../components/display/AppText';
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import type { OptionsProps } from './optionsProps';
 
 const FORMATS = ['jpg', 'png'] as const;
 const RESOLUTIONS = [100, 200, 300];
+const MIN_COLUMN_WIDTH = 130;
 
+function ChoiceMenu<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const text = options.find((option) => option.value === value)?.label ?? '';
+  return (
+    <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+      <SelectField label={label} text={text} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <MenuSheet
+          title={label}
+          items={options.map((option) => ({
+            label: option.label,
+            isSelected: option.value === value,
+            onPress: () => onChange(option.value),
+          }))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** One row, which leaves most of a phone's screen to the pages. */
 export function ToImagesFields({ options, onChange }: OptionsProps<'toImages'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <OptionsCard>
-      <ChoiceGroup
-        label={t('tools.toImages.format')}
-        options={FORMATS.map((value) => ({ value, label: t(`tools.toImages.formats.${value}`) }))}
-        value={options.format}
-        help={t(`tools.toImages.formatHelp.${options.format}`)}
-        onChange={(format) => onChange({ format })}
-      />
-      <ChoiceGroup
-        label={t('tools.toImages.resolution')}
-        options={RESOLUTIONS.map((value) => ({
-          value,
-          label: t('tools.toImages.dotsPerInch', { number: value }),
-        }))}
-        value={options.dotsPerInch}
-        onChange={(dotsPerInch) => onChange({ dotsPerInch })}
-      />
-    </OptionsCard>
+    <View style={styles.fields}>
+      <View style={styles.row}>
+        <ChoiceMenu
+          label={t('tools.toImages.format')}
+          options={FORMATS.map((value) => ({ value, label: t(`tools.toImages.formats.${value}`) }))}
+          value={options.format}
+          onChange={(format) => onChange({ format })}
+        />
+        <ChoiceMenu
+          label={t('tools.toImages.resolution')}
+          options={RESOLUTIONS.map((value) => ({
+            value,
+            label: t('tools.toImages.dotsPerInch', { number: value }),
+          }))}
+          value={options.dotsPerInch}
+          onChange={(dotsPerInch) => onChange({ dotsPerInch })}
+        />
+      </View>
+      <AppText variant="help" color="secondaryText">
+        {t(`tools.toImages.formatHelp.${options.format}`)}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  column: { flexGrow: 1, flexShrink: 1 },
+});
