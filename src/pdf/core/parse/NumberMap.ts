@@ -1,36 +1,34 @@
-const BLOCK_LENGTH = 256;
-const MAX_DENSE_KEY = 2 ** 23;
+const BLOCK_LENGTH = 64;
 
 /**
- * A map keyed by a file's object numbers. They may be of any size but are usually small and come in
- * long runs, so blocks hold them in a fraction of the time and memory that a Map takes.
+ * A map keyed by a file's object numbers. They may be of any size but come in long runs, so blocks
+ * hold them in a fraction of the time and memory that a Map takes.
  */
 export class NumberMap<Value> {
   size = 0;
-  private readonly blocks: ((Value | undefined)[] | undefined)[] = [];
-  private readonly valuesByLargeKey = new Map<number, Value>();
+  private readonly blocks = new Map<number, (Value | undefined)[]>();
 
   get(key: number): Value | undefined {
-    if (key > MAX_DENSE_KEY) return this.valuesByLargeKey.get(key);
-    return this.blocks[(key / BLOCK_LENGTH) | 0]?.[(key | 0) % BLOCK_LENGTH];
+    const index = key % BLOCK_LENGTH;
+    return this.blocks.get(key - index)?.[index];
   }
 
   set(key: number, value: Value): void {
-    if (this.get(key) === undefined) this.size++;
-    if (key > MAX_DENSE_KEY) {
-      this.valuesByLargeKey.set(key, value);
-    } else {
-      const block = (this.blocks[(key / BLOCK_LENGTH) | 0] ??= new Array(BLOCK_LENGTH));
-      block[(key | 0) % BLOCK_LENGTH] = value;
+    const index = key % BLOCK_LENGTH;
+    let block = this.blocks.get(key - index);
+    if (!block) {
+      block = new Array<Value | undefined>(BLOCK_LENGTH).fill(undefined);
+      this.blocks.set(key - index, block);
     }
+    if (block[index] === undefined) this.size++;
+    block[index] = value;
   }
 
   forEach(visit: (value: Value, key: number) => void): void {
-    this.blocks.forEach((block, blockIndex) =>
-      block?.forEach((value, index) => {
-        if (value !== undefined) visit(value, blockIndex * BLOCK_LENGTH + index);
-      }),
-    );
-    this.valuesByLargeKey.forEach(visit);
+    for (const [firstKey, block] of this.blocks) {
+      block.forEach((value, index) => {
+        if (value !== undefined) visit(value, firstKey + index);
+      });
+    }
   }
 }
