@@ -34,7 +34,7 @@ function ChoiceMenu<Value>({ label, options, value, onChange }: ChoiceProps<Valu
   );
 }
 
-/** One row, which leaves most of a phone's screen to the pages. */
+/** One row, so that a phone shows more of the pages below it. */
 export function ToImagesFields({ options, onChange }: OptionsProps<'toImages'>): ReactNode {
   const { t } = useTranslation();
   return (
