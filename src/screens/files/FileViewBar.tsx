@@ -6,7 +6,7 @@ import { ChipRow } from '../../components/controls/ChipRow';
 import { IconButton } from '../../components/controls/IconButton';
 import { FileSearchField } from '../../components/files/FileSearchField';
 import { FilterLayout } from '../../components/layout/FilterLayout';
-import { MenuSheet } from '../../components/overlays/MenuSheet';
+import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { FILE_FILTERS, type FileFilter } from './fileFilters';
 import { FILE_ORDERS, type FileOrder } from './sortFiles';
@@ -59,13 +59,11 @@ const OrderButton = memo(function OrderButton({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <MenuSheet
-          title={t('files.sort.label')}
-          items={FILE_ORDERS.map((value) => ({
-            label: t(`files.sort.${value}`),
-            isSelected: value === order,
-            onPress: () => onChange({ order: value }),
-          }))}
+        <ChoiceSheet
+          label={t('files.sort.label')}
+          options={FILE_ORDERS.map((value) => ({ value, label: t(`files.sort.${value}`) }))}
+          value={order}
+          onChange={(value) => onChange({ order: value })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

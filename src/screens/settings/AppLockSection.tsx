@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppLock } from '../../components/appLock/AppLockGate';
 import { AppText } from '../../components/display/AppText';
-import { MenuSheet } from '../../components/overlays/MenuSheet';
+import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import { useShowToast } from '../../hooks/toasts';
 import { APP_LOCK_DELAYS_SECONDS } from '../../records/records';
@@ -73,13 +73,11 @@ export function AppLockSection(): ReactNode {
         </>
       )}
       {isSheetOpen && (
-        <MenuSheet
-          title={t('appLock.delay')}
-          items={APP_LOCK_DELAYS_SECONDS.map((seconds) => ({
-            label: formatDelay(seconds),
-            isSelected: seconds === delaySeconds,
-            onPress: () => updateMutation.mutate({ appLockDelaySeconds: seconds }),
-          }))}
+        <ChoiceSheet
+          label={t('appLock.delay')}
+          options={APP_LOCK_DELAYS_SECONDS.map((value) => ({ value, label: formatDelay(value) }))}
+          value={delaySeconds}
+          onChange={(seconds) => updateMutation.mutate({ appLockDelaySeconds: seconds })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

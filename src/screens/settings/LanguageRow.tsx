@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet } from '../../components/overlays/MenuSheet';
+import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import { useSetting, useUpdateSettings } from '../../hooks/settingsData';
 import { ENDONYMS } from '../../i18n/languageNames';
 import { LANGUAGE_CODES, type Settings } from '../../records/records';
@@ -29,13 +29,11 @@ export function LanguageRow(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <MenuSheet
-          title={t('settings.language')}
-          items={LANGUAGE_SETTINGS.map((language) => ({
-            label: getLanguageName(language),
-            isSelected: language === currentLanguage,
-            onPress: () => updateMutation.mutate({ language }),
-          }))}
+        <ChoiceSheet
+          label={t('settings.language')}
+          options={LANGUAGE_SETTINGS.map((value) => ({ value, label: getLanguageName(value) }))}
+          value={currentLanguage}
+          onChange={(language) => updateMutation.mutate({ language })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -5,31 +5,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ChoiceProps } from '../../../components/controls/ChoiceGroup';
 import { SelectField } from '../../../components/controls/SelectField';
 import { AppText } from '../../../components/display/AppText';
-import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import type { OptionsProps } from './optionsProps';
 
 const FORMATS = ['jpg', 'png'] as const;
 const RESOLUTIONS = [100, 200, 300];
 const MIN_COLUMN_WIDTH = 130;
 
-function ChoiceMenu<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+function ChoiceMenu<Value>(choice: ChoiceProps<Value>): ReactNode {
+  const { label, options, value } = choice;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
   const text = options.find((option) => option.value === value)?.label ?? '';
   return (
     <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
       <SelectField label={label} text={text} onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && (
-        <MenuSheet
-          title={label}
-          items={options.map((option) => ({
-            label: option.label,
-            isSelected: option.value === value,
-            onPress: () => onChange(option.value),
-          }))}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <ChoiceSheet {...choice} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
