@@ -11,6 +11,7 @@ import {
 } from '../jobs/fileIndex/searchFiles';
 import { parseSearchTerms } from '../notes/search/searchNotes';
 import type { OutputFile } from '../records/records';
+import { ROW_COUNT_ABOVE_KEYBOARD } from '../theme/metrics';
 import { useRowPrefetch, WORDS_KEY } from './fileIndexData';
 import { useStorage } from './services';
 import { useHasElapsed } from './useHasElapsed';
@@ -28,8 +29,6 @@ export interface FileSearch extends SearchResult {
   prefetchResults(query: string): Promise<void>;
 }
 
-/** The results that a phone shows while its keyboard is open. */
-export const ROW_COUNT_ABOVE_KEYBOARD = 3;
 const ROW_COUNT_ON_SCREEN = 7;
 const EMPTY_INDEX: WordIndex = new Map();
 // The list of files is drawn before a search is prepared.

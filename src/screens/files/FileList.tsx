@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { AppText } from '../../components/display/AppText';
-import { FileMatchList } from '../../components/files/FileMatchList';
+import { SearchResultList } from '../../components/layout/SearchResultList';
 import type { FileSearch } from '../../hooks/useFileSearch';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { FileMatch } from '../../jobs/fileIndex/searchFiles';
@@ -77,10 +77,10 @@ export function FileList({
   }
 
   return (
-    <FileMatchList
+    <SearchResultList
       ref={listRef}
       ListHeaderComponent={header}
-      matches={matches}
+      results={matches}
       isSearchFocused={isSearchFocused}
       renderRow={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}

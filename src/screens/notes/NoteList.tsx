@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useSyncExternalStore, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { AppText } from '../../components/display/AppText';
+import { SearchResultList } from '../../components/layout/SearchResultList';
 import { NoteSummaryCard } from '../../components/notes/NoteSummaryCard';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { Folder, Note } from '../../records/records';
@@ -27,8 +28,6 @@ interface NoteListProps {
 
 // In screen heights. Entering selection mode renders every mounted card again.
 const WINDOW_SIZE = 7;
-// Each keystroke does too. Dragging the list takes the focus from the search field.
-const TYPING_WINDOW_SIZE = 1;
 // Fills a phone's screen. These cards are never unmounted.
 const INITIAL_CARD_COUNT = 7;
 
@@ -58,7 +57,7 @@ export function NoteList({
     return folder ? `${formatDate(updatedAt)} · ${folder.name}` : formatDate(updatedAt);
   }
 
-  function renderNote({ item: note, index }: ListRenderItemInfo<Note>): ReactElement {
+  function renderNote(note: Note, index: number): ReactElement {
     const startsSection = note.pinned !== (matchingNotes[index - 1]?.pinned ?? false);
     return (
       <View style={styles.row}>
@@ -87,17 +86,14 @@ export function NoteList({
 
   if (matchingNotes.length === 0) return renderEmpty(terms.length > 0);
   return (
-    <FlatList
+    <SearchResultList
       ref={listRef}
-      data={matchingNotes}
-      // Cards hold no state, so new results update the mounted ones instead of replacing them.
-      keyExtractor={(_note, index) => String(index)}
+      results={matchingNotes}
+      isSearchFocused={isSearchFocused}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && loadAllMatches()}
-      renderItem={renderNote}
-      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
+      renderRow={renderNote}
+      windowSize={WINDOW_SIZE}
       initialNumToRender={INITIAL_CARD_COUNT}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

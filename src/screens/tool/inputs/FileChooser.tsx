@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { CheckboxIndicator } from '../../../components/controls/CheckboxIndicator';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Spinner } from '../../../components/display/Spinner';
-import { FileMatchList } from '../../../components/files/FileMatchList';
 import { FileSearchField } from '../../../components/files/FileSearchField';
 import { IndexingNotice, NoMatchingFiles } from '../../../components/files/fileSearchStates';
 import { FileSummary } from '../../../components/files/FileSummary';
+import { SearchResultList } from '../../../components/layout/SearchResultList';
 import { useFileSearch } from '../../../hooks/useFileSearch';
 import type { OutputFile } from '../../../records/records';
 import { GUTTER } from '../../../theme/metrics';
@@ -55,8 +55,8 @@ export function FileChooser({ files, selectedIds, onPress }: FileChooserProps): 
       {matches.length === 0 ? (
         emptyState
       ) : (
-        <FileMatchList
-          matches={matches}
+        <SearchResultList
+          results={matches}
           isSearchFocused={isSearchFocused}
           contentContainerStyle={styles.list}
           renderRow={(match) => (

@@ -1,14 +1,13 @@
 import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
-import { ROW_COUNT_ABOVE_KEYBOARD } from '../../hooks/useFileSearch';
-import type { FileMatch } from '../../jobs/fileIndex/searchFiles';
+import { ROW_COUNT_ABOVE_KEYBOARD } from '../../theme/metrics';
 
-interface FileMatchListProps extends Omit<FlatListProps<FileMatch>, 'data' | 'renderItem'> {
-  ref?: Ref<FlatList<FileMatch>>;
-  matches: FileMatch[];
+interface SearchResultListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
+  ref?: Ref<FlatList<Item>>;
+  results: Item[];
   isSearchFocused: boolean;
-  renderRow(match: FileMatch, index: number): ReactElement;
+  renderRow(result: Item, index: number): ReactElement;
 }
 
 interface DeferrableRowProps {
@@ -17,7 +16,7 @@ interface DeferrableRowProps {
 }
 
 // In screen heights.
-const WINDOW_SIZE = 5;
+const DEFAULT_WINDOW_SIZE = 5;
 // Each keystroke renders every mounted row again. Dragging the list ends the typing.
 const TYPING_WINDOW_SIZE = 1;
 
@@ -28,24 +27,25 @@ function DeferrableRow({ isDeferred, children }: DeferrableRowProps): ReactNode 
 }
 
 /** A list under a search field. A keystroke updates the rows above the keyboard first. */
-export function FileMatchList({
-  matches,
+export function SearchResultList<Item>({
+  results,
   isSearchFocused,
+  windowSize = DEFAULT_WINDOW_SIZE,
   renderRow,
   ...listProps
-}: FileMatchListProps): ReactNode {
+}: SearchResultListProps<Item>): ReactNode {
   return (
     <FlatList
       {...listProps}
-      data={matches}
+      data={results}
       // New results update the mounted rows, which costs far less than replacing them.
-      keyExtractor={(_match, index) => String(index)}
-      renderItem={({ item: match, index }) => (
+      keyExtractor={(_result, index) => String(index)}
+      renderItem={({ item, index }) => (
         <DeferrableRow isDeferred={isSearchFocused && index >= ROW_COUNT_ABOVE_KEYBOARD}>
-          {renderRow(match, index)}
+          {renderRow(item, index)}
         </DeferrableRow>
       )}
-      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : WINDOW_SIZE}
+      windowSize={isSearchFocused ? TYPING_WINDOW_SIZE : windowSize}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
